@@ -1,0 +1,46 @@
+const tests = '\\.test\\.|/testing/';
+
+const forbid = (name, from, to) => ({
+  name,
+  severity: 'error',
+  from: { path: from, pathNot: tests },
+  to: typeof to === 'string' ? { path: to } : to,
+});
+
+/** The import directions described in docs/architecture.md. */
+module.exports = {
+  forbidden: [
+    forbid('no-cycles', '', { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('source-imports-no-tests', '', tests),
+    forbid('core-stands-alone', '^core/', '^(src|server|web)/|node_modules/react'),
+    forbid('core-uses-no-node-api', '^core/', { dependencyTypes: ['core'] }),
+    forbid('app-imports-no-server', '^(src|web)/', '^server/'),
+    forbid('server-imports-no-app', '^server/', '^(src|web)/'),
+    forbid('server-ships-without-dev-packages', '^(server|core)/', {
+      dependencyTypes: ['npm-dev'],
+      dependencyTypesNot: ['type-only'],
+    }),
+    forbid('types-are-lowest', '^src/types/', '^src/(utils|api|store|component|screens)/'),
+    forbid('utils-are-below-api', '^src/utils/', '^src/(api|store|component|screens)/'),
+    forbid('api-is-below-store', '^src/api/', '^src/(store|component|screens)/'),
+    forbid('store-is-below-screens', '^src/store/', '^src/(component|screens)/'),
+    forbid('components-take-props', '^src/component/', '^src/(api|store|screens)/'),
+    forbid('only-navigation-imports-screens', '^src/screens/(?!navigation/)([^/]+)/', {
+      path: '^src/screens/',
+      pathNot: '^src/screens/($1|shared)/',
+    }),
+    forbid('features-keep-their-queries', '^server/features/([^/]+)/', {
+      path: '^server/features/[^/]+/queries',
+      pathNot: '^server/features/$1/',
+      dependencyTypesNot: ['type-only'],
+    }),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default'],
+    },
+  },
+};

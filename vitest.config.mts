@@ -1,0 +1,23 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'product',
+          include: ['{core,server,scripts,bench}/**/*.test.ts'],
+          exclude: ['**/*.realdata.test.ts', '**/node_modules/**'],
+        },
+      },
+      // These read public data sets that are not part of the repository: see docs/testing.md.
+      {
+        extends: true,
+        test: { name: 'realdata', include: ['{core,server}/**/*.realdata.test.ts'] },
+      },
+    ],
+  },
+});
