@@ -1,0 +1,81 @@
+import type { Ref } from 'react';
+
+export interface MapPoint {
+  lat: number;
+  lon: number;
+}
+
+export type MapBounds = [west: number, south: number, east: number, north: number];
+
+/** The part of a line's pin that the map draws. */
+export interface MapLine extends MapPoint {
+  id: string;
+  title: string;
+  status: 'active' | 'stale' | 'ended' | 'hidden';
+  estimateMin: number | null;
+  rough: boolean;
+  lastReportAt: string;
+  estimateAt: string | null;
+}
+
+/** An event with a line expected now, drawn as a dashed pin. */
+export interface MapForecast extends MapPoint {
+  id: string;
+  title: string;
+}
+
+export interface MapTarget {
+  kind: 'line' | 'forecast';
+  id: string;
+}
+
+/** How much of the map's top and bottom is covered by other views, in points. */
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
+export interface MapViewport {
+  /** Everything drawn, including what lies under the insets. */
+  bbox: MapBounds;
+  center: MapPoint;
+  zoom: number;
+}
+
+export type MapUnavailableReason = 'no-webgl' | 'no-maps-key' | 'load-failed';
+
+export interface MapHandle {
+  /** Centres a point between the insets. Zoom: 10 is the city, 14 a neighbourhood, 17 a block. */
+  moveTo(point: MapPoint, zoom?: number): void;
+  zoomBy(levels: number): void;
+}
+
+/** The one interface of MapCanvas.tsx and MapCanvas.web.tsx. The map fills its parent. */
+export interface MapCanvasProps {
+  ref?: Ref<MapHandle>;
+  /** Read once; move the map afterwards through the handle. */
+  initialCenter: MapPoint;
+  initialZoom?: number;
+  /** Already aged to `now` by the caller. */
+  lines?: readonly MapLine[];
+  forecasts?: readonly MapForecast[];
+  /** Milliseconds since the epoch, for the age in each pin's spoken label. */
+  now?: number;
+  /** Drawn larger, never merged into a cluster, and kept clear of the insets. */
+  selectedId?: string | null;
+  userPosition?: MapPoint | null;
+  /** A place being chosen, drawn as a pointer. */
+  droppedPin?: MapPoint | null;
+  insets?: MapInsets;
+  /** A MapLibre style that replaces the browser's bundled base map. Phones ignore it. */
+  styleUrl?: string | null;
+  /** Called once the map is ready, and again each time it comes to rest. */
+  onViewportChange?(viewport: MapViewport): void;
+  onPinPress?(target: MapTarget): void;
+  /** A cluster that zooming cannot split: list its members. Other clusters zoom by themselves. */
+  onStackPress?(targets: MapTarget[]): void;
+  onMapPress?(point: MapPoint): void;
+  onMapLongPress?(point: MapPoint): void;
+  /** No map can be drawn here: show the list instead. */
+  onUnavailable?(reason: MapUnavailableReason): void;
+}
