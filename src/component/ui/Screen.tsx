@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme/makeStyles';
+import { useTheme } from '../theme/ThemeProvider';
+import { column, space } from '../theme/tokens';
+
+interface Props {
+  /** A SignBand, and any banner that should stay under it. */
+  header?: ReactNode;
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the child is a list that scrolls and pads itself. */
+  scroll?: boolean;
+  /** True above the tab bar, which already clears the home bar. */
+  inTabs?: boolean;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  inTabs = false,
+  onRefresh,
+  refreshing = false,
+  children,
+  testID,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const homeBar = inTabs ? 0 : insets.bottom;
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <View testID={testID} style={styles.screen}>
+      {/* The keyboard covers the home bar, so that much of the footer's padding may hide behind it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-homeBar}
+        style={styles.fill}
+      >
+        {header}
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.grow, sides, !footer && { paddingBottom: homeBar }]}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  refreshing={refreshing}
+                  onRefresh={onRefresh}
+                  tintColor={colors.muted}
+                />
+              )
+            }
+          >
+            <View style={styles.content}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column, sides]}>{children}</View>
+        )}
+        {!!footer && (
+          <View style={[styles.footer, sides, { paddingBottom: homeBar }]}>
+            <View style={styles.footerContent}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.bg },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { ...column, flexGrow: 1, padding: space.lg, gap: space.lg },
+  footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  footerContent: {
+    ...column,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+  },
+}));

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme/makeStyles';
+import { column, space } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** A short line over the title, such as "Food · Active". */
+  overline?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** For a screen that is dismissed instead of left. */
+  onClose?: () => void;
+  /** IconButtons with `color="onSign"`. */
+  actions?: ReactNode;
+}
+
+/** The black band with a white rule that heads a screen. It covers the status bar. */
+export function SignBand({
+  title,
+  overline,
+  subtitle,
+  onBack,
+  onClose,
+  actions,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.band, { paddingTop: Math.max(top + space.xs, space.lg) }]}>
+      <StatusBar barStyle="light-content" />
+      <View style={styles.rule} />
+      <View style={{ paddingLeft: left, paddingRight: right }}>
+        <View style={styles.row}>
+          {onBack && <IconButton icon="arrow-back" label="Back" color="onSign" onPress={onBack} />}
+          <View style={[styles.words, !onBack && styles.gutter]}>
+            {!!overline && (
+              <Text variant="caption" color="onSignMuted">
+                {overline}
+              </Text>
+            )}
+            <Text
+              role="heading"
+              aria-level={1}
+              variant={title.length > LONG_TITLE ? 'subtitle' : 'title'}
+              color="onSign"
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+            {!!subtitle && (
+              <Text variant="meta" color="onSignMuted">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {actions}
+          {onClose && <IconButton icon="close" label="Close" color="onSign" onPress={onClose} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Past this many characters a title would take three lines at full size. */
+const LONG_TITLE = 32;
+
+const useStyles = makeStyles(({ colors }) => ({
+  band: { backgroundColor: colors.sign },
+  rule: { height: 2, backgroundColor: colors.onSign },
+  row: {
+    ...column,
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1, gap: 2, paddingRight: space.md },
+  gutter: { paddingLeft: space.md },
+}));
