@@ -1,0 +1,35 @@
+const shippedUntranspiled = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@notifee',
+  '@invertase',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+  'standard-navigation',
+  'supercluster',
+  'kdbush',
+  'point-in-polygon-hao',
+  'robust-predicates',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  roots: ['<rootDir>/src'],
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${shippedUntranspiled.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/utils/testing/nativeModules/setup.ts'],
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // The first test of a file also pays for transpiling React Native.
+  testTimeout: 60_000,
+};

@@ -1,0 +1,26 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+/** The settings that are compiled into the phone's JavaScript. None of them is a secret. */
+const BUNDLED_SETTINGS = [
+  'SERVER_URL',
+  'GOOGLE_MAPS_API_KEY',
+  'GOOGLE_WEB_CLIENT_ID',
+  'GOOGLE_IOS_CLIENT_ID',
+];
+
+/** Adds the untracked `.env` to the environment, whose own values win. */
+function loadSettings() {
+  const file = path.join(__dirname, '../../.env');
+  if (existsSync(file)) process.loadEnvFile(file);
+}
+
+function assertReleaseSettings({ SERVER_URL = '' }) {
+  if (!/^https:\/\/[^/\s]+\/?$/.test(SERVER_URL)) {
+    throw new Error(
+      'A release build needs SERVER_URL set to an https:// address with no path. See docs/phone.md.',
+    );
+  }
+}
+
+module.exports = { BUNDLED_SETTINGS, loadSettings, assertReleaseSettings };

@@ -1,0 +1,16 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Network } from '../../types/platform';
+
+// NetInfo would otherwise poll a Google host. Our own requests show whether the server answers.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const network: Network = {
+  subscribe(listener) {
+    let last: boolean | undefined;
+    return NetInfo.addEventListener(({ isConnected }) => {
+      // Null means "not known yet", which is no reason to refuse a write.
+      const online = isConnected !== false;
+      if (online !== last) listener((last = online));
+    });
+  },
+};

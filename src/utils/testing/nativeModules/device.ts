@@ -1,0 +1,71 @@
+import { EventEmitter } from 'node:events';
+import type { Notification } from '@notifee/react-native';
+import type { Permission } from '../../../types/platform';
+import type { LocationPermission } from '../../../types/platformLocation';
+
+export interface Position {
+  lat: number;
+  lon: number;
+  accuracy?: number;
+  ageMs?: number;
+}
+
+const factoryState = () => ({
+  online: true,
+  /** Null is a phone with no signal. */
+  position: { lat: 40.758, lon: -73.9855 } as Position | null,
+  locationServicesOn: true,
+  permissions: {
+    location: 'undetermined' as LocationPermission,
+    notifications: 'undetermined' as Permission,
+  },
+  /** What the user picks when the system prompts. */
+  answers: {
+    location: 'granted' as LocationPermission,
+    notifications: 'granted' as Permission,
+  },
+  storage: new Map<string, string>(),
+  keychain: new Map<string, string>(),
+  keychainLocked: false,
+  settingsOpened: 0,
+  haptics: [] as string[],
+  notifications: [] as Notification[],
+  scheduled: [] as { notification: Notification; at: number }[],
+  blockedChannels: new Set<string>(),
+  /** The notification whose tap started the app. */
+  launchNotification: null as Notification | null,
+  /** What Apple's or Google's sheet does. */
+  signInSheet: 'accept' as 'accept' | 'cancel' | 'fail',
+  identityToken: 'identity-token',
+});
+
+function createDevice() {
+  const events = new EventEmitter();
+  const device = {
+    ...factoryState(),
+    events,
+    reset() {
+      events.removeAllListeners('position').removeAllListeners('online').removeAllListeners('tap');
+      Object.assign(device, factoryState());
+    },
+    setPosition(position: Position | null) {
+      device.position = position;
+      events.emit('position');
+    },
+    /** Going offline also fails HTTP requests and drops sockets, as airplane mode does. */
+    setOnline(online: boolean) {
+      device.online = online;
+      events.emit('online');
+    },
+    tapNotification(notification: Notification) {
+      events.emit('tap', notification);
+    },
+  };
+  return device;
+}
+
+// Kept on the global object so that it outlives `jest.resetModules()`, as a phone outlives an app.
+const host = globalThis as { testDevice?: ReturnType<typeof createDevice> };
+
+/** The phone that the native stand-ins belong to. It is reset before each test. */
+export const device = (host.testDevice ??= createDevice());
