@@ -1,0 +1,111 @@
+import * as z from 'zod';
+import { TRENDS } from '../rules/estimate';
+import {
+  bboxQuerySchema,
+  idSchema,
+  latSchema,
+  lonSchema,
+  optionalText,
+  singleLineText,
+  timeSchema,
+} from './fields';
+import { LIMITS } from './limits';
+import { placeSchema, whereSchema } from './places';
+import { reportedWaitSchema, reportSchema } from './reports';
+import { reviewSchema, verdictSchema } from './reviews';
+
+export const CATEGORIES = [
+  'food',
+  'popup',
+  'sample_sale',
+  'restroom',
+  'attraction',
+  'other',
+] as const;
+export const categorySchema = z.enum(CATEGORIES, 'Choose a category');
+export type Category = z.infer<typeof categorySchema>;
+
+export const pinSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  category: categorySchema,
+  placeName: z.string(),
+  lat: latSchema,
+  lon: lonSchema,
+  status: z.enum(['active', 'stale', 'ended', 'hidden']),
+  estimateMin: z.int().nullable(),
+  rough: z.boolean(),
+  reportCount: z.int().describe('Reports behind estimateMin'),
+  trend: z.enum(TRENDS).nullable(),
+  lastReportAt: timeSchema,
+  estimateAt: timeSchema.nullable().describe('The newest report behind estimateMin'),
+  validUntil: timeSchema.nullable().describe('When the clock alone will change this pin'),
+  ratingCount: z.int(),
+  worthItCount: z.int(),
+  version: z.int().describe('Rises with every write to the line'),
+});
+export type Pin = z.infer<typeof pinSchema>;
+
+export const lineSchema = pinSchema.extend({
+  place: placeSchema,
+  description: z.string().nullable(),
+  reportCount1h: z.int(),
+  reporterCount: z.int().describe('People behind estimateMin'),
+  endedVotes: z.int().describe('People who say a live line has ended'),
+  endedAt: timeSchema.nullable(),
+  needsRestart: z.boolean().describe('A report is refused unless it sets restart'),
+  ratingAvg: z.number().nullable(),
+  reports: z
+    .array(reportSchema)
+    .describe('The last six hours, newest first; past the newest 50, one in each five minutes'),
+  nextReportAt: timeSchema.nullable().describe("The end of the caller's cooldown"),
+  now: timeSchema,
+});
+export type Line = z.infer<typeof lineSchema>;
+
+/** `GET /lines/:id`: everything Line detail shows, in one request. */
+export const lineDetailSchema = lineSchema.extend({
+  verdict: verdictSchema,
+  viewer: z
+    .object({
+      isOwner: z.boolean(),
+      canDelete: z.boolean().describe('Nobody else has reported, so the place can change too'),
+      saved: z.boolean(),
+      canReview: z.boolean(),
+      review: reviewSchema.nullable(),
+    })
+    .nullable()
+    .describe('Null for a guest'),
+});
+export type LineDetail = z.infer<typeof lineDetailSchema>;
+
+export const viewportQuerySchema = z.object({
+  bbox: bboxQuerySchema,
+  category: categorySchema.optional(),
+});
+
+/** `GET /lines/search` and `GET /places/:id/lines`. */
+export const pinListSchema = z.object({ lines: z.array(pinSchema) });
+export type PinList = z.infer<typeof pinListSchema>;
+
+export const viewportSchema = pinListSchema.extend({ truncated: z.boolean(), now: timeSchema });
+export type Viewport = z.infer<typeof viewportSchema>;
+
+const lineFieldsSchema = whereSchema.extend({
+  title: singleLineText(LIMITS.title),
+  category: categorySchema,
+  description: optionalText(LIMITS.description),
+});
+
+/** `lat` and `lon` are the reporter's. */
+export const newLineSchema = lineFieldsSchema.extend({
+  id: idSchema.optional(),
+  waitMin: reportedWaitSchema,
+  lat: latSchema,
+  lon: lonSchema,
+  notDuplicate: z.boolean().optional(),
+});
+export type NewLine = z.output<typeof newLineSchema>;
+
+export const lineEditSchema = lineFieldsSchema.partial();
+export type LineEdit = z.output<typeof lineEditSchema>;

@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import { idSchema, timeSchema } from './fields';
+
+export const notificationSchema = z.object({
+  id: idSchema,
+  kind: z.enum([
+    'wait_changed',
+    'wait_under',
+    'line_ended',
+    'event_live',
+    'mention',
+    'event_nearby',
+  ]),
+  targetId: idSchema.describe('The line or event that it opens'),
+  title: z.string().describe('The name of that line or event'),
+  text: z.string(),
+  createdAt: timeSchema,
+  read: z.boolean(),
+  current: z.boolean().describe('What it says is still true, so it may be shown as an alert'),
+});
+export type AppNotification = z.infer<typeof notificationSchema>;
+export type NotificationKind = AppNotification['kind'];
+
+/** `GET /notifications`, newest first. */
+export const notificationPageSchema = z.object({
+  notifications: z.array(notificationSchema),
+  unreadCount: z.int(),
+  nextCursor: z.string().nullable(),
+});
+export type NotificationPage = z.infer<typeof notificationPageSchema>;
+
+/** `POST /notifications/read` marks this one and all before it. */
+export const notificationsReadSchema = z.object({ upToId: idSchema });

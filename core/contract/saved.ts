@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { optionalText, timeInputSchema, timeSchema, wholeNumber } from './fields';
+import { LIMITS } from './limits';
+import { destinationSchema, shownDestinationSchema } from './targets';
+
+export const savedItemSchema = shownDestinationSchema.extend({
+  createdAt: timeSchema,
+  note: z.string().nullable(),
+  muted: z.boolean(),
+  alertUnderMin: z.int().nullable(),
+  awaitsReview: z.boolean().describe('The caller may review this line and has not'),
+});
+export type SavedItem = z.infer<typeof savedItemSchema>;
+
+/** Sets a state, never toggles. Settings that are left out stay as they are. */
+export const saveSchema = destinationSchema.extend({
+  saved: z.boolean(),
+  note: optionalText(LIMITS.note),
+  muted: z.boolean().optional(),
+  alertUnderMin: wholeNumber(1, LIMITS.waitMin).nullish(),
+  createdAt: timeInputSchema.optional().describe('Lets Undo bring a save back with its date'),
+});
+export type Save = z.output<typeof saveSchema>;
+
+export const saveResultSchema = z.object({ item: savedItemSchema.nullable() });
+export type SaveResult = z.infer<typeof saveResultSchema>;
+
+export const savedListSchema = z.object({ items: z.array(savedItemSchema), now: timeSchema });
+export type SavedList = z.infer<typeof savedListSchema>;

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { eventSchema } from './events';
+import { idSchema } from './fields';
+import { pinSchema } from './lines';
+
+/** Something one can go to, and so save or add to an itinerary. */
+export const destinationSchema = z.object({
+  targetType: z.enum(['line', 'event']),
+  targetId: idSchema,
+});
+export type Destination = z.infer<typeof destinationSchema>;
+
+/** With neither `line` nor `event`, the target was hidden or deleted: "No longer available". */
+export const shownDestinationSchema = destinationSchema.extend({
+  line: pinSchema.optional(),
+  event: eventSchema.optional(),
+});
+export type ShownDestination = z.infer<typeof shownDestinationSchema>;
+
+/** Anything a user wrote, and so anything that can be flagged or hidden. */
+export const targetSchema = z.object({
+  targetType: z.enum(['line', 'event', 'message', 'review', 'report']),
+  targetId: idSchema,
+});
+export type Target = z.infer<typeof targetSchema>;
+export type TargetType = Target['targetType'];

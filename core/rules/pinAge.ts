@@ -1,0 +1,35 @@
+import type { Pin } from '../contract/lines';
+import { FRESH_WINDOW, ROUGH_WINDOW } from './estimate';
+import { isLive, lineStatus } from './lineStatus';
+
+export const NO_ESTIMATE = {
+  estimateMin: null,
+  rough: false,
+  reportCount: 0,
+  estimateAt: null,
+  trend: null,
+} as const;
+
+export function hasExpired(pin: Pin, now: number): boolean {
+  return pin.validUntil !== null && now >= Date.parse(pin.validUntil);
+}
+
+/**
+ * What can still be said of a pin that could not be fetched again: rough, then stale, then without
+ * an estimate, then ended. Returns the same object while nothing has changed.
+ */
+export function agePin<T extends Pin>(pin: T, now: number): T {
+  if (!isLive(pin.status) || !hasExpired(pin, now)) return pin;
+
+  const status = lineStatus({ lastReportAt: Date.parse(pin.lastReportAt), endedAt: null }, now);
+  const age = pin.estimateAt === null ? Infinity : now - Date.parse(pin.estimateAt);
+  if (status === 'ended' || age > ROUGH_WINDOW) return { ...pin, ...NO_ESTIMATE, status };
+  if (age > FRESH_WINDOW) return { ...pin, status, rough: true, trend: null };
+  return pin;
+}
+
+/** Responses and socket events can overtake each other; writes raise `version`, the clock `validUntil`. */
+export function isOlderPin(pin: Pin, than: Pin): boolean {
+  if (pin.version !== than.version) return pin.version < than.version;
+  return pin.validUntil !== null && (than.validUntil === null || pin.validUntil < than.validUntil);
+}

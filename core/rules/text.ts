@@ -1,0 +1,17 @@
+const VISIBLE = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\u2800]/u;
+// Control characters other than tabs and line breaks, and halves of a broken surrogate pair.
+const UNSTORABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
+
+/** The form in which users' text is stored and measured. */
+export function cleanText(text: string): string {
+  return text.normalize('NFC').trim();
+}
+
+/** Length in code points, so that a form's counter and the server's limit agree. */
+export function textLength(text: string): number {
+  return Array.from(cleanText(text)).length;
+}
+
+export function isReadable(text: string): boolean {
+  return VISIBLE.test(text) && !UNSTORABLE.test(text);
+}
