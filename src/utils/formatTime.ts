@@ -1,0 +1,42 @@
+import moment from 'moment';
+import { inNewYork } from '../../core/time/newYork';
+import { formatCount } from './formatCount';
+
+function elapsed(
+  since: string | number,
+  now: number,
+): { minutes: number; hours: number; days: number } {
+  const age = moment.duration(Math.max(0, now - new Date(since).getTime()));
+  return {
+    minutes: Math.floor(age.asMinutes()),
+    hours: Math.floor(age.asHours()),
+    days: Math.floor(age.asDays()),
+  };
+}
+
+/** "just now", "4 min ago", "2 h ago", "3 days ago". */
+export function formatAge(since: string | number, now: number): string {
+  const { minutes, hours, days } = elapsed(since, now);
+  if (days > 0) return `${formatCount(days, 'day')} ago`;
+  if (hours > 0) return `${hours} h ago`;
+  return minutes > 0 ? `${minutes} min ago` : 'just now';
+}
+
+/** The same age without abbreviations, for screen readers. */
+export function formatSpokenAge(since: string | number, now: number): string {
+  const { minutes, hours, days } = elapsed(since, now);
+  if (days > 0 || minutes === 0) return formatAge(since, now);
+  return `${hours > 0 ? formatCount(hours, 'hour') : formatCount(minutes, 'minute')} ago`;
+}
+
+/** "45 min", "2 h", "1 h 35 min". */
+export function formatDuration(totalMinutes: number): string {
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "9:05 pm", on New York's clocks. */
+export function formatClock(time: string | number): string {
+  return inNewYork(time).format('h:mm a');
+}
