@@ -7,6 +7,7 @@ const BUNDLED_SETTINGS = [
   'GOOGLE_MAPS_API_KEY',
   'GOOGLE_WEB_CLIENT_ID',
   'GOOGLE_IOS_CLIENT_ID',
+  'APPLE_TEAM_ID',
 ];
 
 /** Adds the untracked `.env` to the environment, whose own values win. */

@@ -6,4 +6,5 @@ export const buildSettings = {
   googleMapsApiKey: (): string | undefined => process.env.GOOGLE_MAPS_API_KEY || undefined,
   googleWebClientId: (): string | undefined => process.env.GOOGLE_WEB_CLIENT_ID || undefined,
   googleIosClientId: (): string | undefined => process.env.GOOGLE_IOS_CLIENT_ID || undefined,
+  appleTeamId: (): string | undefined => process.env.APPLE_TEAM_ID || undefined,
 };

@@ -1,8 +1,9 @@
+import { distanceMeters } from '../../../core/rules/geo';
 import type { Unsubscribe } from '../../types/platform';
 import type { Fix, LocationFailure, LocationSource, Reading } from '../../types/platformLocation';
 
 const MAX_AGE_MS = 60_000;
-const GOOD_ACCURACY_METRES = 100;
+const GOOD_ACCURACY_M = 100;
 
 interface Watcher {
   onFix(fix: Fix): void;
@@ -16,6 +17,12 @@ export interface LocationFeed {
 }
 
 const isFresh = ({ at }: Reading): boolean => Date.now() - at < MAX_AGE_MS;
+
+/** An older fix stays the better one only while the newer one does not show that the user has moved. */
+function beats(older: Fix, newer: Fix): boolean {
+  const agree = distanceMeters(older, newer) <= older.accuracy + newer.accuracy;
+  return agree && isFresh(older) && older.accuracy < newer.accuracy;
+}
 
 /** Shares one stream of positions among any number of watchers, and keeps it open only for them. */
 export function createLocationFeed(source: LocationSource): LocationFeed {
@@ -37,9 +44,9 @@ export function createLocationFeed(source: LocationSource): LocationFeed {
   function receive(reading: Reading, precise: boolean): void {
     // iOS marks an invalid position with a negative accuracy.
     if (!isFresh(reading) || reading.accuracy < 0) return;
-    const signal = reading.accuracy <= GOOD_ACCURACY_METRES ? 'good' : 'weak';
+    const signal = reading.accuracy <= GOOD_ACCURACY_M ? 'good' : 'weak';
     const fix: Fix = { ...reading, quality: precise ? signal : 'approximate' };
-    fixes = [...fixes.filter((older) => isFresh(older) && older.accuracy < fix.accuracy), fix];
+    fixes = [...fixes.filter((older) => beats(older, fix)), fix];
     [...watchers].forEach((watcher) => watcher.onFix(fix));
   }
 

@@ -45,8 +45,13 @@ function createDevice() {
     ...factoryState(),
     events,
     reset() {
-      events.removeAllListeners('position').removeAllListeners('online').removeAllListeners('tap');
+      events.removeAllListeners('position').removeAllListeners('online');
       Object.assign(device, factoryState());
+    },
+    /** Ends the app's process: the next `require` starts from nothing but what was stored. */
+    quitApp() {
+      jest.resetModules();
+      device.deliverTap = undefined;
     },
     setPosition(position: Position | null) {
       device.position = position;
@@ -57,8 +62,12 @@ function createDevice() {
       device.online = online;
       events.emit('online');
     },
+    /** Set by the notifee stand-in of the running app. */
+    deliverTap: undefined as ((notification: Notification) => void) | undefined,
+    /** With no app running, the tap is the one that starts it. */
     tapNotification(notification: Notification) {
-      events.emit('tap', notification);
+      if (device.deliverTap) device.deliverTap(notification);
+      else device.launchNotification = notification;
     },
   };
   return device;

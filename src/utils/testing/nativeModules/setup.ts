@@ -27,3 +27,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@notifee/react-native', () => {
+  require('react-native').NativeModules.NotifeeApiModule = require('./notifee').notifeeNativeModule;
+  return jest.requireActual('@notifee/react-native');
+});
+jest.mock('@invertase/react-native-apple-authentication', () => require('./signInSheets').apple);
+jest.mock('@react-native-google-signin/google-signin', () => require('./signInSheets').google);
