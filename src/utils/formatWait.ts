@@ -16,10 +16,14 @@ export const waitLabels: Record<PinBand, string> = {
   ended: 'Ended',
 };
 
+export function formatLastReport({ lastReportAt }: DatedWait, now: number): string {
+  return `Last report ${formatAge(lastReportAt, now)}`;
+}
+
 /** What stands behind the bullet: "3 reports · 4 min ago", or "Last report 2 h ago". */
 export function formatEvidence(wait: DatedWait & Pick<Pin, 'reportCount'>, now: number): string {
   if (wait.status !== 'active' || wait.estimateAt === null) {
-    return `Last report ${formatAge(wait.lastReportAt, now)}`;
+    return formatLastReport(wait, now);
   }
   return formatFacts(
     wait.rough && 'Rough',

@@ -1,0 +1,74 @@
+import { HOUR, MINUTE, toIso } from '../../core/time/durations';
+import { formatCounter } from './formatCounter';
+import { formatDistance } from './formatDistance';
+import { formatAge, formatClock, formatDuration, formatSpokenAge } from './formatTime';
+import { formatEvidence, formatSpokenLine } from './formatWait';
+
+const now = Date.parse('2027-01-16T02:05:00Z');
+
+test.each([
+  [-5 * MINUTE, 'just now', 'just now'],
+  [MINUTE - 1, 'just now', 'just now'],
+  [MINUTE, '1 min ago', '1 minute ago'],
+  [HOUR - 1, '59 min ago', '59 minutes ago'],
+  [2 * HOUR + 5 * MINUTE, '2 h ago', '2 hours ago'],
+  [49 * HOUR, '2 days ago', '2 days ago'],
+])('an age of %i ms reads "%s"', (age, written, spoken) => {
+  expect([formatAge(now - age, now), formatSpokenAge(now - age, now)]).toEqual([written, spoken]);
+});
+
+test('durations over an hour are split', () => {
+  expect([0, 45, 120, 95].map(formatDuration)).toEqual(['0 min', '45 min', '2 h', '1 h 35 min']);
+});
+
+test("the clock is New York's", () => {
+  expect(formatClock(now)).toBe('9:05 pm');
+});
+
+test.each([
+  [0, '10 ft'],
+  [40, '130 ft'],
+  [300, '980 ft'],
+  [304, '0.2 mi'],
+  [1609, '1 mi'],
+  [3_940_000, '2,448 mi'],
+])('%i m is %s', (meters, text) => {
+  expect(formatDistance(meters)).toBe(text);
+});
+
+test('the counter appears near the limit and counts an emoji once', () => {
+  const counters = ['a', '🥐🥐🥐', 'abcdef'].map((text) => formatCounter(text, { max: 4 }));
+  expect(counters).toEqual([undefined, '1 left', '2 over']);
+});
+
+describe('a line in words', () => {
+  const reportedAt = toIso(now - 4 * MINUTE);
+  const line = {
+    title: 'Croissant drop',
+    status: 'active' as const,
+    estimateMin: 40,
+    rough: false,
+    reportCount: 3,
+    estimateAt: reportedAt,
+    lastReportAt: reportedAt,
+  };
+
+  test.each([
+    [{}, 'medium wait, 40 minutes, updated 4 minutes ago', '3 reports · 4 min ago'],
+    [{ estimateMin: 0 }, 'short wait, 0 minutes, updated 4 minutes ago', '3 reports · 4 min ago'],
+    [
+      { rough: true, reportCount: 1 },
+      'medium wait, roughly 40 minutes, updated 4 minutes ago',
+      'Rough · 1 report · 4 min ago',
+    ],
+    [{ status: 'stale' as const }, 'stale, last report 4 minutes ago', 'Last report 4 min ago'],
+    [
+      { estimateMin: null, estimateAt: null },
+      'no recent reports, last report 4 minutes ago',
+      'Last report 4 min ago',
+    ],
+  ])('%j', (change, spoken, evidence) => {
+    expect(formatSpokenLine({ ...line, ...change }, now)).toBe(`Croissant drop, ${spoken}`);
+    expect(formatEvidence({ ...line, ...change }, now)).toBe(evidence);
+  });
+});
