@@ -1,0 +1,29 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { baseQuery } from './baseQuery';
+import { UNEXPECTED } from './refusal';
+
+/** Each resource adds its endpoints and tags from its own file. */
+export const api = createApi({
+  baseQuery,
+  refetchOnReconnect: true,
+  // A screen that opens shows what is cached and asks again, since waits go out of date quickly.
+  refetchOnMountOrArgChange: true,
+  catchSchemaFailure: () => UNEXPECTED,
+  endpoints: () => ({}),
+});
+
+// eslint-disable-next-line @typescript-eslint/no-explicit-any -- the store's type is not known at this layer
+export type ApiThunk<Result = void> = ThunkAction<Result, any, unknown, UnknownAction>;
+
+/** Fetches again everything that is on screen, and forgets what is not. */
+export const catchUp = (): ApiThunk<Promise<void>> => async (dispatch) => {
+  // A query under way would be skipped, though its answer may predate what was missed.
+  await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  dispatch(api.internalActions.onOnline());
+};
+
+/** For `onQueryStarted`: a failure is the caller's to show, so here it is only "no answer". */
+export function answerOf<Data>(request: Promise<{ data: Data }>): Promise<{ data: Data } | null> {
+  return request.catch(() => null);
+}

@@ -1,0 +1,18 @@
+import { type User, type UserEdit, userSchema } from '../../core/contract/account';
+import { api } from './api';
+
+export const meApi = api.enhanceEndpoints({ addTagTypes: ['Me'] }).injectEndpoints({
+  endpoints: (build) => ({
+    getMe: build.query<User, void>({
+      query: () => '/me',
+      responseSchema: userSchema,
+      providesTags: ['Me'],
+    }),
+    updateMe: build.mutation<User, UserEdit>({
+      query: (body) => ({ url: '/me', method: 'PATCH', body }),
+      responseSchema: userSchema,
+    }),
+  }),
+});
+
+export const { useGetMeQuery, useUpdateMeMutation } = meApi;

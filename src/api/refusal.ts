@@ -1,0 +1,28 @@
+import { ZodError } from 'zod';
+import {
+  type ErrorCode,
+  ERRORS,
+  fieldErrors,
+  invalidFields,
+  Refusal,
+  type RefusalBody,
+} from '../../core/contract/errors';
+
+/** The server's refusal, or the one the app gives when it cannot reach the server. */
+export type ApiRefusal = Omit<RefusalBody, 'code'> & { code: ErrorCode | 'NO_CONNECTION' };
+
+export const NO_CONNECTION: ApiRefusal = { code: 'NO_CONNECTION', message: 'No connection' };
+export const UNEXPECTED: ApiRefusal = { code: 'INTERNAL', message: ERRORS.INTERNAL[1] };
+
+export function isRefusal(value: unknown): value is ApiRefusal {
+  if (typeof value !== 'object' || value === null || value instanceof Error) return false;
+  const { code, message } = value as Partial<ApiRefusal>;
+  return typeof code === 'string' && typeof message === 'string';
+}
+
+/** Makes something to show of a query's error, or of whatever a rule, schema or `unwrap` threw. */
+export function toRefusal(error: unknown): ApiRefusal {
+  if (error instanceof Refusal) return error.body;
+  if (error instanceof ZodError) return invalidFields(fieldErrors(error)).body;
+  return isRefusal(error) ? error : UNEXPECTED;
+}

@@ -1,0 +1,33 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Provider } from 'react-redux';
+import { persistStore } from 'redux-persist';
+import { onForegroundChange } from '../utils/foreground';
+import { services } from './services';
+import { type AppStore, createStore } from './store';
+
+/** Loads the stored state and starts the services, then shows the app. */
+export function StoreProvider({ children }: { children: ReactNode }): ReactElement | null {
+  const [store, setStore] = useState<AppStore | null>(null);
+
+  useEffect(() => {
+    const created = createStore();
+    let stopped = false;
+    let stops: (() => void)[] = [];
+    const persistor = persistStore(created, null, () => {
+      if (stopped) return;
+      stops = services.map((start) => start(created));
+      setStore(created);
+    });
+    // An app in the background can be killed without notice.
+    const stopFlushing = onForegroundChange((foreground) => foreground || persistor.flush());
+    return () => {
+      stopped = true;
+      stopFlushing();
+      stops.forEach((stop) => stop());
+      persistor.pause();
+      void persistor.flush();
+    };
+  }, []);
+
+  return store && <Provider store={store}>{children}</Provider>;
+}

@@ -1,0 +1,20 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { api } from '../api/api';
+import { clockReducer } from './clock';
+import { connectionReducer } from './connection';
+import { pinsReducer } from './pins';
+import { positionReducer } from './position';
+import { preferencesReducer } from './preferences';
+import { serverConfigReducer } from './serverConfig';
+import { sessionReducer } from './session';
+
+export const rootReducer = combineReducers({
+  [api.reducerPath]: api.reducer,
+  clock: clockReducer,
+  connection: connectionReducer,
+  pins: pinsReducer,
+  position: positionReducer,
+  preferences: preferencesReducer,
+  serverConfig: serverConfigReducer,
+  session: sessionReducer,
+});

@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Category } from '../../core/contract/lines';
+import type { Place } from '../../core/contract/places';
+import type { Point } from '../../core/rules/geo';
+
+// React Navigation needs type aliases here: an interface has no implicit index signature.
+export type TabParams = {
+  Map: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParams = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  SignIn: { reason?: string } | undefined;
+  LineDetail: { lineId: string };
+  ReportWait: { lineId: string };
+  /** With neither `place` nor `point`, the form starts from where the user stands. */
+  NewLine: { place?: Place; point?: Point; category?: Category } | undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}
