@@ -50,6 +50,7 @@ export const notifeeNativeModule = {
   getTriggerNotificationIds: async () =>
     device.scheduled.map(({ notification }) => notification.id),
   cancelTriggerNotification: async (id: string) => unschedule(id),
+  cancelAllNotificationsWithIds: async (ids: string[]) => ids.forEach(unschedule),
   async cancelAllNotifications() {
     device.notifications = [];
     device.scheduled = [];
