@@ -1,0 +1,18 @@
+export interface BundledPlace {
+  name: string;
+  address: string;
+  lat: number;
+  lon: number;
+  /** The category that a line here most likely has, or what the place is when it only orients. */
+  kind:
+    | 'food'
+    | 'popup'
+    | 'sample_sale'
+    | 'restroom'
+    | 'attraction'
+    | 'other'
+    | 'station'
+    | 'neighborhood';
+}
+
+export type CrossStreet = [name: string, lat: number, lon: number];
