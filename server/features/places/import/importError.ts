@@ -1,0 +1,2 @@
+/** A file or download that cannot be imported. The message completes "… because". */
+export class ImportError extends Error {}

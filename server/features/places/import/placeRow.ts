@@ -1,0 +1,77 @@
+import { LIMITS } from '../../../../core/contract/limits';
+import type { Place } from '../../../../core/contract/places';
+import { isInsideCity } from '../../../../core/rules/cityLimit';
+import { textLength } from '../../../../core/rules/text';
+import { formatAddress } from './address';
+import type { Role } from './columns';
+import type { TableRow } from './csvTable';
+import { kindOf } from './kinds';
+import { readCoordinates, readPoint } from './position';
+import { tidy, titleCase } from './tidyText';
+
+/** Why a row is left out, in the words of the import's summary. */
+export const SKIP_REASONS = {
+  noName: 'with no name',
+  missing: 'with no position',
+  unreadable: 'with a position that is not in decimal degrees',
+  outside: 'outside the city',
+  closed: 'closed',
+  misaligned: 'with more cells than the header',
+  notUtf8: 'with text that is not UTF-8 (save the file as "CSV UTF-8")',
+} as const;
+
+export type SkipReason = keyof typeof SKIP_REASONS;
+export type NewPlace = Omit<Place, 'id'>;
+
+const CLOSED_STATUS =
+  /\b(?:closed|inactive|out of business|not? ?(?:operational|operating|open|active))(?:\b|_)/i;
+const NOT_OPEN = /^(?:future|false|no|n|0)$/i;
+const YES = /^(?:true|yes|y|1)$/i;
+
+export function placeOf({
+  cells,
+  columns,
+}: Pick<TableRow, 'cells' | 'columns'>): NewPlace | SkipReason {
+  const raw = (role: Role): string => cells[columns.at[role] ?? -1]?.trim() ?? '';
+  const text = (role: Role): string => tidy(raw(role));
+
+  // An unquoted separator has moved the later cells into the wrong columns.
+  if (cells.slice(columns.count).some((cell) => cell.trim())) return 'misaligned';
+
+  let position = readCoordinates(text('lat'), text('lon'));
+  if (typeof position === 'string') {
+    const point = readPoint(text('point'));
+    if (typeof point !== 'string' || columns.at.lat === undefined) position = point;
+  }
+  if (typeof position === 'string') return position;
+  if (!isInsideCity(position)) return 'outside';
+  if (CLOSED_STATUS.test(raw('status')) || NOT_OPEN.test(raw('open')) || YES.test(raw('closed'))) {
+    return 'closed';
+  }
+
+  const name = clip(titleCase(text('name')), LIMITS.placeName.max);
+  if (!name) return 'noName';
+  const street = text('street');
+  const address = formatAddress({
+    houseNumber: street && raw('houseNumber'),
+    street: street || raw('address'),
+    borough: raw('borough'),
+  });
+  const kind = columns.kindOfAll ?? kindOf(name, text('kind'), text('subkind'));
+  if (`${name}${address}${kind}`.includes('\ufffd')) return 'notUtf8';
+  return {
+    name,
+    address: clip(address, LIMITS.address.max),
+    lat: position.lat,
+    lon: position.lon,
+    kind,
+  };
+}
+
+function clip(text: string, max: number): string {
+  if (text.length <= max || textLength(text) <= max) return text;
+  return `${[...text]
+    .slice(0, max - 1)
+    .join('')
+    .trimEnd()}…`;
+}

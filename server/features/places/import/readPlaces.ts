@@ -1,0 +1,93 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Place } from '../../../../core/contract/places';
+import { addressNear } from '../landmarks';
+import { withId } from '../placeId';
+import type { NamedColumns } from './columns';
+import { readTable } from './csvTable';
+import { ImportError } from './importError';
+import { identityOf, SameAddresses, SameNames } from './folding';
+import { placeOf, type SkipReason } from './placeRow';
+
+export interface Reading {
+  /** The places that were not known before. */
+  readonly places: Place[];
+  rows: number;
+  alreadyKnown: number;
+  /** Rows that describe the same place as an earlier row of the file. */
+  repeated: number;
+  readonly skipped: Map<SkipReason, { count: number; firstRow: number }>;
+}
+
+export interface ReadOptions {
+  readonly columns?: NamedColumns;
+  readonly onProgress?: (rows: number, fraction: number) => void;
+}
+
+/** A few milliseconds of work, after which a running server gets its turn. */
+const ROWS_PER_TURN = 250;
+
+/** Reads a whole file and writes nothing, so a file that fails halfway leaves no trace. */
+export async function readPlaces(
+  path: string,
+  existing: readonly Place[],
+  { columns = {}, onProgress }: ReadOptions = {},
+): Promise<Reading> {
+  const known = [new SameNames(), new SameAddresses()];
+  for (const [index, place] of existing.entries()) {
+    const identity = identityOf(place);
+    for (const each of known) each.add(identity);
+    if (index % ROWS_PER_TURN === 0) await nextTurn();
+  }
+
+  // One file that lists "Levain" and "Levain Kitchen" at one address means two places.
+  const added = new SameNames();
+  const reading: Reading = {
+    places: [],
+    rows: 0,
+    alreadyKnown: 0,
+    repeated: 0,
+    skipped: new Map(),
+  };
+  for await (const row of readTable(path, columns)) {
+    const found = placeOf(row);
+    if (typeof found === 'string') {
+      const tally = reading.skipped.get(found) ?? { count: 0, firstRow: row.number };
+      tally.count++;
+      reading.skipped.set(found, tally);
+    } else {
+      const identity = identityOf(found);
+      if (known.some((each) => each.has(identity))) reading.alreadyKnown++;
+      else if (added.has(identity)) reading.repeated++;
+      else {
+        const place = withId({ ...found, address: found.address || addressNear(found) });
+        added.add({ ...identity, place });
+        reading.places.push(place);
+      }
+    }
+    if (++reading.rows % ROWS_PER_TURN === 0) {
+      onProgress?.(reading.rows, row.progress);
+      await nextTurn();
+    }
+  }
+  refuseIfMisread(reading);
+  return reading;
+}
+
+/** When no row is usable and some are garbled, the fault lies with the file, not with its rows. */
+function refuseIfMisread({ places, alreadyKnown, skipped }: Reading): void {
+  if (places.length > 0 || alreadyKnown > 0) return;
+  const misaligned = skipped.get('misaligned');
+  if (misaligned) {
+    throw new ImportError(
+      `its rows have more cells than its header, from row ${misaligned.firstRow} on; ` +
+        'quote values that hold the separator',
+    );
+  }
+  const unreadable = skipped.get('unreadable');
+  if (unreadable) {
+    throw new ImportError(
+      `its positions, from row ${unreadable.firstRow} on, are not decimal degrees ` +
+        'such as 40.7549 and -73.984',
+    );
+  }
+}

@@ -1,0 +1,88 @@
+import type { Place } from '../../../core/contract/places';
+import type { Point } from '../../../core/rules/geo';
+import { bundledPlaces } from '../../data/bundledPlaces';
+import { SearchIndex } from '../search/searchIndex';
+import { addressNear } from './landmarks';
+import { withId } from './placeId';
+
+export interface PlaceSearch {
+  readonly near?: Point | undefined;
+  /** Asked only about places passed to `noteLineAt`. */
+  readonly hasLiveLine?: (placeId: string) => boolean;
+}
+
+interface Listing {
+  readonly place: Place;
+  entry: number;
+  /** Written the first time a search finds the place. */
+  json: string | undefined;
+}
+
+export const RESULT_LIMIT = 10;
+
+/** Every place that search can find: the bundled ones and those imported. Dropped pins stay out. */
+export class PlaceDirectory {
+  private readonly listings = new Map<string, Listing>();
+  private readonly index = new SearchIndex<Listing>();
+  /** Lines can be heard of before their place has been loaded. */
+  private readonly idsWithLines = new Set<string>();
+  readonly bundledCount: number;
+
+  constructor() {
+    this.add(bundledPlaces.map(withId));
+    this.bundledCount = this.size;
+  }
+
+  get size(): number {
+    return this.listings.size;
+  }
+
+  all(): Place[] {
+    return Array.from(this.listings.values(), ({ place }) => place);
+  }
+
+  /** Places that are already known are left as they are. */
+  add(places: Iterable<Place>): void {
+    for (const place of places) {
+      if (this.listings.has(place.id)) continue;
+      const listing: Listing = { place, entry: 0, json: undefined };
+      listing.entry = this.index.add(listing, place);
+      this.listings.set(place.id, listing);
+      if (this.idsWithLines.has(place.id)) this.index.watch(listing.entry);
+    }
+  }
+
+  get(id: string): Place | undefined {
+    return this.listings.get(id)?.place;
+  }
+
+  addressNear(point: Point): string {
+    return addressNear(point);
+  }
+
+  /** Says that a place has, or has had, a line. */
+  noteLineAt(placeId: string): void {
+    this.idsWithLines.add(placeId);
+    const listing = this.listings.get(placeId);
+    if (listing) this.index.watch(listing.entry);
+  }
+
+  search(query: string, options: PlaceSearch = {}): Place[] {
+    return this.find(query, options).map(({ place }) => place);
+  }
+
+  /** The same results as a JSON array, at a fraction of the cost of serialising them. */
+  searchAsJson(query: string, options: PlaceSearch = {}): string {
+    return `[${this.find(query, options).map(jsonOf).join()}]`;
+  }
+
+  private find(query: string, { near, hasLiveLine }: PlaceSearch): Listing[] {
+    const leads = hasLiveLine && (({ place }: Listing) => hasLiveLine(place.id));
+    return this.index.search(query, { limit: RESULT_LIMIT, near, leads });
+  }
+}
+
+function jsonOf(listing: Listing): string {
+  const { id, name, address, lat, lon, kind } = listing.place;
+  return (listing.json ??= JSON.stringify({ id, name, address, lat, lon, kind }));
+}

@@ -1,0 +1,39 @@
+import type { Point } from '../../../core/rules/geo';
+import { IntList } from './intList';
+
+/**
+ * An entry is a run of integers in one table, and is known by where it starts. These are the
+ * offsets of its fields. The ids of its words follow: the name's, the kind's, then the address's.
+ */
+export const Field = {
+  north: 0,
+  east: 1,
+  watched: 2,
+  number: 3,
+  kindAt: 4,
+  addressAt: 5,
+  end: 6,
+  words: 7,
+} as const;
+
+/** A degree of longitude, in degrees of latitude, at New York. */
+const LON_SCALE = 0.758;
+
+/** Flat coordinates in steps of 11 cm, good enough to say which of two places is nearer. */
+export function flatten({ lat, lon }: Point): [north: number, east: number] {
+  return [Math.round(lat * 1e6), Math.round(lon * LON_SCALE * 1e6)];
+}
+
+export class EntryTable extends IntList {
+  /** Returns the new entry. */
+  append(number: number, point: Point, name: number[], kind: number[], address: number[]): number {
+    const entry = this.length;
+    const kindAt = entry + Field.words + name.length;
+    const addressAt = kindAt + kind.length;
+    const fields = [0, number, kindAt, addressAt, addressAt + address.length];
+    for (const part of [flatten(point), fields, name, kind, address]) {
+      for (const value of part) this.push(value);
+    }
+    return entry;
+  }
+}

@@ -1,0 +1,195 @@
+import type { Point } from '../../../core/rules/geo';
+import { EntryTable, Field, flatten } from './entryTable';
+import { Fit, fitOf, leadingFit, type MarkedQuery } from './fit';
+import { IntList } from './intList';
+import { respacings, withoutPadding } from './rewordings';
+import { Shortlist } from './shortlist';
+import { spellingsOf } from './synonyms';
+import { BEGUN, MAX_TERMS, Vocabulary } from './vocabulary';
+import { isNumber, singular, wordsOf } from './words';
+
+export interface Searchable extends Point {
+  readonly name: string;
+  readonly kind: string;
+  readonly address: string;
+}
+
+export interface SearchOptions<Item> {
+  readonly limit: number;
+  /** Among equal matches the nearest comes first; without a position, the shortest name. */
+  readonly near?: Point | undefined;
+  readonly accepts?: (item: Item) => boolean;
+  /** Asked about the entries passed to `watch`. */
+  readonly leads?: ((item: Item) => boolean) | undefined;
+}
+
+/** One way to read a query. */
+interface Reading {
+  readonly terms: readonly string[];
+  readonly forgiveSlips?: boolean;
+  readonly penalty?: number;
+}
+
+const MAX_RESPACINGS = 8;
+
+/** Forgiving search by name, kind and address, in memory. Entries can be added at any time. */
+export class SearchIndex<Item> {
+  private readonly items: Item[] = [];
+  private readonly table = new EntryTable();
+  private readonly vocabulary = new Vocabulary();
+  /** By word id: the entries with the word in their name, those with it elsewhere, and how many. */
+  private readonly inNames: (number[] | undefined)[] = [];
+  private readonly inDetails: (number[] | undefined)[] = [];
+  private readonly frequencies = new IntList();
+  private readonly kinds = new Map<string, number[]>();
+  private readonly kindPhrases = new Set<string>();
+
+  get size(): number {
+    return this.items.length;
+  }
+
+  /** Returns the new entry, for `watch`. */
+  add(item: Item, text: Searchable): number {
+    const name = this.idsOf(text.name);
+    const kind = this.kinds.get(text.kind) ?? this.addKind(text.kind);
+    // "Chick-fil-A" and "J.G. Melon" are also typed without their marks.
+    const compounds = text.name.match(/\p{L}+(?:[-.]\p{L}+)+/gu)?.join(' ') ?? '';
+    const address = this.idsOf(`${text.address} ${compounds.replace(/[-.]/g, '')}`);
+    const entry = this.table.append(this.items.length, text, name, kind, address);
+    this.items.push(item);
+
+    const words = name.concat(kind, address);
+    words.forEach((id, at) => {
+      if (words.indexOf(id) < at) return;
+      const lists = at < name.length ? this.inNames : this.inDetails;
+      if (lists[id]) lists[id].push(entry);
+      else lists[id] = [entry];
+      (this.frequencies.values[id] as number)++;
+    });
+    return entry;
+  }
+
+  /** Says that an entry may lead. Asking only about these keeps short queries quick. */
+  watch(entry: number): void {
+    this.table.values[entry + Field.watched] = 1;
+  }
+
+  search(query: string, options: SearchOptions<Item>): Item[] {
+    const terms = wordsOf(query).slice(0, MAX_TERMS);
+    const shortlist = new Shortlist(options.limit);
+    const read = (reading: Reading): void => this.collect(reading, options, shortlist);
+
+    read({ terms });
+    // Looser readings cost more, so they wait until the query as typed begins no name.
+    if (shortlist.bestFit > Fit.startOfName) {
+      const essential = withoutPadding(terms);
+      const isPadded = essential.length < terms.length;
+      if (isPadded) read({ terms: essential });
+      if (shortlist.worstFit > Fit.details) {
+        read({ terms, forgiveSlips: true });
+        if (isPadded) read({ terms: essential, forgiveSlips: true });
+        const respaced = respacings(terms, (word) => this.vocabulary.has(word));
+        for (const each of respaced.slice(0, MAX_RESPACINGS)) {
+          read({ terms: each.slice(0, MAX_TERMS), penalty: Fit.slip });
+        }
+      }
+      // "levain cookies": the last word may describe the place rather than name it.
+      if (shortlist.bestFit === Fit.none) read({ terms: essential.slice(0, -1) });
+    }
+    return shortlist.entries.map((entry) => this.itemOf(entry));
+  }
+
+  /** Offers the shortlist every entry that holds the reading's rarest term. */
+  private collect(reading: Reading, options: SearchOptions<Item>, shortlist: Shortlist): void {
+    const { terms, forgiveSlips = false, penalty = 0 } = reading;
+    if (terms.length === 0) return;
+    const rarest = this.rarestOf(this.vocabulary.mark(terms, forgiveSlips));
+    const table = this.table.values;
+    const query: MarkedQuery = {
+      table,
+      marks: this.vocabulary.marks,
+      termCount: terms.length,
+      namesKind: spellingsOf(terms.join(' ')).some((each) => this.kindPhrases.has(singular(each))),
+      mayBeAddress: terms.length > 1 && isNumber(terms[0] as string),
+    };
+    const { near, accepts, leads } = options;
+    const [north, east] = near ? flatten(near) : [0, 0];
+
+    /** Most entries are too far to enter even with the best fit they could have, and go unread. */
+    const consider = (entries: readonly number[], bestFit: number): void => {
+      const bestLeadingFit = leadingFit(bestFit);
+      for (const entry of entries) {
+        const tieBreak = near
+          ? ((table[entry + Field.north] as number) - north) ** 2 +
+            ((table[entry + Field.east] as number) - east) ** 2
+          : (table[entry + Field.kindAt] as number) - entry;
+        const mayLead = leads !== undefined && table[entry + Field.watched] === 1;
+        if (!shortlist.admits(mayLead ? bestLeadingFit : bestFit, tieBreak)) continue;
+
+        let fit = fitOf(entry, query) + penalty;
+        if (fit === Fit.none) continue;
+        if (mayLead && shortlist.admits(leadingFit(fit), tieBreak) && leads(this.itemOf(entry))) {
+          fit = leadingFit(fit);
+        }
+        if (shortlist.admits(fit, tieBreak) && (!accepts || accepts(this.itemOf(entry)))) {
+          shortlist.offer(entry, fit, tieBreak);
+        }
+      }
+    };
+
+    const bestUnfinished = bestUnfinishedFit(query);
+    for (const id of rarest) {
+      const isOnlyBegun = query.marks[id] === 1 << BEGUN;
+      const entries = this.inNames[id];
+      if (entries) consider(entries, isOnlyBegun ? bestUnfinished : Fit.exactName);
+    }
+    const bestDetail = bestDetailFit(query);
+    if (shortlist.worstFit < leadingFit(bestDetail)) return;
+    for (const id of rarest) {
+      const entries = this.inDetails[id];
+      if (entries) consider(entries, bestDetail);
+    }
+  }
+
+  private rarestOf(idsByTerm: readonly number[][]): number[] {
+    const frequencies = this.frequencies.values;
+    const counts = idsByTerm.map((ids) =>
+      ids.reduce((count, id) => count + (frequencies[id] as number), 0),
+    );
+    return idsByTerm[counts.indexOf(Math.min(...counts))] as number[];
+  }
+
+  private itemOf(entry: number): Item {
+    return this.items[this.table.values[entry + Field.number] as number] as Item;
+  }
+
+  /** A kind may list several things: "bagels, pretzels". */
+  private addKind(kind: string): number[] {
+    for (const phrase of kind.split(',')) this.kindPhrases.add(singular(wordsOf(phrase).join(' ')));
+    const ids = this.idsOf(kind);
+    this.kinds.set(kind, ids);
+    return ids;
+  }
+
+  private idsOf(text: string): number[] {
+    return wordsOf(text).map((word) => {
+      const id = this.vocabulary.idOf(word);
+      if (id === this.frequencies.length) {
+        this.frequencies.push(0);
+        this.inNames.push(undefined);
+        this.inDetails.push(undefined);
+      }
+      return id;
+    });
+  }
+}
+
+function bestUnfinishedFit({ namesKind, termCount }: MarkedQuery): number {
+  if (namesKind) return Fit.kind;
+  return termCount > 1 ? Fit.allOfName : Fit.startOfName;
+}
+
+function bestDetailFit({ namesKind, mayBeAddress }: MarkedQuery): number {
+  if (namesKind) return Fit.kind;
+  return mayBeAddress ? Fit.houseAndStreet : Fit.startOfAddress;
+}

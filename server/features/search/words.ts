@@ -1,0 +1,56 @@
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd' };
+
+/** Words that people add or leave out without meaning another place. */
+export const FILLER_WORDS: ReadonlySet<string> = new Set(['the', 'and', 'of', 'at', 'on', 'in']);
+
+/**
+ * Splits text into the words it is compared by: no case, accents or apostrophes, "&" as "and",
+ * "42nd" as "42", and a Queens house number ("136-21") as one word.
+ */
+export function wordsOf(text: string): string[] {
+  let plain = text.toLowerCase();
+  if (/[^ -~]/.test(plain)) {
+    plain = plain
+      .replace(/[‘’ʼ´]/g, '')
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/\p{M}/gu, '')
+      .replace(/[ßæœøłđ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+  }
+  if (/[^a-z ]/.test(plain)) {
+    plain = plain
+      .replace(/['`]/g, '')
+      .replace(/[&+]/g, ' and ')
+      .replace(/(\d)(?:-(?=\d)|(?:st|nd|rd|th)\b)/g, '$1');
+  }
+  return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Also drops a possessive "s". Short words such as "bus" keep theirs. */
+export function singular(word: string): string {
+  return word.length > 3 && word.endsWith('s') ? word.slice(0, -1) : word;
+}
+
+export function isNumber(word: string): boolean {
+  return /^\d+$/.test(word);
+}
+
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/** Every spelling one slip away: a letter dropped, added, replaced or swapped with the next. */
+export function oneSlipFrom(word: string): string[] {
+  const spellings: string[] = [];
+  for (let at = 0; at <= word.length; at++) {
+    const before = word.slice(0, at);
+    const rest = word.slice(at);
+    const after = rest.slice(1);
+    if (rest) spellings.push(before + after);
+    if (after) spellings.push(before + after.charAt(0) + rest.charAt(0) + after.slice(1));
+    for (const letter of ALPHABET) {
+      spellings.push(before + letter + rest);
+      if (rest) spellings.push(before + letter + after);
+    }
+  }
+  return spellings;
+}
