@@ -22,11 +22,18 @@ interface Props {
   /** Null until the user has chosen. */
   value: number | null;
   onChange: (minutes: number) => void;
+  /** Stands under the dial while there is no value. */
+  placeholder?: string;
   error?: string | null;
 }
 
 /** Chooses a wait with one thumb and no keyboard. */
-export function WaitPicker({ value, onChange, error }: Props): ReactElement {
+export function WaitPicker({
+  value,
+  onChange,
+  placeholder = 'Choose a wait',
+  error,
+}: Props): ReactElement {
   const styles = useStyles();
   const stepBy = (minutes: number): void =>
     onChange(Math.min(MAX, Math.max(0, (value ?? 0) + minutes)));
@@ -57,7 +64,7 @@ export function WaitPicker({ value, onChange, error }: Props): ReactElement {
           <View style={styles.meaning}>
             {value !== null && <BandMark band={waitBand(value)} size={14} />}
             <Text variant="label" color="muted">
-              {value === null ? 'Choose a wait' : describe(value)}
+              {value === null ? placeholder : describe(value)}
             </Text>
           </View>
         </View>

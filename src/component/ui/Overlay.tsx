@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { makeStyles } from '../theme/makeStyles';
 
@@ -21,6 +21,17 @@ export function Overlay({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  // The native stack has made the route modal already, and iOS can't present Sign-in over a second one.
+  const needsNoModal = asScreen && Platform.OS !== 'web';
+  useEffect(() => {
+    if (!needsNoModal || !visible) return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [needsNoModal, visible, onClose]);
+
   const content = (
     <View style={styles.fill} onAccessibilityEscape={onClose}>
       <View
@@ -34,8 +45,7 @@ export function Overlay({
       </KeyboardAvoidingView>
     </View>
   );
-  // The native stack has made the route modal already, and iOS can't present Sign-in over a second one.
-  if (asScreen && Platform.OS !== 'web') return content;
+  if (needsNoModal) return content;
   return (
     <Modal
       transparent

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
 import { column, radius, space } from '../theme/tokens';
+import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Rise } from './Rise';
@@ -15,6 +16,8 @@ interface Props {
   onClose: () => void;
   /** True when the sheet is itself a route; pass the route's focus as `visible`. */
   asScreen?: boolean;
+  /** Something has been typed, so closing asks first. */
+  dirty?: boolean;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
   children: ReactNode;
@@ -26,13 +29,20 @@ export function Sheet({
   visible = true,
   onClose,
   asScreen,
+  dirty = false,
   footer,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  const close = (): void => (dirty ? setAsking(true) : onClose());
+  const discard = (): void => {
+    setAsking(false);
+    onClose();
+  };
   return (
-    <Overlay visible={visible} label={title} onClose={onClose} asScreen={asScreen}>
+    <Overlay visible={visible} label={title} onClose={close} asScreen={asScreen}>
       <View style={[styles.dock, { paddingTop: top + space.lg }]}>
         <Rise style={[styles.sheet, { paddingBottom: Math.max(bottom, space.lg) }]}>
           <View style={styles.header}>
@@ -46,7 +56,7 @@ export function Sheet({
                 </Text>
               )}
             </View>
-            <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+            <IconButton icon="close" label="Close" color="muted" onPress={close} />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -58,6 +68,16 @@ export function Sheet({
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </Rise>
       </View>
+      {asking && (
+        <Dialog
+          destructive
+          title="Discard what you typed?"
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={discard}
+          onCancel={() => setAsking(false)}
+        />
+      )}
     </Overlay>
   );
 }

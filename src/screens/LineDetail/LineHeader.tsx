@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import type { Line, Pin } from '../../../core/contract/lines';
+import { categories } from '../../component/line/categories';
+import { SignBand } from '../../component/ui/SignBand';
+import { formatFacts } from '../../utils/formatFacts';
+
+const statusLabels: Record<Pin['status'], string> = {
+  active: 'Active',
+  stale: 'Stale',
+  ended: 'Ended',
+  hidden: 'Hidden',
+};
+
+interface Props {
+  pin: Pin | undefined;
+  line: Line | undefined;
+  onBack: () => void;
+}
+
+/** What the line is for, and where. */
+export function LineHeader({ pin, line, onBack }: Props): ReactElement {
+  if (!pin) return <SignBand title="Line" onBack={onBack} />;
+  return (
+    <SignBand
+      overline={formatFacts(categories[pin.category].label, statusLabels[pin.status])}
+      title={pin.title}
+      subtitle={formatFacts(pin.placeName, line?.place.address)}
+      onBack={onBack}
+    />
+  );
+}

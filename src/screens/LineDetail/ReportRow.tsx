@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Report } from '../../../core/contract/reports';
+import { waitBand } from '../../../core/rules/waitBand';
+import { BandMark } from '../../component/line/BandMark';
+import { space } from '../../component/theme/tokens';
+import { ListRow } from '../../component/ui/ListRow';
+import { Text } from '../../component/ui/Text';
+import { formatCount } from '../../utils/formatCount';
+import { formatFacts } from '../../utils/formatFacts';
+import { formatAge } from '../../utils/formatTime';
+
+interface Props {
+  report: Report;
+  now: number;
+  last: boolean;
+}
+
+export function ReportRow({ report, now, last }: Props): ReactElement {
+  const { peopleCount, note } = report;
+  const waitMin = report.ended ? null : report.waitMin;
+  return (
+    <ListRow
+      testID="report"
+      leading={<BandMark band={waitMin === null ? 'ended' : waitBand(waitMin)} size={20} />}
+      title={formatFacts(
+        waitMin === null ? 'Line ended' : `${waitMin} min`,
+        peopleCount !== null && formatCount(peopleCount, 'person', 'people'),
+      )}
+      detail={formatFacts(
+        report.mine ? 'You' : report.authorName,
+        formatAge(report.createdAt, now),
+      )}
+      last={last}
+    >
+      {!!note && <Text style={styles.note}>{note}</Text>}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ note: { marginTop: space.xs } });

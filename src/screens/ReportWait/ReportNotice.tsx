@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { ERRORS } from '../../../core/contract/errors';
+import type { Line } from '../../../core/contract/lines';
+import { cooldownMessage } from '../../../core/rules/reporting';
+import type { ApiRefusal } from '../../api/refusal';
+import { Banner } from '../../component/ui/Banner';
+
+interface Props {
+  line: Line | undefined;
+  refusal: ApiRefusal | null;
+  now: number;
+}
+
+/** Why the last try was refused, or else what is worth knowing before the first. */
+export function ReportNotice({ line, refusal, now }: Props): ReactElement | null {
+  if (line?.nextReportAt && Date.parse(line.nextReportAt) > now) {
+    // The ticking clock can trail a fresh answer, which would add a minute.
+    const message = cooldownMessage(
+      Date.parse(line.nextReportAt),
+      Math.max(now, Date.parse(line.now)),
+    );
+    return <Banner tone={refusal ? 'danger' : 'info'} icon="time-outline" message={message} />;
+  }
+  // A faulty field and a distant user are each explained in their own place.
+  if (refusal && !refusal.fields && refusal.code !== 'TOO_FAR') {
+    return <Banner tone="danger" message={refusal.message} />;
+  }
+  if (!line?.needsRestart) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="refresh"
+      message={ERRORS.LINE_CLOSED[1]}
+      detail="Starting it again keeps its history and counts as one of today's new lines."
+    />
+  );
+}

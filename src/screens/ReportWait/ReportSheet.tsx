@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react';
+import type { Line, Pin } from '../../../core/contract/lines';
+import { distanceMeters } from '../../../core/rules/geo';
+import { WaitPicker } from '../../component/line/WaitPicker';
+import { Button } from '../../component/ui/Button';
+import { Sheet } from '../../component/ui/Sheet';
+import { usePosition } from '../../store/position';
+import { formatDistance } from '../../utils/formatDistance';
+import { formatFacts } from '../../utils/formatFacts';
+import { haptics } from '../../utils/platform/haptics';
+import { NotNear } from '../shared/NotNear';
+import { draftFor, type ReportDraft } from './draft';
+import { ReportExtras } from './ReportExtras';
+import { ReportNotice } from './ReportNotice';
+import { useSendReport } from './useSendReport';
+
+interface Props {
+  pin: Pin;
+  /** Arrives after the pin, and not at all offline. */
+  line: Line | undefined;
+  now: number;
+  visible: boolean;
+  onClose: () => void;
+  onSent: () => void;
+}
+
+export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props): ReactElement {
+  const [draft, setDraft] = useState(() => draftFor(pin));
+  const { send, busy, refusal, clearRefusal } = useSendReport(pin, onSent);
+  const position = usePosition();
+  const restart = !!line?.needsRestart || refusal?.code === 'LINE_CLOSED';
+  const errors = refusal?.fields ?? {};
+
+  function change(part: Partial<ReportDraft>): void {
+    clearRefusal();
+    setDraft((current) => ({ ...current, ...part }));
+  }
+
+  function choose(waitMin: number): void {
+    haptics.selection();
+    change({ waitMin, ended: false });
+  }
+
+  const distance = position && `${formatDistance(distanceMeters(position, pin))} away`;
+  return (
+    <Sheet
+      asScreen
+      visible={visible}
+      title="How long if you join now?"
+      subtitle={formatFacts(pin.title, distance)}
+      dirty={draft.note !== '' || draft.people !== ''}
+      onClose={onClose}
+      footer={
+        <>
+          <NotNear target={pin} />
+          {!busy && <ReportNotice line={line} refusal={refusal} now={now} />}
+          <Button
+            label={submitLabel(draft, restart)}
+            busy={busy}
+            onPress={() => send(draft, restart)}
+          />
+        </>
+      }
+    >
+      <ReportExtras
+        draft={draft}
+        errors={errors}
+        canEnd={pin.status !== 'ended'}
+        onChange={change}
+      />
+      <WaitPicker
+        value={draft.ended ? null : draft.waitMin}
+        placeholder={draft.ended ? 'The line is gone' : undefined}
+        error={errors.waitMin}
+        onChange={choose}
+      />
+    </Sheet>
+  );
+}
+
+function submitLabel({ waitMin, ended }: ReportDraft, restart: boolean): string {
+  if (ended) return 'Report line ended';
+  if (restart) return 'Start this line again';
+  return waitMin === null ? 'Report wait' : `Report ${waitMin} min`;
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { CODE_DIGITS, emailSchema } from '../../../core/contract/account';
+import { useRequestCodeMutation } from '../../api/auth';
+import { Button } from '../../component/ui/Button';
+import { Field } from '../../component/ui/Field';
+import { Screen } from '../../component/ui/Screen';
+import { useServerConfig } from '../../store/serverConfig';
+import { Prompt } from './Prompt';
+import { useAttempt } from '../shared/useAttempt';
+
+interface Props {
+  header: ReactNode;
+  /** What the user was doing, such as "Sign in to report a wait". */
+  reason?: string;
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ header, reason, initialEmail, onCodeSent }: Props): ReactElement {
+  const [typed, setTyped] = useState(initialEmail);
+  const [requestCode] = useRequestCodeMutation();
+  const { attempt, busy, refusal, clearRefusal } = useAttempt();
+  const isDemo = useServerConfig()?.demo;
+
+  const send = (): Promise<void> =>
+    attempt(async () => {
+      const email = emailSchema.parse(typed);
+      await requestCode({ email }).unwrap();
+      onCodeSent(email);
+    });
+
+  return (
+    <Screen header={header} footer={<Button label="Send code" busy={busy} onPress={send} />}>
+      <Prompt
+        title={reason ?? 'Welcome'}
+        text={`No password. We e-mail you a ${CODE_DIGITS}-digit code, and make your account if you're new.`}
+      />
+      <Field
+        autoFocus
+        label="E-mail"
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        value={typed}
+        hint={
+          isDemo
+            ? 'Any address works in the demo. Nothing is sent.'
+            : 'Other users never see your address.'
+        }
+        error={refusal?.message}
+        onChangeText={(text) => {
+          clearRefusal();
+          setTyped(text);
+        }}
+        onSubmitEditing={send}
+      />
+      {refusal?.code === 'RATE_LIMITED' && (
+        <Button
+          variant="link"
+          label="I already have a code"
+          onPress={() => onCodeSent(emailSchema.parse(typed))}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { ApiRefusal } from '../../api/refusal';
+import { EmptyState } from '../../component/ui/EmptyState';
+import { LoadFailed } from '../../component/ui/LoadFailed';
+import { Skeleton } from '../../component/ui/Skeleton';
+
+interface Props {
+  refusal: ApiRefusal | null;
+  /** The skeleton's blocks. */
+  heights: readonly number[];
+  onRetry: () => void;
+}
+
+/** Stands in for a line that is loading, failed to load, or is gone. */
+export function LinePlaceholder({ refusal, heights, onRetry }: Props): ReactElement {
+  if (!refusal) return <Skeleton heights={heights} />;
+  // VALIDATION means a link whose id was cut short or mistyped.
+  if (refusal.code === 'NOT_FOUND' || refusal.code === 'VALIDATION') {
+    return (
+      <EmptyState
+        message="No longer available"
+        detail="This line was removed, or the link is wrong."
+      />
+    );
+  }
+  return <LoadFailed message={refusal.message} onRetry={() => onRetry()} />;
+}
