@@ -24,4 +24,15 @@ function assertReleaseSettings({ SERVER_URL = '' }) {
   }
 }
 
-module.exports = { BUNDLED_SETTINGS, loadSettings, assertReleaseSettings };
+function xcodeSettings({ APPLE_TEAM_ID, GOOGLE_IOS_CLIENT_ID }) {
+  return Object.entries({
+    DEVELOPMENT_TEAM: APPLE_TEAM_ID,
+    // Google returns to the app through its client id, reversed.
+    GOOGLE_URL_SCHEME: GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.'),
+  })
+    .filter(([, value]) => value)
+    .map(([name, value]) => `${name} = ${value}\n`)
+    .join('');
+}
+
+module.exports = { BUNDLED_SETTINGS, loadSettings, assertReleaseSettings, xcodeSettings };

@@ -1,0 +1,11 @@
+<!-- Drawn by scripts/native/drawIcons.mts. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="24dp" android:height="24dp"
+  android:viewportWidth="64" android:viewportHeight="64">
+  <group android:translateX="0" android:translateY="0">
+    <path android:fillColor="#FFFFFF" android:pathData="M5.5 19h53v3h-53z" />
+    <path android:fillColor="#3DD6A0" android:pathData="M5.5 37a8 8 0 1 0 16 0a8 8 0 1 0 -16 0z" />
+    <path android:fillColor="#FFC53D" android:pathData="M27.5 29h9a3.5 3.5 0 0 1 3.5 3.5v9a3.5 3.5 0 0 1 -3.5 3.5h-9a3.5 3.5 0 0 1 -3.5 -3.5v-9a3.5 3.5 0 0 1 3.5 -3.5z" />
+    <path android:fillColor="#D92D35" android:pathData="M47.2 29h6.6l4.7 4.7v6.6l-4.7 4.7h-6.6l-4.7 -4.7v-6.6z" />
+  </group>
+</vector>
