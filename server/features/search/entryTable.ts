@@ -9,11 +9,13 @@ export const Field = {
   north: 0,
   east: 1,
   watched: 2,
-  number: 3,
-  kindAt: 4,
-  addressAt: 5,
-  end: 6,
-  words: 7,
+  /** How many words of the name are not filler. */
+  weight: 3,
+  number: 4,
+  kindAt: 5,
+  addressAt: 6,
+  end: 7,
+  words: 8,
 } as const;
 
 /** A degree of longitude, in degrees of latitude, at New York. */
@@ -26,11 +28,16 @@ export function flatten({ lat, lon }: Point): [north: number, east: number] {
 
 export class EntryTable extends IntList {
   /** Returns the new entry. */
-  append(number: number, point: Point, name: number[], kind: number[], address: number[]): number {
+  append(
+    number: number,
+    point: Point,
+    { name, kind, address }: Record<'name' | 'kind' | 'address', number[]>,
+    weight: number,
+  ): number {
     const entry = this.length;
     const kindAt = entry + Field.words + name.length;
     const addressAt = kindAt + kind.length;
-    const fields = [0, number, kindAt, addressAt, addressAt + address.length];
+    const fields = [0, weight, number, kindAt, addressAt, addressAt + address.length];
     for (const part of [flatten(point), fields, name, kind, address]) {
       for (const value of part) this.push(value);
     }

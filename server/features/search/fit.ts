@@ -38,7 +38,10 @@ export function fitOf(entry: number, query: MarkedQuery): number {
   const addressAt = table[entry + Field.addressAt] as number;
   const end = table[entry + Field.end] as number;
   const allTerms = (1 << termCount) - 1;
-  const wholeInName = marksBetween(query, nameAt, kindAt) & allTerms;
+  const inName = marksBetween(query, nameAt, kindAt);
+  const anywhere = inName | marksBetween(query, kindAt, end);
+  if (!holdsAll(anywhere | ((anywhere >> SLIPPED) & allTerms), allTerms)) return Fit.none;
+  const wholeInName = inName & allTerms;
 
   let open = allTerms;
   let slips = 0;

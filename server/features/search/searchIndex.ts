@@ -1,11 +1,12 @@
 import type { Point } from '../../../core/rules/geo';
 import { EntryTable, Field, flatten } from './entryTable';
-import { Fit, fitOf, leadingFit, type MarkedQuery } from './fit';
+import { Fit, leadingFit, type MarkedQuery } from './fit';
 import { IntList } from './intList';
 import { respacings, withoutPadding } from './rewordings';
+import { type Ranking, scan } from './scan';
 import { Shortlist } from './shortlist';
 import { spellingsOf } from './synonyms';
-import { BEGUN, MAX_TERMS, Vocabulary } from './vocabulary';
+import { MAX_TERMS, Vocabulary } from './vocabulary';
 import { isNumber, singular, wordsOf } from './words';
 
 export interface Searchable extends Point {
@@ -55,7 +56,8 @@ export class SearchIndex<Item> {
     // "Chick-fil-A" and "J.G. Melon" are also typed without their marks.
     const compounds = text.name.match(/\p{L}+(?:[-.]\p{L}+)+/gu)?.join(' ') ?? '';
     const address = this.idsOf(`${text.address} ${compounds.replace(/[-.]/g, '')}`);
-    const entry = this.table.append(this.items.length, text, name, kind, address);
+    const weight = name.filter((id) => !this.vocabulary.isFiller(id)).length;
+    const entry = this.table.append(this.items.length, text, { name, kind, address }, weight);
     this.items.push(item);
 
     const words = name.concat(kind, address);
@@ -104,51 +106,28 @@ export class SearchIndex<Item> {
     const { terms, forgiveSlips = false, penalty = 0 } = reading;
     if (terms.length === 0) return;
     const rarest = this.rarestOf(this.vocabulary.mark(terms, forgiveSlips));
-    const table = this.table.values;
     const query: MarkedQuery = {
-      table,
+      table: this.table.values,
       marks: this.vocabulary.marks,
       termCount: terms.length,
       namesKind: spellingsOf(terms.join(' ')).some((each) => this.kindPhrases.has(singular(each))),
       mayBeAddress: terms.length > 1 && isNumber(terms[0] as string),
     };
     const { near, accepts, leads } = options;
-    const [north, east] = near ? flatten(near) : [0, 0];
-
-    /** Most entries are too far to enter even with the best fit they could have, and go unread. */
-    const consider = (entries: readonly number[], bestFit: number): void => {
-      const bestLeadingFit = leadingFit(bestFit);
-      for (const entry of entries) {
-        const tieBreak = near
-          ? ((table[entry + Field.north] as number) - north) ** 2 +
-            ((table[entry + Field.east] as number) - east) ** 2
-          : (table[entry + Field.kindAt] as number) - entry;
-        const mayLead = leads !== undefined && table[entry + Field.watched] === 1;
-        if (!shortlist.admits(mayLead ? bestLeadingFit : bestFit, tieBreak)) continue;
-
-        let fit = fitOf(entry, query) + penalty;
-        if (fit === Fit.none) continue;
-        if (mayLead && shortlist.admits(leadingFit(fit), tieBreak) && leads(this.itemOf(entry))) {
-          fit = leadingFit(fit);
-        }
-        if (shortlist.admits(fit, tieBreak) && (!accepts || accepts(this.itemOf(entry)))) {
-          shortlist.offer(entry, fit, tieBreak);
-        }
-      }
+    const ranking: Ranking = {
+      query,
+      penalty,
+      shortlist,
+      near: near && flatten(near),
+      accepts: accepts && ((entry) => accepts(this.itemOf(entry))),
+      leads: leads && ((entry) => leads(this.itemOf(entry))),
     };
 
-    const bestUnfinished = bestUnfinishedFit(query);
-    for (const id of rarest) {
-      const isOnlyBegun = query.marks[id] === 1 << BEGUN;
-      const entries = this.inNames[id];
-      if (entries) consider(entries, isOnlyBegun ? bestUnfinished : Fit.exactName);
-    }
-    const bestDetail = bestDetailFit(query);
-    if (shortlist.worstFit < leadingFit(bestDetail)) return;
-    for (const id of rarest) {
-      const entries = this.inDetails[id];
-      if (entries) consider(entries, bestDetail);
-    }
+    const bestInName = query.namesKind ? Fit.kind : Fit.startOfName;
+    scan(rarest, this.inNames, bestInName, ranking);
+    const bestInDetails = bestDetailFit(query);
+    if (shortlist.worstFit < leadingFit(bestInDetails)) return;
+    scan(rarest, this.inDetails, bestInDetails, ranking);
   }
 
   private rarestOf(idsByTerm: readonly number[][]): number[] {
@@ -182,11 +161,6 @@ export class SearchIndex<Item> {
       return id;
     });
   }
-}
-
-function bestUnfinishedFit({ namesKind, termCount }: MarkedQuery): number {
-  if (namesKind) return Fit.kind;
-  return termCount > 1 ? Fit.allOfName : Fit.startOfName;
 }
 
 function bestDetailFit({ namesKind, mayBeAddress }: MarkedQuery): number {

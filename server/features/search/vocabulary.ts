@@ -42,6 +42,10 @@ export class Vocabulary {
     return id;
   }
 
+  isFiller(id: number): boolean {
+    return ((this.marks[id] as number) & FILLER_BIT) !== 0;
+  }
+
   has(word: string): boolean {
     return this.ids.has(word);
   }

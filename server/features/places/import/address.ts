@@ -1,4 +1,5 @@
-import { tidy, titleCase } from './tidyText';
+import { wordsOf } from '../../search/words';
+import { plainNumber, tidy, titleCase } from './tidyText';
 
 export interface AddressParts {
   readonly houseNumber: string;
@@ -31,8 +32,8 @@ export function formatAddress(parts: AddressParts): string {
   let street = titleCase(lines.filter(Boolean).join(', '));
   if (!street) return '';
 
-  const borough = BOROUGHS.get(tidy(parts.borough).toLowerCase());
-  let houseNumber = titleCase(tidy(parts.houseNumber.replace(/\.0+$/, '')));
+  const borough = BOROUGHS.get(wordsOf(plainNumber(parts.borough)).join(' '));
+  let houseNumber = titleCase(tidy(plainNumber(parts.houseNumber)));
   street = street.replace(NUMBERED_STREET, ordinal);
   if (borough === 'Queens') houseNumber = houseNumber.replace(/^(\d{2,3})(\d\d)$/, '$1-$2');
 

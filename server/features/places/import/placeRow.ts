@@ -7,7 +7,7 @@ import type { Role } from './columns';
 import type { TableRow } from './csvTable';
 import { kindOf } from './kinds';
 import { readCoordinates, readPoint } from './position';
-import { tidy, titleCase } from './tidyText';
+import { plainNumber, tidy, titleCase } from './tidyText';
 
 /** Why a row is left out, in the words of the import's summary. */
 export const SKIP_REASONS = {
@@ -57,7 +57,8 @@ export function placeOf({
     street: street || raw('address'),
     borough: raw('borough'),
   });
-  const kind = columns.kindOfAll ?? kindOf(name, text('kind'), text('subkind'));
+  const kind =
+    columns.kindOfAll ?? kindOf(name, plainNumber(text('kind')), plainNumber(text('subkind')));
   if (`${name}${address}${kind}`.includes('\ufffd')) return 'notUtf8';
   return {
     name,

@@ -23,6 +23,13 @@ export function tidy(text: string): string {
   return PLACEHOLDER.test(line) ? '' : line;
 }
 
+/** Undoes what a spreadsheet does to a house number or code: "1,007" and "1007.0" are "1007". */
+export function plainNumber(text: string): string {
+  const [, thousands = '', units] =
+    /^(?:(\d{1,2})[,.\s](?=\d{3}))?(\d+)(?:[.,]0+)?$/.exec(text) ?? [];
+  return units ? thousands + units : text;
+}
+
 /** Gives upper-case text the capitals of a sign. Text with its own capitals is left alone. */
 export function titleCase(text: string): string {
   if (/\p{Ll}/u.test(text)) return text;

@@ -1,0 +1,56 @@
+import { Field } from './entryTable';
+import { Fit, fitOf, leadingFit, type MarkedQuery } from './fit';
+import type { Shortlist } from './shortlist';
+
+export interface Ranking {
+  readonly query: MarkedQuery;
+  readonly penalty: number;
+  readonly shortlist: Shortlist;
+  readonly near: readonly [north: number, east: number] | undefined;
+  readonly accepts: ((entry: number) => boolean) | undefined;
+  readonly leads: ((entry: number) => boolean) | undefined;
+}
+
+/**
+ * Offers the shortlist the entries listed under some words: the inner loop of search. `bestFit` is
+ * the best that an entry can do when its name has more words than the query. Once the shortlist is
+ * full, most entries are too far away to enter even with that fit, and their words go unread.
+ */
+export function scan(
+  wordIds: readonly number[],
+  entriesByWord: readonly (readonly number[] | undefined)[],
+  bestFit: number,
+  ranking: Ranking,
+): void {
+  const { query, shortlist, near, leads } = ranking;
+  const { table, termCount } = query;
+  const [north, east] = near ?? [0, 0];
+  const bestLeadingFit = leadingFit(bestFit);
+
+  for (const id of wordIds) {
+    const entries = entriesByWord[id];
+    if (!entries) continue;
+    for (let at = 0; at < entries.length; at++) {
+      const entry = entries[at] as number;
+      const weight = table[entry + Field.weight] as number;
+      const northward = (table[entry + Field.north] as number) - north;
+      const eastward = (table[entry + Field.east] as number) - east;
+      const tieBreak = near ? northward * northward + eastward * eastward : weight;
+      const mayLead = leads !== undefined && table[entry + Field.watched] === 1;
+      if (weight <= termCount || shortlist.admits(mayLead ? bestLeadingFit : bestFit, tieBreak)) {
+        judge(entry, tieBreak, mayLead, ranking);
+      }
+    }
+  }
+}
+
+function judge(entry: number, tieBreak: number, mayLead: boolean, ranking: Ranking): void {
+  const { query, penalty, shortlist, accepts, leads } = ranking;
+  let fit = fitOf(entry, query) + penalty;
+  if (fit === Fit.none) return;
+  if (mayLead && shortlist.admits(leadingFit(fit), tieBreak) && leads?.(entry))
+    fit = leadingFit(fit);
+  if (shortlist.admits(fit, tieBreak) && (!accepts || accepts(entry))) {
+    shortlist.offer(entry, fit, tieBreak);
+  }
+}
