@@ -1,7 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { themes } from '../src/component/theme/theme';
 import { workletsPlugin } from './workletsPlugin.mjs';
 
 /** A `.web` twin wins over the phone's file. */
@@ -20,8 +19,8 @@ const offline = VitePWA({
   manifest: {
     name: 'NYC Line Tracker',
     short_name: 'Lines',
-    theme_color: themes.light.colors.sign,
-    background_color: themes.light.colors.bg,
+    theme_color: '#14161A',
+    background_color: '#14161A',
     icons: [
       { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
       { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },
@@ -36,5 +35,10 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin()] } },
-  build: { outDir: '../dist/web', emptyOutDir: true, chunkSizeWarningLimit: 2500 },
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2500,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../theme/tokens';
-import { Button } from '../ui/Button';
+import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
 import { LineRow, type LineRowProps } from './LineRow';
 
@@ -15,22 +15,12 @@ export function LineCard({ onDetails, onReport, trailing = null, ...row }: Props
   return (
     <Card floating testID="line-card" style={styles.card}>
       <LineRow last bulletSize={56} trailing={trailing} onPress={onDetails} {...row} />
-      <View style={styles.buttons}>
-        <Button
-          compact
-          variant="secondary"
-          label="Details"
-          onPress={onDetails}
-          style={styles.button}
-        />
-        <Button compact label="Report wait" onPress={onReport} style={styles.button} />
-      </View>
+      <ButtonPair
+        secondary={{ label: 'Details', onPress: onDetails }}
+        main={{ label: 'Report wait', onPress: onReport }}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingTop: space.xs },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { paddingTop: space.xs } });

@@ -38,10 +38,10 @@ export function unbrokenRuns(points: readonly TrendPoint[]): TrendPoint[][] {
 export function summarizeTrend(points: readonly TrendPoint[], now: number): string {
   const latest = points.at(-1);
   if (!latest) return `No waits reported in the last ${TREND_HOURS} hours.`;
-  const last = `${latest.waitMin} min, ${formatAge(latest.at, now)}`;
-  if (points.length === 1) return `One report so far: ${last}.`;
+  if (points.length === 1)
+    return `One report so far: ${latest.waitMin} min, ${formatAge(latest.at, now)}.`;
   const waits = points.map(({ waitMin }) => waitMin);
   const [low, high] = [Math.min(...waits), Math.max(...waits)];
   if (low === high) return `Steady at ${low} min.`;
-  return `Between ${low} and ${high} min. The latest was ${last}.`;
+  return `Between ${low} and ${high} min, most recently ${latest.waitMin}.`;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '../theme/tokens';
-import { Button } from './Button';
+import { ButtonPair } from './ButtonPair';
 import { Card } from './Card';
 import { FieldError } from './FieldError';
 import { Overlay } from './Overlay';
@@ -44,20 +44,14 @@ export function Dialog({
           {!!message && <Text color="muted">{message}</Text>}
           <FieldError message={error} />
           <View style={styles.buttons}>
-            <Button
-              compact
-              variant="secondary"
-              label={cancelLabel}
-              onPress={onCancel}
-              style={styles.button}
-            />
-            <Button
-              compact
-              variant={destructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              busy={busy}
-              onPress={onConfirm}
-              style={styles.button}
+            <ButtonPair
+              secondary={{ label: cancelLabel, onPress: onCancel }}
+              main={{
+                label: confirmLabel,
+                variant: destructive ? 'danger' : 'primary',
+                busy,
+                onPress: onConfirm,
+              }}
             />
           </View>
         </Card>
@@ -82,6 +76,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     borderRadius: radius.sheet,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.md },
-  button: { flexGrow: 1 },
+  buttons: { marginTop: space.md },
 });

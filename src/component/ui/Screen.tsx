@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { column, space } from '../theme/tokens';
+import { FormScroll } from './FormScroll';
 
 interface Props {
   /** A SignBand, and any banner that should stay under it. */
@@ -46,9 +47,8 @@ export function Screen({
       >
         {header}
         {scroll ? (
-          <ScrollView
+          <FormScroll
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.grow, sides, !footer && { paddingBottom: homeBar }]}
             refreshControl={
               onRefresh && (
@@ -61,7 +61,7 @@ export function Screen({
             }
           >
             <View style={styles.content}>{children}</View>
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[styles.fill, column, sides]}>{children}</View>
         )}

@@ -1,9 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
 import { column, radius, space } from '../theme/tokens';
-import { Dialog } from './Dialog';
+import { Banner } from './Banner';
+import { ButtonPair } from './ButtonPair';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Rise } from './Rise';
@@ -58,26 +60,22 @@ export function Sheet({
             </View>
             <IconButton icon="close" label="Close" color="muted" onPress={close} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          <FormScroll style={styles.scroller}>
+            <View style={styles.content}>{children}</View>
+          </FormScroll>
+          {asking && dirty ? (
+            <View style={styles.footer}>
+              <Banner tone="danger" message="Discard what you typed?" />
+              <ButtonPair
+                secondary={{ label: 'Keep editing', onPress: () => setAsking(false) }}
+                main={{ label: 'Discard', variant: 'danger', onPress: discard }}
+              />
+            </View>
+          ) : (
+            !!footer && <View style={styles.footer}>{footer}</View>
+          )}
         </Rise>
       </View>
-      {asking && (
-        <Dialog
-          destructive
-          title="Discard what you typed?"
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={discard}
-          onCancel={() => setAsking(false)}
-        />
-      )}
     </Overlay>
   );
 }
@@ -99,6 +97,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   words: { flex: 1, paddingTop: space.md },
   scroller: { flexGrow: 0 },
-  content: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.md },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm },
+  content: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.md },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.sm },
 }));

@@ -25,7 +25,7 @@ export function CorrectionNotice({ line, now }: { line: Line; now: number }): Re
           tone="info"
           icon="checkmark-circle"
           message={`You reported ${own.waitMin} min`}
-          action={{ label: 'Correct', onPress: () => setCorrecting(own) }}
+          action={{ label: 'Change', onPress: () => setCorrecting(own) }}
         />
       )}
       {correcting && <CorrectionSheet report={correcting} onClose={() => setCorrecting(null)} />}

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Report } from '../../../core/contract/reports';
 import { waitBand } from '../../../core/rules/waitBand';
 import { BandMark } from '../../component/line/BandMark';
-import { space } from '../../component/theme/tokens';
 import { ListRow } from '../../component/ui/ListRow';
 import { Text } from '../../component/ui/Text';
 import { formatCount } from '../../utils/formatCount';
@@ -27,15 +25,12 @@ export function ReportRow({ report, now, last }: Props): ReactElement {
         waitMin === null ? 'Line ended' : `${waitMin} min`,
         peopleCount !== null && formatCount(peopleCount, 'person', 'people'),
       )}
-      detail={formatFacts(
-        report.mine ? 'You' : report.authorName,
-        formatAge(report.createdAt, now),
-      )}
       last={last}
     >
-      {!!note && <Text style={styles.note}>{note}</Text>}
+      {!!note && <Text selectable>{note}</Text>}
+      <Text variant="meta" color="muted">
+        {formatFacts(report.mine ? 'You' : report.authorName, formatAge(report.createdAt, now))}
+      </Text>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ note: { marginTop: space.xs } });

@@ -9,7 +9,7 @@ export const intro = [
   {
     Picture: PinsPicture,
     title: "What's that line for?",
-    text: 'Bakeries, pop-ups, sample sales, restrooms. See every line New Yorkers are reporting, live on the map.',
+    text: 'Bakeries, pop-ups, sample sales, restrooms. See the lines around you, live on the map.',
   },
   {
     Picture: LegendPicture,

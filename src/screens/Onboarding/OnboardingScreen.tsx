@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../../component/theme/makeStyles';
-import { radius, size, space } from '../../component/theme/tokens';
+import { radius, space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
@@ -14,7 +14,7 @@ export function OnboardingScreen(): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const pager = useRef<ScrollView>(null);
-  const width = Math.min(useWindowDimensions().width, size.content);
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [page, setPage] = useState(0);
   const isLast = page === intro.length - 1;
 
@@ -45,6 +45,7 @@ export function OnboardingScreen(): ReactElement {
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
       >
         {intro.map((card, index) => (

@@ -5,14 +5,14 @@ import { Card } from '../../component/ui/Card';
 import { Text } from '../../component/ui/Text';
 
 export function Counts({ counts }: Pick<User, 'counts'>): ReactElement {
-  const figures = { Reports: counts.reports, Lines: counts.lines, Reviews: counts.reviews };
+  const figures = { report: counts.reports, line: counts.lines, review: counts.reviews };
   return (
     <Card style={styles.card}>
       {Object.entries(figures).map(([name, count]) => (
-        <View key={name} accessible testID={`count-${name.toLowerCase()}`} style={styles.figure}>
+        <View key={name} accessible testID={`count-${name}`} style={styles.figure}>
           <Text variant="title">{count.toLocaleString('en-US')}</Text>
           <Text variant="meta" color="muted">
-            {name}
+            {count === 1 ? name : `${name}s`}
           </Text>
         </View>
       ))}
