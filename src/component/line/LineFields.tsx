@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '../../../core/contract/limits';
 import type { Category } from '../../../core/contract/lines';
@@ -19,10 +19,12 @@ interface Props {
   value: LineWords;
   errors?: Record<string, string>;
   onChange: (change: Partial<LineWords>) => void;
+  /** More required fields, drawn ahead of the optional description. */
+  children?: ReactNode;
 }
 
 /** The fields that say what a line is for. */
-export function LineFields({ value, errors = {}, onChange }: Props): ReactElement {
+export function LineFields({ value, errors = {}, onChange, children }: Props): ReactElement {
   return (
     <>
       <Field
@@ -44,6 +46,7 @@ export function LineFields({ value, errors = {}, onChange }: Props): ReactElemen
         />
         <FieldError message={errors.category} />
       </View>
+      {children}
       <Field
         multiline
         label="Description (optional)"
