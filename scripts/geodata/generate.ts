@@ -2,10 +2,16 @@
 import { writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import type { Feature } from 'geojson';
 import { readBoroughs } from './boroughs';
+import { readDrawn } from './drawn';
+import { label } from './features';
+import { landFeatures, parkNames, readParks } from './land';
 import { crossStreetRows, neighborhoodPlaces, stationPlaces } from './places';
+import { toXY } from './plane';
 import { fetchSources } from './sources';
-import { readBusStops, readStations } from './transit';
+import { streetFeatures } from './streets';
+import { readBusPaths, readBusStops, readStations } from './transit';
 
 /** One row a line, so that a regenerated file has a readable diff. */
 const rows = (items: unknown[]): string =>
@@ -15,6 +21,9 @@ function write(path: string, text: string): void {
   writeFileSync(path, `${text}\n`);
   console.log(`${path}: ${Math.round(text.length / 1000)} kB`);
 }
+
+const writeLayer = (name: string, features: Feature[]): void =>
+  write(`web/basemap/${name}.geojson`, `{"type":"FeatureCollection","features":${rows(features)}}`);
 
 const sources = fetchSources(resolve(process.argv[2] ?? join(tmpdir(), 'nyc-geodata')));
 const boroughs = readBoroughs(sources);
@@ -26,3 +35,28 @@ const corners = crossStreetRows(stops);
 write('server/data/stations.generated.json', rows(stationPlaces(stations, boroughs)));
 write('server/data/neighborhoods.generated.json', rows(neighborhoods));
 write('server/data/crossStreets.generated.json', rows(corners));
+
+const parks = readParks(sources);
+const streets = streetFeatures({ busPaths: readBusPaths(sources), stops, boroughs, parks });
+const streetsFile = sources.scratchFile('streets', {
+  type: 'FeatureCollection',
+  features: streets.lines,
+});
+
+writeLayer('land', landFeatures(sources, boroughs, parks));
+writeLayer(
+  'streets',
+  sources.reshape(streetsFile, '-simplify dp interval=1.5m -dissolve kind').features,
+);
+writeLayer('labels', [
+  ...readDrawn('names'),
+  ...parkNames(sources),
+  // Where two names collide the earlier one is drawn, and the best known are listed last.
+  ...[...neighborhoods]
+    .reverse()
+    .map(({ name, lat, lon }) => label('neighborhood-name', toXY([lon, lat]), { name })),
+  ...stations.map(({ name, trains, position }) =>
+    label('station', toXY(position), { name, trains: trains.join(' ') }),
+  ),
+  ...streets.names,
+]);

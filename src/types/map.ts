@@ -1,25 +1,23 @@
 import type { Ref } from 'react';
-
-export interface MapPoint {
-  lat: number;
-  lon: number;
-}
-
-export type MapBounds = [west: number, south: number, east: number, north: number];
+import type { Pin } from '../../core/contract/lines';
+import type { Bbox, Point } from '../../core/rules/geo';
 
 /** The part of a line's pin that the map draws. */
-export interface MapLine extends MapPoint {
-  id: string;
-  title: string;
-  status: 'active' | 'stale' | 'ended' | 'hidden';
-  estimateMin: number | null;
-  rough: boolean;
-  lastReportAt: string;
-  estimateAt: string | null;
-}
+export type MapLine = Pick<
+  Pin,
+  | 'id'
+  | 'title'
+  | 'lat'
+  | 'lon'
+  | 'status'
+  | 'estimateMin'
+  | 'rough'
+  | 'lastReportAt'
+  | 'estimateAt'
+>;
 
 /** An event with a line expected now, drawn as a dashed pin. */
-export interface MapForecast extends MapPoint {
+export interface MapForecast extends Point {
   id: string;
   title: string;
 }
@@ -37,8 +35,8 @@ export interface MapInsets {
 
 export interface MapViewport {
   /** Everything drawn, including what lies under the insets. */
-  bbox: MapBounds;
-  center: MapPoint;
+  bbox: Bbox;
+  center: Point;
   zoom: number;
 }
 
@@ -46,7 +44,7 @@ export type MapUnavailableReason = 'no-webgl' | 'no-maps-key' | 'load-failed';
 
 export interface MapHandle {
   /** Centres a point between the insets. Zoom: 10 is the city, 14 a neighbourhood, 17 a block. */
-  moveTo(point: MapPoint, zoom?: number): void;
+  moveTo(point: Point, zoom?: number): void;
   zoomBy(levels: number): void;
 }
 
@@ -54,7 +52,7 @@ export interface MapHandle {
 export interface MapCanvasProps {
   ref?: Ref<MapHandle>;
   /** Read once; move the map afterwards through the handle. */
-  initialCenter: MapPoint;
+  initialCenter: Point;
   initialZoom?: number;
   /** Already aged to `now` by the caller. */
   lines?: readonly MapLine[];
@@ -63,9 +61,9 @@ export interface MapCanvasProps {
   now?: number;
   /** Drawn larger, never merged into a cluster, and kept clear of the insets. */
   selectedId?: string | null;
-  userPosition?: MapPoint | null;
+  userPosition?: Point | null;
   /** A place being chosen, drawn as a pointer. */
-  droppedPin?: MapPoint | null;
+  droppedPin?: Point | null;
   insets?: MapInsets;
   /** A MapLibre style that replaces the browser's bundled base map. Phones ignore it. */
   styleUrl?: string | null;
@@ -74,8 +72,8 @@ export interface MapCanvasProps {
   onPinPress?(target: MapTarget): void;
   /** A cluster that zooming cannot split: list its members. Other clusters zoom by themselves. */
   onStackPress?(targets: MapTarget[]): void;
-  onMapPress?(point: MapPoint): void;
-  onMapLongPress?(point: MapPoint): void;
+  onMapPress?(point: Point): void;
+  onMapLongPress?(point: Point): void;
   /** No map can be drawn here: show the list instead. */
   onUnavailable?(reason: MapUnavailableReason): void;
 }

@@ -1,0 +1,108 @@
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import type { Bbox, Point } from '../../../core/rules/geo';
+import type {
+  MapCanvasProps,
+  MapForecast,
+  MapHandle,
+  MapLine,
+  MapTarget,
+  MapViewport,
+} from '../../types/map';
+import { clusterPins, type PinCluster } from '../../utils/clusterPins';
+import { formatCount } from '../../utils/formatCount';
+import { formatSpokenLine } from '../../utils/formatWait';
+import type { Marker } from './marker';
+
+type Item = (MapLine & { kind: 'line' }) | (MapForecast & { kind: 'forecast' });
+
+/** Markers are drawn this share of a screen beyond each edge, so a pan finds them in place. */
+const OVERSCAN = 0.3;
+
+interface Markers {
+  markers: Marker[];
+  selected: (Point & MapTarget) | undefined;
+  /** Keeps its identity, so it never re-renders a marker. */
+  pressMarker(id: string): void;
+}
+
+/** What to draw for a viewport and what pressing it does, on either map. */
+export function useMarkers(
+  props: MapCanvasProps,
+  viewport: MapViewport | null,
+  camera: MapHandle,
+): Markers {
+  const { lines, forecasts, selectedId, userPosition, droppedPin, now = Date.now() } = props;
+
+  const { selected, inView } = useMemo(() => {
+    const items: Item[] = [
+      ...(lines ?? []).map((line) => ({ ...line, kind: 'line' as const })),
+      ...(forecasts ?? []).map((forecast) => ({ ...forecast, kind: 'forecast' as const })),
+    ];
+    return {
+      selected: items.find(({ id }) => id === selectedId),
+      inView: clusterPins(items.filter(({ id }) => id !== selectedId)),
+    };
+  }, [lines, forecasts, selectedId]);
+
+  const { singles, clusters } = useMemo(
+    () =>
+      viewport ? inView(overscanned(viewport.bbox), viewport.zoom) : { singles: [], clusters: [] },
+    [inView, viewport],
+  );
+  // A fixed order keeps a pin's focus, and its native view, when it is selected.
+  const pins = [...singles, ...(selected ? [selected] : [])].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+  function press(pressedId: string): void {
+    const pin = pins.find(({ id }) => id === pressedId);
+    const cluster = clusters.find(({ id }) => id === pressedId);
+    if (pin) props.onPinPress?.(targetOf(pin));
+    else if (cluster?.splitsAt) camera.moveTo(cluster, cluster.splitsAt);
+    else if (cluster) props.onStackPress?.(cluster.members.map(targetOf));
+  }
+  const latestPress = useRef(press);
+  useLayoutEffect(() => {
+    latestPress.current = press;
+  });
+  const pressMarker = useCallback((id: string) => latestPress.current(id), []);
+
+  const markers = [
+    ...pins.map((pin) => pinMarker(pin, pin === selected, now)),
+    ...clusters.map(clusterMarker),
+  ];
+  if (userPosition)
+    markers.push(plainMarker('user', 'user-position', 'Your position', userPosition));
+  if (droppedPin) markers.push(plainMarker('dropped', 'dropped-pin', 'Chosen spot', droppedPin));
+  return { markers, selected, pressMarker };
+}
+
+const targetOf = ({ kind, id }: Item): MapTarget => ({ kind, id });
+
+function overscanned([west, south, east, north]: Bbox): Bbox {
+  const [lonMargin, latMargin] = [(east - west) * OVERSCAN, (north - south) * OVERSCAN];
+  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
+}
+
+function pinMarker(item: Item, selected: boolean, now: number): Marker {
+  const { id, lat, lon } = item;
+  const pin = { id, lat, lon, selected, testID: `pin-${id}` };
+  if (item.kind === 'forecast') {
+    return { ...pin, kind: 'forecast', label: `${item.title}, line expected, no reports yet` };
+  }
+  const { status, estimateMin, rough } = item;
+  return { ...pin, kind: 'line', label: formatSpokenLine(item, now), status, estimateMin, rough };
+}
+
+function clusterMarker({ id, lat, lon, members, splitsAt }: PinCluster<Item>): Marker {
+  const count = members.length;
+  const label = `${formatCount(count, 'line')}, ${splitsAt ? 'zoom in' : 'show list'}`;
+  return { kind: 'cluster', id, lat, lon, count, label, testID: 'cluster' };
+}
+
+function plainMarker(
+  kind: 'user' | 'dropped',
+  id: string,
+  label: string,
+  { lat, lon }: Point,
+): Marker {
+  return { kind, id, lat, lon, label, testID: id };
+}
