@@ -96,7 +96,7 @@ export class BrowserMap implements MapHandle {
 
   /** Pans no further than it takes to bring a point clear of the edges and the insets. */
   reveal(point: Point): void {
-    if (this.map.isEasing()) return void this.map.once('moveend', () => this.reveal(point));
+    if (this.map.isMoving()) return void this.map.once('moveend', () => this.reveal(point));
     const { x, y } = this.map.project(point);
     const { clientWidth: width, clientHeight: height } = this.container;
     const beyond = (at: number, from: number, to: number): number =>
