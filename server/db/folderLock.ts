@@ -1,0 +1,76 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
+import { connect, createServer, type Socket } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { errorCode, OperatorError } from '../operatorError';
+
+const LOCK_NAME = /^lock-\w+\.sock$/;
+
+export class FolderInUse extends OperatorError {}
+
+export interface FolderLock {
+  /** Lets other processes talk to the holder, through `connectToHolder`. */
+  accept(onConnection: (socket: Socket) => void): void;
+  release(): Promise<void>;
+}
+
+/**
+ * Two engines on one folder destroy it. The lock is a listening socket, which the system frees
+ * however the process ends and which no pause can lose. Each starter listens under its own name
+ * before it looks for others, so of two that start together at least one sees the other.
+ */
+export function lockFolder(folder: string): Promise<FolderLock> {
+  return viaShortPath(folder, async (shortPath) => {
+    const name = `lock-${randomBytes(6).toString('hex')}.sock`;
+    let onConnection = (socket: Socket): void => void socket.destroy();
+    const server = createServer((socket) =>
+      onConnection(socket.on('error', () => socket.destroy())),
+    );
+    await once(server.listen(join(shortPath, name)), 'listening');
+
+    const release = async (): Promise<void> => {
+      server.close();
+      await rm(join(folder, name), { force: true });
+    };
+    const holder = await findHolder(shortPath, name);
+    if (holder) {
+      holder.destroy();
+      await release();
+      throw new FolderInUse(`Another process is using the data folder ${folder}.`);
+    }
+    return { accept: (listener) => void (onConnection = listener), release };
+  });
+}
+
+/** A connection to the process that holds the folder, or null if none does. */
+export function connectToHolder(folder: string): Promise<Socket | null> {
+  return viaShortPath(folder, findHolder);
+}
+
+async function findHolder(folder: string, ownName?: string): Promise<Socket | null> {
+  for (const name of await readdir(folder)) {
+    if (!LOCK_NAME.test(name) || name === ownName) continue;
+    const socket = connect(join(folder, name));
+    try {
+      await once(socket, 'connect');
+      return socket;
+    } catch (error) {
+      if (errorCode(error) !== 'ECONNREFUSED' && errorCode(error) !== 'ENOENT') throw error;
+      await rm(join(folder, name), { force: true });
+    }
+  }
+  return null;
+}
+
+/** A socket's address holds about 100 bytes, fewer than a folder's path may need. */
+async function viaShortPath<T>(folder: string, use: (shortPath: string) => Promise<T>): Promise<T> {
+  const scratch = await mkdtemp(join(tmpdir(), 'nlt-'));
+  try {
+    await symlink(folder, join(scratch, 'd'));
+    return await use(join(scratch, 'd'));
+  } finally {
+    await rm(scratch, { recursive: true });
+  }
+}

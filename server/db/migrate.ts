@@ -1,0 +1,16 @@
+import { Migrator, type Migration } from 'kysely';
+import { OperatorError } from '../operatorError';
+import * as initial from './migrations/0001-initial';
+import type { Db } from './tables';
+
+/** Imported by name so that the bundle holds them. A released migration is never edited. */
+export const MIGRATIONS: Record<string, Migration> = { '0001-initial': initial };
+
+/** Safe to run from several instances at once: Kysely holds an advisory lock. */
+export async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+  const reason = error instanceof Error ? error.message : String(error);
+  throw new OperatorError(`The database could not be brought up to date: ${reason}.`);
+}

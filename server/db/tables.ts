@@ -1,0 +1,244 @@
+import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
+import type { EventType } from '../../core/contract/events';
+import type { Category } from '../../core/contract/lines';
+import type { FlagReason } from '../../core/contract/moderation';
+import type { NotificationKind } from '../../core/contract/notifications';
+import type { Place } from '../../core/contract/places';
+import type { Destination, TargetType } from '../../core/contract/targets';
+import type { Wait } from '../../core/rules/estimate';
+import type { Point } from '../../core/rules/geo';
+import type { ReviewTally } from '../../core/rules/reviewTally';
+
+// Every time is milliseconds since the epoch, as in `core/`.
+
+/** Read as a value, written as its JSON text. */
+type Json<T> = ColumnType<T, string, string>;
+
+interface Users {
+  id: string;
+  email: string | null;
+  displayName: string;
+  role: Generated<'user' | 'moderator'>;
+  suspended: Generated<boolean>;
+  notifySaved: Generated<boolean>;
+  notifyReplies: Generated<boolean>;
+  notifyNearby: Generated<boolean>;
+  homeArea: ColumnType<Point | null, never, string | null>;
+  createdAt: number;
+}
+
+interface Sessions {
+  tokenHash: string;
+  userId: string;
+  lastUsedAt: number;
+}
+
+interface SignInCodes {
+  seq: Generated<number>;
+  email: string;
+  salt: string;
+  codeHash: string;
+  tries: Generated<number>;
+  createdAt: number;
+}
+
+/** One row for each accepted create. It outlives what it made, so deleting refunds no quota. */
+interface Receipts {
+  id: string;
+  userId: string;
+  kind: 'line' | 'event' | 'message' | 'review';
+  fingerprint: string;
+  createdAt: number;
+}
+
+interface Places extends Place {
+  source: 'import' | 'pin';
+  providerPlaceId: string | null;
+}
+
+interface Lines {
+  id: string;
+  /** A copy, so that no later import can move or rename a line. */
+  place: Json<Place>;
+  title: string;
+  description: string | null;
+  category: Category;
+  createdBy: string | null;
+  createdAt: number;
+  lastReportAt: number;
+  endedAt: number | null;
+  /** All that the estimate can depend on, so a pin never needs the reports table. */
+  recentWaits: Json<Wait[]>;
+  ratingCount: Generated<number>;
+  starTotal: Generated<number>;
+  worthItCount: Generated<number>;
+  hidden: Generated<boolean>;
+  deleted: Generated<boolean>;
+  mergedInto: string | null;
+  /** Who made the latest change, and so needs no alert about it. */
+  changedBy: string | null;
+  version: Generated<number>;
+}
+
+interface Reports {
+  id: string;
+  seq: Generated<number>;
+  lineId: string;
+  userId: string | null;
+  waitMin: number | null;
+  peopleCount: number | null;
+  ended: boolean;
+  reopened: boolean;
+  note: string | null;
+  lat: number | null;
+  lon: number | null;
+  hidden: Generated<boolean>;
+  createdAt: number;
+}
+
+interface Reviews {
+  id: string;
+  lineId: string;
+  userId: string;
+  stars: number;
+  worthIt: boolean;
+  actualWaitMin: number;
+  text: string | null;
+  hidden: Generated<boolean>;
+  createdAt: number;
+  editedAt: number | null;
+}
+
+interface ReviewTallies {
+  lineId: string;
+  tally: Json<ReviewTally>;
+}
+
+interface Saves extends Destination {
+  userId: string;
+  note: string | null;
+  muted: Generated<boolean>;
+  alertUnderMin: number | null;
+  /** The estimate when the line was saved or last alerted on. */
+  baselineMin: number | null;
+  createdAt: number;
+}
+
+/** The state of a saved line that its savers have been alerted up to. */
+interface LineAlerts {
+  lineId: string;
+  version: number;
+  estimateMin: number | null;
+  ended: boolean;
+}
+
+interface Notifications {
+  id: Generated<string>;
+  seq: Generated<number>;
+  /** Shared by those stored together, so other instances can find them. */
+  batchId: string;
+  userId: string;
+  kind: NotificationKind;
+  targetId: string;
+  title: string;
+  text: string;
+  /** The estimate that a wait alert quotes. */
+  waitMin: number | null;
+  /** The message that a mention is in. */
+  messageId: string | null;
+  read: Generated<boolean>;
+  createdAt: number;
+}
+
+interface Messages {
+  id: string;
+  seq: Generated<number>;
+  lineId: string;
+  userId: string | null;
+  text: string;
+  hidden: Generated<boolean>;
+  createdAt: number;
+  editedAt: number | null;
+}
+
+interface Events {
+  id: string;
+  place: Json<Place>;
+  title: string;
+  type: EventType;
+  description: string | null;
+  expectedLine: boolean;
+  startAt: number;
+  endAt: number;
+  /** Its savers have been told that it is live. */
+  announcedLive: Generated<boolean>;
+  hidden: Generated<boolean>;
+  createdBy: string | null;
+  createdAt: number;
+}
+
+interface Itineraries {
+  id: string;
+  userId: string;
+  name: string;
+  date: string;
+  version: number;
+}
+
+interface Stops extends Destination {
+  itineraryId: string;
+  position: number;
+  plannedAt: number | null;
+  /** When the user checked in; null if they have not. */
+  checkedInAt: number | null;
+}
+
+interface Flags {
+  targetType: TargetType;
+  targetId: string;
+  userId: string;
+  reason: FlagReason;
+  createdAt: number;
+  resolvedAt: number | null;
+}
+
+/** Items with pending flags, and items that a moderator hid. */
+interface ModerationCases {
+  targetType: TargetType;
+  targetId: string;
+  state: 'pending' | 'hidden';
+  flagCount: number;
+  openedAt: number;
+}
+
+interface Blocks {
+  id: string;
+  userId: string;
+  blockedId: string;
+  createdAt: number;
+}
+
+export interface Tables {
+  users: Users;
+  sessions: Sessions;
+  signInCodes: SignInCodes;
+  receipts: Receipts;
+  places: Places;
+  lines: Lines;
+  reports: Reports;
+  reviews: Reviews;
+  reviewTallies: ReviewTallies;
+  saves: Saves;
+  lineAlerts: LineAlerts;
+  notifications: Notifications;
+  messages: Messages;
+  events: Events;
+  itineraries: Itineraries;
+  stops: Stops;
+  flags: Flags;
+  moderationCases: ModerationCases;
+  blocks: Blocks;
+}
+
+export type Db = Kysely<Tables>;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
