@@ -1,0 +1,32 @@
+import type { Command } from 'commander';
+import { emailSchema, type User } from '../../core/contract/account';
+import { setRole } from '../features/account/editAccount';
+import { OperatorError } from '../operatorError';
+import { configFrom, withDatabaseOptions, type Flags } from './options';
+import { runTask, type Task } from './tasks';
+
+export const setRoleTask: Task<{ email: string; role: User['role'] }> = {
+  name: 'moderator',
+  async run(context, { email, role }, print) {
+    await setRole(context, email, role);
+    print(`${email} is ${role === 'moderator' ? 'now' : 'no longer'} a moderator.`);
+  },
+};
+
+const CHANGES = [
+  ['add', 'moderator', 'make an existing account a moderator'],
+  ['remove', 'user', "take an account's moderator role away"],
+] as const;
+
+export function addModeratorCommand(program: Command): void {
+  const moderator = program.command('moderator').description("change an account's role");
+  for (const [name, role, description] of CHANGES) {
+    withDatabaseOptions(moderator.command(`${name} <email>`))
+      .description(description)
+      .action((address: string, flags: Flags) => {
+        const { data: email } = emailSchema.safeParse(address);
+        if (!email) throw new OperatorError(`"${address}" is not an e-mail address.`);
+        return runTask(configFrom(flags), setRoleTask, { email, role });
+      });
+  }
+}

@@ -1,0 +1,33 @@
+import type { Command } from 'commander';
+import { parseConfig, type Config } from '../config';
+import { OperatorError } from '../operatorError';
+
+export interface Flags {
+  data?: string;
+  databaseUrl?: string;
+  port?: string;
+  host?: string;
+}
+
+export function withDatabaseOptions(command: Command): Command {
+  return command
+    .option(
+      '--data <dir>',
+      'folder of the embedded database (DATA_DIR; default ~/.nyc-line-tracker)',
+    )
+    .option('--database-url <url>', 'use PostgreSQL instead (DATABASE_URL)');
+}
+
+/** A flag wins over its environment variable, and `--data` over DATABASE_URL. */
+export function configFrom(flags: Flags): Config {
+  if (flags.data && flags.databaseUrl)
+    throw new OperatorError('Give --data or --database-url, not both.');
+  const { env } = process;
+  return parseConfig({
+    ...env,
+    PORT: flags.port ?? env.PORT,
+    HOST: flags.host ?? env.HOST,
+    DATA_DIR: flags.data ?? env.DATA_DIR,
+    DATABASE_URL: flags.data ? undefined : (flags.databaseUrl ?? env.DATABASE_URL),
+  });
+}

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import type { Command } from 'commander';
+import { createContext } from '../context';
+import { OperatorError } from '../operatorError';
+import { startServer } from '../server';
+import { setRoleTask } from './moderator';
+import { configFrom, withDatabaseOptions, type Flags } from './options';
+import { acceptTasks } from './tasks';
+
+const TASKS = [setRoleTask];
+
+export function addServeCommand(program: Command, webRoot: string): void {
+  withDatabaseOptions(program.command('serve'))
+    .description('serve the API, live updates and the browser app')
+    .option('--port <port>', 'port to listen on (PORT; default 8080)')
+    .option('--host <host>', 'address to listen on (HOST; default 127.0.0.1)')
+    .action(async (flags: Flags) => {
+      const config = configFrom(flags);
+      if (config.NODE_ENV === 'production' && !config.SMTP_URL) {
+        throw new OperatorError('Set SMTP_URL: in production, sign-in codes must go by e-mail.');
+      }
+      const context = await createContext(config);
+      const server = await startServer(context, { webRoot });
+      acceptTasks(context, TASKS);
+
+      const stopped = untilStopped();
+      console.log(`Nyc Line Tracker is at ${server.url}/app/`);
+      console.log(`Data: ${config.DATABASE_URL ? 'PostgreSQL' : config.DATA_DIR}`);
+      if (!config.SMTP_URL) console.log('There is no SMTP_URL, so sign-in codes are printed here.');
+      await stopped;
+      await server.close();
+    });
+}
+
+export async function untilStopped(): Promise<void> {
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+}

@@ -1,0 +1,61 @@
+import type { Logger } from 'pino';
+import { systemClock, type Clock } from './adapters/clock';
+import { smtpMailer, terminalMailer, type Mailer } from './adapters/mailer';
+import type { Config } from './config';
+import { ChangeBus } from './db/changeBus';
+import { openDatabase, type Database } from './db/database';
+import { GroupCommit } from './db/groupCommit';
+import type { Db } from './db/tables';
+import { Sessions } from './features/auth/sessions';
+import { LineBoard } from './features/lines/board';
+import { PlaceDirectory } from './features/places/placeDirectory';
+import { fileReports, type ReportQueue } from './features/reports/fileReports';
+import { ReportLogs } from './features/reports/reportLog';
+import { createLogger } from './log';
+
+/** What every service is given. */
+export interface AppContext {
+  config: Config;
+  /** True only under the `demo` command; no setting turns it on. */
+  isDemo: boolean;
+  clock: Clock;
+  log: Logger;
+  mailer: Mailer;
+  database: Database;
+  db: Db;
+  changes: ChangeBus;
+  sessions: Sessions;
+  board: LineBoard;
+  places: PlaceDirectory;
+  reportLogs: ReportLogs;
+  reportQueue: ReportQueue;
+}
+
+export type ContextOverrides = Partial<Pick<AppContext, 'isDemo' | 'clock' | 'log' | 'mailer'>>;
+
+/** Opens the database. Memory stays empty until a server starts following changes. */
+export async function createContext(
+  config: Config,
+  overrides: ContextOverrides = {},
+): Promise<AppContext> {
+  const { isDemo = false, clock = systemClock, log = createLogger(config.LOG_LEVEL) } = overrides;
+  const database = await openDatabase(config, log);
+  const context: AppContext = {
+    config,
+    isDemo,
+    clock,
+    log,
+    mailer:
+      overrides.mailer ??
+      (config.SMTP_URL ? smtpMailer(config.SMTP_URL, config.MAIL_FROM) : terminalMailer),
+    database,
+    db: database.db,
+    changes: new ChangeBus(config.DATABASE_URL, log),
+    sessions: new Sessions(database.db, clock),
+    board: new LineBoard(clock),
+    places: new PlaceDirectory(),
+    reportLogs: new ReportLogs(),
+    reportQueue: new GroupCommit((submissions) => fileReports(context, submissions)),
+  };
+  return context;
+}

@@ -1,0 +1,157 @@
+import { sql, type Updateable } from 'kysely';
+import { Refusal } from '../../../core/contract/errors';
+import { ENDS_AFTER } from '../../../core/rules/lineStatus';
+import type { AppContext } from '../../context';
+import { anyOf } from '../../db/sql';
+import type { Db, Tables } from '../../db/tables';
+import type { Tx } from '../../db/transact';
+import { seesHidden, type Viewer } from '../auth/viewer';
+import { isListed, type LineRow } from './pin';
+
+// Every read and write of a line's row goes through here, which keeps the board equal to the table.
+
+export function followLines({ changes, board, db, clock }: AppContext): void {
+  changes.on('line', async (changed) => {
+    const unseen = changed.filter(({ id, version }) => (board.line(id)?.version ?? 0) < version);
+    for (const line of await readLines(
+      db,
+      unseen.map(({ id }) => id),
+    ))
+      board.put(line);
+  });
+  changes.onResync(async () => {
+    const lines = await db
+      .selectFrom('lines')
+      .selectAll()
+      .where((eb) =>
+        eb('lastReportAt', '>', clock.now() - ENDS_AFTER).or('id', '=', anyOf(board.ids())),
+      )
+      .execute();
+    for (const line of lines) board.put(line);
+  });
+}
+
+export async function readLines(db: Db, ids: readonly string[]): Promise<LineRow[]> {
+  return ids.length === 0
+    ? []
+    : db.selectFrom('lines').selectAll().where('id', '=', anyOf(ids)).execute();
+}
+
+/** Rows by id, from memory where they are live. Inside a transaction, pass its `db`. */
+export async function loadLines(
+  context: AppContext,
+  ids: readonly string[],
+  db = context.db,
+): Promise<Map<string, LineRow>> {
+  const live = ids.flatMap((id) => context.board.line(id) ?? []);
+  const stored = await readLines(
+    db,
+    ids.filter((id) => !context.board.line(id)),
+  );
+  return new Map([...live, ...stored].map((line) => [line.id, line]));
+}
+
+/** The line that this viewer finds under an id, following a merge. */
+export async function findLine(
+  context: AppContext,
+  id: string,
+  viewer: Viewer | null,
+): Promise<LineRow> {
+  const line = (await loadLines(context, [id])).get(id);
+  if (line?.mergedInto) return findLine(context, line.mergedInto, viewer);
+  if (!line || line.deleted || (line.hidden && !seesHidden(viewer, line.createdBy)))
+    throw lineNotFound();
+  return line;
+}
+
+/** Locks lines for writing and gives their current rows. A merged line's id gives its target's row. */
+export async function lockLines(
+  context: AppContext,
+  tx: Tx,
+  ids: readonly string[],
+): Promise<Map<string, LineRow>> {
+  const locked = await tx.db
+    .selectFrom('lines')
+    .select(['id', 'version'])
+    .where('id', '=', anyOf(ids))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+  const lines = new Map<string, LineRow>();
+  const unknown: string[] = [];
+  for (const { id, version } of locked) {
+    const remembered = context.board.line(id);
+    if (remembered?.version === version) lines.set(id, remembered);
+    else unknown.push(id);
+  }
+  for (const line of await readLines(tx.db, unknown)) lines.set(line.id, line);
+  for (const [id, { mergedInto }] of lines) {
+    if (mergedInto) lines.set(id, await lockAnyLine(context, tx, mergedInto));
+  }
+  return lines;
+}
+
+/** Locks a line whatever its state. */
+export async function lockAnyLine(context: AppContext, tx: Tx, id: string): Promise<LineRow> {
+  const line = (await lockLines(context, tx, [id])).get(id);
+  if (!line) throw lineNotFound();
+  return line;
+}
+
+/** Locks a line that the public can see. */
+export async function lockLine(context: AppContext, tx: Tx, id: string): Promise<LineRow> {
+  const line = await lockAnyLine(context, tx, id);
+  if (!isListed(line)) throw lineNotFound();
+  return line;
+}
+
+/** With no changes it still raises the version, which makes every cache and open screen reload. */
+export async function updateLine(
+  context: AppContext,
+  tx: Tx,
+  id: string,
+  changes: Updateable<Tables['lines']> = {},
+): Promise<LineRow> {
+  const line = await tx.db
+    .updateTable('lines')
+    .set({ changedBy: null, ...changes, version: sql`version + 1` })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  publishLine(context, tx, line);
+  return line;
+}
+
+/** Writes what reports change, for many locked lines in one statement. */
+export async function storeReportedLines(
+  context: AppContext,
+  tx: Tx,
+  lines: readonly LineRow[],
+): Promise<void> {
+  const changes = lines.map(({ id, lastReportAt, endedAt, recentWaits, changedBy, version }) => ({
+    id,
+    lastReportAt,
+    endedAt,
+    recentWaits,
+    changedBy,
+    version,
+  }));
+  await sql`
+    update lines
+    set ("lastReportAt", "endedAt", "recentWaits", "changedBy", version)
+      = (given."lastReportAt", given."endedAt", given."recentWaits", given."changedBy", given.version)
+    from json_populate_recordset(null::lines, ${JSON.stringify(changes)}) given
+    where lines.id = given.id and lines.id = ${anyOf(lines.map(({ id }) => id))}
+  `.execute(tx.db);
+  for (const line of lines) publishLine(context, tx, line);
+}
+
+export function publishLine({ board }: AppContext, tx: Tx, line: LineRow): void {
+  tx.afterCommit(() => board.put(line));
+  tx.announce({ kind: 'line', id: line.id, version: line.version });
+}
+
+export function lineNotFound(): Refusal {
+  return new Refusal('NOT_FOUND', { message: 'This line is no longer available' });
+}

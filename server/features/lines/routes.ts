@@ -1,0 +1,118 @@
+import { idParamsSchema } from '../../../core/contract/fields';
+import {
+  lineDetailSchema,
+  lineEditSchema,
+  lineSchema,
+  newLineSchema,
+  pinListSchema,
+  viewportQuerySchema,
+  viewportSchema,
+} from '../../../core/contract/lines';
+import type { AppContext } from '../../context';
+import { caller } from '../../http/access';
+import {
+  answerCreated,
+  createdResponse,
+  NO_CONTENT,
+  noContent,
+  sendJsonText,
+  type Api,
+} from '../../http/api';
+import { createLine } from './createLine';
+import { loadLineDetail } from './lineDetail';
+import { findLinesAtPlace } from './nearbyLines';
+import { deleteLine, editLine, endOwnLine } from './ownLines';
+
+export function lineRoutes(api: Api, context: AppContext): void {
+  const params = idParamsSchema;
+
+  api.get(
+    '/lines',
+    {
+      schema: {
+        summary: 'Active and stale lines in a box, freshest first',
+        querystring: viewportQuerySchema,
+        response: { 200: viewportSchema },
+      },
+    },
+    ({ query }, reply) =>
+      sendJsonText(reply, context.board.viewportJson(query.bbox, query.category)),
+  );
+
+  api.get(
+    '/places/:id/lines',
+    {
+      schema: {
+        summary: "A place's lines, ended ones too",
+        params,
+        response: { 200: pinListSchema },
+      },
+    },
+    async (request) => ({
+      lines: await findLinesAtPlace(context.db, request.params.id, context.clock.now()),
+    }),
+  );
+
+  api.get(
+    '/lines/:id',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'One line, or the line it was merged into',
+        params,
+        response: { 200: lineDetailSchema },
+      },
+    },
+    (request) => loadLineDetail(context, request.params.id, request.viewer),
+  );
+
+  api.post(
+    '/lines',
+    {
+      config: { access: 'contributor' },
+      schema: {
+        summary: 'Create a line with its first report',
+        body: newLineSchema,
+        response: createdResponse(lineSchema),
+      },
+    },
+    async (request, reply) =>
+      answerCreated(reply, await createLine(context, caller(request), request.body)),
+  );
+
+  api.patch(
+    '/lines/:id',
+    {
+      config: { access: 'contributor' },
+      schema: {
+        summary: 'Edit your line',
+        params,
+        body: lineEditSchema,
+        response: { 200: lineSchema },
+      },
+    },
+    (request) => editLine(context, caller(request), request.params.id, request.body),
+  );
+
+  api.post(
+    '/lines/:id/end',
+    {
+      config: { access: 'contributor' },
+      schema: { summary: 'End your line', params, response: { 200: lineSchema } },
+    },
+    (request) => endOwnLine(context, caller(request), request.params.id),
+  );
+
+  api.delete(
+    '/lines/:id',
+    {
+      config: { access: 'contributor' },
+      schema: {
+        summary: 'Delete your line, if nobody else has reported on it',
+        params,
+        response: NO_CONTENT,
+      },
+    },
+    (request, reply) => noContent(reply, deleteLine(context, caller(request), request.params.id)),
+  );
+}

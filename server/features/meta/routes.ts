@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { appConfigSchema } from '../../../core/contract/config';
+import { toIso } from '../../../core/time/durations';
+import type { AppContext } from '../../context';
+import type { Api } from '../../http/api';
+
+export function metaRoutes(api: Api, { config, clock, db, isDemo }: AppContext): void {
+  api.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Whether the server can reach its database',
+        response: { 200: z.object({ ok: z.boolean() }) },
+      },
+    },
+    async () => {
+      await sql`select 1`.execute(db);
+      return { ok: true };
+    },
+  );
+
+  api.get(
+    '/config',
+    { schema: { summary: 'What the app needs to know', response: { 200: appConfigSchema } } },
+    () => ({
+      demo: isDemo,
+      mapStyleUrl: config.MAP_STYLE_URL ?? null,
+      supportEmail: config.SUPPORT_EMAIL ?? null,
+      providers: { apple: false, google: false },
+      now: toIso(clock.now()),
+    }),
+  );
+}

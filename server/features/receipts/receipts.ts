@@ -1,0 +1,95 @@
+import { hash } from 'node:crypto';
+import { Refusal } from '../../../core/contract/errors';
+import { LIMITS } from '../../../core/contract/limits';
+import { MINUTE, SECOND } from '../../../core/time/durations';
+import { newYorkDay, newYorkDayBounds } from '../../../core/time/newYork';
+import { lockKey } from '../../db/sql';
+import type { Db, Row } from '../../db/tables';
+
+export interface Write {
+  id: string;
+  userId: string;
+  kind: Row<'receipts'>['kind'];
+  /** What makes two sends of one id the same write. */
+  content: unknown;
+}
+
+interface Quota {
+  limit: number;
+  message: string;
+  countsFrom(now: number): number;
+  freesAt(oldestCounted: number): number;
+}
+
+const dayBounds = (time: number): { start: number; end: number } =>
+  newYorkDayBounds(newYorkDay(time));
+
+function perDay(limit: number, things: string): Quota {
+  return {
+    limit,
+    message: `You can add ${limit} ${things} a day. Try again tomorrow`,
+    countsFrom: (now) => dayBounds(now).start,
+    freesAt: (oldest) => dayBounds(oldest).end,
+  };
+}
+
+const QUOTAS: Partial<Record<Write['kind'], Quota>> = {
+  line: perDay(LIMITS.linesPerDay, 'lines'),
+  event: perDay(LIMITS.eventsPerDay, 'events'),
+  message: {
+    limit: LIMITS.messagesPerMinute,
+    message: `You can send ${LIMITS.messagesPerMinute} messages a minute. Wait a moment`,
+    countsFrom: (now) => now - MINUTE + 1,
+    freesAt: (oldest) => oldest + MINUTE,
+  },
+};
+
+export function reusedId(): Refusal {
+  return new Refusal('CONFLICT', { message: 'That id was already used for something else' });
+}
+
+/** Makes one person's counted writes take turns, so that no two slip under a limit together. */
+export function lockUser(db: Db, userId: string): Promise<void> {
+  return lockKey(db, `user:${userId}`);
+}
+
+/** Whether this very write was accepted before. Takes the user's lock. */
+export async function isReplay(db: Db, write: Write): Promise<boolean> {
+  await lockUser(db, write.userId);
+  const receipt = await db
+    .selectFrom('receipts')
+    .select('fingerprint')
+    .where('id', '=', write.id)
+    .executeTakeFirst();
+  if (receipt && receipt.fingerprint !== fingerprint(write)) throw reusedId();
+  return receipt !== undefined;
+}
+
+/** Counts a write against its quota, or refuses it. The caller holds the user's lock. */
+export async function recordWrite(db: Db, write: Write, now: number): Promise<void> {
+  const { id, userId, kind } = write;
+  const quota = QUOTAS[kind];
+  if (quota) {
+    const counted = await db
+      .selectFrom('receipts')
+      .select('createdAt')
+      .where((eb) => eb.and({ userId, kind }))
+      .where('createdAt', '>=', quota.countsFrom(now))
+      .orderBy('createdAt', 'desc')
+      .limit(quota.limit)
+      .execute();
+    const oldest = counted[quota.limit - 1];
+    if (oldest) {
+      const retryAfterSec = Math.ceil((quota.freesAt(oldest.createdAt) - now) / SECOND);
+      throw new Refusal('RATE_LIMITED', { message: quota.message, retryAfterSec });
+    }
+  }
+  await db
+    .insertInto('receipts')
+    .values({ id, userId, kind, fingerprint: fingerprint(write), createdAt: now })
+    .execute();
+}
+
+function fingerprint({ userId, kind, content }: Write): string {
+  return hash('sha256', JSON.stringify([userId, kind, content]), 'base64url');
+}

@@ -1,0 +1,32 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/tables';
+
+/** A row for each time the user reported on a line or checked in at one: what allows a review. */
+export function visitsOf(userId: string): RawBuilder<{ lineId: string; waitedAt: number }> {
+  return sql`(
+    select "lineId", "createdAt" as "waitedAt" from reports where "userId" = ${userId} and not hidden
+    union all
+    select "targetId", "checkedInAt" from stops join itineraries on itineraries.id = "itineraryId"
+    where "userId" = ${userId} and "targetType" = 'line' and "checkedInAt" is not null
+  )`;
+}
+
+export async function mayReview(db: Db, userId: string, lineId: string): Promise<boolean> {
+  const visit = await db
+    .selectFrom(visitsOf(userId).as('visits'))
+    .select('lineId')
+    .where('lineId', '=', lineId)
+    .limit(1)
+    .executeTakeFirst();
+  return visit !== undefined;
+}
+
+/** The lines that the user may review and has not. */
+export async function linesAwaitingReview(db: Db, userId: string): Promise<Set<string>> {
+  const lines = await db
+    .selectFrom(visitsOf(userId).as('visits'))
+    .select('lineId')
+    .except(db.selectFrom('reviews').select('lineId').where('userId', '=', userId))
+    .execute();
+  return new Set(lines.map(({ lineId }) => lineId));
+}

@@ -1,0 +1,50 @@
+import { MINUTE, SECOND } from '../../core/time/durations';
+import type { AppContext } from '../context';
+import { eraseExpired } from './eraseExpired';
+import { tidyEmbedded } from './tidyEmbedded';
+
+interface Job {
+  every: number;
+  run(context: AppContext): void | Promise<void>;
+}
+
+/** Every instance runs every job, so each must be safe to run twice at once. */
+const JOBS: Record<string, Job> = {
+  sweepPins: { every: SECOND, run: ({ board }) => board.sweep() },
+  eraseExpired: { every: MINUTE, run: eraseExpired },
+  tidyEmbedded: { every: MINUTE, run: tidyEmbedded },
+};
+
+export interface Jobs {
+  /** Runs every job now, in order, for a caller that has moved the clock. */
+  runAll(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function startJobs(context: AppContext): Jobs {
+  const running = new Map<string, Promise<void>>();
+
+  const timers = Object.entries(JOBS).map(([name, job]) =>
+    setInterval(() => {
+      if (running.has(name) || !context.changes.isInStep) return;
+      const run = Promise.resolve(context)
+        .then(job.run)
+        .catch((err) => context.log.error({ err, job: name }, 'A job failed'))
+        .finally(() => running.delete(name));
+      running.set(name, run);
+    }, job.every),
+  );
+
+  return {
+    async runAll() {
+      for (const [name, job] of Object.entries(JOBS)) {
+        await running.get(name);
+        await job.run(context);
+      }
+    },
+    async stop() {
+      timers.forEach(clearInterval);
+      await Promise.all(running.values());
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import type { Server, Socket } from 'socket.io';
+import type { ServerEvents } from '../../core/contract/socket';
+import type { Viewer } from '../features/auth/viewer';
+
+/** What a client sends is unknown until a schema has read it. */
+type RawClientEvents = Record<string, (...args: unknown[]) => void>;
+
+export interface SocketData {
+  viewer: Viewer | null;
+  joinedLineIds: Set<string>;
+  /** Settles when the events received so far have been answered. */
+  turn: Promise<unknown>;
+}
+
+export type Io = Server<RawClientEvents, ServerEvents, never, SocketData>;
+export type ClientSocket = Socket<RawClientEvents, ServerEvents, never, SocketData>;
+
+export const rooms = {
+  user: (userId: string): string => `user:${userId}`,
+  line: (lineId: string): string => `line:${lineId}`,
+  savers: (lineId: string): string => `savers:${lineId}`,
+};
+
+export function socketsIn(io: Io, room: string): ClientSocket[] {
+  const { adapter, sockets } = io.sockets;
+  return [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id) ?? []);
+}
