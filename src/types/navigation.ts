@@ -1,22 +1,24 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Category } from '../../core/contract/lines';
+import type { Category, Pin } from '../../core/contract/lines';
 import type { Place } from '../../core/contract/places';
 import type { Point } from '../../core/rules/geo';
 
 // React Navigation needs type aliases here: an interface has no implicit index signature.
 export type TabParams = {
-  Map: undefined;
+  /** `show` is opened once, then cleared. */
+  Map: { show?: { line: Pin } | { place: Place } } | undefined;
   Profile: undefined;
 };
 
 export type RootStackParams = {
-  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   SignIn: { reason?: string } | undefined;
+  /** Matches nearer to `near` come first. */
+  Search: { near: Point };
   LineDetail: { lineId: string };
   ReportWait: { lineId: string };
-  /** With neither `place` nor `point`, the form starts from where the user stands. */
+  /** With neither `place` nor `point`, the form offers the places around the user. */
   NewLine: { place?: Place; point?: Point; category?: Category } | undefined;
 };
 

@@ -1,18 +1,19 @@
-import { useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import { type ApiRefusal, toRefusal } from '../../api/refusal';
 import type { RootState } from '../../store/store';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import { visitSignIn } from './signInGate';
+import { useAttempt } from './useAttempt';
 
-interface Options {
+interface Options<Args extends unknown[]> {
   /** Shown by Sign-in, such as "Sign in to report a wait". */
   reason?: string;
-  /** For a control with nowhere to show `refusal`. */
+  /** Throws to refuse a faulty draft before anyone is asked to sign in. */
+  check?: (...args: Args) => unknown;
   onRefused?: (refusal: ApiRefusal) => void;
 }
 
-interface Write<Args extends unknown[]> {
+export interface Write<Args extends unknown[]> {
   /** Never rejects. Calls made while one is under way are ignored. */
   run: (...args: Args) => Promise<void>;
   busy: boolean;
@@ -29,17 +30,13 @@ interface Write<Args extends unknown[]> {
  */
 export function useWrite<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
-  { reason, onRefused }: Options = {},
+  { reason, check, onRefused }: Options<NoInfer<Args>> = {},
 ): Write<Args> {
   const store = useStore<RootState>();
-  const underWay = useRef(false);
-  const [busy, setBusy] = useState(false);
-  const [refusal, setRefusal] = useState<ApiRefusal | null>(null);
-
+  const { attempt, ...state } = useAttempt();
   const isSignedIn = (): boolean => store.getState().session.user !== null;
-  const signIn = async (): Promise<boolean> => (await visitSignIn(reason)) && isSignedIn();
 
-  async function attempt(args: Args): Promise<void> {
+  async function runSignedIn(args: Args): Promise<void> {
     if (isSignedIn()) {
       try {
         return void (await action(...args));
@@ -47,25 +44,19 @@ export function useWrite<Args extends unknown[]>(
         if (toRefusal(error).code !== 'UNAUTHENTICATED') throw error;
       }
     }
-    if (await signIn()) await action(...args);
+    if ((await visitSignIn(reason)) && isSignedIn()) await action(...args);
   }
 
-  const run = useLatestCallback(async (...args: Args) => {
-    if (underWay.current) return;
-    underWay.current = true;
-    setBusy(true);
-    setRefusal(null);
-    try {
-      await attempt(args);
-    } catch (error) {
-      setRefusal(toRefusal(error));
-      onRefused?.(toRefusal(error));
-    } finally {
-      underWay.current = false;
-      setBusy(false);
-    }
-  });
-  const clearRefusal = useLatestCallback(() => setRefusal(null));
-
-  return { run, busy, refusal, clearRefusal };
+  const run = useLatestCallback((...args: Args) =>
+    attempt(async () => {
+      try {
+        check?.(...args);
+        await runSignedIn(args);
+      } catch (error) {
+        onRefused?.(toRefusal(error));
+        throw error;
+      }
+    }),
+  );
+  return { run, ...state };
 }

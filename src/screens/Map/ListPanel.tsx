@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { makeStyles } from '../../component/theme/makeStyles';
+import { size, space } from '../../component/theme/tokens';
+import { Banner } from '../../component/ui/Banner';
+import { SectionHeading } from '../../component/ui/SectionHeading';
+import { formatCount } from '../../utils/formatCount';
+
+interface Props {
+  /** No map can be drawn, so the panel is the whole screen. */
+  alone: boolean;
+  count: number;
+  header: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The list beside the map on a wide screen, or in its place. */
+export function ListPanel({ alone, count, header, footer, children }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={alone ? styles.alone : styles.beside}>
+      {header}
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {alone && (
+          <Banner
+            tone="info"
+            icon="map-outline"
+            message="The map can't be drawn on this device"
+            detail="The lines nearby are listed instead."
+          />
+        )}
+        {count > 0 && <SectionHeading title={`${formatCount(count, 'line')} here`} />}
+        {children}
+      </ScrollView>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  beside: { width: size.sidePanel, borderRightWidth: 1, borderRightColor: colors.hairline },
+  alone: { flex: 1, maxWidth: size.content, marginHorizontal: 'auto' },
+  content: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
+  footer: { padding: space.md, gap: space.md },
+}));

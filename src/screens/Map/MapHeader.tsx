@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Category } from '../../../core/contract/lines';
+import { categoryOptions } from '../../component/line/categories';
+import { makeStyles } from '../../component/theme/makeStyles';
+import { floating as shadow, radius, size, space } from '../../component/theme/tokens';
+import { type ChipOption, ChipRow } from '../../component/ui/ChipRow';
+import { Icon } from '../../component/ui/Icon';
+import { Text } from '../../component/ui/Text';
+import { Touchable } from '../../component/ui/Touchable';
+import { MapBanners } from './MapBanners';
+
+const filters: ChipOption<Category | null>[] = [{ value: null, label: 'All' }, ...categoryOptions];
+
+interface Props {
+  floating: boolean;
+  category: Category | null;
+  onCategoryChange: (category: Category | null) => void;
+  onSearch: () => void;
+  onEnableLocation: () => void;
+}
+
+export function MapHeader({
+  floating,
+  category,
+  onCategoryChange,
+  onSearch,
+  onEnableLocation,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top + space.xl }]}>
+      <Touchable
+        aria-label="Search places"
+        onPress={onSearch}
+        style={[styles.search, floating && shadow]}
+      >
+        <Icon name="search" size={20} />
+        <Text color="muted">Search places</Text>
+      </Touchable>
+      <ChipRow
+        label="Category"
+        options={filters}
+        value={category}
+        onChange={onCategoryChange}
+        floating={floating}
+      />
+      <View style={styles.banners}>
+        <MapBanners floating={floating} onEnableLocation={onEnableLocation} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: { pointerEvents: 'box-none' },
+  search: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.lg,
+    marginBottom: space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  banners: { gap: space.sm, marginHorizontal: space.lg },
+}));

@@ -1,0 +1,119 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Category, Pin } from '../../../core/contract/lines';
+import { useTheme } from '../../component/theme/ThemeProvider';
+import { size } from '../../component/theme/tokens';
+import { useNow } from '../../store/clock';
+import { useFollowPosition } from '../../store/position';
+import { LineList } from './LineList';
+import { LineListSheet, type Listing } from './LineListSheet';
+import { ListPanel } from './ListPanel';
+import { MapButtons } from './MapButtons';
+import { MapHeader } from './MapHeader';
+import { MapNotice } from './MapNotice';
+import { MapStage } from './MapStage';
+import { SelectionCard } from './SelectionCard';
+import { useCamera, ZOOM } from './useCamera';
+import { useLocateMe } from './useLocateMe';
+import { useMapLines } from './useMapLines';
+import { useSelection } from './useSelection';
+
+export function MapScreen(): ReactElement {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const { scheme } = useTheme();
+  const wide = useWindowDimensions().width >= size.wideScreen;
+  const now = useNow();
+  useFollowPosition(focused);
+
+  const [category, setCategory] = useState<Category | null>(null);
+  const [listing, setListing] = useState<Listing | null>(null);
+  const camera = useCamera();
+  const lines = useMapLines(camera.bbox, category, now);
+  const { selection, select, show } = useSelection(camera, () => setCategory(null));
+  const locateMe = useLocateMe((point) => camera.moveTo(point, ZOOM.neighborhood));
+  const hasPanel = wide || !camera.hasMap;
+
+  const openLine = ({ id }: Pin): void => navigation.navigate('LineDetail', { lineId: id });
+  function filter(chosen: Category | null): void {
+    setCategory(chosen);
+    select(null);
+  }
+
+  const header = (
+    <MapHeader
+      floating={!hasPanel}
+      category={category}
+      onCategoryChange={filter}
+      onSearch={() => navigation.navigate('Search', { near: camera.origin })}
+      onEnableLocation={locateMe}
+    />
+  );
+  const dock = (
+    <>
+      <MapButtons
+        lineCount={hasPanel || selection ? 0 : lines.inView.length}
+        onList={() => setListing('inView')}
+        onLocate={camera.hasMap ? locateMe : undefined}
+        onAdd={() => navigation.navigate('NewLine', { category: category ?? undefined })}
+      />
+      {selection ? (
+        <SelectionCard selection={selection} now={now} onClose={() => select(null)} />
+      ) : (
+        <MapNotice
+          lines={lines}
+          category={category}
+          camera={camera}
+          onShowAll={() => filter(null)}
+          onPlacePress={(place) => show({ place })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.screen}>
+      {focused && <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />}
+      {hasPanel && (
+        <ListPanel
+          alone={!camera.hasMap}
+          count={lines.inView.length}
+          header={header}
+          footer={!camera.hasMap && dock}
+        >
+          <LineList
+            lines={lines.inView}
+            origin={camera.origin}
+            now={now}
+            onPress={camera.hasMap ? (line) => show({ line }) : openLine}
+          />
+        </ListPanel>
+      )}
+      {camera.hasMap && (
+        <MapStage
+          camera={camera}
+          lines={lines.all}
+          now={now}
+          selection={selection}
+          onSelect={select}
+          onStackPress={setListing}
+          header={!hasPanel && header}
+          dock={dock}
+        />
+      )}
+      {listing && focused && (
+        <LineListSheet
+          listing={listing}
+          lines={lines}
+          origin={camera.origin}
+          now={now}
+          onPress={openLine}
+          onClose={() => setListing(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, flexDirection: 'row' } });

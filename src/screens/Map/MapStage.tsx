@@ -1,0 +1,95 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Pin } from '../../../core/contract/lines';
+import { MIDTOWN, type Point } from '../../../core/rules/geo';
+import { MapCanvas } from '../../component/map/MapCanvas';
+import { space } from '../../component/theme/tokens';
+import { usePosition } from '../../store/position';
+import { useServerConfig } from '../../store/serverConfig';
+import type { MapTarget } from '../../types/map';
+import { type Camera, ZOOM } from './useCamera';
+import type { Selection } from './useSelection';
+
+const DOCK_MAX_WIDTH = 480;
+
+interface Props {
+  camera: Camera;
+  lines: Pin[];
+  now: number;
+  selection: Selection | null;
+  onSelect: (selection: Selection | null) => void;
+  onStackPress: (targets: MapTarget[]) => void;
+  header: ReactNode;
+  dock: ReactNode;
+}
+
+function droppedPinOf(selection: Selection | null): Point | null {
+  if (selection?.kind === 'place') return selection.place;
+  return selection?.kind === 'point' ? selection.point : null;
+}
+
+/** The map, with a header floating over its top and a dock over its bottom. */
+export function MapStage({
+  camera,
+  selection,
+  onSelect,
+  header,
+  dock,
+  ...canvas
+}: Props): ReactElement {
+  const position = usePosition();
+  const config = useServerConfig();
+  const { left, right } = useSafeAreaInsets();
+  const [top, setTop] = useState(0);
+  const [bottom, setBottom] = useState(0);
+  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+  return (
+    <View style={styles.stage}>
+      <View
+        style={[styles.header, { left, right }]}
+        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+      >
+        {header}
+      </View>
+      <View
+        style={[styles.dock, { right }]}
+        onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
+      >
+        {dock}
+      </View>
+      {/* Last, so that the keyboard and screen readers reach the controls before hundreds of pins. */}
+      <MapCanvas
+        ref={camera.mapRef}
+        initialCenter={MIDTOWN}
+        initialZoom={ZOOM.district}
+        insets={insets}
+        styleUrl={config?.mapStyleUrl}
+        userPosition={position}
+        selectedId={selection && 'id' in selection ? selection.id : null}
+        droppedPin={droppedPinOf(selection)}
+        onViewportChange={camera.onViewportChange}
+        onUnavailable={camera.onUnavailable}
+        onPinPress={({ id }) => onSelect({ kind: 'line', id })}
+        onMapPress={() => onSelect(null)}
+        onMapLongPress={(point) => onSelect({ kind: 'point', point })}
+        {...canvas}
+      />
+    </View>
+  );
+}
+
+const overlay = { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' } as const;
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  header: { ...overlay, top: 0 },
+  dock: {
+    ...overlay,
+    bottom: 0,
+    width: '100%',
+    maxWidth: DOCK_MAX_WIDTH,
+    padding: space.md,
+    gap: space.md,
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { Place } from '../../../core/contract/places';
+import type { Point } from '../../../core/rules/geo';
+import { useSearchPlacesQuery } from '../../api/places';
+import { Text } from '../../component/ui/Text';
+import { PlaceRow } from '../shared/PlaceRow';
+import { useSearch } from '../shared/useSearch';
+import { nearestFirst } from './nearestFirst';
+
+const SHOWN = 3;
+
+interface Props {
+  near: Point;
+  onPress: (place: Place) => void;
+}
+
+/** Someone who taps the Restroom chip needs a restroom, with or without a line. */
+export function NearestRestrooms({ near, onPress }: Props): ReactElement | null {
+  const { data } = useSearchPlacesQuery(useSearch('restroom', near));
+  const places = nearestFirst(data?.places ?? [], near).slice(0, SHOWN);
+  if (places.length === 0) return null;
+  return (
+    <>
+      <Text variant="caption" color="muted">
+        Nearest known restrooms
+      </Text>
+      {places.map((place) => (
+        <PlaceRow key={place.id} place={place} onPress={onPress} last={place === places.at(-1)} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { agePin } from '../../../core/rules/pinAge';
+import { LineCard } from '../../component/line/LineCard';
+import { useAppSelector } from '../../store/hooks';
+import { selectPinsById } from '../../store/pins';
+import { useDistanceTo } from '../shared/useDistanceTo';
+
+interface Props {
+  lineId: string;
+  now: number;
+  onClose: () => void;
+}
+
+export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
+  const navigation = useNavigation();
+  const distanceTo = useDistanceTo();
+  const pin = useAppSelector((state) => selectPinsById(state)[lineId]);
+  useEffect(() => {
+    if (!pin) onClose();
+  }, [pin, onClose]);
+  if (!pin) return null;
+  return (
+    <LineCard
+      line={agePin(pin, now)}
+      now={now}
+      distanceMeters={distanceTo(pin)}
+      onDetails={() => navigation.navigate('LineDetail', { lineId })}
+      onReport={() => navigation.navigate('ReportWait', { lineId })}
+    />
+  );
+}

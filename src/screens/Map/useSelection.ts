@@ -1,0 +1,47 @@
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useEffect, useState } from 'react';
+import type { Pin } from '../../../core/contract/lines';
+import type { Place } from '../../../core/contract/places';
+import type { Point } from '../../../core/rules/geo';
+import { pinReceived } from '../../api/signals';
+import { useAppDispatch } from '../../store/hooks';
+import type { TabParams } from '../../types/navigation';
+import { useLatestCallback } from '../../utils/useLatestCallback';
+import { type Camera, ZOOM } from './useCamera';
+
+/** What the bottom card is about. */
+export type Selection =
+  { kind: 'line'; id: string } | { kind: 'place'; place: Place } | { kind: 'point'; point: Point };
+
+interface SelectionControls {
+  selection: Selection | null;
+  select: (selection: Selection | null) => void;
+  /** Selects something and brings it into view. */
+  show: (target: { line: Pin } | { place: Place }) => void;
+}
+
+/** `onArrival` runs when another screen sends the map something to show. */
+export function useSelection(camera: Camera, onArrival: () => void): SelectionControls {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Map'>>();
+  const sent = useRoute<RouteProp<TabParams, 'Map'>>().params?.show;
+  const [selection, select] = useState<Selection | null>(null);
+
+  const show: SelectionControls['show'] = useLatestCallback((target) => {
+    if ('place' in target) select({ kind: 'place', place: target.place });
+    else select({ kind: 'line', id: target.line.id });
+    camera.moveTo('place' in target ? target.place : target.line, ZOOM.street);
+  });
+
+  const arrive = useLatestCallback(onArrival);
+  useEffect(() => {
+    if (!sent) return;
+    if ('line' in sent) dispatch(pinReceived(sent.line));
+    arrive();
+    show(sent);
+    navigation.setParams({ show: undefined });
+  }, [sent, arrive, show, dispatch, navigation]);
+
+  return { selection, select, show };
+}

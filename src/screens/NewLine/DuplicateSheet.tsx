@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ERRORS } from '../../../core/contract/errors';
+import type { Pin } from '../../../core/contract/lines';
+import { space } from '../../component/theme/tokens';
+import { Button } from '../../component/ui/Button';
+import { Card } from '../../component/ui/Card';
+import { Sheet } from '../../component/ui/Sheet';
+import { useNow } from '../../store/clock';
+import { LiveLineRow } from '../shared/LiveLineRow';
+import type { SameAs } from './useSubmitLine';
+
+interface Props {
+  candidates: Pin[];
+  onAnswer: (sameAs: SameAs) => void;
+  onInspect: (line: Pin) => void;
+  onClose: () => void;
+}
+
+export function DuplicateSheet({ candidates, onAnswer, onInspect, onClose }: Props): ReactElement {
+  const now = useNow();
+  return (
+    <Sheet
+      title={ERRORS.DUPLICATE_LINE[1]}
+      subtitle="One pin for each line keeps everyone's reports together."
+      onClose={onClose}
+      footer={
+        <Button variant="secondary" label="No, create mine" onPress={() => onAnswer('none')} />
+      }
+    >
+      {candidates.map((line) => (
+        <Card key={line.id} style={styles.card}>
+          <LiveLineRow last line={line} now={now} onPress={onInspect} />
+          <Button
+            compact
+            label={line.status === 'ended' ? 'Yes, start this line again' : 'Yes, add my wait'}
+            onPress={() => onAnswer(line)}
+          />
+        </Card>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: space.xs } });

@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineFields } from '../../component/line/LineFields';
+import { WaitPicker } from '../../component/line/WaitPicker';
+import { space } from '../../component/theme/tokens';
+import { Button } from '../../component/ui/Button';
+import { Screen } from '../../component/ui/Screen';
+import { SignBand } from '../../component/ui/SignBand';
+import { Text } from '../../component/ui/Text';
+import { useFollowPosition } from '../../store/position';
+import type { ScreenProps } from '../../types/navigation';
+import { PlacePicker } from '../shared/PlacePicker';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { draftErrors, hasTypedText, type LineDraft, startDraft } from './draft';
+import { DuplicateSheet } from './DuplicateSheet';
+import { SubmitNotice } from './SubmitNotice';
+import { useSubmitLine } from './useSubmitLine';
+
+export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): ReactElement {
+  const focused = useIsFocused();
+  useFollowPosition(focused);
+  const [draft, setDraft] = useState(() => startDraft(route.params));
+  const [tried, setTried] = useState(false);
+  const { leaveDialog, allowLeaving } = useLeaveGuard(hasTypedText(draft), 'Discard this line?');
+  const { run, busy, refusal, clearRefusal } = useSubmitLine(({ id }) => {
+    allowLeaving();
+    navigation.replace('LineDetail', { lineId: id });
+  });
+
+  function edit(change: Partial<LineDraft>): void {
+    setDraft((current) => ({ ...current, ...change }));
+    clearRefusal();
+  }
+  function submit(): void {
+    setTried(true);
+    void run(draft);
+  }
+
+  // After the first try, each error stays until its own field is mended.
+  const errors = tried ? { ...draftErrors(draft), ...refusal?.fields } : {};
+  return (
+    <Screen
+      header={<SignBand title="New line" onClose={navigation.goBack} />}
+      footer={
+        <>
+          <SubmitNotice where={draft.where} refusal={refusal} />
+          <Button label="Create line" busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <PlacePicker value={draft.where} errors={errors} onChange={(where) => edit({ where })} />
+      <LineFields value={draft} errors={errors} onChange={edit} />
+      <View style={styles.wait}>
+        <Text variant="label">How long if you join now?</Text>
+        <WaitPicker
+          value={draft.waitMin}
+          error={errors.waitMin}
+          onChange={(waitMin) => edit({ waitMin })}
+        />
+      </View>
+      {refusal?.candidates && focused && (
+        <DuplicateSheet
+          candidates={refusal.candidates}
+          onAnswer={(sameAs) => run(draft, sameAs)}
+          onInspect={({ id }) => navigation.navigate('LineDetail', { lineId: id })}
+          onClose={clearRefusal}
+        />
+      )}
+      {leaveDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ wait: { gap: space.sm } });

@@ -1,0 +1,42 @@
+import { fieldErrors, invalidFields, Refusal } from '../../../core/contract/errors';
+import { type NewLine, newLineSchema } from '../../../core/contract/lines';
+import { isInsideCity } from '../../../core/rules/cityLimit';
+import type { Point } from '../../../core/rules/geo';
+import type { LineWords } from '../../component/line/LineFields';
+import type { RootStackParams } from '../../types/navigation';
+import { type PlaceChoice, pointOf, toWhere } from '../shared/placeChoice';
+
+export interface LineDraft extends LineWords {
+  where: PlaceChoice | null;
+  waitMin: number | null;
+}
+
+const contentSchema = newLineSchema.omit({ lat: true, lon: true });
+
+export function startDraft({ place, point, category }: RootStackParams['NewLine'] = {}): LineDraft {
+  const where = (place && { place }) ?? (point && { point, name: '' }) ?? null;
+  return { where, title: '', category, description: '', waitMin: null };
+}
+
+export function hasTypedText({ title, description, where }: LineDraft): boolean {
+  const placeName = where && 'name' in where ? where.name : '';
+  return `${title}${description}${placeName}`.trim() !== '';
+}
+
+export function draftErrors({ where, ...fields }: LineDraft): Record<string, string> {
+  const { error } = contentSchema.safeParse({ ...fields, ...(where && toWhere(where)) });
+  return {
+    ...(error && fieldErrors(error)),
+    ...(!where && { place: 'Choose a place, or drop a pin' }),
+    ...(fields.waitMin === null && { waitMin: 'Choose a wait' }),
+  };
+}
+
+/** The request without the reporter's position, and where the line is. Throws if it would be refused. */
+export function parseDraft(draft: LineDraft): { content: Omit<NewLine, keyof Point>; at: Point } {
+  const { where, ...fields } = draft;
+  if (where && !isInsideCity(pointOf(where))) throw new Refusal('OUTSIDE_CITY');
+  const errors = draftErrors(draft);
+  if (!where || Object.keys(errors).length > 0) throw invalidFields(errors);
+  return { content: contentSchema.parse({ ...fields, ...toWhere(where) }), at: pointOf(where) };
+}

@@ -1,0 +1,52 @@
+import type { Line, Pin } from '../../../core/contract/lines';
+import { useCreateLineMutation } from '../../api/lines';
+import { useReportWaitMutation } from '../../api/reports';
+import { useAppDispatch } from '../../store/hooks';
+import { showToast } from '../../store/toasts';
+import { haptics } from '../../utils/platform/haptics';
+import { useDraftId } from '../../utils/useDraftId';
+import { locateNear } from '../shared/locateNear';
+import { useWrite, type Write } from '../shared/useWrite';
+import { type LineDraft, parseDraft } from './draft';
+
+/** The answer to "Is it this one?": that line, or none of them. */
+export type SameAs = Pin | 'none';
+
+export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, SameAs?]> {
+  const dispatch = useAppDispatch();
+  const [createLine] = useCreateLineMutation();
+  const [reportWait] = useReportWaitMutation();
+  const idFor = useDraftId();
+
+  async function create(draft: LineDraft, notDuplicate: boolean): Promise<Line> {
+    const { content, at } = parseDraft(draft);
+    const here = await dispatch(locateNear(at));
+    const line = await createLine({
+      ...content,
+      ...here,
+      notDuplicate,
+      id: idFor(content),
+    }).unwrap();
+    showToast('Your line is on the map');
+    return line;
+  }
+
+  async function addWait({ waitMin }: LineDraft, existing: Pin): Promise<Line> {
+    const report = { lineId: existing.id, waitMin, restart: existing.status === 'ended' };
+    const here = await dispatch(locateNear(existing));
+    const line = await reportWait({ ...report, ...here, id: idFor(report) }).unwrap();
+    showToast('Your wait was added to this line');
+    return line;
+  }
+
+  return useWrite(
+    async (draft: LineDraft, sameAs?: SameAs) => {
+      const line = await (typeof sameAs === 'object'
+        ? addWait(draft, sameAs)
+        : create(draft, sameAs === 'none'));
+      haptics.success();
+      onDone(line);
+    },
+    { reason: 'Sign in to add your line', check: parseDraft, onRefused: () => haptics.warning() },
+  );
+}

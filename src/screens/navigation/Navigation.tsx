@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { useGetConfigQuery } from '../../api/config';
+import { useGetMeQuery } from '../../api/me';
+import { useTheme } from '../../component/theme/ThemeProvider';
+import { useUser } from '../../store/session';
+import { navigationRef } from '../shared/navigationRef';
+import { linking } from './linking';
+import { RootStack } from './RootStack';
+import { SampleDataLabel } from './SampleDataLabel';
+import { ToastHost } from './ToastHost';
+
+const documentTitle = { enabled: false };
+
+function useNavigationTheme(): Theme {
+  const { scheme, colors } = useTheme();
+  return useMemo(
+    () => ({
+      fonts: DefaultTheme.fonts,
+      dark: scheme === 'dark',
+      colors: {
+        primary: colors.accent,
+        background: colors.bg,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.hairline,
+        notification: colors.accent,
+      },
+    }),
+    [scheme, colors],
+  );
+}
+
+export function Navigation(): ReactElement {
+  // The store copies both answers. Asking here refreshes them after every reconnection.
+  useGetConfigQuery();
+  useGetMeQuery(undefined, { skip: useUser() === null });
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={documentTitle}
+    >
+      <RootStack />
+      <SampleDataLabel />
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../../store/hooks';
+import type { RootStackParams } from '../../types/navigation';
+import { LineDetailScreen } from '../LineDetail/LineDetailScreen';
+import { NewLineScreen } from '../NewLine/NewLineScreen';
+import { OnboardingScreen } from '../Onboarding/OnboardingScreen';
+import { ReportWaitScreen } from '../ReportWait/ReportWaitScreen';
+import { SearchScreen } from '../Search/SearchScreen';
+import { SignInScreen } from '../SignIn/SignInScreen';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+const asSheet: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/** The intro stands in for the tabs, so a link opens over it even on a first visit. */
+function Home(): ReactElement {
+  const onboarded = useAppSelector(({ preferences }) => preferences.onboarded);
+  return onboarded ? <Tabs /> : <OnboardingScreen />;
+}
+
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Home} />
+      <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="LineDetail" component={LineDetailScreen} />
+      <Stack.Screen name="NewLine" component={NewLineScreen} />
+      <Stack.Screen name="ReportWait" component={ReportWaitScreen} options={asSheet} />
+      <Stack.Screen
+        name="SignIn"
+        component={SignInScreen}
+        options={{ presentation: 'fullScreenModal' }}
+      />
+    </Stack.Navigator>
+  );
+}

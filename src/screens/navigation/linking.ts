@@ -1,0 +1,28 @@
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { RootStackParams } from '../../types/navigation';
+
+const BASE = '/app/';
+
+/** The screens that have an address. Any other keeps the address of the one under it. */
+const screens = {
+  Tabs: { screens: { Map: '', Profile: 'profile' } },
+  LineDetail: 'line/:lineId',
+};
+
+/** Params come from the path alone: a query string from outside could hold anything. */
+const withoutQuery = (path: string): string => path.replace(/[?#].*/, '');
+
+/** `/app/line/1`, `app/line/1` and `line/1` are one address. The slash keeps it in the service worker's scope. */
+const underBase = (path: string): string =>
+  BASE + withoutQuery(path).replace(/^\/?(app(\/|$))?/, '');
+
+export const linking: LinkingOptions<RootStackParams> = {
+  prefixes: ['nyclinetracker://', 'https://*', 'http://*'],
+  config: { path: 'app', initialRouteName: 'Tabs', screens },
+  getStateFromPath: (path, options) => getStateFromPath(underBase(path), options),
+  getPathFromState(state, options) {
+    const routes = state.routes.filter(({ name }) => name in screens);
+    const addressed = { ...state, routes, index: routes.length - 1 } as typeof state;
+    return underBase(getPathFromState(addressed, options));
+  },
+};

@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIDTOWN } from '../../../core/rules/geo';
+import { useSearchPlacesQuery } from '../../api/places';
+import { toRefusal } from '../../api/refusal';
+import { space } from '../../component/theme/tokens';
+import { Card } from '../../component/ui/Card';
+import { ListRow } from '../../component/ui/ListRow';
+import { usePosition } from '../../store/position';
+import type { PlaceChoice } from './placeChoice';
+import { PlaceRow } from './PlaceRow';
+import { SearchField } from './SearchField';
+import { useSearch } from './useSearch';
+
+const MATCHES_SHOWN = 5;
+const NEARBY_SHOWN = 2;
+
+interface Props {
+  onChoose: (choice: PlaceChoice) => void;
+  error?: string;
+}
+
+/** Offers the places around the user until they type, and a dropped pin for anywhere else. */
+export function PlaceFinder({ onChoose, error }: Props): ReactElement {
+  const [text, setText] = useState('');
+  const position = usePosition();
+  const search = useSearch(text, position);
+  const found = useSearchPlacesQuery(search, { skip: !search.q && !position });
+  const answered = found.isUninitialized || found.error ? [] : (found.data?.places ?? []);
+  const places = answered.slice(0, search.q ? MATCHES_SHOWN : NEARBY_SHOWN);
+
+  const nothingFound = search.q !== '' && found.currentData?.places.length === 0;
+  const problem = found.error ? toRefusal(found.error).message : undefined;
+  return (
+    <View style={styles.finder}>
+      <SearchField
+        label="Where is it?"
+        placeholder="Search places"
+        value={text}
+        onChangeText={setText}
+        error={error}
+        hint={problem ?? (nothingFound ? 'No place by that name. Drop a pin instead.' : undefined)}
+      />
+      <Card rows>
+        {places.map((place) => (
+          <PlaceRow key={place.id} place={place} onPress={() => onChoose({ place })} />
+        ))}
+        <ListRow
+          last
+          icon="pin-outline"
+          title="Drop a pin"
+          label="Drop a pin"
+          detail={position ? 'Starts where you stand' : 'Choose the spot on a map'}
+          onPress={() => onChoose({ point: position ?? MIDTOWN, name: text.trim() })}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ finder: { gap: space.sm } });

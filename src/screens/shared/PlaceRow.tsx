@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Place } from '../../../core/contract/places';
+import { ListRow } from '../../component/ui/ListRow';
+import { formatDistance } from '../../utils/formatDistance';
+import { formatFacts } from '../../utils/formatFacts';
+import { useDistanceTo } from './useDistanceTo';
+
+interface Props {
+  place: Place;
+  onPress?: (place: Place) => void;
+  trailing?: ReactNode;
+  last?: boolean;
+}
+
+export function PlaceRow({ place, onPress, ...row }: Props): ReactElement {
+  const meters = useDistanceTo()(place);
+  const kind = place.kind.charAt(0).toUpperCase() + place.kind.slice(1);
+  const detail = formatFacts(kind, place.address, meters !== null && formatDistance(meters));
+  return (
+    <ListRow
+      icon="location-outline"
+      title={place.name}
+      detail={detail}
+      label={`${place.name}, ${detail}`}
+      onPress={onPress && (() => onPress(place))}
+      {...row}
+    />
+  );
+}
