@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
-import type { MapPoint } from '../types/map';
+import type { Point } from '../../core/rules/geo';
 import type {
   Fix,
   LocateResult,
@@ -68,7 +68,7 @@ export function selectLocationOff(state: RootState): boolean {
 export const usePosition = (): Fix | null => useAppSelector(selectPosition);
 
 /** Has no effect unless the server says it is a demo. */
-export const standAt = ({ lat, lon }: MapPoint): ReturnType<typeof stoodAt> =>
+export const standAt = ({ lat, lon }: Point): ReturnType<typeof stoodAt> =>
   stoodAt({ lat, lon, accuracy: 0, at: Date.now(), quality: 'good' });
 
 /** Shows the system's prompt, where it still can. */

@@ -39,7 +39,7 @@ export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, S
     return line;
   }
 
-  return useWrite(
+  return useWrite<[LineDraft, SameAs?]>(
     async (draft: LineDraft, sameAs?: SameAs) => {
       const line = await (typeof sameAs === 'object'
         ? addWait(draft, sameAs)

@@ -30,7 +30,7 @@ export interface Write<Args extends unknown[]> {
  */
 export function useWrite<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
-  { reason, check, onRefused }: Options<NoInfer<Args>> = {},
+  { reason, check, onRefused }: Options<Args> = {},
 ): Write<Args> {
   const store = useStore<RootState>();
   const { attempt, ...state } = useAttempt();
