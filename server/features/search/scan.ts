@@ -11,6 +11,8 @@ export interface Ranking {
   readonly leads: ((entry: number) => boolean) | undefined;
 }
 
+const LEADING_EXACT_FIT = leadingFit(Fit.exactName);
+
 /**
  * Offers the shortlist the entries listed under some words: the inner loop of search. `bestFit` is
  * the best that an entry can do when its name has more words than the query. Once the shortlist is
@@ -37,9 +39,9 @@ export function scan(
       const eastward = (table[entry + Field.east] as number) - east;
       const tieBreak = near ? northward * northward + eastward * eastward : weight;
       const mayLead = leads !== undefined && table[entry + Field.watched] === 1;
-      if (weight <= termCount || shortlist.admits(mayLead ? bestLeadingFit : bestFit, tieBreak)) {
-        judge(entry, tieBreak, mayLead, ranking);
-      }
+      let hope = mayLead ? bestLeadingFit : bestFit;
+      if (weight <= termCount) hope = mayLead ? LEADING_EXACT_FIT : Fit.exactName;
+      if (shortlist.admits(hope, tieBreak)) judge(entry, tieBreak, mayLead, ranking);
     }
   }
 }
