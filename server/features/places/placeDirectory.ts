@@ -2,6 +2,7 @@ import type { Place } from '../../../core/contract/places';
 import type { Point } from '../../../core/rules/geo';
 import { bundledPlaces } from '../../data/bundledPlaces';
 import { SearchIndex } from '../search/searchIndex';
+import { RESULT_LIMIT } from '../search/searchQuery';
 import { addressNear } from './landmarks';
 import { withId } from './placeId';
 
@@ -17,8 +18,6 @@ interface Listing {
   /** Written the first time a search finds the place. */
   json: string | undefined;
 }
-
-export const RESULT_LIMIT = 10;
 
 /** Every place that search can find: the bundled ones and those imported. Dropped pins stay out. */
 export class PlaceDirectory {

@@ -21,9 +21,20 @@ export const Field = {
 /** A degree of longitude, in degrees of latitude, at New York. */
 const LON_SCALE = 0.758;
 
+export interface FlatPoint {
+  readonly north: number;
+  readonly east: number;
+}
+
 /** Flat coordinates in steps of 11 cm, good enough to say which of two places is nearer. */
-export function flatten({ lat, lon }: Point): [north: number, east: number] {
-  return [Math.round(lat * 1e6), Math.round(lon * LON_SCALE * 1e6)];
+export function flatten({ lat, lon }: Point): FlatPoint {
+  return { north: Math.round(lat * 1e6), east: Math.round(lon * LON_SCALE * 1e6) };
+}
+
+export function squaredDistance(table: Int32Array, entry: number, from: FlatPoint): number {
+  const northward = (table[entry + Field.north] as number) - from.north;
+  const eastward = (table[entry + Field.east] as number) - from.east;
+  return northward * northward + eastward * eastward;
 }
 
 export class EntryTable extends IntList {
@@ -37,8 +48,9 @@ export class EntryTable extends IntList {
     const entry = this.length;
     const kindAt = entry + Field.words + name.length;
     const addressAt = kindAt + kind.length;
-    const fields = [0, weight, number, kindAt, addressAt, addressAt + address.length];
-    for (const part of [flatten(point), fields, name, kind, address]) {
+    const { north, east } = flatten(point);
+    const fields = [north, east, 0, weight, number, kindAt, addressAt, addressAt + address.length];
+    for (const part of [fields, name, kind, address]) {
       for (const value of part) this.push(value);
     }
     return entry;

@@ -1,4 +1,4 @@
-import { Field } from './entryTable';
+import { Field, type FlatPoint, squaredDistance } from './entryTable';
 import { Fit, fitOf, leadingFit, type MarkedQuery } from './fit';
 import type { Shortlist } from './shortlist';
 
@@ -6,7 +6,7 @@ export interface Ranking {
   readonly query: MarkedQuery;
   readonly penalty: number;
   readonly shortlist: Shortlist;
-  readonly near: readonly [north: number, east: number] | undefined;
+  readonly near: FlatPoint | undefined;
   readonly accepts: ((entry: number) => boolean) | undefined;
   readonly leads: ((entry: number) => boolean) | undefined;
 }
@@ -26,7 +26,6 @@ export function scan(
 ): void {
   const { query, shortlist, near, leads } = ranking;
   const { table, termCount } = query;
-  const [north, east] = near ?? [0, 0];
   const bestLeadingFit = leadingFit(bestFit);
 
   for (const id of wordIds) {
@@ -35,9 +34,7 @@ export function scan(
     for (let at = 0; at < entries.length; at++) {
       const entry = entries[at] as number;
       const weight = table[entry + Field.weight] as number;
-      const northward = (table[entry + Field.north] as number) - north;
-      const eastward = (table[entry + Field.east] as number) - east;
-      const tieBreak = near ? northward * northward + eastward * eastward : weight;
+      const tieBreak = near ? squaredDistance(table, entry, near) : weight;
       const mayLead = leads !== undefined && table[entry + Field.watched] === 1;
       let hope = mayLead ? bestLeadingFit : bestFit;
       if (weight <= termCount) hope = mayLead ? LEADING_EXACT_FIT : Fit.exactName;

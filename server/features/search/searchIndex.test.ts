@@ -68,7 +68,12 @@ describe('what search forgives', () => {
     expect(search(query)[0]).toBe(ROWS[row]);
   });
 
-  it.each(['', '  ', '%', 'zzzzqq', 'zzzz qqqq'])('finds nothing for "%s"', (query) => {
+  it('gives the nearest for a blank query with a position, and nothing without', () => {
+    expect(search(' ', { limit: 2 })).toEqual(ROWS.slice(0, 2));
+    expect(search('', { near: undefined })).toEqual([]);
+  });
+
+  it.each(['%', 'zzzzqq', 'zzzz qqqq'])('finds nothing for "%s"', (query) => {
     expect(search(query)).toEqual([]);
   });
 

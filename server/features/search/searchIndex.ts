@@ -1,5 +1,5 @@
 import type { Point } from '../../../core/rules/geo';
-import { EntryTable, Field, flatten } from './entryTable';
+import { EntryTable, Field, flatten, squaredDistance } from './entryTable';
 import { Fit, leadingFit, type MarkedQuery } from './fit';
 import { IntList } from './intList';
 import { respacings, withoutPadding } from './rewordings';
@@ -76,11 +76,13 @@ export class SearchIndex<Item> {
     this.table.values[entry + Field.watched] = 1;
   }
 
+  /** Best first. A blank query with a position gives the nearest entries. */
   search(query: string, options: SearchOptions<Item>): Item[] {
     const terms = wordsOf(query).slice(0, MAX_TERMS);
     const shortlist = new Shortlist(options.limit);
     const read = (reading: Reading): void => this.collect(reading, options, shortlist);
 
+    if (query.trim() === '') this.collectNearest(options, shortlist);
     read({ terms });
     // Looser readings cost more, so they wait until the query as typed begins no name.
     if (shortlist.bestFit > Fit.startOfName) {
@@ -99,6 +101,18 @@ export class SearchIndex<Item> {
       if (shortlist.bestFit === Fit.none) read({ terms: essential.slice(0, -1) });
     }
     return shortlist.entries.map((entry) => this.itemOf(entry));
+  }
+
+  private collectNearest({ near, accepts }: SearchOptions<Item>, shortlist: Shortlist): void {
+    if (!near) return;
+    const from = flatten(near);
+    const table = this.table.values;
+    for (let entry = 0; entry < this.table.length; entry = table[entry + Field.end] as number) {
+      const distance = squaredDistance(table, entry, from);
+      if (shortlist.admits(Fit.kind, distance) && (!accepts || accepts(this.itemOf(entry)))) {
+        shortlist.offer(entry, Fit.kind, distance);
+      }
+    }
   }
 
   /** Offers the shortlist every entry that holds the reading's rarest term. */

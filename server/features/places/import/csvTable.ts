@@ -2,6 +2,7 @@ import { CsvError, parse } from 'csv-parse';
 import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import { errorCode } from '../../../operatorError';
 import { type Columns, missingColumnsError, type NamedColumns, recogniseColumns } from './columns';
 import { ImportError } from './importError';
 
@@ -46,7 +47,7 @@ export async function* readTable(path: string, named: NamedColumns): AsyncGenera
     }
   } catch (error) {
     if (error instanceof CsvError) throw new ImportError(`it is not valid CSV (${error.message})`);
-    const cause = CAUSES[(error as NodeJS.ErrnoException).code ?? ''];
+    const cause = CAUSES[errorCode(error) ?? ''];
     throw cause ? new ImportError(cause) : error;
   }
 }

@@ -11,13 +11,13 @@ import { plainNumber, tidy, titleCase } from './tidyText';
 
 /** Why a row is left out, in the words of the import's summary. */
 export const SKIP_REASONS = {
-  noName: 'with no name',
-  missing: 'with no position',
-  unreadable: 'with a position that is not in decimal degrees',
+  noName: 'no name',
+  missing: 'no position',
+  unreadable: 'position not in decimal degrees',
   outside: 'outside the city',
   closed: 'closed',
-  misaligned: 'with more cells than the header',
-  notUtf8: 'with text that is not UTF-8 (save the file as "CSV UTF-8")',
+  misaligned: 'more cells than the header',
+  notUtf8: 'not UTF-8 text; save the file as "CSV UTF-8"',
 } as const;
 
 export type SkipReason = keyof typeof SKIP_REASONS;

@@ -16,7 +16,7 @@ const INITIALS = list(
 export function tidy(text: string): string {
   const line = text
     .replaceAll('\u0092', '’')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .replace(/[\u200b\ufeff\u00ad]/g, '')
     .trim()
     .normalize('NFC');

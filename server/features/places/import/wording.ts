@@ -1,0 +1,31 @@
+import type { PlaceDirectory } from '../placeDirectory';
+import { SKIP_REASONS } from './placeRow';
+import type { Reading } from './readPlaces';
+
+export function count(number: number, noun = ''): string {
+  const plural = noun && number !== 1 ? 's' : '';
+  return `${number.toLocaleString('en-US')} ${noun}${plural}`.trimEnd();
+}
+
+/** What became of every row of a file. */
+export function summaryOf(name: string, reading: Reading): string[] {
+  const { rows, places, alreadyKnown, repeated, skipped } = reading;
+  const lines = [`${name}: ${count(rows, 'row')}, ${count(places.length, 'place')} added`];
+  if (alreadyKnown) lines.push(`  ${count(alreadyKnown)} already known`);
+  if (repeated) lines.push(`  ${count(repeated)} folded into an earlier row`);
+  for (const [reason, tally] of skipped) {
+    lines.push(
+      `  ${count(tally.count)} skipped: ${SKIP_REASONS[reason]} (first in row ${tally.firstRow})`,
+    );
+  }
+  return lines;
+}
+
+/** The line that `serve` prints. */
+export function placesNotice({ size, bundledCount }: PlaceDirectory): string {
+  if (size > bundledCount) return `Places: ${count(size)}`;
+  return (
+    `Places: ${count(size)}, only the bundled ones. Add the city's restaurants, restrooms and ` +
+    'landmarks with: nyc-line-tracker places sync'
+  );
+}
