@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { shallowEqual } from 'react-redux';
+import { invalidFields } from '../../../core/contract/errors';
 import { type LineDetail, lineEditSchema } from '../../../core/contract/lines';
 import { useEditLineMutation } from '../../api/lines';
 import { LineFields, type LineWords } from '../../component/line/LineFields';
@@ -8,6 +9,8 @@ import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
 import { Sheet } from '../../component/ui/Sheet';
 import { showToast } from '../../store/toasts';
+import { type PlaceChoice, toWhere } from '../shared/placeChoice';
+import { PlacePicker } from '../shared/PlacePicker';
 import { useWrite } from '../shared/useWrite';
 
 interface Props {
@@ -18,9 +21,13 @@ interface Props {
 export function EditLineSheet({ line, onClose }: Props): ReactElement {
   const saved = { title: line.title, category: line.category, description: line.description ?? '' };
   const [draft, setDraft] = useState<LineWords>(saved);
+  const [where, setWhere] = useState<PlaceChoice | null>({ place: line.place });
+  const isMoved = !where || toWhere(where).placeId !== line.place.id;
   const [editLine] = useEditLineMutation();
   const { run, busy, refusal } = useWrite(async () => {
-    await editLine({ lineId: line.id, ...lineEditSchema.parse(draft) }).unwrap();
+    if (!where) throw invalidFields({ place: 'Choose a place' });
+    const edit = lineEditSchema.parse({ ...draft, ...(isMoved && toWhere(where)) });
+    await editLine({ lineId: line.id, ...edit }).unwrap();
     showToast('Changes saved');
     onClose();
   });
@@ -28,7 +35,7 @@ export function EditLineSheet({ line, onClose }: Props): ReactElement {
     <Sheet
       visible={useIsFocused()}
       title="Edit line"
-      dirty={!shallowEqual(draft, saved)}
+      dirty={isMoved || !shallowEqual(draft, saved)}
       onClose={onClose}
       footer={
         <>
@@ -37,6 +44,9 @@ export function EditLineSheet({ line, onClose }: Props): ReactElement {
         </>
       }
     >
+      {(line.viewer?.canDelete || isMoved) && (
+        <PlacePicker value={where} onChange={setWhere} errors={refusal?.fields} />
+      )}
       <LineFields
         value={draft}
         errors={refusal?.fields}

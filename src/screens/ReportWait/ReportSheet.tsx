@@ -26,7 +26,7 @@ interface Props {
 
 export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props): ReactElement {
   const [draft, setDraft] = useState(() => draftFor(pin));
-  const { send, busy, refusal, clearRefusal } = useSendReport(pin, onSent);
+  const { run, busy, refusal, clearRefusal } = useSendReport(pin, onSent);
   const position = usePosition();
   const restart = !!line?.needsRestart || refusal?.code === 'LINE_CLOSED';
   const errors = refusal?.fields ?? {};
@@ -57,7 +57,7 @@ export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props)
           <Button
             label={submitLabel(draft, restart)}
             busy={busy}
-            onPress={() => send(draft, restart)}
+            onPress={() => run(draft, restart)}
           />
         </>
       }
