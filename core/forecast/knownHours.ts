@@ -8,23 +8,31 @@ const MARKS_PER_DAY = MINUTES_PER_DAY / HALF_HOUR_MIN;
 const MARKS_PER_WEEK = MINUTES_PER_WEEK / HALF_HOUR_MIN;
 const DAYS_ON_THE_WEEKDAY = 2;
 const DAYS_ON_ANY_WEEKDAY = 4;
+const NEARBY_MARKS = [0, 1, 2, 3, 4];
 const GONE_AFTER_MIN = 4 * MINUTES_PER_WEEK;
 
 /**
- * A mark is known when someone reported within half an hour of it, on that weekday, in the last
- * four weeks, and that is a habit: seen on two such weekdays, or on four days of any kind.
+ * A report is a sighting of the marks within half an hour of it. A mark is known when it was seen
+ * on two days of that weekday. A line with few reports can also borrow a time of day from other
+ * days, but only between this weekday's own sightings. Four silent weeks end either claim.
  */
 export function learnKnownHours(reports: readonly WaitReport[], until: number): KnownHours {
   const weekly = sightings(reports, MARKS_PER_WEEK);
   const daily = sightings(reports, MARKS_PER_DAY);
-  return [...weekly]
-    .filter(
-      ([mark, seen]) =>
-        until - seen.lastDay <= GONE_AFTER_MIN &&
-        (isHabit(seen, DAYS_ON_THE_WEEKDAY) ||
-          isHabit(daily.get(mark % MARKS_PER_DAY), DAYS_ON_ANY_WEEKDAY)),
-    )
-    .map(([mark]) => mark);
+  const seenBeside = (mark: number, side: 1 | -1): Sightings[] =>
+    NEARBY_MARKS.flatMap(
+      (step) => weekly.get((mark + side * step + MARKS_PER_WEEK) % MARKS_PER_WEEK) ?? [],
+    );
+
+  return Array.from({ length: MARKS_PER_WEEK }, (_, mark) => mark).filter((mark) => {
+    const own = isHabit(weekly.get(mark), DAYS_ON_THE_WEEKDAY);
+    if (!own && !isHabit(daily.get(mark % MARKS_PER_DAY), DAYS_ON_ANY_WEEKDAY)) return false;
+    const sides = [seenBeside(mark, -1), seenBeside(mark, 1)];
+    return (
+      sides.every((side) => side.length > 0) &&
+      sides.some((side) => side.some((seen) => until - seen.lastDay <= GONE_AFTER_MIN))
+    );
+  });
 }
 
 export function isKnownToRun(hours: KnownHours, minute: number): boolean {
