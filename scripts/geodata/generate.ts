@@ -5,10 +5,9 @@ import { join, resolve } from 'node:path';
 import type { Feature } from 'geojson';
 import { readBoroughs } from './boroughs';
 import { readDrawn } from './drawn';
-import { label } from './features';
 import { landFeatures, parkNames, readParks } from './land';
+import { neighborhoodLabels, stationLabels } from './placeLabels';
 import { crossStreetRows, neighborhoodPlaces, stationPlaces } from './places';
-import { toXY } from './plane';
 import { fetchSources } from './sources';
 import { streetFeatures } from './streets';
 import { readBusPaths, readBusStops, readStations } from './transit';
@@ -51,12 +50,8 @@ writeLayer(
 writeLayer('labels', [
   ...readDrawn('names'),
   ...parkNames(sources),
-  // Where two names collide the earlier one is drawn, and the best known are listed last.
-  ...[...neighborhoods]
-    .reverse()
-    .map(({ name, lat, lon }) => label('neighborhood-name', toXY([lon, lat]), { name })),
-  ...stations.map(({ name, trains, position }) =>
-    label('station', toXY(position), { name, trains: trains.join(' ') }),
-  ),
+  ...neighborhoodLabels(neighborhoods),
+  ...stationLabels(stations),
   ...streets.names,
+  ...streets.corners,
 ]);

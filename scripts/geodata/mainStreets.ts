@@ -30,9 +30,7 @@ export function traceMainStreets(busPaths: Position[][]): MainStreets {
     let line: XY[] | null = null;
     for (const [from, to] of segments(path.map(toXY))) {
       const key = [from, to].sort().join();
-      const along = seen.has(key)
-        ? []
-        : pointsAlong(from, to, SAMPLE_EVERY_M).map((xy) => ({ xy, axis: axis(from, to) }));
+      const along = seen.has(key) ? [] : pointsOn([from, to]);
       seen.add(key);
       if (along.every(isTraced)) {
         line = null;
@@ -46,6 +44,9 @@ export function traceMainStreets(busPaths: Position[][]): MainStreets {
   }
   return { lines, points };
 }
+
+export const pointsOn = (segment: [XY, XY]): StreetPoint[] =>
+  pointsAlong(...segment, SAMPLE_EVERY_M).map((xy) => ({ xy, axis: axis(...segment) }));
 
 export function segments(path: XY[]): [XY, XY][] {
   return path.flatMap((to, index) => {

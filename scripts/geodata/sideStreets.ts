@@ -1,20 +1,12 @@
 import type { Position } from 'geojson';
 import { type MainStreets, segments, type StreetPoint } from './mainStreets';
-import {
-  axis,
-  between,
-  distance,
-  Nearby,
-  pointsAlong,
-  skew,
-  thinOut,
-  toXY,
-  type XY,
-} from './plane';
+import { axis, between, distance, Nearby, skew, thinOut, toXY, type XY } from './plane';
 
 const BLOCK_M = { shortest: 45, longest: 750 };
 const STEP_M = 6;
 const NEIGHBOR_M = { nearest: 45, farthest: 300 };
+const PARALLEL_DEGREES = 1;
+const BLOCKS_IN_A_GRID = 3;
 
 export type Block = [from: XY, to: XY];
 
@@ -22,11 +14,7 @@ export type Block = [from: XY, to: XY];
  * No source here lists side streets, but a bus path has a vertex at every junction it passes.
  * Where junctions face each other across a block, and so do the next two along, a street joins them.
  */
-export function inferSideStreets(
-  busPaths: Position[][],
-  main: MainStreets,
-  isBuiltUp: (xy: XY) => boolean,
-): Block[] {
+export function inferSideStreets(busPaths: Position[][], main: MainStreets): Block[] {
   const junctions = findJunctions(busPaths);
   const nearJunctions = new Nearby(junctions);
 
@@ -59,21 +47,13 @@ export function inferSideStreets(
     }),
   );
   const nearCandidates = new Nearby(candidates);
-  const inGrid = candidates.filter((block) =>
-    nearCandidates
+  const inGrid = candidates.filter((block) => {
+    const parallel = nearCandidates
       .within(block.xy, NEIGHBOR_M.farthest)
-      .some(
-        (other) =>
-          distance(other.xy, block.xy) > NEIGHBOR_M.nearest && skew(other.axis, block.axis) < 0.8,
-      ),
-  );
-  return thinOut(inGrid, 35)
-    .map(({ block }) => block)
-    .filter((block) =>
-      pointsAlong(...block, 40)
-        .slice(1, -1)
-        .every(isBuiltUp),
-    );
+      .filter((other) => skew(other.axis, block.axis) < PARALLEL_DEGREES);
+    return thinOut(parallel, NEIGHBOR_M.nearest).length >= BLOCKS_IN_A_GRID;
+  });
+  return thinOut(inGrid, NEIGHBOR_M.nearest).map(({ block }) => block);
 }
 
 /** Vertices between two straight runs. A path repeats the vertex of a bus stop, which is no junction. */

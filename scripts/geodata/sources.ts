@@ -25,7 +25,12 @@ export function fetchSources(folder: string): Sources {
   mkdirSync(folder, { recursive: true });
 
   const run = (program: string, ...args: string[]): string =>
-    execFileSync(program, args, { cwd: folder, encoding: 'utf8', maxBuffer: 2 ** 28 });
+    execFileSync(program, args, {
+      stdio: 'pipe',
+      cwd: folder,
+      encoding: 'utf8',
+      maxBuffer: 2 ** 28,
+    });
 
   function unpacked(spec: string, file: string): string {
     const name = spec.replace(/^@/, '').replace(/[@/]/g, '-');
@@ -62,7 +67,7 @@ export function fetchSources(folder: string): Sources {
     reshape(file, commands) {
       const output = '-o - format=geojson geojson-type=FeatureCollection precision=0.00001';
       const args = `${commands} ${output}`.split(' ');
-      return JSON.parse(run('npm', 'exec', '--yes', '--', MAPSHAPER, file, '-quiet', ...args));
+      return JSON.parse(run('npm', 'exec', '--yes', '--', MAPSHAPER, file, ...args));
     },
   };
 }

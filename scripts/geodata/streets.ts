@@ -1,10 +1,17 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Feature, LineString, Polygon, Position } from 'geojson';
 import type { FeatureKind } from '../../web/basemap/featureKind';
-import { type Area, boroughAt } from './boroughs';
+import type { Area } from './boroughs';
 import { readDrawn } from './drawn';
 import { feature, label } from './features';
-import { type MainStreets, segments, traceMainStreets } from './mainStreets';
+import {
+  type MainStreets,
+  pointsOn,
+  segments,
+  type StreetPoint,
+  traceMainStreets,
+} from './mainStreets';
+import { gridBlocks } from './manhattanGrid';
 import {
   axis,
   between,
@@ -21,14 +28,11 @@ import { type Block, inferSideStreets } from './sideStreets';
 import type { BusStop } from './transit';
 
 const CURB_M = 16;
-const STOP_TO_CORNER_M = 30;
-const REPEAT_NAME_AFTER_M = 330;
+const CLEAR_OF_KNOWN_M = 50;
+const REPEAT_NAME_AFTER_M = 300;
+const NAME_SPOT_EVERY_M = 90;
 
-interface StreetName {
-  name: string;
-  xy: XY;
-  axis: number;
-}
+type StreetName = StreetPoint & { name: string };
 
 interface Input {
   busPaths: Position[][];
@@ -37,52 +41,55 @@ interface Input {
   parks: Area[];
 }
 
-export function streetFeatures({ busPaths, stops, boroughs, parks }: Input): {
-  lines: Feature[];
-  names: Feature[];
-} {
+const isIn = (areas: Area[], xy: XY): boolean =>
+  areas.some((area) => booleanPointInPolygon(toPosition(xy), area));
+
+export function streetFeatures({
+  busPaths,
+  stops,
+  boroughs,
+  parks,
+}: Input): Record<'lines' | 'names' | 'corners', Feature[]> {
+  const isBuiltUp = (block: Block): boolean =>
+    pointsAlong(...block, 40)
+      .slice(1, -1)
+      .every((xy) => !isIn(parks, xy) && isIn(boroughs, xy));
+
+  const known = [
+    ...readDrawn<LineString>('streets').map(({ geometry, properties }) => ({
+      name: String(properties?.name),
+      kind: properties?.kind as FeatureKind,
+      line: geometry.coordinates.map(toXY),
+    })),
+    ...gridBlocks()
+      .filter(({ line }) => isBuiltUp(line))
+      .map((block) => ({ ...block, kind: 'side-street' as const })),
+  ];
+  const onKnown = new Nearby(known.flatMap(({ line }) => segments(line).flatMap(pointsOn)));
+
   const main = traceMainStreets(busPaths);
-  const written = readDrawn<LineString>('streets').map(({ geometry, properties }) => ({
-    name: String(properties?.name),
-    isMain: properties?.kind === 'main-street',
-    line: geometry.coordinates.map(toXY),
-  }));
-  const writtenNames = written.flatMap(({ name, line }) => namesAlong(name, line));
-  const onWritten = new Nearby(
-    written.flatMap(({ line }) =>
-      segments(line).flatMap((run) =>
-        pointsAlong(...run, 10).map((xy) => ({ xy, axis: axis(...run) })),
-      ),
-    ),
-  );
-  const isWritten = (block: Block): boolean =>
-    onWritten
-      .within(between(...block, 0.5), 35)
-      .some((point) => skew(point.axis, axis(...block)) < 20);
-
-  const isIn = (areas: Area[], xy: XY): boolean =>
-    areas.some((area) => booleanPointInPolygon(toPosition(xy), area));
-  const blocks = inferSideStreets(
-    busPaths,
-    main,
-    (xy) => !isIn(parks, xy) && !!boroughAt(boroughs, toPosition(xy)),
-  ).filter((block) => !isWritten(block));
-
+  const inferred = inferSideStreets(busPaths, main)
+    .filter((block) => onKnown.within(between(...block, 0.5), CLEAR_OF_KNOWN_M).length === 0)
+    .filter(isBuiltUp);
   const tunnels = readDrawn<Polygon>('tunnels');
   const aboveGround = main.lines.flatMap((line) =>
     split(line, (run) => isIn(tunnels, between(...run, 0.5))),
   );
-  const writtenLines = (isMain: boolean): XY[][] =>
-    written.filter((street) => street.isMain === isMain).map(({ line }) => line);
+
   return {
     lines: [
-      ...[...aboveGround, ...writtenLines(true)].map((line) => lineFeature('main-street', line)),
-      ...[...blocks, ...writtenLines(false)].map((line) => lineFeature('side-street', line)),
+      ...aboveGround.map((line) => lineFeature('main-street', line)),
+      ...inferred.map((line) => lineFeature('side-street', line)),
+      ...known.map(({ kind, line }) => lineFeature(kind, line)),
     ],
-    names: [
-      ...nameFeatures('street-name', mainStreetNames(stops, main)),
-      ...nameFeatures('side-street-name', [...writtenNames, ...blockNames(stops, blocks)]),
-    ],
+    names: nameFeatures(
+      [
+        ...namesFromStops(stops, main),
+        ...known.filter(({ kind }) => kind === 'main-street').flatMap(nameSpots),
+      ],
+      known.filter(({ kind }) => kind === 'side-street').flatMap(nameSpots),
+    ),
+    corners: cornerFeatures(stops, onKnown),
   };
 }
 
@@ -100,7 +107,7 @@ function split(line: XY[], isCut: (segment: Block) => boolean): XY[][] {
   return stretches;
 }
 
-function mainStreetNames(stops: BusStop[], main: MainStreets): StreetName[] {
+function namesFromStops(stops: BusStop[], main: MainStreets): StreetName[] {
   return stops.flatMap(({ on, position }) => {
     const [nearest, ...others] = main.points.within(toXY(position), CURB_M);
     // Where two bus streets meet, a stop could be on either.
@@ -109,30 +116,33 @@ function mainStreetNames(stops: BusStop[], main: MainStreets): StreetName[] {
   });
 }
 
-/** A block takes the name of the cross street that the stops at its ends agree on. */
-function blockNames(stops: BusStop[], blocks: Block[]): StreetName[] {
-  const nearStops = new Nearby(stops.map(({ at, position }) => ({ at, xy: toXY(position) })));
-  return blocks.flatMap((block) => {
-    const [name, rival] = new Set(
-      block.flatMap((end) => nearStops.within(end, STOP_TO_CORNER_M)).map(({ at }) => at),
-    );
-    return name && !rival ? { name, xy: between(...block, 0.5), axis: axis(...block) } : [];
-  });
-}
-
-function namesAlong(name: string, line: XY[]): StreetName[] {
+/** Where a street's name could stand: midway along each segment, then along the long ones. */
+function nameSpots({ name, line }: { name: string; line: XY[] }): StreetName[] {
   return segments(line)
     .sort((a, b) => distance(...b) - distance(...a))
-    .flatMap((run) =>
-      pointsAlong(...run, 170)
-        .slice(1, -1)
-        .concat([between(...run, 0.5)])
-        .map((xy) => ({ name, xy, axis: axis(...run) })),
-    );
+    .flatMap((run) => {
+      const inner = pointsAlong(...run, NAME_SPOT_EVERY_M).slice(1, -1);
+      return [between(...run, 0.5), ...inner].map((xy) => ({ name, xy, axis: axis(...run) }));
+    });
 }
 
-function nameFeatures(kind: FeatureKind, names: StreetName[]): Feature[] {
-  return thinOut(names, REPEAT_NAME_AFTER_M).map(({ name, xy, axis: degrees }) =>
+function nameFeatures(mainNames: StreetName[], sideNames: StreetName[]): Feature[] {
+  const ofKind = (kind: FeatureKind) => (spot: StreetName) => ({ ...spot, kind });
+  const names = [
+    ...mainNames.map(ofKind('street-name')),
+    ...sideNames.map(ofKind('side-street-name')),
+  ];
+  return thinOut(names, REPEAT_NAME_AFTER_M).map(({ kind, name, xy, axis: degrees }) =>
     label(kind, xy, { name, turn: Math.round(degrees - 90) }),
+  );
+}
+
+/** Where side streets go unnamed, a bus stop still tells which one crosses here. */
+function cornerFeatures(stops: BusStop[], onKnown: Nearby<StreetPoint>): Feature[] {
+  const corners = stops
+    .map(({ at, position }) => ({ name: at, xy: toXY(position) }))
+    .filter(({ xy }) => onKnown.within(xy, CLEAR_OF_KNOWN_M).length === 0);
+  return thinOut(corners, REPEAT_NAME_AFTER_M / 2).map(({ name, xy }) =>
+    label('corner', xy, { name }),
   );
 }

@@ -2,7 +2,6 @@ import {
   AttributionControl,
   type LngLat,
   Map as MapLibre,
-  type MapMouseEvent,
   Marker,
   setWorkerUrl,
 } from 'maplibre-gl';
@@ -29,6 +28,21 @@ export interface BrowserMapEvents {
 }
 
 const pointOf = ({ lat, lng }: LngLat): Point => ({ lat, lon: lng });
+
+function reportPresses(map: MapLibre, events: BrowserMapEvents): void {
+  // Some browsers follow a held finger with a click.
+  let wasHeld = false;
+  map.on('touchstart', () => (wasHeld = false));
+  map.on('contextmenu', ({ lngLat, originalEvent }) => {
+    // MapLibre makes up the event for a held finger; a right click is the browser's own.
+    wasHeld = !originalEvent.isTrusted;
+    events.onLongPress(pointOf(lngLat));
+  });
+  map.on('click', ({ lngLat, originalEvent }) => {
+    if (!wasHeld && originalEvent.target === map.getCanvas()) events.onPress(pointOf(lngLat));
+    wasHeld = false;
+  });
+}
 
 /** Everything that needs MapLibre, so that it loads as a chunk of its own. Throws without WebGL2. */
 export class BrowserMap implements MapHandle {
@@ -58,12 +72,8 @@ export class BrowserMap implements MapHandle {
 
     // A screen under another one has no size, and what it would show then means nothing.
     const rest = (): void => void (container.clientWidth > 0 && events.onRest(this.viewport()));
-    const onBareMap = (report: (at: Point) => void) => (event: MapMouseEvent) => {
-      if (event.originalEvent.target === map.getCanvas()) report(pointOf(event.lngLat));
-    };
     map.on('moveend', rest);
-    map.on('click', onBareMap(events.onPress));
-    map.on('contextmenu', onBareMap(events.onLongPress));
+    reportPresses(map, events);
     // Lets a screenshot wait until everything is drawn.
     map.on('idle', () => (container.dataset.idle = 'true'));
     map.on('render', () => delete container.dataset.idle);

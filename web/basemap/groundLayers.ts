@@ -45,11 +45,11 @@ export function groundLayers(palette: Palette): LayerSpecification[] {
     area('lake', palette.water),
     street('side-street', 'side-street', 12, {
       'line-color': palette.sideStreet,
-      'line-width': byZoom([12, 0.3], [14, 2.2], [18, 26]),
+      'line-width': byZoom([12, 0.3], [14, 2.2], [18, 24]),
     }),
     street('main-street', 'main-street', 0, {
       'line-color': palette.mainStreet,
-      'line-width': byZoom([9, 0.3], [12, 1.3], [14, 4.2], [18, 42]),
+      'line-width': byZoom([9, 0.3], [12, 1.3], [14, 4.2], [18, 36]),
     }),
   ];
 }

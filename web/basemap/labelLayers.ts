@@ -14,6 +14,7 @@ const capitals: Layout = {
 };
 const alongStreet: Layout = {
   'text-rotate': ['get', 'turn'],
+  'text-padding': 0,
   'text-max-width': 30,
   'text-size': byZoom([13, 10], [17, 13]),
 };
@@ -72,17 +73,18 @@ export function labelLayers(palette: Palette): LayerSpecification[] {
   });
 
   return [
-    dot('corner', 16.5, palette.streetLabel, palette.halo, 2),
+    dot('corner', 15.5, palette.streetLabel, palette.halo, 1.5),
     dot('landmark', 14.5, palette.streetLabel, palette.halo, 2.5),
     dot('station', 13, palette.halo, palette.stationLabel, 4),
-    text('corner', [16.5], palette.streetLabel, { ...besideDot, 'text-size': 11 }),
-    text('side-street-name', [14.5], palette.streetLabel, { ...alongStreet, 'text-padding': 8 }),
-    text('street-name', [13.3], palette.streetLabel, { ...alongStreet, 'text-padding': 8 }),
+    text('corner', [15.5], palette.streetLabel, { ...besideDot, 'text-size': 11 }),
+    text('side-street-name', [14], palette.streetLabel, alongStreet),
+    text('street-name', [13], palette.streetLabel, alongStreet),
     text('landmark', [14.5], palette.streetLabel, besideDot),
     text('park-name', [13.5], palette.parkLabel, {}),
-    text('station', [14.3], palette.stationLabel, {
+    text('station', [14], palette.stationLabel, {
       ...besideDot,
       'text-font': [fonts.semibold],
+      'text-max-width': 10,
       'text-field': [
         'step',
         ['zoom'],

@@ -1,6 +1,5 @@
 import {
   type ReactElement,
-  useCallback,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -14,6 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Point } from '../../../core/rules/geo';
 import type { MapCanvasProps, MapHandle, MapViewport } from '../../types/map';
 import { isMapsKeyMissing } from '../../utils/platform/mapsKey';
+import { useLatestCallback } from '../../utils/useLatestCallback';
 import { useTheme } from '../theme/ThemeProvider';
 import { MOVE_MS, NEIGHBORHOOD_ZOOM, NO_INSETS } from './camera';
 import { googleMapStyle } from './googleMapStyle';
@@ -39,33 +39,34 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 
   // A map that is not ready drops camera moves, and a position often arrives before it is.
   const earlyMove = useRef<Region | null>(null);
+  // The zoom being moved to, so that a second move does not cancel the first one's.
+  const targetZoom = useRef(initialZoom);
   const camera: MapHandle = {
-    moveTo(point, zoom = viewport?.zoom ?? initialZoom) {
+    moveTo(point, zoom = targetZoom.current) {
+      targetZoom.current = zoom;
       const region = regionAround(point, zoom, frame);
       if (viewport) map.current?.animateToRegion(region, moveMs);
       else earlyMove.current = region;
     },
     zoomBy(levels) {
-      if (viewport) camera.moveTo(viewport.center, viewport.zoom + levels);
+      if (viewport) camera.moveTo(viewport.center, targetZoom.current + levels);
     },
   };
   useImperativeHandle(props.ref, () => camera);
   const { markers, selected, pressMarker } = useMarkers(props, viewport, camera);
 
   const markerPressedAt = useRef(0);
-  const onMarkerPress = useCallback(
-    (id: string) => {
-      markerPressedAt.current = Date.now();
-      pressMarker(id);
-    },
-    [pressMarker],
-  );
+  const onMarkerPress = useLatestCallback((id: string) => {
+    markerPressedAt.current = Date.now();
+    pressMarker(id);
+  });
   function pressMap(at: LatLng): void {
     if (Date.now() - markerPressedAt.current > MARKER_TAP_ECHO_MS) props.onMapPress?.(pointOf(at));
   }
 
   function settle(region: Region): void {
     const settled = viewportOf(region, frame);
+    if (!earlyMove.current) targetZoom.current = settled.zoom;
     setViewport(settled);
     props.onViewportChange?.(settled);
   }

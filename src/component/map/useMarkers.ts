@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import type { Bbox, Point } from '../../../core/rules/geo';
 import type {
   MapCanvasProps,
@@ -11,6 +11,7 @@ import type {
 import { clusterPins, type PinCluster } from '../../utils/clusterPins';
 import { formatCount } from '../../utils/formatCount';
 import { formatSpokenLine } from '../../utils/formatWait';
+import { useLatestCallback } from '../../utils/useLatestCallback';
 import type { Marker } from './marker';
 
 type Item = (MapLine & { kind: 'line' }) | (MapForecast & { kind: 'forecast' });
@@ -52,18 +53,13 @@ export function useMarkers(
   // A fixed order keeps a pin's focus, and its native view, when it is selected.
   const pins = [...singles, ...(selected ? [selected] : [])].sort((a, b) => (a.id < b.id ? -1 : 1));
 
-  function press(pressedId: string): void {
+  const pressMarker = useLatestCallback((pressedId: string) => {
     const pin = pins.find(({ id }) => id === pressedId);
     const cluster = clusters.find(({ id }) => id === pressedId);
     if (pin) props.onPinPress?.(targetOf(pin));
     else if (cluster?.splitsAt) camera.moveTo(cluster, cluster.splitsAt);
     else if (cluster) props.onStackPress?.(cluster.members.map(targetOf));
-  }
-  const latestPress = useRef(press);
-  useLayoutEffect(() => {
-    latestPress.current = press;
   });
-  const pressMarker = useCallback((id: string) => latestPress.current(id), []);
 
   const markers = [
     ...pins.map((pin) => pinMarker(pin, pin === selected, now)),
