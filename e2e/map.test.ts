@@ -1,0 +1,89 @@
+import { MIDTOWN } from '../core/rules/geo';
+import { north } from './support/City';
+import { expect, test } from './support/fixtures';
+
+test('punctuation and accents do not break search', async ({ city, spot, openApp }) => {
+  await city.createLine(spot, { title: 'Slices', place: { name: "Joe's Pizza", ...spot } });
+  await city.createLine(spot, { title: 'Gelato', place: { name: 'Caffè Panna', ...spot } });
+  const app = await openApp();
+  await app.press('Search places');
+
+  const searches = { 'joe’s': /^Joe's Pizza, /, caffe: /^Caffè Panna, /, joes: /^Joe's Pizza, / };
+  for (const [typed, place] of Object.entries(searches)) {
+    await app.field('Search places and lines').fill(typed);
+    await expect(app.button(place).first()).toBeVisible();
+  }
+  await app
+    .button(/^Joe's Pizza, /)
+    .first()
+    .click();
+  await expect(app.byId('place-card')).toContainText('Slices');
+  await expect(app.byId('dropped-pin')).toBeInViewport();
+});
+
+test('a link opens its line on a first visit, and Back leads into the app', async ({
+  city,
+  spot,
+  openApp,
+}) => {
+  const line = await city.createLine(spot);
+  const app = await openApp({ path: `line/${line.id}` });
+  await expect(app.byId('wait-tile')).toContainText('30 min');
+  await app.press('Back');
+  await app.press('Skip');
+  await app.expectPin(line, 'medium', /30/);
+});
+
+test("the browser's Back and reload keep to real addresses", async ({
+  city,
+  server,
+  spot,
+  openApp,
+}) => {
+  const line = await city.createLine(spot);
+  const app = await openApp();
+  await app.openDetails(line);
+  await app.press('Report wait');
+  await expect(app.button('Report 30 min')).toBeVisible();
+  await expect(app.page).toHaveURL(`${server.url}/app/line/${line.id}`);
+
+  await app.page.goBack();
+  await expect(app.button('Report 30 min')).toBeHidden();
+  await app.page.goBack();
+  await expect(app.page).toHaveURL(`${server.url}/app/`);
+  await app.openTab('Profile');
+  await expect(app.page).toHaveURL(`${server.url}/app/profile`);
+  await app.page.reload();
+  await expect(app.page.getByRole('tab', { name: 'Profile' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+});
+
+test('with location denied the map shows Midtown and says so', async ({ city, openApp }) => {
+  const line = await city.createLine(MIDTOWN, { notDuplicate: true });
+  const app = await openApp({ at: null });
+  await expect(app.text('Location off')).toBeVisible();
+  await expect(app.pin(line)).toBeInViewport();
+});
+
+test('without WebGL the lines are listed, nearest first', async ({ city, spot, openApp }) => {
+  await city.createLine(north(spot, 900), { title: 'Far bagels' });
+  await city.createLine(north(spot, 100), { title: 'Near pizza' });
+  const app = await openApp({
+    prepare: (context) =>
+      context.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null)),
+  });
+  await expect(app.text("The map can't be drawn on this device")).toBeVisible();
+  await expect(app.byId('line-list')).toContainText(/Near pizza.*Far bagels/);
+  await app.press(/^Near pizza/);
+  await expect(app.byId('wait-tile')).toBeVisible();
+});
+
+test('a wide browser lists the lines beside the map', async ({ city, spot, openApp }) => {
+  const line = await city.createLine(north(spot, 100));
+  const app = await openApp({ viewport: { width: 1280, height: 800 } });
+  await app.byId('line-list').getByRole('button').click();
+  await expect(app.byId('line-card')).toContainText('Croissant drop');
+  await expect(app.pin(line)).toBeInViewport();
+});

@@ -1,0 +1,131 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { MIDTOWN } from '../../../core/rules/geo';
+import { HOUR, MINUTE } from '../../../core/time/durations';
+import { north } from '../../../e2e/support/City';
+import { device } from '../../utils/testing/nativeModules/device';
+import { choose, fill, findPin, press, pressPin, restartApp, setUpApp } from '../testing/renderApp';
+
+const { server, city, spot, openApp } = setUpApp();
+
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
+const findBullet = (line: { id: string }, band: string) =>
+  waitFor(() =>
+    within(screen.getByTestId(`pin-${line.id}`)).getByTestId(`bullet-${band}`, {
+      includeHiddenElements: true,
+    }),
+  );
+
+test('check 1: an empty area invites the first line, which then appears by itself', async () => {
+  await openApp();
+  await screen.findByTestId('user-position');
+  await screen.findByText('Be the first to report a line');
+
+  await findPin(await city.createLine(spot));
+  expect(screen.queryByText('Be the first to report a line')).toBeNull();
+});
+
+test('a pin goes green, amber and red with the map open, and leaves when the line ends', async () => {
+  const line = await city.createLine(spot, { waitMin: 10 });
+  await openApp();
+  await findBullet(line, 'short');
+  await city.report(line, 20);
+  await findBullet(line, 'medium');
+  await city.report(line, 80);
+  await city.report(line, 80);
+  await findBullet(line, 'long');
+
+  await city.report(line, { ended: true });
+  await city.report(line, { ended: true });
+  await waitFor(() => expect(screen.queryByTestId(`pin-${line.id}`)).toBeNull());
+});
+
+test("check 3: a pin's card leads to the median of its reports", async () => {
+  const line = await city.createLine(spot, { waitMin: 20 });
+  await city.report(line, 40);
+  await city.report(line, 90);
+  await openApp();
+  await pressPin(line);
+  expect(await screen.findByTestId('line-card')).toHaveTextContent(/3 reports · just now/);
+  await press('Details');
+  expect(await screen.findByTestId('wait-tile')).toHaveTextContent(/40 min.*from 3 reports/);
+});
+
+test('check 4: a line last reported 2 h 5 min ago is stale', async () => {
+  const line = await city.createLine(spot);
+  await server.advance(2 * HOUR + 5 * MINUTE);
+  await openApp();
+  await findBullet(line, 'stale');
+});
+
+test('check 12: cached pins show offline, keep ageing, and catch up afterwards', async () => {
+  const line = await city.createLine(spot);
+  await openApp();
+  await findBullet(line, 'medium');
+
+  act(() => device.setOnline(false));
+  await restartApp();
+  await screen.findByText(/^Offline – data from \d+:\d\d/);
+  await findBullet(line, 'medium');
+
+  const realNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 2.5 * HOUR);
+  await restartApp();
+  await findBullet(line, 'stale');
+
+  await city.report(line, 90);
+  act(() => device.setOnline(true));
+  await findBullet(line, 'long');
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('chips filter the pins, and the list is nearest first', async () => {
+  const sale = await city.createLine(north(spot, 500), { title: 'Shoes', category: 'sample_sale' });
+  const food = await city.createLine(north(spot, 100));
+  await openApp();
+  await findPin(sale);
+
+  await choose('Food');
+  expect(screen.queryByTestId(`pin-${sale.id}`)).toBeNull();
+  await findPin(food);
+  await choose('Pop-up');
+  await screen.findByText('No pop-up lines here');
+  await press('Show all');
+  await press('2 lines here');
+  expect(screen.getByTestId('line-list')).toHaveTextContent(/Croissant drop.*Shoes/);
+});
+
+test('with no restroom line in view, the chip offers the nearest restrooms', async () => {
+  await openApp({ at: MIDTOWN });
+  await choose('Restroom');
+  await screen.findByText('Nearest known restrooms');
+  await press(/^Bryant Park/);
+  expect(await screen.findByTestId('place-card')).toHaveTextContent(/Report a line here/);
+});
+
+test('search finds a line by its title and shows it on the map', async () => {
+  const line = await city.createLine(north(spot, 6000), { title: 'Vinyl swap', category: 'other' });
+  await openApp();
+  await choose('Food');
+  await press('Search places');
+  await fill('Search places and lines', 'vinyl');
+  await press(/^Vinyl swap/);
+  expect(await screen.findByTestId('line-card')).toHaveTextContent(/Vinyl swap/);
+  await findPin(line);
+});
+
+test('with location denied the map shows Midtown, and "Turn on" opens Settings', async () => {
+  const line = await city.createLine(MIDTOWN);
+  await openApp({ at: null });
+  await findPin(line);
+  await screen.findByText('Location off');
+  await press('Turn on');
+  await waitFor(() => expect(device.settingsOpened).toBe(1));
+});
+
+test('outside the city the map offers the way to New York', async () => {
+  const line = await city.createLine(MIDTOWN, { notDuplicate: true });
+  await openApp({ at: { lat: 41.88, lon: -87.63 } });
+  await press('Go to New York');
+  await findPin(line);
+});

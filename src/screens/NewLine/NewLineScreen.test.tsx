@@ -1,0 +1,127 @@
+import { act, screen } from '@testing-library/react-native';
+import type { Viewport } from '../../../core/contract/lines';
+import { CITY_BBOX } from '../../../core/rules/cityLimit';
+import { DAY } from '../../../core/time/durations';
+import { north } from '../../../e2e/support/City';
+import { device } from '../../utils/testing/nativeModules/device';
+import { choose, fill, press, setUpApp } from '../testing/renderApp';
+
+const { server, city, spot, openApp, signIn } = setUpApp();
+
+const liveLines = async () => (await city.call<Viewport>(`GET /lines?bbox=${CITY_BBOX}`)).lines;
+
+async function fillForm(place?: string) {
+  await press('New line');
+  if (place) {
+    await fill('Where is it?', place);
+    await press(new RegExp(`^${place}, `));
+  } else {
+    await screen.findByText('Starts where you stand');
+    await press('Drop a pin');
+    await fill('Name of the place', 'Corner Bakery');
+  }
+  await fill('What is it for?', 'Croissant drop');
+  await choose('Food');
+  await choose('30 min');
+}
+
+const expectDetail = async (words: RegExp) =>
+  expect(await screen.findByTestId('wait-tile')).toHaveTextContent(words);
+
+test('check 2: a line created at a bakery shows 30 min from 1 report', async () => {
+  const bakery = await city.place('Dominique Ansel Bakery');
+  await openApp({ as: await city.person(), at: bakery });
+  await fillForm(bakery.name);
+  await press('Create line');
+  await expectDetail(/30 min.*Medium wait.*from 1 report/);
+  expect(device.haptics).toContain('notificationSuccess');
+});
+
+test('check 11: a place in New Jersey is rejected before anyone signs in', async () => {
+  await openApp();
+  await fillForm('Hoboken Terminal');
+  await press('Create line');
+  expect(screen.getByText('The app covers New York City only')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('E-mail')).toBeNull();
+});
+
+test('an empty form names each missing field, and mending one leaves the others', async () => {
+  await openApp();
+  await press('New line');
+  await press('Create line');
+  await screen.findByText('Use at least 3 characters');
+  await fill('What is it for?', 'Bagels');
+  expect(screen.queryByText('Use at least 3 characters')).toBeNull();
+  expect(screen.getByText('Choose a place, or drop a pin')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a category')).toBeOnTheScreen();
+});
+
+test('closing Sign-in drops the action and keeps the form; signing in finishes it once', async () => {
+  await openApp();
+  await fillForm();
+  await press('Create line');
+  await screen.findByText('Sign in to add your line');
+  await press('Close');
+  expect(await screen.findByDisplayValue('Croissant drop')).toBeOnTheScreen();
+  expect(await liveLines()).toEqual([]);
+
+  await press('Create line');
+  await signIn();
+  await expectDetail(/from 1 report/);
+  expect(await liveLines()).toHaveLength(1);
+});
+
+test('an expired session leads through Sign-in and back to the action', async () => {
+  await openApp({ as: await city.person() });
+  await fillForm();
+  await server.advance(91 * DAY);
+  await press('Create line');
+  await signIn();
+  await expectDetail(/from 1 report/);
+});
+
+test('offline it says "No connection", keeps the draft and queues nothing', async () => {
+  await openApp({ as: await city.person() });
+  await fillForm();
+  act(() => device.setOnline(false));
+  await press('Create line');
+  await screen.findByText('No connection');
+
+  act(() => device.setOnline(true));
+  expect(await liveLines()).toEqual([]);
+  await press('Create line');
+  await expectDetail(/30 min/);
+});
+
+test('"No, create mine" makes a second line beside a similar one', async () => {
+  await city.createLine(north(spot, 20));
+  await openApp({ as: await city.person() });
+  await fillForm();
+  await press('Create line');
+  await press('No, create mine');
+  await expectDetail(/from 1 report/);
+  expect(await liveLines()).toHaveLength(2);
+});
+
+test('a line that ended long ago is started again, not duplicated', async () => {
+  const old = await city.createLine(spot, { waitMin: 90 });
+  await server.advance(7 * DAY);
+  await openApp({ as: await city.person() });
+  await fillForm();
+  await press('Create line');
+  await press('Yes, start this line again');
+  await expectDetail(/30 min/);
+  expect(await liveLines()).toMatchObject([{ id: old.id }]);
+});
+
+test('leaving asks before typed text is lost', async () => {
+  await openApp();
+  await press('New line');
+  await fill('What is it for?', 'Bagels');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('Bagels')).toBeOnTheScreen();
+  await press('Close');
+  await press('Discard');
+  expect(await screen.findByRole('button', { name: 'Search places' })).toBeOnTheScreen();
+});

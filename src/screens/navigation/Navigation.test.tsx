@@ -1,0 +1,84 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { north } from '../../../e2e/support/City';
+import { device } from '../../utils/testing/nativeModules/device';
+import { choose, findPin, press, restartApp, setUpApp } from '../testing/renderApp';
+
+const { server, city, spot, openApp } = setUpApp();
+
+function moveApp(state: AppStateStatus) {
+  AppState.currentState = state;
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  act(() =>
+    [...calls].forEach(([event, listener], index) => {
+      const isRemoved = results[index]!.value.remove.mock.calls.length > 0;
+      if (event === 'change' && !isRemoved) listener(state);
+    }),
+  );
+}
+
+test.each(['nyclinetracker://line/', 'https://lines.example.com/app/line/'])(
+  '%sID opens the line on a first visit',
+  async (lead) => {
+    const line = await city.createLine(spot);
+    await openApp({ link: lead + line.id });
+    expect(await screen.findByTestId('wait-tile')).toHaveTextContent(/30 min/);
+    await press('Back');
+    await press('Skip');
+    await findPin(line);
+  },
+);
+
+test('check 5: a report from 1 km away is blocked', async () => {
+  const line = await city.createLine(spot);
+  const link = `${server.url}/app/line/${line.id}`;
+  await openApp({ as: await city.person(), at: north(spot, 1000), link });
+  await press('Report wait');
+  await choose('10 min');
+  await press('Report 10 min');
+  await screen.findByText('You need to be near this line to report');
+  expect((await city.line(line.id)).reportCount).toBe(1);
+});
+
+test('an open line follows reports, and says so when it is deleted', async () => {
+  const owner = await city.person();
+  const line = await city.createLine(spot, {}, owner);
+  await openApp({ link: `nyclinetracker://line/${line.id}` });
+  await screen.findByText('from 1 report');
+  await server.advance(600_000);
+  await city.report(line, 50, owner);
+  await screen.findByText('from 2 reports, 1 person');
+
+  await city.call(`DELETE /lines/${line.id}`, owner);
+  await screen.findAllByText(/no longer available/i);
+  expect(screen.queryByTestId('wait-tile')).toBeNull();
+});
+
+test('the app hears nothing in the background and catches up on return', async () => {
+  await openApp();
+  await findPin(await city.createLine(spot));
+
+  moveApp('background');
+  const missed = await city.createLine(north(spot, 500));
+  await city.line(missed.id);
+  expect(screen.queryByTestId(`pin-${missed.id}`)).toBeNull();
+  moveApp('active');
+  await findPin(missed);
+});
+
+test.each([
+  ['not JSON', '{"cache":'],
+  ['the wrong shape', '{"cache":"7","user":"[]","offsetMs":"null","_persist":"{\\"version\\":1}"}'],
+])('stored state that is %s does not stop the start', async (_kind, stored) => {
+  const line = await city.createLine(spot);
+  await openApp();
+  await findPin(line);
+  await act(async () => screen.unmount());
+  const keys = [...device.storage.keys()].filter((key) => /pins|session$|clock/.test(key));
+  expect(keys).toHaveLength(3);
+  keys.forEach((key) => device.storage.set(key, stored));
+
+  jest.spyOn(console, 'log').mockImplementation();
+  await restartApp();
+  await findPin(line);
+});

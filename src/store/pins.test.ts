@@ -1,0 +1,55 @@
+import type { Pin } from '../../core/contract/lines';
+import { CITY_BBOX } from '../../core/rules/cityLimit';
+import { MIDTOWN } from '../../core/rules/geo';
+import { lineRemoved, pinReceived, viewportLoaded } from '../api/signals';
+import { selectPinsById } from './pins';
+import { createStore } from './store';
+
+const pin = (fields: Partial<Pin> = {}) =>
+  ({ id: 'a', category: 'food', version: 1, validUntil: null, ...MIDTOWN, ...fields }) as Pin;
+
+const BEFORE = Date.now() - 60_000;
+const AFTER = Date.now() + 3_600_000;
+
+const answer = (askedAt: number, lines: Pin[], asked = {}) =>
+  viewportLoaded({ askedAt, lines, bbox: CITY_BBOX, truncated: false, now: '', ...asked });
+
+function pinsAfter(...actions: { type: string }[]) {
+  const store = createStore();
+  actions.forEach((action) => store.dispatch(action));
+  return selectPinsById(store.getState());
+}
+
+test('an older pin never replaces a newer one, however it arrives', () => {
+  const newer = pin({ version: 3 });
+  expect(pinsAfter(pinReceived(newer), pinReceived(pin())).a).toBe(newer);
+  expect(pinsAfter(pinReceived(newer), answer(BEFORE, [pin()])).a).toBe(newer);
+});
+
+test('a slow answer neither removes a new line nor brings back a removed one', () => {
+  expect(pinsAfter(pinReceived(pin()), answer(BEFORE, []))).toHaveProperty('a');
+  expect(pinsAfter(lineRemoved('a'), answer(BEFORE, [pin()]))).toEqual({});
+  expect(pinsAfter(lineRemoved('a'), answer(AFTER, [pin()]))).toHaveProperty('a');
+});
+
+test('an answer removes missing lines only within its box and category', () => {
+  const known = [pin(), pin({ id: 'far', lat: 0 }), pin({ id: 'sale', category: 'sample_sale' })];
+  const pins = pinsAfter(answer(BEFORE, known), answer(AFTER, [], { category: 'food' }));
+  expect(Object.keys(pins)).toEqual(['far', 'sale']);
+});
+
+test('an unchanged pin keeps its identity', () => {
+  const first = pin();
+  expect(pinsAfter(answer(BEFORE, [first]), answer(AFTER, [pin()])).a).toBe(first);
+});
+
+test('the cache keeps the thousand lines heard of last', () => {
+  const batch = (lat: number) =>
+    answer(
+      BEFORE + lat,
+      Array.from({ length: 500 }, (_, n) => pin({ id: `${lat}-${n}`, lat })),
+    );
+  const kept = Object.values(pinsAfter(batch(1), batch(2), batch(3)));
+  expect(kept).toHaveLength(1000);
+  expect(kept.some(({ lat }) => lat === 1)).toBe(false);
+});
