@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { persistStore } from 'redux-persist';
+import { api } from '../api/api';
 import { onForegroundChange } from '../utils/foreground';
 import { services } from './services';
 import { type AppStore, createStore } from './store';
@@ -24,6 +25,8 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactEleme
       stopped = true;
       stopFlushing();
       stops.forEach((stop) => stop());
+      // Clears the cache's timers.
+      created.dispatch(api.util.resetApiState());
       persistor.pause();
       void persistor.flush();
     };

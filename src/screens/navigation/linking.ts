@@ -19,7 +19,9 @@ const underBase = (path: string): string =>
 export const linking: LinkingOptions<RootStackParams> = {
   prefixes: ['nyclinetracker://', 'https://*', 'http://*'],
   config: { path: 'app', initialRouteName: 'Tabs', screens },
-  getStateFromPath: (path, options) => getStateFromPath(underBase(path), options),
+  // The map opens by default. Parsed, its address would be remembered without the last slash.
+  getStateFromPath: (path, options) =>
+    underBase(path) === BASE ? undefined : getStateFromPath(underBase(path), options),
   getPathFromState(state, options) {
     const routes = state.routes.filter(({ name }) => name in screens);
     const addressed = { ...state, routes, index: routes.length - 1 } as typeof state;
