@@ -50,7 +50,10 @@ export function MapNotice({
     ? `No ${categories[category].label.toLowerCase()} lines here`
     : BE_THE_FIRST;
   if (!isInsideCity(camera.origin)) {
-    const go = { label: 'Go to New York', onPress: () => camera.moveTo(MIDTOWN, ZOOM.district) };
+    const go = {
+      label: 'Go to New York',
+      onPress: () => camera.moveTo(MIDTOWN, ZOOM.neighborhood),
+    };
     return <Notice message={message} detail={ERRORS.OUTSIDE_CITY[1]} action={go} />;
   }
   if (!category) {

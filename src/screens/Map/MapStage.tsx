@@ -62,7 +62,7 @@ export function MapStage({
       <MapCanvas
         ref={camera.mapRef}
         initialCenter={MIDTOWN}
-        initialZoom={ZOOM.district}
+        initialZoom={ZOOM.neighborhood}
         insets={insets}
         styleUrl={config?.mapStyleUrl}
         userPosition={position}

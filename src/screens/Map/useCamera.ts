@@ -13,7 +13,7 @@ import { useServerConfig } from '../../store/serverConfig';
 import type { MapHandle, MapViewport } from '../../types/map';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 
-export const ZOOM = { district: 13, neighborhood: 14.5, street: 16 } as const;
+export const ZOOM = { neighborhood: 14, street: 16 } as const;
 /** Farther than this from where it opened, the map has been moved by the user. */
 const UNMOVED_METERS = 300;
 const LIST_RADIUS_METERS = 4000;

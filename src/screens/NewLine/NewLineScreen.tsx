@@ -50,15 +50,16 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
       }
     >
       <PlacePicker value={draft.where} errors={errors} onChange={(where) => edit({ where })} />
-      <LineFields value={draft} errors={errors} onChange={edit} />
-      <View style={styles.wait}>
-        <Text variant="label">How long if you join now?</Text>
-        <WaitPicker
-          value={draft.waitMin}
-          error={errors.waitMin}
-          onChange={(waitMin) => edit({ waitMin })}
-        />
-      </View>
+      <LineFields value={draft} errors={errors} onChange={edit}>
+        <View style={styles.wait}>
+          <Text variant="label">How long if you join now?</Text>
+          <WaitPicker
+            value={draft.waitMin}
+            error={errors.waitMin}
+            onChange={(waitMin) => edit({ waitMin })}
+          />
+        </View>
+      </LineFields>
       {refusal?.candidates && focused && (
         <DuplicateSheet
           candidates={refusal.candidates}
