@@ -38,11 +38,11 @@ export function LineRow({
   return (
     <ListRow
       title={line.title}
-      detail={formatFacts(categories[line.category].label, line.placeName, distance)}
       label={spoken.filter(Boolean).join(', ')}
       leading={<WaitBullet wait={line} size={bulletSize} />}
       {...row}
     >
+<Text variant="meta" color="muted" numberOfLines={1}>{formatFacts(categories[line.category].label, distance, line.placeName)}</Text>
       <Text variant="meta" color="muted">
         {formatEvidence(line, now)}
       </Text>

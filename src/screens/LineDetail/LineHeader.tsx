@@ -11,6 +11,14 @@ const statusLabels: Record<Pin['status'], string> = {
   hidden: 'Hidden',
 };
 
+const ONE_LINE_CHARS = 40;
+
+/** Breaks between name and address when both won't fit on a line. */
+function describePlace(name: string, address: string | undefined): string {
+  const together = formatFacts(name, address);
+  return address && together.length > ONE_LINE_CHARS ? `${name}\n${address}` : together;
+}
+
 interface Props {
   pin: Pin | undefined;
   line: Line | undefined;
@@ -24,7 +32,7 @@ export function LineHeader({ pin, line, onBack }: Props): ReactElement {
     <SignBand
       overline={formatFacts(categories[pin.category].label, statusLabels[pin.status])}
       title={pin.title}
-      subtitle={formatFacts(pin.placeName, line?.place.address)}
+      subtitle={describePlace(pin.placeName, line?.place.address)}
       onBack={onBack}
     />
   );

@@ -18,7 +18,7 @@ import { location } from '../../utils/platform/location';
 const failureCauses: Record<LocationFailure, string> = {
   notAllowed: location.openSettings
     ? 'Location is off for this app.'
-    : 'Location is off. Allow it for this site in the address bar.',
+    : 'Allow location in the address bar.',
   servicesOff: 'Location services are off on this device.',
   noSignal: "We can't get a GPS signal. Step outside and try again.",
 };
