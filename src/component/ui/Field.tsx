@@ -7,6 +7,8 @@ import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+export type FieldHandle = TextInput;
+
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Keeps the label for screen readers only, as in a search box. */
@@ -19,7 +21,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
   /** Large, spaced digits for a sign-in code. */
   code?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<FieldHandle>;
 }
 
 export function Field({

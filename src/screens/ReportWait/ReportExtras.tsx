@@ -18,7 +18,8 @@ interface Props {
 
 /** The optional parts of a report, folded away so that the usual one needs no keyboard. */
 export function ReportExtras({ draft, errors, canEnd, onChange }: Props): ReactElement {
-  const [unfolded, setUnfolded] = useState(false);
+  // In a browser this mounts afresh after Sign-in, and what was typed must stay in sight.
+  const [unfolded, setUnfolded] = useState(draft.people !== '' || draft.note !== '');
   return (
     <View style={styles.extras}>
       <View style={styles.row}>

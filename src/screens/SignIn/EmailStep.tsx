@@ -1,12 +1,15 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { CODE_DIGITS, emailSchema } from '../../../core/contract/account';
 import { useRequestCodeMutation } from '../../api/auth';
 import { Button } from '../../component/ui/Button';
-import { Field } from '../../component/ui/Field';
+import { Field, type FieldHandle } from '../../component/ui/Field';
 import { Screen } from '../../component/ui/Screen';
 import { useServerConfig } from '../../store/serverConfig';
 import { Prompt } from './Prompt';
 import { useAttempt } from '../shared/useAttempt';
+
+/** A sheet that is closing behind this screen would take an earlier focus back. */
+const FOCUS_DELAY_MS = 150;
 
 interface Props {
   header: ReactNode;
@@ -22,6 +25,12 @@ export function EmailStep({ header, reason, initialEmail, onCodeSent }: Props): 
   const { attempt, busy, refusal, clearRefusal } = useAttempt();
   const isDemo = useServerConfig()?.demo;
 
+  const field = useRef<FieldHandle>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => field.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const send = (): Promise<void> =>
     attempt(async () => {
       const email = emailSchema.parse(typed);
@@ -36,7 +45,7 @@ export function EmailStep({ header, reason, initialEmail, onCodeSent }: Props): 
         text={`No password. We e-mail you a ${CODE_DIGITS}-digit code, and make your account if you're new.`}
       />
       <Field
-        autoFocus
+        ref={field}
         label="E-mail"
         placeholder="name@example.com"
         inputMode="email"

@@ -18,7 +18,7 @@ import { location } from '../../utils/platform/location';
 const failureCauses: Record<LocationFailure, string> = {
   notAllowed: location.openSettings
     ? 'Location is off for this app.'
-    : 'Allow location in the address bar.',
+    : 'Location is off. Allow it in the address bar.',
   servicesOff: 'Location services are off on this device.',
   noSignal: "We can't get a GPS signal. Step outside and try again.",
 };
