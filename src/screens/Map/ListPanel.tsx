@@ -4,11 +4,18 @@ import { makeStyles } from '../../component/theme/makeStyles';
 import { size, space } from '../../component/theme/tokens';
 import { Banner } from '../../component/ui/Banner';
 import { SectionHeading } from '../../component/ui/SectionHeading';
+import type { MapUnavailableReason } from '../../types/map';
 import { formatCount } from '../../utils/formatCount';
 
+const noMapMessages: Record<MapUnavailableReason, string> = {
+  'no-webgl': "The map can't be drawn on this device",
+  'no-maps-key': 'This build has no Google Maps key',
+  'load-failed': "The map couldn't be loaded",
+};
+
 interface Props {
-  /** No map can be drawn, so the panel is the whole screen. */
-  alone: boolean;
+  /** With no map, the panel is the whole screen. */
+  whyNoMap: MapUnavailableReason | null;
   count: number;
   header: ReactNode;
   footer: ReactNode;
@@ -16,17 +23,17 @@ interface Props {
 }
 
 /** The list beside the map on a wide screen, or in its place. */
-export function ListPanel({ alone, count, header, footer, children }: Props): ReactElement {
+export function ListPanel({ whyNoMap, count, header, footer, children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={alone ? styles.alone : styles.beside}>
+    <View style={whyNoMap ? styles.alone : styles.beside}>
       {header}
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {alone && (
+        {whyNoMap && (
           <Banner
             tone="info"
             icon="map-outline"
-            message="The map can't be drawn on this device"
+            message={noMapMessages[whyNoMap]}
             detail="The lines nearby are listed instead."
           />
         )}

@@ -1,4 +1,5 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { MIDTOWN } from '../../../core/rules/geo';
 import { HOUR, MINUTE } from '../../../core/time/durations';
 import { north } from '../../../e2e/support/City';
@@ -121,6 +122,15 @@ test('with location denied the map shows Midtown, and "Turn on" opens Settings',
   await screen.findByText('Location off');
   await press('Turn on');
   await waitFor(() => expect(device.settingsOpened).toBe(1));
+});
+
+test('a build with no Maps key lists the lines on Android, and iOS needs none', async () => {
+  delete process.env.GOOGLE_MAPS_API_KEY;
+  await city.createLine(spot);
+  await openApp();
+  await screen.findByRole('button', { name: /^Croissant drop, medium wait/ });
+  const isExplained = screen.queryByText('This build has no Google Maps key') !== null;
+  expect(isExplained).toBe(Platform.OS === 'android');
 });
 
 test('outside the city the map offers the way to New York', async () => {

@@ -77,7 +77,7 @@ export function MapScreen(): ReactElement {
       {focused && <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />}
       {hasPanel && (
         <ListPanel
-          alone={!camera.hasMap}
+          whyNoMap={camera.whyNoMap}
           count={lines.inView.length}
           header={header}
           footer={!camera.hasMap && dock}

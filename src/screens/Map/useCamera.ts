@@ -10,7 +10,7 @@ import {
 } from '../../../core/rules/geo';
 import { usePosition } from '../../store/position';
 import { useServerConfig } from '../../store/serverConfig';
-import type { MapHandle, MapViewport } from '../../types/map';
+import type { MapHandle, MapUnavailableReason, MapViewport } from '../../types/map';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 
 export const ZOOM = { neighborhood: 14, street: 16 } as const;
@@ -22,13 +22,14 @@ export interface Camera {
   mapRef: RefObject<MapHandle | null>;
   /** False where no map can be drawn. The lines around `origin` are then listed instead. */
   hasMap: boolean;
+  whyNoMap: MapUnavailableReason | null;
   /** Null until the map is ready. */
   bbox: Bbox | null;
   /** What "nearest" is measured from: the user while they are in view, otherwise the centre. */
   origin: Point;
   moveTo: (point: Point, zoom: number) => void;
   onViewportChange: (viewport: MapViewport) => void;
-  onUnavailable: () => void;
+  onUnavailable: (reason: MapUnavailableReason) => void;
 }
 
 /** Rounds outward to about 100 m, so that a nudge of the map asks the server nothing. */
@@ -42,7 +43,8 @@ function roundBox([west, south, east, north]: Bbox): Bbox {
 export function useCamera(): Camera {
   const mapRef = useRef<MapHandle>(null);
   const [viewport, onViewportChange] = useState<MapViewport | null>(null);
-  const [hasMap, setHasMap] = useState(true);
+  const [whyNoMap, onUnavailable] = useState<MapUnavailableReason | null>(null);
+  const hasMap = whyNoMap === null;
   const position = usePosition();
   const demo = useServerConfig()?.demo ?? false;
   const inCity = position && isInsideCity(position) ? position : null;
@@ -68,10 +70,11 @@ export function useCamera(): Camera {
   return {
     mapRef,
     hasMap,
+    whyNoMap,
     bbox,
     origin: position && bbox && bboxContains(bbox, position) ? position : center,
     moveTo,
     onViewportChange,
-    onUnavailable: useLatestCallback(() => setHasMap(false)),
+    onUnavailable,
   };
 }

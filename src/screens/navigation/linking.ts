@@ -24,6 +24,7 @@ export const linking: LinkingOptions<RootStackParams> = {
     underBase(path) === BASE ? undefined : getStateFromPath(underBase(path), options),
   getPathFromState(state, options) {
     const routes = state.routes.filter(({ name }) => name in screens);
+    if (routes.length === 0) return BASE;
     const addressed = { ...state, routes, index: routes.length - 1 } as typeof state;
     return underBase(getPathFromState(addressed, options));
   },

@@ -33,10 +33,13 @@ export function setUpApp(command: ServerChoice['command'] = 'serve') {
   const spot: Point = { lat: 0, lon: 0 };
 
   beforeAll(async () => {
+    // A real server answers whenever it likes, so updates cannot all be wrapped in `act`.
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
     await server.start();
     process.env.SERVER_URL = server.url;
   }, 120_000);
   beforeEach(async () => {
+    process.env.GOOGLE_MAPS_API_KEY = 'test-key';
     await secureToken.clear();
     Object.assign(spot, await city.startOver());
   });
