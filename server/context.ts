@@ -11,6 +11,8 @@ import { LineBoard } from './features/lines/board';
 import { PlaceDirectory } from './features/places/placeDirectory';
 import { fileReports, type ReportQueue } from './features/reports/fileReports';
 import { ReportLogs } from './features/reports/reportLog';
+import { AlertQueue } from './features/saved/alertQueue';
+import { alertSavers } from './features/saved/alerts';
 import { createLogger } from './log';
 
 /** What every service is given. */
@@ -29,6 +31,7 @@ export interface AppContext {
   places: PlaceDirectory;
   reportLogs: ReportLogs;
   reportQueue: ReportQueue;
+  alerts: AlertQueue;
 }
 
 export type ContextOverrides = Partial<Pick<AppContext, 'isDemo' | 'clock' | 'log' | 'mailer'>>;
@@ -56,6 +59,7 @@ export async function createContext(
     places: new PlaceDirectory(),
     reportLogs: new ReportLogs(),
     reportQueue: new GroupCommit((submissions) => fileReports(context, submissions)),
+    alerts: new AlertQueue((lineId) => alertSavers(context, lineId), log),
   };
   return context;
 }

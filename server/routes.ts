@@ -1,9 +1,17 @@
 import type { AppContext } from './context';
 import { accountRoutes } from './features/account/routes';
 import { authRoutes } from './features/auth/routes';
+import { blockRoutes } from './features/blocks/routes';
+import { chatRoutes } from './features/chat/routes';
+import { eventRoutes } from './features/events/routes';
+import { itineraryRoutes } from './features/itineraries/routes';
 import { lineRoutes } from './features/lines/routes';
 import { metaRoutes } from './features/meta/routes';
+import { moderationRoutes } from './features/moderation/routes';
+import { notificationRoutes } from './features/notifications/routes';
 import { reportRoutes } from './features/reports/routes';
+import { reviewRoutes } from './features/reviews/routes';
+import { savedRoutes } from './features/saved/routes';
 import type { Api } from './http/api';
 
 export const ROUTES: ((api: Api, context: AppContext) => void)[] = [
@@ -12,4 +20,12 @@ export const ROUTES: ((api: Api, context: AppContext) => void)[] = [
   accountRoutes,
   lineRoutes,
   reportRoutes,
+  savedRoutes,
+  notificationRoutes,
+  reviewRoutes,
+  chatRoutes,
+  eventRoutes,
+  itineraryRoutes,
+  moderationRoutes,
+  blockRoutes,
 ];

@@ -3,6 +3,7 @@ import { buildApp } from './app';
 import type { AppContext } from './context';
 import { followAccounts } from './features/auth/sessions';
 import { followLines } from './features/lines/lineStore';
+import { followSavedLines } from './features/saved/alerts';
 import type { Api } from './http/api';
 import { startJobs, type Jobs } from './jobs/schedule';
 import { errorCode, OperatorError } from './operatorError';
@@ -32,12 +33,14 @@ export async function startServer(
 
   followAccounts(context);
   followLines(context);
+  followSavedLines(context);
   attachRealtime(app, context);
   const jobs = startJobs(context);
 
   const close = async (): Promise<void> => {
     await app.close();
     await jobs.stop();
+    await context.alerts.stop();
     await changes.stop();
     await database.close();
   };

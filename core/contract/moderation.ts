@@ -42,6 +42,10 @@ export const moderationActionSchema = targetSchema.extend({
 export type ModerationAction = z.output<typeof moderationActionSchema>;
 
 /** `POST /blocks` names something the person wrote, as user ids are never public. */
+export const newBlockSchema = targetSchema.extend({
+  targetType: z.enum(['message', 'review', 'report']),
+});
+
 export const blockSchema = z.object({ id: idSchema, displayName: z.string() });
 export type Block = z.infer<typeof blockSchema>;
 

@@ -16,9 +16,8 @@ export interface Removal extends Target {
   intoId?: string;
 }
 
-export interface Done {
-  ok: true;
-}
+export const doneSchema = z.object({ ok: z.literal(true) });
+export type Done = z.infer<typeof doneSchema>;
 
 type Ack<Result> = (answer: Result | RefusalBody) => void;
 

@@ -1,13 +1,33 @@
-import * as z from 'zod';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { ZodType } from 'zod';
 import { invalidFields } from '../../core/contract/errors';
 import { LIMITS } from '../../core/contract/limits';
 
-/** Fetch one row more than a page, to learn whether another page follows. */
-export const PAGE_FETCH = LIMITS.pageSize + 1;
+// A cursor is the last row's sort key. No write can shift it, and a deep page costs what the first does.
 
 type SortKey = readonly (string | number | boolean)[];
+type Refinement = <DB, Table extends keyof DB, Out>(
+  query: SelectQueryBuilder<DB, Table, Out>,
+) => SelectQueryBuilder<DB, Table, Out>;
 
-/** Cuts fetched rows to a page. The cursor is the last row's sort key, so no write can shift it. */
+/** For `$call`: sorts by a unique key, starts after a cursor, and fetches one row more than a page. */
+export function orderByKey(
+  columns: RawBuilder<unknown>[],
+  direction: 'asc' | 'desc',
+  after: SortKey | null,
+): Refinement {
+  return (query) => {
+    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+    const rest = after
+      ? query.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(after)})`)
+      : query;
+    return columns
+      .reduce((sorted, column) => sorted.orderBy(column, direction), rest)
+      .limit(LIMITS.pageSize + 1);
+  };
+}
+
+/** `placesTaken` leaves room for rows that the caller puts in front. */
 export function toPage<T>(
   rows: T[],
   keyOf: (row: T) => SortKey,
@@ -21,10 +41,10 @@ export function toPage<T>(
   };
 }
 
-export function readCursor<Key>(cursor: string | undefined, keySchema: z.ZodType<Key>): Key | null {
+export function readCursor<Key>(cursor: string | undefined, keySchema: ZodType<Key>): Key | null {
   if (cursor === undefined) return null;
   try {
-    return z.parse(keySchema, JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
     throw invalidFields({ cursor: 'That page marker is not valid. Load the list again' });
   }

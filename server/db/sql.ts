@@ -1,9 +1,27 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from './tables';
+import type { Bbox } from '../../core/rules/geo';
+import type { Db, Row, Tables } from './tables';
 
 /** The right side of `=` for "is one of these ids": one parameter, and valid for an empty list. */
 export function anyOf(ids: readonly string[]): RawBuilder<string> {
   return sql<string>`any(${ids}::uuid[])`;
+}
+
+/** Many rows as one parameter, to select from. Columns that a row leaves out are null. */
+export function rowsOf<Table extends keyof Tables>(
+  table: Table,
+  rows: readonly Partial<Row<Table>>[],
+): RawBuilder<Row<Table>> {
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+}
+
+/** Whether a JSON column with `lat` and `lon` lies in a box, spelled as the indexes spell it. */
+export function pointWithin(
+  column: 'place' | 'homeArea',
+  [west, south, east, north]: Bbox,
+): RawBuilder<boolean> {
+  return sql`(${sql.ref(column)} ->> 'lat')::float8 between ${south} and ${north}
+    and (${sql.ref(column)} ->> 'lon')::float8 between ${west} and ${east}`;
 }
 
 /** Makes transactions that name the same key take turns, on every instance, until commit. */

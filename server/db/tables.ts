@@ -18,6 +18,8 @@ interface Users {
   id: string;
   email: string | null;
   displayName: string;
+  /** The display name as chat mentions match it. */
+  mentionKey: string;
   role: Generated<'user' | 'moderator'>;
   suspended: Generated<boolean>;
   notifySaved: Generated<boolean>;
@@ -77,6 +79,8 @@ interface Lines {
   mergedInto: string | null;
   /** Who made the latest change, and so needs no alert about it. */
   changedBy: string | null;
+  /** Lets reports on a line that nobody has saved skip the alerts. */
+  wasSaved: Generated<boolean>;
   version: Generated<number>;
 }
 
@@ -129,6 +133,7 @@ interface LineAlerts {
   lineId: string;
   version: number;
   estimateMin: number | null;
+  estimateAt: number | null;
   ended: boolean;
 }
 

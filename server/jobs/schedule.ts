@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '../../core/time/durations';
 import type { AppContext } from '../context';
+import { announceLiveEvents } from '../features/events/eventAlerts';
 import { eraseExpired } from './eraseExpired';
 import { tidyEmbedded } from './tidyEmbedded';
 
@@ -11,6 +12,8 @@ interface Job {
 /** Every instance runs every job, so each must be safe to run twice at once. */
 const JOBS: Record<string, Job> = {
   sweepPins: { every: SECOND, run: ({ board }) => board.sweep() },
+  retryAlerts: { every: SECOND, run: ({ alerts }) => alerts.drain() },
+  announceLiveEvents: { every: 5 * SECOND, run: announceLiveEvents },
   eraseExpired: { every: MINUTE, run: eraseExpired },
   tidyEmbedded: { every: MINUTE, run: tidyEmbedded },
 };

@@ -62,12 +62,14 @@ export function feedLines(io: Io, context: AppContext): void {
       boxes.forEach((box, socketId) => {
         if (bboxContains(box, entry) || bboxContains(box, from)) audience.push(socketId);
       });
+      const { mergedInto } = entry.line;
+      if (mergedInto) io.in(rooms.savers(id)).socketsJoin(rooms.savers(mergedInto));
       if (isListed(entry.line)) io.to(audience).emit('line', entry.pin);
       else
         io.to(audience).emit('removed', {
           targetType: 'line',
           targetId: id,
-          intoId: entry.line.mergedInto ?? undefined,
+          intoId: mergedInto ?? undefined,
         });
     }
     updates.clear();

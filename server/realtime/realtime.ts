@@ -4,10 +4,23 @@ import { LIMITS } from '../../core/contract/limits';
 import type { AppContext } from '../context';
 import type { Api } from '../http/api';
 import { feedAccounts } from './accountFeed';
+import { feedChat } from './chatFeed';
+import { feedEvents } from './eventFeed';
 import { feedLines } from './lineFeed';
+import { feedModeration } from './moderationFeed';
+import { feedNotifications } from './notificationFeed';
+import { feedSaved } from './savedFeed';
 import type { Io } from './types';
 
-const FEEDS = [feedAccounts, feedLines];
+const FEEDS = [
+  feedAccounts,
+  feedLines,
+  feedSaved,
+  feedNotifications,
+  feedChat,
+  feedEvents,
+  feedModeration,
+];
 
 /** Each instance emits to its own sockets only, so none needs an adapter or sticky routing. */
 export function attachRealtime(app: Api, context: AppContext): void {

@@ -5,6 +5,7 @@ create table users (
   id uuid primary key,
   email text unique,
   "displayName" text not null,
+  "mentionKey" text not null,
   role text not null default 'user',
   suspended boolean not null default false,
   "notifySaved" boolean not null default true,
@@ -13,6 +14,7 @@ create table users (
   "homeArea" jsonb,
   "createdAt" bigint not null
 );
+create index on users ("mentionKey");
 create index on users ((("homeArea" ->> 'lat')::float8)) where "notifyNearby";
 
 create table sessions (
@@ -71,6 +73,7 @@ create table lines (
   deleted boolean not null default false,
   "mergedInto" uuid references lines deferrable,
   "changedBy" uuid,
+  "wasSaved" boolean not null default false,
   version int not null default 1
 ) with (fillfactor = 70);
 create index on lines (((place ->> 'lat')::float8), ((place ->> 'lon')::float8));
@@ -136,6 +139,7 @@ create table "lineAlerts" (
   "lineId" uuid primary key references lines,
   version int not null,
   "estimateMin" smallint,
+  "estimateAt" bigint,
   ended boolean not null
 );
 
@@ -168,6 +172,7 @@ create table notifications (
 );
 create index on notifications ("userId", seq);
 create index on notifications ("batchId");
+create index on notifications ("targetId");
 create index on notifications ("createdAt");
 create index on notifications ("messageId") where "messageId" is not null;
 

@@ -1,25 +1,26 @@
 import type { User, UserEdit } from '../../../core/contract/account';
 import type { AppContext } from '../../context';
-import { transact } from '../../db/transact';
+import { transact, type Tx } from '../../db/transact';
 import { OperatorError } from '../../operatorError';
 import type { Viewer } from '../auth/viewer';
 import { refreshLinesReportedBy } from '../reports/reviseReports';
-import { loadUser } from './users';
+import { loadUser, nameColumns } from './users';
 
 export function editAccount(context: AppContext, viewer: Viewer, edit: UserEdit): Promise<User> {
-  const { homeArea, ...settings } = edit;
+  const { displayName, homeArea, ...settings } = edit;
   return transact(context, async (tx) => {
     if (Object.keys(edit).length === 0) return loadUser(tx.db, viewer.id);
     await tx.db
       .updateTable('users')
-      .set({ ...settings, homeArea: homeArea && JSON.stringify(homeArea) })
+      .set({
+        ...settings,
+        ...(displayName && nameColumns(displayName)),
+        homeArea: homeArea && JSON.stringify(homeArea),
+      })
       .where('id', '=', viewer.id)
       .execute();
-    if (edit.displayName !== undefined) {
-      tx.announce({ kind: 'account', userId: viewer.id });
-      await refreshLinesReportedBy(context, tx, viewer.id);
-    }
-    tx.announce({ kind: 'own', userId: viewer.id, resource: 'me' });
+    if (displayName) await refreshLinesReportedBy(context, tx, viewer.id);
+    announceAccountChange(tx, viewer.id);
     return loadUser(tx.db, viewer.id);
   });
 }
@@ -34,7 +35,12 @@ export function setRole(context: AppContext, email: string, role: User['role']):
       .executeTakeFirstOrThrow(
         () => new OperatorError(`${email} has no account: sign in with it first.`),
       );
-    tx.announce({ kind: 'account', userId: id });
-    tx.announce({ kind: 'own', userId: id, resource: 'me' });
+    announceAccountChange(tx, id);
   });
+}
+
+/** Reaches both the sessions that every instance remembers and the user's open screens. */
+export function announceAccountChange(tx: Tx, userId: string): void {
+  tx.announce({ kind: 'account', userId });
+  tx.announce({ kind: 'own', userId, resource: 'me' });
 }

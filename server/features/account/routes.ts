@@ -1,7 +1,12 @@
-import { userEditSchema, userSchema } from '../../../core/contract/account';
+import {
+  accountDeletionQuerySchema,
+  userEditSchema,
+  userSchema,
+} from '../../../core/contract/account';
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
-import type { Api } from '../../http/api';
+import { NO_CONTENT, noContent, type Api } from '../../http/api';
+import { deleteAccount } from './deleteAccount';
 import { editAccount } from './editAccount';
 import { loadUser } from './users';
 
@@ -26,5 +31,19 @@ export function accountRoutes(api: Api, context: AppContext): void {
       },
     },
     (request) => editAccount(context, caller(request), request.body),
+  );
+
+  api.delete(
+    '/me',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Delete your account',
+        querystring: accountDeletionQuerySchema,
+        response: NO_CONTENT,
+      },
+    },
+    (request, reply) =>
+      noContent(reply, deleteAccount(context, caller(request), request.query.messages)),
   );
 }

@@ -1,7 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { sql, type AliasedRawBuilder } from 'kysely';
 import type { User } from '../../../core/contract/account';
 import { Refusal } from '../../../core/contract/errors';
+import { mentionKey } from '../../../core/rules/mentions';
 import { toIso } from '../../../core/time/durations';
 import type { Db } from '../../db/tables';
 
@@ -13,10 +14,14 @@ export function generateDisplayName(): string {
   return `${MOODS[randomInt(MOODS.length)]} ${THINGS[randomInt(THINGS.length)]} ${randomInt(10, 1000)}`;
 }
 
+export function nameColumns(displayName: string): { displayName: string; mentionKey: string } {
+  return { displayName, mentionKey: mentionKey(displayName) };
+}
+
 export async function findOrCreateUser(db: Db, email: string, now: number): Promise<string> {
   const { id } = await db
     .insertInto('users')
-    .values({ id: randomUUID(), email, displayName: generateDisplayName(), createdAt: now })
+    .values({ id: randomUUID(), email, ...nameColumns(generateDisplayName()), createdAt: now })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();
@@ -39,4 +44,11 @@ export async function loadUser(db: Db, id: string): Promise<User> {
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('UNAUTHENTICATED'));
   return { ...user, createdAt: toIso(createdAt) };
+}
+
+/** Selects the display name for a user id column; null once the account is deleted. */
+export function authorName(column: string): AliasedRawBuilder<string | null, 'authorName'> {
+  return sql<
+    string | null
+  >`(select "displayName" from users where users.id = ${sql.ref(column)})`.as('authorName');
 }

@@ -2,7 +2,7 @@ import { sql, type Updateable } from 'kysely';
 import { Refusal } from '../../../core/contract/errors';
 import { ENDS_AFTER } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
-import { anyOf } from '../../db/sql';
+import { anyOf, rowsOf } from '../../db/sql';
 import type { Db, Tables } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { seesHidden, type Viewer } from '../auth/viewer';
@@ -141,7 +141,7 @@ export async function storeReportedLines(
     update lines
     set ("lastReportAt", "endedAt", "recentWaits", "changedBy", version)
       = (given."lastReportAt", given."endedAt", given."recentWaits", given."changedBy", given.version)
-    from json_populate_recordset(null::lines, ${JSON.stringify(changes)}) given
+    from ${rowsOf('lines', changes)} given
     where lines.id = given.id and lines.id = ${anyOf(lines.map(({ id }) => id))}
   `.execute(tx.db);
   for (const line of lines) publishLine(context, tx, line);

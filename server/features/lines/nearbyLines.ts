@@ -3,6 +3,7 @@ import { LIMITS } from '../../../core/contract/limits';
 import type { Pin } from '../../../core/contract/lines';
 import { bboxAround, distanceMeters, type Point } from '../../../core/rules/geo';
 import { areSimilarTitles, DUPLICATE_RADIUS_M } from '../../../core/rules/similarTitle';
+import { pointWithin } from '../../db/sql';
 import type { Db, Tables } from '../../db/tables';
 import { toPin, type LineRow } from './pin';
 
@@ -15,10 +16,8 @@ export async function findSimilarLines(
   title: string,
   now: number,
 ): Promise<Pin[]> {
-  const [west, south, east, north] = bboxAround(at, DUPLICATE_RADIUS_M);
   const nearby = await listedLines(db)
-    .where(sql<boolean>`(place ->> 'lat')::float8 between ${south} and ${north}`)
-    .where(sql<boolean>`(place ->> 'lon')::float8 between ${west} and ${east}`)
+    .where(pointWithin('place', bboxAround(at, DUPLICATE_RADIUS_M)))
     .execute();
   return nearby
     .filter(

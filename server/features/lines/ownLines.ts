@@ -4,7 +4,9 @@ import { lineStatus } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { requireAuthor, type Viewer } from '../auth/viewer';
+import { allowFlagsAgain, dropFlags } from '../moderation/cases';
 import { hasOtherReporters } from '../reports/reportRows';
+import { recountReviews } from '../reviews/tallies';
 import { lineNotFound, lockAnyLine, updateLine } from './lineStore';
 import type { LineRow } from './pin';
 import { presentLine } from './presentLine';
@@ -26,6 +28,7 @@ export async function editLine(
     }
     const place = isMoving ? JSON.stringify(await resolvePlace(context, tx.db, edit)) : undefined;
     const { title, category, description } = edit;
+    await allowFlagsAgain(tx.db, line.id);
     return updateLine(context, tx, line.id, { title, category, description, place });
   });
   return presentLine(context, edited, viewer);
@@ -53,10 +56,17 @@ export function deleteLine(context: AppContext, viewer: Viewer, id: string): Pro
         message: 'Others have reported here, so the line can only be ended',
       });
     }
-    for (const table of ['reports', 'messages', 'reviews', 'reviewTallies'] as const) {
-      await tx.db.deleteFrom(table).where('lineId', '=', line.id).execute();
+    for (const table of ['reports', 'messages', 'reviews'] as const) {
+      const deleted = await tx.db
+        .deleteFrom(table)
+        .where('lineId', '=', line.id)
+        .returning('id')
+        .execute();
+      await dropFlags(tx.db, deleted);
     }
+    await dropFlags(tx.db, [line]);
     await updateLine(context, tx, line.id, {
+      ...(await recountReviews(tx.db, line.id)),
       deleted: true,
       title: '',
       description: null,

@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { HOUR } from '../../../core/time/durations';
 import { anyOf } from '../../db/sql';
 import type { Db } from '../../db/tables';
+import { authorName } from '../account/users';
 import type { LineRow } from '../lines/pin';
 import type { ReportRow } from './reportRows';
 
@@ -60,13 +61,7 @@ export class ReportLogs {
         'hidden',
         'createdAt',
       ])
-      .select((eb) =>
-        eb
-          .selectFrom('users')
-          .select('displayName')
-          .whereRef('users.id', '=', 'reports.userId')
-          .as('authorName'),
-      )
+      .select(authorName('reports.userId'))
       .where('lineId', '=', anyOf([...missing.keys()]))
       .where('createdAt', '>=', now - LOG_WINDOW)
       .orderBy('createdAt')

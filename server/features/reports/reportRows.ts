@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { NewReport } from '../../../core/contract/reports';
+import { rowsOf } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
 
 export type ReportRow = Omit<Row<'reports'>, 'seq'>;
@@ -27,7 +28,7 @@ const COLUMNS = sql`id, "lineId", "userId", "waitMin", "peopleCount", ended, reo
 export async function insertReports(db: Db, reports: readonly ReportRow[]): Promise<void> {
   await sql`
     insert into reports (${COLUMNS})
-    select ${COLUMNS} from json_populate_recordset(null::reports, ${JSON.stringify(reports)})
+    select ${COLUMNS} from ${rowsOf('reports', reports)}
   `.execute(db);
 }
 

@@ -7,7 +7,7 @@ import type { AppContext } from '../../context';
 import type { Db, Tables } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { requireAuthor, type Viewer } from '../auth/viewer';
-import { lockLine, lockLines, updateLine } from '../lines/lineStore';
+import { lockAnyLine, lockLine, lockLines, updateLine } from '../lines/lineStore';
 import type { LineRow } from '../lines/pin';
 import { presentLine } from '../lines/presentLine';
 import { LOG_WINDOW } from './reportLog';
@@ -89,4 +89,30 @@ export async function refreshLinesReportedBy(
     reported.map(({ lineId }) => lineId),
   );
   for (const { id } of lines.values()) await updateLine(context, tx, id);
+}
+
+export async function setReportHidden(
+  context: AppContext,
+  tx: Tx,
+  id: string,
+  hidden: boolean,
+): Promise<void> {
+  const { lineId } = await tx.db
+    .updateTable('reports')
+    .set({ hidden })
+    .where('id', '=', id)
+    .returning('lineId')
+    .executeTakeFirstOrThrow();
+  const line = await lockAnyLine(context, tx, lineId);
+  await updateLine(context, tx, line.id, await recountReports(tx.db, line, context.clock.now()));
+}
+
+/** The reports still count, but nothing ties them to the person or to where they stood. */
+export async function anonymizeReports(context: AppContext, tx: Tx, userId: string): Promise<void> {
+  await refreshLinesReportedBy(context, tx, userId);
+  await tx.db
+    .updateTable('reports')
+    .set({ userId: null, lat: null, lon: null })
+    .where('userId', '=', userId)
+    .execute();
 }

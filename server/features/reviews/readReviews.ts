@@ -1,21 +1,39 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
+import { FORMER_USER } from '../../../core/contract/account';
 import { idSchema } from '../../../core/contract/fields';
 import type { Review, ReviewPage, ReviewQuery, ReviewSort } from '../../../core/contract/reviews';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
-import { PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import { orderByKey, readCursor, toPage } from '../../db/paging';
 import { anyOf } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
+import { authorName } from '../account/users';
 import { isAuthor, type Viewer } from '../auth/viewer';
 
-type ShownReview = Row<'reviews'> & { authorName: string; reportedFromLine: boolean };
+type ShownReview = Row<'reviews'> & { authorName: string | null; reportedFromLine: boolean };
 
-const cursorSchema = z.tuple([z.int().min(1).max(5), z.int(), idSchema]);
-
-/** Each order is one index read backwards, so a deep page costs the same as the first. */
-function sortKey(sort: ReviewSort, stars: RawBuilder<unknown>, ...rest: unknown[]): unknown[] {
-  return { newest: rest, highest: [stars, ...rest], lowest: [sql`-${stars}`, ...rest] }[sort];
+interface Order {
+  columns: RawBuilder<unknown>[];
+  cursorSchema: z.ZodType<(string | number)[]>;
+  keyOf(review: ShownReview): (string | number)[];
 }
+
+const byStars = (sign: 1 | -1): Order => ({
+  columns: [sign === 1 ? sql`stars` : sql`-stars`, sql`"createdAt"`, sql`id`],
+  cursorSchema: z.tuple([z.int().min(-5).max(5), z.int(), idSchema]),
+  keyOf: ({ stars, createdAt, id }) => [sign * stars, createdAt, id],
+});
+
+/** Each is one index, read backwards. */
+const ORDERS: Record<ReviewSort, Order> = {
+  newest: {
+    columns: [sql`"createdAt"`, sql`id`],
+    cursorSchema: z.tuple([z.int(), idSchema]),
+    keyOf: ({ createdAt, id }) => [createdAt, id],
+  },
+  highest: byStars(1),
+  lowest: byStars(-1),
+};
 
 export async function listReviews(
   db: Db,
@@ -23,33 +41,20 @@ export async function listReviews(
   viewer: Viewer | null,
   query: ReviewQuery,
 ): Promise<ReviewPage> {
-  const cursor = readCursor(query.cursor, cursorSchema);
-  const columns = sortKey(query.sort, sql`stars`, sql`"createdAt"`, sql`id`);
-  let others = selectReviews(db).where((eb) =>
-    eb.and({ lineId, hidden: false, worthIt: query.worthIt }),
-  );
-  if (viewer)
-    others = others.where((eb) =>
-      eb.not(eb('userId', '=', anyOf([viewer.id, ...viewer.blockedIds]))),
-    );
-  if (cursor) {
-    const after = sortKey(query.sort, sql`${cursor[0]}::smallint`, cursor[1], cursor[2]);
-    others = others.where(sql<boolean>`(${sql.join(columns)}) < (${sql.join(after)})`);
-  }
-  for (const column of columns) others = others.orderBy(sql`${column}`, 'desc');
-
-  const own = viewer && !cursor ? await findOwnReview(db, viewer, lineId) : null;
+  const { columns, cursorSchema, keyOf } = ORDERS[query.sort];
+  const after = readCursor(query.cursor, cursorSchema);
+  const leftOut = viewer ? [viewer.id, ...viewer.blockedIds] : [];
+  const [others, own] = await Promise.all([
+    selectReviews(db)
+      .where((eb) => eb.and({ lineId, hidden: false, worthIt: query.worthIt }))
+      .where((eb) => eb.not(eb('userId', '=', anyOf(leftOut))))
+      .$call(orderByKey(columns, 'desc', after))
+      .execute(),
+    viewer && !after ? findOwnReview(db, viewer, lineId) : null,
+  ]);
   const leading = own && (query.worthIt ?? own.worthIt) === own.worthIt ? [own] : [];
-  const fetched = await others.limit(PAGE_FETCH).execute();
-  const page = toPage(
-    fetched,
-    (review) => [review.stars, review.createdAt, review.id],
-    leading.length,
-  );
-  return {
-    reviews: [...leading, ...page.rows.map((review) => toReview(review, viewer))],
-    nextCursor: page.nextCursor,
-  };
+  const { rows, nextCursor } = toPage(others, keyOf, leading.length);
+  return { reviews: [...leading, ...rows.map((review) => toReview(review, viewer))], nextCursor };
 }
 
 export async function findOwnReview(
@@ -68,9 +73,7 @@ export function selectReviews(db: Db): SelectQueryBuilder<Tables, 'reviews', Sho
     .selectFrom('reviews')
     .selectAll()
     .select([
-      sql<string>`(select "displayName" from users where users.id = reviews."userId")`.as(
-        'authorName',
-      ),
+      authorName('reviews.userId'),
       // A scalar subquery: with EXISTS the planner may hash the whole reports table for one page.
       sql<boolean>`(
         select true from reports
@@ -81,12 +84,11 @@ export function selectReviews(db: Db): SelectQueryBuilder<Tables, 'reviews', Sho
 }
 
 export function toReview(review: ShownReview, viewer: Viewer | null): Review {
-  const { id, lineId, authorName, stars, worthIt, actualWaitMin, text, reportedFromLine, hidden } =
-    review;
+  const { id, lineId, stars, worthIt, actualWaitMin, text, reportedFromLine, hidden } = review;
   return {
     id,
     lineId,
-    authorName,
+    authorName: review.authorName ?? FORMER_USER,
     stars,
     worthIt,
     actualWaitMin,

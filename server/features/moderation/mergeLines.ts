@@ -1,0 +1,56 @@
+import { invalidFields } from '../../../core/contract/errors';
+import { lineEndsAt } from '../../../core/rules/lineStatus';
+import type { AppContext } from '../../context';
+import type { Tx } from '../../db/transact';
+import { moveStops } from '../itineraries/writeItineraries';
+import { lineNotFound, lockLines, updateLine } from '../lines/lineStore';
+import { isListed } from '../lines/pin';
+import { recountReports } from '../reports/reviseReports';
+import { recountReviews } from '../reviews/tallies';
+import { moveReviews } from '../reviews/writeReviews';
+import { trackLine } from '../saved/alerts';
+import { moveSaves } from '../saved/saves';
+
+/** Moves all that belongs to one line onto another, and leaves the first as a redirect. */
+export async function mergeLines(
+  context: AppContext,
+  tx: Tx,
+  fromId: string,
+  intoId: string,
+): Promise<void> {
+  const { db } = tx;
+  const lines = await lockLines(context, tx, [fromId, intoId]);
+  const [source, target] = [lines.get(fromId), lines.get(intoId)];
+  if (source?.id !== fromId || !target || !isListed(target)) throw lineNotFound();
+  if (target.id === fromId) throw invalidFields({ intoId: 'A line cannot be merged into itself' });
+
+  for (const table of ['reports', 'messages'] as const) {
+    await db.updateTable(table).set({ lineId: target.id }).where('lineId', '=', fromId).execute();
+  }
+  await db
+    .updateTable('notifications')
+    .set({ targetId: target.id })
+    .where('targetId', '=', fromId)
+    .execute();
+  await moveReviews(db, fromId, target.id);
+  await moveStops(tx, fromId, target.id);
+  const hadSavers = await moveSaves(db, fromId, target.id);
+  await db.deleteFrom('lineAlerts').where('lineId', '=', fromId).execute();
+
+  // Earlier redirects are pointed straight at the new target, so no chain ever forms.
+  const redirects = await db
+    .selectFrom('lines')
+    .select('id')
+    .where('mergedInto', '=', fromId)
+    .execute();
+  for (const { id } of [...redirects, source])
+    await updateLine(context, tx, id, { mergedInto: target.id });
+
+  const merged = await updateLine(context, tx, target.id, {
+    ...(await recountReports(db, target, context.clock.now())),
+    ...(await recountReviews(db, target.id)),
+    // The target's state stands, unless the other line was reported on after the target ended.
+    endedAt: source.lastReportAt > lineEndsAt(target) ? source.endedAt : target.endedAt,
+  });
+  if (hadSavers) await trackLine(context, tx, merged);
+}

@@ -1,0 +1,58 @@
+import {
+  moderationActionSchema,
+  moderationPageSchema,
+  moderationQuerySchema,
+  newFlagSchema,
+} from '../../../core/contract/moderation';
+import { doneSchema, type Done } from '../../../core/contract/socket';
+import type { AppContext } from '../../context';
+import { caller } from '../../http/access';
+import { answerCreated, createdResponse, type Api } from '../../http/api';
+import { moderate } from './actions';
+import { raiseFlag } from './flags';
+import { listCases } from './queue';
+
+export function moderationRoutes(api: Api, context: AppContext): void {
+  api.post(
+    '/flags',
+    {
+      config: { access: 'contributor' },
+      schema: {
+        summary: "Flag someone else's item",
+        body: newFlagSchema,
+        response: createdResponse(doneSchema),
+      },
+    },
+    async (request, reply) =>
+      answerCreated(reply, await raiseFlag(context, caller(request), request.body)),
+  );
+
+  api.get(
+    '/moderation',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'Flagged or hidden items',
+        querystring: moderationQuerySchema,
+        response: { 200: moderationPageSchema },
+      },
+    },
+    ({ query }) => listCases(context.db, query),
+  );
+
+  api.post(
+    '/moderation',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'Act on an item or its author',
+        body: moderationActionSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    async (request): Promise<Done> => {
+      await moderate(context, caller(request), request.body);
+      return { ok: true };
+    },
+  );
+}

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { rowsOf } from '../../db/sql';
+import type { Row } from '../../db/tables';
+import type { Tx } from '../../db/transact';
+
+type Notification = Row<'notifications'>;
+export type NewNotification = Pick<Notification, 'userId' | 'kind' | 'text'> &
+  Partial<Pick<Notification, 'waitMin' | 'messageId'>>;
+
+/** Stores notifications about one line or event. They reach their users' sockets after the commit. */
+export async function storeNotifications(
+  tx: Tx,
+  about: { id: string; title: string },
+  notifications: readonly NewNotification[],
+  now: number,
+): Promise<void> {
+  if (notifications.length === 0) return;
+  const batchId = randomUUID();
+  await sql`
+    insert into notifications ("batchId", "targetId", title, "createdAt", "userId", kind, text, "waitMin", "messageId")
+    select ${batchId}, ${about.id}, ${about.title}, ${now}, "userId", kind, text, "waitMin", "messageId"
+    from ${rowsOf('notifications', notifications)}
+  `.execute(tx.db);
+  tx.announce({ kind: 'notifications', batchId });
+}

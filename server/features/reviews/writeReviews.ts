@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { Refusal } from '../../../core/contract/errors';
+import type { NewReview, Review, ReviewEdit } from '../../../core/contract/reviews';
+import type { AppContext } from '../../context';
+import type { Db, Row } from '../../db/tables';
+import { transact, type Tx } from '../../db/transact';
+import type { Created } from '../../http/api';
+import { requireAuthor, type Viewer } from '../auth/viewer';
+import { lockAnyLine, lockLine } from '../lines/lineStore';
+import { allowFlagsAgain, dropFlags } from '../moderation/cases';
+import { isReplay, recordWrite, type Write } from '../receipts/receipts';
+import { mayReview } from './eligibility';
+import { findOwnReview, selectReviews, toReview } from './readReviews';
+import { tallyReview } from './tallies';
+
+export function createReview(
+  context: AppContext,
+  viewer: Viewer,
+  input: NewReview,
+): Promise<Created<Review>> {
+  const { id = randomUUID(), ...content } = input;
+  const write: Write = { id, userId: viewer.id, kind: 'review', content };
+  return transact(context, async (tx) => {
+    if (await isReplay(tx.db, write))
+      return { value: await showReview(tx.db, id, viewer), isNew: false };
+    const { id: lineId } = await lockLine(context, tx, content.lineId);
+    if (await findOwnReview(tx.db, viewer, lineId)) throw new Refusal('ALREADY_REVIEWED');
+    if (!(await mayReview(tx.db, viewer.id, lineId))) throw new Refusal('NOT_ELIGIBLE');
+
+    const createdAt = context.clock.now();
+    await recordWrite(tx.db, write, createdAt);
+    await tx.db
+      .insertInto('reviews')
+      .values({ ...content, id, lineId, userId: viewer.id, createdAt })
+      .execute();
+    await tallyReview(context, tx, lineId, { after: { ...content, hidden: false } });
+    return { value: await showReview(tx.db, id, viewer), isNew: true };
+  });
+}
+
+export function editReview(
+  context: AppContext,
+  viewer: Viewer,
+  id: string,
+  edit: ReviewEdit,
+): Promise<Review> {
+  return transact(context, async (tx) => {
+    const before = await lockReview(context, tx, id);
+    requireAuthor(viewer, before.userId);
+    const after = { ...before, ...edit };
+    if (JSON.stringify(after) !== JSON.stringify(before)) {
+      await tx.db
+        .updateTable('reviews')
+        .set({ ...edit, editedAt: context.clock.now() })
+        .where('id', '=', id)
+        .execute();
+      await tallyReview(context, tx, before.lineId, { before, after });
+      await allowFlagsAgain(tx.db, id);
+    }
+    return showReview(tx.db, id, viewer);
+  });
+}
+
+export function deleteReview(context: AppContext, viewer: Viewer, id: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const review = await lockReview(context, tx, id);
+    requireAuthor(viewer, review.userId);
+    await removeReview(context, tx, review);
+  });
+}
+
+export async function deleteReviewsBy(context: AppContext, tx: Tx, userId: string): Promise<void> {
+  const reviews = await tx.db
+    .selectFrom('reviews')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('lineId')
+    .execute();
+  for (const { id } of reviews) await removeReview(context, tx, await lockReview(context, tx, id));
+}
+
+export async function setReviewHidden(
+  context: AppContext,
+  tx: Tx,
+  id: string,
+  hidden: boolean,
+): Promise<void> {
+  const before = await lockReview(context, tx, id);
+  await tx.db.updateTable('reviews').set({ hidden }).where('id', '=', id).execute();
+  await tallyReview(context, tx, before.lineId, { before, after: { ...before, hidden } });
+}
+
+/** For a merge. Someone who reviewed both lines keeps the review they wrote or edited last. */
+export async function moveReviews(db: Db, fromId: string, intoId: string): Promise<void> {
+  const { rows: superseded } = await sql<{ id: string }>`
+    delete from reviews older using reviews newer
+    where older."lineId" in (${fromId}, ${intoId}) and newer."lineId" in (${fromId}, ${intoId})
+      and older."userId" = newer."userId"
+      and (coalesce(older."editedAt", older."createdAt"), older.id)
+        < (coalesce(newer."editedAt", newer."createdAt"), newer.id)
+    returning older.id
+  `.execute(db);
+  await dropFlags(db, superseded);
+  await db.updateTable('reviews').set({ lineId: intoId }).where('lineId', '=', fromId).execute();
+}
+
+async function removeReview(context: AppContext, tx: Tx, review: Row<'reviews'>): Promise<void> {
+  const { id, lineId } = review;
+  await tx.db.deleteFrom('reviews').where('id', '=', id).execute();
+  await tallyReview(context, tx, lineId, { before: review });
+  await dropFlags(tx.db, [review]);
+  tx.announce({ kind: 'removed', targetType: 'review', targetId: id, lineId });
+}
+
+/** A line's lock covers its reviews, so the review is read again once that is held. */
+async function lockReview(context: AppContext, tx: Tx, id: string): Promise<Row<'reviews'>> {
+  const read = (): Promise<Row<'reviews'>> =>
+    tx.db
+      .selectFrom('reviews')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(reviewNotFound);
+  await lockAnyLine(context, tx, (await read()).lineId);
+  return read();
+}
+
+async function showReview(db: Db, id: string, viewer: Viewer): Promise<Review> {
+  return toReview(
+    await selectReviews(db).where('id', '=', id).executeTakeFirstOrThrow(reviewNotFound),
+    viewer,
+  );
+}
+
+function reviewNotFound(): Refusal {
+  return new Refusal('NOT_FOUND', { message: 'This review is no longer available' });
+}

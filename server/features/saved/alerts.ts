@@ -1,0 +1,122 @@
+import { estimateWait, ROUGH_WINDOW } from '../../../core/rules/estimate';
+import { lineStatus } from '../../../core/rules/lineStatus';
+import { decideAlert, type LineReading } from '../../../core/rules/savedAlerts';
+import type { AppContext } from '../../context';
+import { anyOf } from '../../db/sql';
+import type { Row } from '../../db/tables';
+import { transact, type Tx } from '../../db/transact';
+import { readLines, updateLine } from '../lines/lineStore';
+import { isListed, type LineRow } from '../lines/pin';
+import { storeNotifications, type NewNotification } from '../notifications/storeNotifications';
+
+type AlertState = Row<'lineAlerts'>;
+
+export function followSavedLines({ board, changes, alerts, db }: AppContext): void {
+  board.onChange(({ line }) => line.wasSaved && alerts.add(line.id));
+  // A line that ended while no server was running never reaches the board.
+  changes.onResync(async () => {
+    const open = await db
+      .selectFrom('lineAlerts')
+      .select('lineId')
+      .where('ended', '=', false)
+      .execute();
+    for (const { lineId } of open) alerts.add(lineId);
+  });
+}
+
+/** Starts alerts for a locked line, from how it stands now. */
+export async function trackLine(context: AppContext, tx: Tx, line: LineRow): Promise<void> {
+  if (line.wasSaved) return;
+  await tx.db.insertInto('lineAlerts').values(readLine(line, context.clock.now()).state).execute();
+  await updateLine(context, tx, line.id, { wasSaved: true });
+}
+
+/** Alerts and the state they were raised for commit together, so each is stored once. */
+export function alertSavers(context: AppContext, lineId: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const alerted = await tx.db
+      .selectFrom('lineAlerts')
+      .selectAll()
+      .where('lineId', '=', lineId)
+      .forUpdate()
+      .executeTakeFirst();
+    const [line] = await readLines(tx.db, [lineId]);
+    if (!alerted || !line || !isListed(line)) return;
+    const now = context.clock.now();
+    const { state, isRough } = readLine(line, now);
+    // A rough estimate is old news, and nobody should set out on the strength of it.
+    if (isRough) return;
+
+    // The gap with no estimate may have passed while nothing was watching.
+    const hasLapsed = alerted.estimateAt !== null && now - alerted.estimateAt > ROUGH_WINDOW;
+    const before = { ended: alerted.ended, estimateMin: hasLapsed ? null : alerted.estimateMin };
+    const isWritten = line.version !== alerted.version;
+    if (before.ended !== state.ended || before.estimateMin !== state.estimateMin) {
+      await raiseAlerts(
+        tx,
+        { ...line, changedBy: isWritten ? line.changedBy : null },
+        before,
+        state,
+        now,
+      );
+    } else if (!isWritten) {
+      return;
+    }
+    await tx.db.updateTable('lineAlerts').set(state).where('lineId', '=', lineId).execute();
+  });
+}
+
+function readLine(line: LineRow, now: number): { state: AlertState; isRough: boolean } {
+  const ended = lineStatus(line, now) === 'ended';
+  const estimate = ended ? null : estimateWait(line.recentWaits, now);
+  return {
+    state: {
+      lineId: line.id,
+      version: line.version,
+      ended,
+      estimateMin: estimate?.minutes ?? null,
+      estimateAt: estimate?.at ?? null,
+    },
+    isRough: estimate?.rough ?? false,
+  };
+}
+
+async function raiseAlerts(
+  tx: Tx,
+  line: LineRow,
+  before: LineReading,
+  after: LineReading,
+  now: number,
+): Promise<void> {
+  const saves = await tx.db
+    .selectFrom('saves')
+    .innerJoin('users', 'users.id', 'saves.userId')
+    .select(['userId', 'baselineMin', 'alertUnderMin', 'muted', 'notifySaved'])
+    .where((eb) => eb.and({ targetId: line.id, targetType: 'line' }))
+    .execute();
+
+  const notifications: NewNotification[] = [];
+  const rebased = new Map<number | null, string[]>();
+  for (const save of saves) {
+    const { userId } = save;
+    const { alert, baselineMin } = decideAlert(save, before, after);
+    if (baselineMin !== save.baselineMin) {
+      const userIds = rebased.get(baselineMin) ?? [];
+      userIds.push(userId);
+      rebased.set(baselineMin, userIds);
+    }
+    if (alert && save.notifySaved && !save.muted && userId !== line.changedBy) {
+      notifications.push({ userId, ...alert, waitMin: after.estimateMin });
+    }
+  }
+
+  for (const [baselineMin, userIds] of rebased) {
+    await tx.db
+      .updateTable('saves')
+      .set({ baselineMin })
+      .where('targetId', '=', line.id)
+      .where('userId', '=', anyOf(userIds))
+      .execute();
+  }
+  await storeNotifications(tx, line, notifications, now);
+}

@@ -1,0 +1,32 @@
+import type { AppContext } from '../context';
+import { savedLineIds } from '../features/saved/saves';
+import { rooms, socketsIn, type ClientSocket, type Io } from './types';
+
+/** Keeps each signed-in socket in the rooms of the lines that its user has saved. */
+export function feedSaved(io: Io, { changes, db }: AppContext): void {
+  function followSaves(socket: ClientSocket, userId: string): Promise<unknown> {
+    // In the socket's turn, so that an older list can never be applied over a newer one.
+    return (socket.data.turn = socket.data.turn
+      .then(async () => {
+        const wanted = new Set((await savedLineIds(db, userId)).map(rooms.savers));
+        for (const room of socket.rooms) {
+          if (room.startsWith(rooms.savers('')) && !wanted.has(room)) await socket.leave(room);
+        }
+        await socket.join([...wanted]);
+      })
+      .catch(() => socket.conn.close()));
+  }
+
+  io.on('connection', (socket) => {
+    if (socket.data.viewer) void followSaves(socket, socket.data.viewer.id);
+  });
+
+  changes.on('own', async (changed) => {
+    for (const { userId, resource } of changed) {
+      if (resource === 'saved')
+        await Promise.all(
+          socketsIn(io, rooms.user(userId)).map((socket) => followSaves(socket, userId)),
+        );
+    }
+  });
+}
