@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { description, version } from '../package.json';
 import { addDemoCommand } from './commands/demo';
 import { addModeratorCommand } from './commands/moderator';
+import { addPlacesCommand } from './commands/places';
 import { addServeCommand } from './commands/serve';
 import { OperatorError } from './operatorError';
 
@@ -12,6 +13,7 @@ const webRoot = fileURLToPath(new URL('../dist/web', import.meta.url));
 const program = new Command('nyc-line-tracker').description(description).version(version);
 addServeCommand(program, webRoot);
 addDemoCommand(program, webRoot);
+addPlacesCommand(program);
 addModeratorCommand(program);
 
 program.parseAsync().catch((error: unknown) => {

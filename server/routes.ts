@@ -9,15 +9,19 @@ import { lineRoutes } from './features/lines/routes';
 import { metaRoutes } from './features/meta/routes';
 import { moderationRoutes } from './features/moderation/routes';
 import { notificationRoutes } from './features/notifications/routes';
+import { placeRoutes } from './features/places/routes';
 import { reportRoutes } from './features/reports/routes';
 import { reviewRoutes } from './features/reviews/routes';
 import { savedRoutes } from './features/saved/routes';
+import { searchRoutes } from './features/search/routes';
 import type { Api } from './http/api';
 
 export const ROUTES: ((api: Api, context: AppContext) => void)[] = [
   metaRoutes,
   authRoutes,
   accountRoutes,
+  placeRoutes,
+  searchRoutes,
   lineRoutes,
   reportRoutes,
   savedRoutes,

@@ -3,6 +3,7 @@ import { buildApp } from './app';
 import type { AppContext } from './context';
 import { followAccounts } from './features/auth/sessions';
 import { followLines } from './features/lines/lineStore';
+import { followPlaces } from './features/places/placeStore';
 import { followSavedLines } from './features/saved/alerts';
 import type { Api } from './http/api';
 import { startJobs, type Jobs } from './jobs/schedule';
@@ -32,6 +33,7 @@ export async function startServer(
   options.extend?.(app);
 
   followAccounts(context);
+  followPlaces(context);
   followLines(context);
   followSavedLines(context);
   attachRealtime(app, context);

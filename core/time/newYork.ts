@@ -12,6 +12,11 @@ export function inNewYork(time: number | string): Moment {
   return moment.tz(time, ZONE);
 }
 
+/** Minutes by which New York's clocks are behind UTC. Far cheaper than making a `Moment`. */
+export function newYorkLagMin(time: number): number {
+  return moment.tz.zone(ZONE)?.utcOffset(time) ?? 0;
+}
+
 /** The New York calendar day, as YYYY-MM-DD, on which a moment falls. */
 export function newYorkDay(time: number): string {
   return inNewYork(time).format(DAY_FORMAT);

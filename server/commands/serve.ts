@@ -1,13 +1,15 @@
 import { once } from 'node:events';
 import type { Command } from 'commander';
 import { createContext } from '../context';
+import { placesNotice } from '../features/places/import/wording';
 import { OperatorError } from '../operatorError';
 import { startServer } from '../server';
 import { setRoleTask } from './moderator';
 import { configFrom, withDatabaseOptions, type Flags } from './options';
+import { placeTasks } from './places';
 import { acceptTasks } from './tasks';
 
-const TASKS = [setRoleTask];
+const TASKS = [setRoleTask, ...placeTasks];
 
 export function addServeCommand(program: Command, webRoot: string): void {
   withDatabaseOptions(program.command('serve'))
@@ -26,6 +28,7 @@ export function addServeCommand(program: Command, webRoot: string): void {
       const stopped = untilStopped();
       console.log(`Nyc Line Tracker is at ${server.url}/app/`);
       console.log(`Data: ${config.DATABASE_URL ? 'PostgreSQL' : config.DATA_DIR}`);
+      console.log(placesNotice(context.places));
       if (!config.SMTP_URL) console.log('There is no SMTP_URL, so sign-in codes are printed here.');
       await stopped;
       await server.close();

@@ -5,6 +5,7 @@ import type { FlagReason } from '../../core/contract/moderation';
 import type { NotificationKind } from '../../core/contract/notifications';
 import type { Place } from '../../core/contract/places';
 import type { Destination, TargetType } from '../../core/contract/targets';
+import type { Habits } from '../../core/forecast/habits';
 import type { Wait } from '../../core/rules/estimate';
 import type { Point } from '../../core/rules/geo';
 import type { ReviewTally } from '../../core/rules/reviewTally';
@@ -81,6 +82,8 @@ interface Lines {
   changedBy: string | null;
   /** Lets reports on a line that nobody has saved skip the alerts. */
   wasSaved: Generated<boolean>;
+  /** Rises when reports already filed are corrected, hidden or moved here. */
+  historyVersion: Generated<number>;
   version: Generated<number>;
 }
 
@@ -98,6 +101,15 @@ interface Reports {
   lon: number | null;
   hidden: Generated<boolean>;
   createdAt: number;
+}
+
+/** What the forecast learned from a line's earlier days. It can always be learned again. */
+interface LineHabits {
+  lineId: string;
+  historyVersion: number;
+  /** Names the model, and the day that the habits were learned for. */
+  edition: string;
+  habits: Json<Habits>;
 }
 
 interface Reviews {
@@ -231,6 +243,7 @@ export interface Tables {
   places: Places;
   lines: Lines;
   reports: Reports;
+  lineHabits: LineHabits;
   reviews: Reviews;
   reviewTallies: ReviewTallies;
   saves: Saves;

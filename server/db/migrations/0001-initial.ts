@@ -74,6 +74,7 @@ create table lines (
   "mergedInto" uuid references lines deferrable,
   "changedBy" uuid,
   "wasSaved" boolean not null default false,
+  "historyVersion" int not null default 1,
   version int not null default 1
 ) with (fillfactor = 70);
 create index on lines (((place ->> 'lat')::float8), ((place ->> 'lon')::float8));
@@ -99,6 +100,13 @@ create table reports (
 create index on reports ("lineId", "createdAt");
 create index on reports ("userId", "lineId");
 create index on reports ("createdAt") where lat is not null;
+
+create table "lineHabits" (
+  "lineId" uuid primary key references lines,
+  "historyVersion" int not null,
+  edition text not null,
+  habits jsonb not null
+);
 
 create table reviews (
   id uuid primary key,

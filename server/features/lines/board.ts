@@ -49,10 +49,10 @@ export class LineBoard {
   }
 
   hasLiveLineAt(placeId: string): boolean {
-    const entries = this.byPlace.get(placeId);
-    return (
-      entries !== undefined && [...entries].some((entry) => this.isOnMapAt(entry, this.clock.now()))
-    );
+    const now = this.clock.now();
+    for (const entry of this.byPlace.get(placeId) ?? [])
+      if (this.isOnMapAt(entry, now)) return true;
+    return false;
   }
 
   /** Takes a committed row, unless a later version is already here. */

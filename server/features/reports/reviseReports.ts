@@ -67,6 +67,7 @@ export async function recountReports(
   return {
     lastReportAt: latest?.createdAt ?? line.createdAt,
     recentWaits: JSON.stringify(pruneWaits(waits, now)),
+    historyVersion: line.historyVersion + 1,
   };
 }
 
