@@ -7,6 +7,13 @@ import { formatAge, formatSpokenAge } from './formatTime';
 export type Wait = Pick<Pin, 'status' | 'estimateMin' | 'rough'>;
 type DatedWait = Wait & Pick<Pin, 'estimateAt' | 'lastReportAt'>;
 
+export const statusLabels: Record<Pin['status'], string> = {
+  active: 'Active',
+  stale: 'Stale',
+  ended: 'Ended',
+  hidden: 'Hidden',
+};
+
 export const waitLabels: Record<PinBand, string> = {
   short: 'Short wait',
   medium: 'Medium wait',

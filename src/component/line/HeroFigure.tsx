@@ -13,7 +13,7 @@ interface Props {
 export function HeroFigure({ value, unit, muted = false }: Props): ReactElement {
   const color = muted ? 'muted' : 'text';
   return (
-    <Text variant="hero" color={color}>
+    <Text variant="hero" color={color} style={String(value).length > 2 && styles.narrow}>
       {value}
       <Text variant="heading" color={color} style={styles.unit}>
         {unit}
@@ -23,6 +23,8 @@ export function HeroFigure({ value, unit, muted = false }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  // Three digits and a unit have to fit half of a small phone.
+  narrow: { fontSize: 46 },
   // A nested line height would override the figure's own on the phone.
   unit: { letterSpacing: 0, lineHeight: undefined },
 });

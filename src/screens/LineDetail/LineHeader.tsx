@@ -3,13 +3,7 @@ import type { Line, Pin } from '../../../core/contract/lines';
 import { categories } from '../../component/line/categories';
 import { SignBand } from '../../component/ui/SignBand';
 import { formatFacts } from '../../utils/formatFacts';
-
-const statusLabels: Record<Pin['status'], string> = {
-  active: 'Active',
-  stale: 'Stale',
-  ended: 'Ended',
-  hidden: 'Hidden',
-};
+import { statusLabels } from '../../utils/formatWait';
 
 const ONE_LINE_CHARS = 40;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
+import { isLive } from '../../../core/rules/lineStatus';
 import { pinBand } from '../../../core/rules/waitBand';
 import { BandMark } from '../../component/line/BandMark';
 import { HeroFigure } from '../../component/line/HeroFigure';
@@ -9,7 +10,7 @@ import { Text } from '../../component/ui/Text';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatAge } from '../../utils/formatTime';
-import { formatLastReport, waitLabels } from '../../utils/formatWait';
+import { formatLastReport, statusLabels, waitLabels } from '../../utils/formatWait';
 import { Tile } from './Tile';
 
 interface Props {
@@ -26,8 +27,8 @@ export function WaitTile({ pin, reporterCount, now }: Props): ReactElement {
   if (band === 'ended' || estimateMin === null || estimateAt === null) {
     return (
       <Tile question="How long?" testID="wait-tile">
-        <Text variant="title" color="muted" style={styles.noEstimate}>
-          {status === 'ended' ? waitLabels.ended : waitLabels.unknown}
+        <Text variant="subtitle" color="muted" style={styles.noEstimate}>
+          {isLive(status) ? waitLabels.unknown : statusLabels[status]}
         </Text>
         <Text variant="meta" color="muted">
           {formatLastReport(pin, now)}

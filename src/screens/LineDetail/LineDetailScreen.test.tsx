@@ -1,0 +1,101 @@
+import { act, screen } from '@testing-library/react-native';
+import type { Line } from '../../../core/contract/lines';
+import { HOUR, MINUTE } from '../../../core/time/durations';
+import type { Person } from '../../../e2e/support/City';
+import { device } from '../../utils/testing/nativeModules/device';
+import { choose, fill, press, setUpApp } from '../testing/renderApp';
+
+const { server, city, spot, openApp } = setUpApp();
+
+const open = ({ id }: Pick<Line, 'id'>, as?: Person) =>
+  openApp({ as, link: `nyclinetracker://line/${id}` });
+const tile = () => screen.findByTestId('wait-tile');
+
+async function openOwnLine() {
+  const owner = await city.person();
+  const line = await city.createLine(spot, {}, owner);
+  await open(line, owner);
+  return line;
+}
+
+test('shows the median with every report behind it, and follows new ones', async () => {
+  const line = await city.createLine(spot, { waitMin: 20, description: 'Two each' });
+  await city.report(line, { waitMin: 40, peopleCount: 25, note: '<b>Cash</b> only' });
+  await city.report(line, 90);
+  await open(line);
+
+  expect(await tile()).toHaveTextContent(/40 minMedium waitfrom 3 reportsjust now/);
+  for (const text of ['Two each', '40 min · 25 people', '<b>Cash</b> only']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.getAllByTestId('trend-dot', { includeHiddenElements: true })).toHaveLength(3);
+  expect(screen.queryByText('Edit line')).toBeNull();
+
+  await city.report(line, { ended: true });
+  expect(await screen.findByText('1 person says this has ended')).toBeOnTheScreen();
+
+  act(() => device.setOnline(false));
+  expect(await screen.findByText(/^Offline – data from \d/)).toBeOnTheScreen();
+});
+
+test.each([
+  [HOUR + MINUTE, /5 minShort wait · rough/, 'Report wait'],
+  [2 * HOUR + 5 * MINUTE, /5 minStale · rough/, 'Report wait'],
+  [3 * HOUR + MINUTE, /No recent reportsLast report 3 h ago/, 'Report wait'],
+  [8 * HOUR + MINUTE, /Ended/, "Line's back? Report wait"],
+])('a report %i ms old is not shown as live', async (age, wait, action) => {
+  const line = await city.createLine(spot, { waitMin: 5 });
+  await server.advance(age);
+  await open(line);
+  await screen.findByText('Last 6 hours');
+  expect(await tile()).toHaveTextContent(wait);
+  expect(screen.getByRole('button', { name: action })).toBeOnTheScreen();
+});
+
+test('a broken link says so and offers no report', async () => {
+  await open({ id: 'cut-short' });
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Report wait' })).toBeNull();
+});
+
+test('a corrected report stays one report', async () => {
+  const line = await openOwnLine();
+  await press('Change');
+  await choose('10 min');
+  await press('Change to 10 min');
+  await screen.findByText('You reported 10 min');
+  expect(await city.line(line.id)).toMatchObject({ estimateMin: 10, reportCount: 1 });
+});
+
+test('the owner edits the line, and a faulty title changes nothing', async () => {
+  const line = await openOwnLine();
+  await press('Edit line');
+  await fill('What is it for?', 'ab');
+  await choose('Pop-up');
+  await press('Save changes');
+  expect(await screen.findByText('Use at least 3 characters')).toBeOnTheScreen();
+
+  await fill('What is it for?', 'Cronut drop');
+  await press('Save changes');
+  expect(await screen.findByText('Pop-up · Active')).toBeOnTheScreen();
+  expect(await city.line(line.id)).toMatchObject({ title: 'Cronut drop', place: line.place });
+});
+
+test('the owner deletes a line that nobody else has reported on', async () => {
+  const line = await openOwnLine();
+  await press('Delete line');
+  await press('Delete');
+  await screen.findByText('Line deleted');
+  await expect(city.line(line.id)).rejects.toThrow('404');
+});
+
+test('once others have reported, the owner can only end it', async () => {
+  const owner = await city.person();
+  const line = await city.createLine(spot, {}, owner);
+  await city.report(line, 20);
+  await open(line, owner);
+  await press(/End line/);
+  expect(screen.queryByText('Delete line')).toBeNull();
+  await press('End it');
+  expect(await screen.findByText('Food · Ended')).toBeOnTheScreen();
+});

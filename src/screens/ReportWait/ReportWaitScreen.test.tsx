@@ -1,0 +1,109 @@
+import { act, screen } from '@testing-library/react-native';
+import type { Line } from '../../../core/contract/lines';
+import { HOUR, MINUTE } from '../../../core/time/durations';
+import { north } from '../../../e2e/support/City';
+import { device } from '../../utils/testing/nativeModules/device';
+import { choose, fill, press, setUpApp } from '../testing/renderApp';
+
+const { server, city, spot, openApp, signIn } = setUpApp();
+
+const NOT_NEAR = 'You need to be near this line to report';
+
+async function openSheet(
+  line: Line,
+  launch: Parameters<typeof openApp>[0],
+  button = 'Report wait',
+) {
+  await openApp({ ...launch, link: `nyclinetracker://line/${line.id}` });
+  await press(button);
+}
+
+test('starts at the estimate, rounded to five, and confirms it with one tap', async () => {
+  const line = await city.createLine(spot, { waitMin: 20 });
+  await city.report(line, 25);
+  await openSheet(line, { as: await city.person() });
+  await press('Report 25 min');
+  await screen.findByText('You reported 25 min');
+  expect(screen.getByTestId('wait-tile')).toHaveTextContent(/25 min.*from 3 reports/);
+  expect(device.haptics).toEqual(['notificationSuccess']);
+});
+
+test("a guest's draft is checked first, survives sign-in and is sent once", async () => {
+  const line = await city.createLine(spot);
+  await openSheet(line, {});
+  await choose('60 min');
+  await press('Add people or a note');
+  await fill('People in line', '2001');
+  await fill('Note', 'Cash only');
+  await press('Report 60 min');
+  expect(await screen.findByText('Enter a whole number from 0 to 2000')).toBeOnTheScreen();
+
+  await fill('People in line', '40');
+  await press('Report 60 min');
+  await signIn();
+  await screen.findByText('You reported 60 min');
+  expect((await city.line(line.id)).reports).toMatchObject([
+    { waitMin: 60, peopleCount: 40, note: 'Cash only' },
+    { waitMin: 30 },
+  ]);
+});
+
+test.each([
+  ['from a kilometre away', () => north(spot, 1000), /You're 0.6 mi away/],
+  ['without location', () => null, /Location is off/],
+])('a report %s is blocked, with the cause', async (_where, at, cause) => {
+  const line = await city.createLine(spot);
+  await openSheet(line, { as: await city.person(), at: at() });
+  expect(await screen.findByText(cause)).toBeOnTheScreen();
+  await press('Report 30 min');
+  expect(screen.getByText(NOT_NEAR)).toBeOnTheScreen();
+  expect(device.haptics).toEqual(['notificationWarning']);
+  expect((await city.line(line.id)).reports).toHaveLength(1);
+});
+
+test('says how long the cooldown has left', async () => {
+  const ana = await city.person();
+  const line = await city.createLine(spot, {}, ana);
+  await server.advance(4 * MINUTE);
+  await openSheet(line, { as: ana });
+  expect(await screen.findByText('You can report again in 6 min')).toBeOnTheScreen();
+});
+
+test('offline, the draft is kept and can be sent afterwards', async () => {
+  const line = await city.createLine(spot);
+  await openSheet(line, { as: await city.person() });
+  await press('Line ended', 'switch');
+  act(() => device.setOnline(false));
+  await press('Report line ended');
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+
+  act(() => device.setOnline(true));
+  await press('Report line ended');
+  expect(await screen.findByText('1 person says this has ended')).toBeOnTheScreen();
+});
+
+test('a line that ended long ago needs a chosen wait, and starts again as the same line', async () => {
+  const line = await city.createLine(spot);
+  await server.advance(33 * HOUR);
+  await openSheet(line, { as: await city.person() }, 'Start this line again');
+  await screen.findByText('This line ended more than a day ago');
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Not chosen' });
+
+  await choose('20 min');
+  await press('Start this line again');
+  await screen.findByText('You reported 20 min');
+  expect(await city.line(line.id)).toMatchObject({ status: 'active', estimateMin: 20 });
+});
+
+test('a typed note is not thrown away without a question', async () => {
+  await openSheet(await city.createLine(spot), {});
+  await press('Add people or a note');
+  await fill('Note', 'Cash only');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Cash only');
+
+  await press('Close');
+  await press('Discard');
+  expect(screen.queryByLabelText('Note')).toBeNull();
+});
