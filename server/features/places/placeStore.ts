@@ -1,11 +1,16 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { sql, type QueryResult } from 'kysely';
 import { NIL } from 'uuid';
 import type { Place } from '../../../core/contract/places';
 import type { AppContext } from '../../context';
 import { lockKey } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
+
+interface Page {
+  places: Place[] | null;
+  lastId: string | null;
+}
 
 /** Small enough that the embedded database, which runs on the event loop, holds it only briefly. */
 const BATCH_SIZE = 1000;
@@ -20,18 +25,20 @@ export function followPlaces({ board, changes, db, places }: AppContext): void {
   board.onChange(({ line }) => places.noteLineAt(line.place.id));
 }
 
+/**
+ * Pages by id alone: with `source` in the condition, a table without statistics is sorted anew for
+ * each page. A page comes as one JSON value, which halves the embedded database's time.
+ */
 export async function* importedPlaces(db: Db): AsyncGenerator<Place[]> {
-  for (let after: string | undefined = NIL; after;) {
-    const batch: Place[] = await db
-      .selectFrom('places')
-      .select(['id', 'name', 'address', 'lat', 'lon', 'kind'])
-      .where('source', '=', 'import')
-      .where('id', '>', after)
-      .orderBy('id')
-      .limit(BATCH_SIZE)
-      .execute();
-    yield batch;
-    after = batch[BATCH_SIZE - 1]?.id;
+  let after: string | null | undefined = NIL;
+  while (after) {
+    const { rows }: QueryResult<Page> = await sql<Page>`
+      select json_agg(place) filter (where source = 'import') as places,
+        max(page.id::text collate "C") as "lastId"
+      from (select * from places where id > ${after} order by id limit ${BATCH_SIZE}) page,
+        lateral (select id, name, address, lat, lon, kind) place`.execute(db);
+    yield rows[0]?.places ?? [];
+    after = rows[0]?.lastId;
     await nextTurn();
   }
 }

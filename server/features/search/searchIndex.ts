@@ -84,12 +84,12 @@ export class SearchIndex<Item> {
 
     if (query.trim() === '') this.collectNearest(options, shortlist);
     read({ terms });
-    // Looser readings cost more, so they wait until the query as typed begins no name.
-    if (shortlist.bestFit > Fit.startOfName) {
+    // Looser readings cost more, so they wait until the query begins no name or address.
+    if (shortlist.bestFit > Fit.houseAndStreet) {
       const essential = withoutPadding(terms);
       const isPadded = essential.length < terms.length;
       if (isPadded) read({ terms: essential });
-      if (shortlist.worstFit > Fit.details) {
+      if (shortlist.worstFit > Fit.details && shortlist.bestFit !== Fit.nameAndDetail) {
         read({ terms, forgiveSlips: true });
         if (isPadded) read({ terms: essential, forgiveSlips: true });
         const respaced = respacings(terms, (word) => this.vocabulary.has(word));

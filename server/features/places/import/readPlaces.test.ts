@@ -136,6 +136,7 @@ describe('rows', () => {
     ['13621,MAIN ST ###,QUEENS', '136-21 Main St, Queens'],
     ['25.0,AVENUE B,1', '25 Avenue B, Manhattan'],
     ['"1,007",PARK AVE,2.0', '1007 Park Ave, Bronx'],
+    ['201,EAST 49th STREET,', '201 East 49th Street'],
     ['NKA,OCEAN PKWY,KINGS', 'Ocean Pkwy, Brooklyn'],
     ['000,BROADWAY,0', 'Broadway'],
     ['12,N/A,Bronx', expect.stringMatching(/^Near \w/)],

@@ -32,7 +32,7 @@ export function plainNumber(text: string): string {
 
 /** Gives upper-case text the capitals of a sign. Text with its own capitals is left alone. */
 export function titleCase(text: string): string {
-  if (/\p{Ll}/u.test(text)) return text;
+  if (/\p{Ll}/u.test(text.replace(/\d(?:st|nd|rd|th)\b/g, ''))) return text;
   return text.replace(/[\p{L}\p{N}]+(?:['’]\p{L}+)*/gu, (word, at: number) => {
     const lower = word.toLowerCase();
     if (/\d/.test(word)) return /^\d+(?:st|nd|rd|th|['’]s)$/.test(lower) ? lower : word;
