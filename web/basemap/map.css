@@ -1,13 +1,17 @@
 .maplibregl-map .maplibregl-ctrl-bottom-left {
   bottom: var(--covered-bottom, 0);
-  z-index: 7;
+  z-index: 0;
 }
 
 .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
-  margin: 0 0 4px 12px;
-  padding: 0 4px;
-  border-radius: 4px;
-  background: var(--page);
+  margin: 0 0 2px 16px;
+  padding: 0;
+  background: none;
+  text-shadow:
+    0 0 2px var(--page),
+    0 0 2px var(--page),
+    0 0 3px var(--page),
+    0 0 4px var(--page);
   color: #565b64;
   font:
     10px/16px PublicSans-Regular,

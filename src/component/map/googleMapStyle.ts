@@ -12,7 +12,7 @@ export function googleMapStyle({ colors, bands, scheme }: Theme): MapStyleElemen
   return [
     {
       elementType: 'geometry',
-      stylers: [{ color: scheme === 'dark' ? colors.surface : colors.sunken }],
+      stylers: [{ color: scheme === 'dark' ? colors.bg : colors.sunken }],
     },
     { elementType: 'labels.text.fill', stylers: [{ color: colors.muted }] },
     { elementType: 'labels.text.stroke', stylers: [{ color: colors.bg }] },
