@@ -23,7 +23,7 @@ test('check 1: an empty area centres on the user and invites the first line', as
 });
 
 test('check 2: a new 30-minute line is amber, from 1 report', async ({ city, openApp }) => {
-  const bakery = await city.place('Dominique Ansel Bakery');
+  const bakery = await city.place('Magnolia Bakery');
   const app = await openApp({ as: await city.person(), at: north(bakery, 20) });
   await app.press('New line');
   await app.choosePlace(bakery.name);
@@ -78,6 +78,7 @@ test('check 5: a report from 1 km away is blocked', async ({ city, spot, openApp
   await expect(app.text('You need to be near this line to report')).toBeVisible();
   await expect(app.button('Report 10 min')).toHaveAttribute('aria-busy', 'false');
   expect((await city.line(line.id)).reportCount).toBe(1);
+  await expect(app.button('Stand here')).toBeHidden();
 
   await app.walkTo(spot);
   await expect(app.text('You need to be near this line to report')).toBeHidden();

@@ -65,7 +65,8 @@ export class City {
 
   async place(name: string): Promise<Place> {
     const { places } = await this.call<PlaceList>(`GET /places?q=${encodeURIComponent(name)}`);
-    return places[0]!;
+    if (!places[0]) throw new Error(`No bundled place matches "${name}"`);
+    return places[0];
   }
 
   /** "Croissant drop" with a 30-minute wait, by a new person, unless told otherwise. */

@@ -12,7 +12,7 @@ const programs = {
   source: ['--import', 'tsx', 'server/cli.ts'],
 };
 
-export interface ServerChoice {
+interface ServerChoice {
   program: keyof typeof programs;
   command?: 'serve' | 'demo';
 }

@@ -4,7 +4,7 @@ import {
   test as base,
   expect,
 } from '@playwright/test';
-import type { Point } from '../../core/rules/geo';
+import { MIDTOWN, type Point } from '../../core/rules/geo';
 import { AppPage } from './AppPage';
 import { City, type Person } from './City';
 import { ServerProcess } from './ServerProcess';
@@ -21,7 +21,7 @@ interface Visit extends BrowserContextOptions {
 }
 
 interface TestFixtures {
-  /** A place in the city that this test has to itself. No line is live anywhere. */
+  /** A place in the city that this test has to itself. No line is live, but for a demo's. */
   spot: Point;
   /** Opens the app in a fresh browser. Any uncaught error or request to another host fails the test. */
   openApp: (visit?: Visit) => Promise<AppPage>;
@@ -48,7 +48,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   city: [({ server }, use) => use(new City(server)), { scope: 'worker' }],
 
-  spot: async ({ city }, use) => use(await city.startOver()),
+  spot: async ({ city, command }, use) =>
+    use(command === 'demo' ? MIDTOWN : await city.startOver()),
 
   openApp: async ({ browser, server, spot }, use) => {
     const contexts: BrowserContext[] = [];

@@ -1,10 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import type { Point } from '../../../core/rules/geo';
 import { Button } from '../../component/ui/Button';
 import { LiveLineRow } from '../shared/LiveLineRow';
-import { nearestFirst } from './nearestFirst';
+import { useNearestFirst } from './useNearestFirst';
 
 const PAGE = 25;
 
@@ -18,7 +18,7 @@ interface Props {
 /** The map's lines, nearest first. It is also the map's equivalent for a screen reader. */
 export function LineList({ lines, origin, now, onPress }: Props): ReactElement {
   const [limit, setLimit] = useState(PAGE);
-  const sorted = useMemo(() => nearestFirst(lines, origin), [lines, origin]);
+  const sorted = useNearestFirst(lines, origin);
   return (
     <View testID="line-list">
       {sorted.slice(0, limit).map((line) => (

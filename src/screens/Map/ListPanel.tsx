@@ -40,7 +40,7 @@ export function ListPanel({ whyNoMap, count, header, footer, children }: Props):
         {count > 0 && <SectionHeading title={`${formatCount(count, 'line')} here`} />}
         {children}
       </ScrollView>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      <View style={styles.footer}>{footer}</View>
     </View>
   );
 }

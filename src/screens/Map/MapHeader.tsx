@@ -40,14 +40,18 @@ export function MapHeader({
         <Icon name="search" size={20} />
         <Text color="muted">Search places</Text>
       </Touchable>
-      <ChipRow
-        label="Category"
-        options={filters}
-        value={category}
-        onChange={onCategoryChange}
-        floating={floating}
-      />
-      <View style={styles.banners}>
+      {/* A mouse cannot scroll a row sideways, so in the panel the chips wrap. */}
+      <View style={!floating && styles.gutter}>
+        <ChipRow
+          wrap={!floating}
+          label="Category"
+          options={filters}
+          value={category}
+          onChange={onCategoryChange}
+          floating={floating}
+        />
+      </View>
+      <View style={[styles.banners, styles.gutter]}>
         <MapBanners floating={floating} onEnableLocation={onEnableLocation} />
       </View>
     </View>
@@ -69,5 +73,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-  banners: { gap: space.sm, marginHorizontal: space.lg },
+  banners: { gap: space.sm },
+  gutter: { marginHorizontal: space.lg },
 }));

@@ -50,26 +50,24 @@ export function MapScreen(): ReactElement {
       onEnableLocation={locateMe}
     />
   );
-  const dock = (
-    <>
-      <MapButtons
-        lineCount={hasPanel || selection ? 0 : lines.inView.length}
-        onList={() => setListing('inView')}
-        onLocate={camera.hasMap ? locateMe : undefined}
-        onAdd={() => navigation.navigate('NewLine', { category: category ?? undefined })}
-      />
-      {selection ? (
-        <SelectionCard selection={selection} now={now} onClose={() => select(null)} />
-      ) : (
-        <MapNotice
-          lines={lines}
-          category={category}
-          camera={camera}
-          onShowAll={() => filter(null)}
-          onPlacePress={(place) => show({ place })}
-        />
-      )}
-    </>
+  const buttons = (
+    <MapButtons
+      lineCount={hasPanel || selection ? 0 : lines.inView.length}
+      onList={() => setListing('inView')}
+      onLocate={camera.hasMap ? locateMe : undefined}
+      onAdd={() => navigation.navigate('NewLine', { category: category ?? undefined })}
+    />
+  );
+  const card = selection ? (
+    <SelectionCard selection={selection} now={now} onClose={() => select(null)} />
+  ) : (
+    <MapNotice
+      lines={lines}
+      category={category}
+      camera={camera}
+      onShowAll={() => filter(null)}
+      onPlacePress={(place) => show({ place })}
+    />
   );
 
   return (
@@ -80,13 +78,18 @@ export function MapScreen(): ReactElement {
           whyNoMap={camera.whyNoMap}
           count={lines.inView.length}
           header={header}
-          footer={!camera.hasMap && dock}
+          footer={
+            <>
+              {!camera.hasMap && buttons}
+              {card}
+            </>
+          }
         >
           <LineList
             lines={lines.inView}
             origin={camera.origin}
             now={now}
-            onPress={camera.hasMap ? (line) => show({ line }) : openLine}
+            onPress={camera.hasMap ? ({ id }) => select({ kind: 'line', id }) : openLine}
           />
         </ListPanel>
       )}
@@ -98,8 +101,13 @@ export function MapScreen(): ReactElement {
           selection={selection}
           onSelect={select}
           onStackPress={setListing}
-          header={!hasPanel && header}
-          dock={dock}
+          header={hasPanel ? null : header}
+          dock={
+            <>
+              {buttons}
+              {!hasPanel && card}
+            </>
+          }
         />
       )}
       {listing && focused && (

@@ -2,16 +2,14 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Pin } from '../../../core/contract/lines';
-import { MIDTOWN, type Point } from '../../../core/rules/geo';
+import { MIDTOWN } from '../../../core/rules/geo';
 import { MapCanvas } from '../../component/map/MapCanvas';
-import { space } from '../../component/theme/tokens';
+import { size, space } from '../../component/theme/tokens';
 import { usePosition } from '../../store/position';
 import { useServerConfig } from '../../store/serverConfig';
-import type { MapTarget } from '../../types/map';
+import type { MapCanvasProps, MapTarget } from '../../types/map';
 import { type Camera, ZOOM } from './useCamera';
 import type { Selection } from './useSelection';
-
-const DOCK_MAX_WIDTH = 480;
 
 interface Props {
   camera: Camera;
@@ -20,13 +18,22 @@ interface Props {
   selection: Selection | null;
   onSelect: (selection: Selection | null) => void;
   onStackPress: (targets: MapTarget[]) => void;
+  /** Null beside a panel, which then holds the header and the cards. */
   header: ReactNode;
   dock: ReactNode;
 }
 
-function droppedPinOf(selection: Selection | null): Point | null {
-  if (selection?.kind === 'place') return selection.place;
-  return selection?.kind === 'point' ? selection.point : null;
+/** A place that has a line is marked by that line's pin, which a pointer would cover. */
+function markOf(
+  selection: Selection | null,
+  lines: Pin[],
+): Pick<MapCanvasProps, 'selectedId' | 'droppedPin'> {
+  if (!selection) return {};
+  if ('id' in selection) return { selectedId: selection.id };
+  if (selection.kind === 'point') return { droppedPin: selection.point };
+  const { place } = selection;
+  const line = lines.find(({ lat, lon }) => lat === place.lat && lon === place.lon);
+  return line ? { selectedId: line.id } : { droppedPin: place };
 }
 
 /** The map, with a header floating over its top and a dock over its bottom. */
@@ -43,7 +50,8 @@ export function MapStage({
   const { left, right } = useSafeAreaInsets();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
-  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const isCovered = header !== null;
+  const insets = useMemo(() => (isCovered ? { top, bottom } : undefined), [isCovered, top, bottom]);
   return (
     <View style={styles.stage}>
       <View
@@ -66,8 +74,7 @@ export function MapStage({
         insets={insets}
         styleUrl={config?.mapStyleUrl}
         userPosition={position}
-        selectedId={selection && 'id' in selection ? selection.id : null}
-        droppedPin={droppedPinOf(selection)}
+        {...markOf(selection, canvas.lines)}
         onViewportChange={camera.onViewportChange}
         onUnavailable={camera.onUnavailable}
         onPinPress={({ id }) => onSelect({ kind: 'line', id })}
@@ -88,7 +95,7 @@ const styles = StyleSheet.create({
     ...overlay,
     bottom: 0,
     width: '100%',
-    maxWidth: DOCK_MAX_WIDTH,
+    maxWidth: size.content,
     padding: space.md,
     gap: space.md,
   },

@@ -5,7 +5,7 @@ import { useSearchPlacesQuery } from '../../api/places';
 import { Text } from '../../component/ui/Text';
 import { PlaceRow } from '../shared/PlaceRow';
 import { useSearch } from '../shared/useSearch';
-import { nearestFirst } from './nearestFirst';
+import { useNearestFirst } from './useNearestFirst';
 
 const SHOWN = 3;
 
@@ -17,7 +17,7 @@ interface Props {
 /** Someone who taps the Restroom chip needs a restroom, with or without a line. */
 export function NearestRestrooms({ near, onPress }: Props): ReactElement | null {
   const { data } = useSearchPlacesQuery(useSearch('restroom', near));
-  const places = nearestFirst(data?.places ?? [], near).slice(0, SHOWN);
+  const places = useNearestFirst(data?.places.slice(0, SHOWN) ?? [], near);
   if (places.length === 0) return null;
   return (
     <>

@@ -29,7 +29,7 @@ const expectDetail = async (words: RegExp) =>
   expect(await screen.findByTestId('wait-tile')).toHaveTextContent(words);
 
 test('check 2: a line created at a bakery shows 30 min from 1 report', async () => {
-  const bakery = await city.place('Dominique Ansel Bakery');
+  const bakery = await city.place('Magnolia Bakery');
   await openApp({ as: await city.person(), at: bakery });
   await fillForm(bakery.name);
   await press('Create line');

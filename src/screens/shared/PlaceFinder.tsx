@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIDTOWN } from '../../../core/rules/geo';
+import type { Place } from '../../../core/contract/places';
+import { isNearEnoughToReport, MIDTOWN } from '../../../core/rules/geo';
 import { useSearchPlacesQuery } from '../../api/places';
 import { toRefusal } from '../../api/refusal';
 import { space } from '../../component/theme/tokens';
@@ -13,7 +14,7 @@ import { SearchField } from './SearchField';
 import { useSearch } from './useSearch';
 
 const MATCHES_SHOWN = 5;
-const NEARBY_SHOWN = 2;
+const NEARBY_SHOWN = 3;
 
 interface Props {
   onChoose: (choice: PlaceChoice) => void;
@@ -27,7 +28,11 @@ export function PlaceFinder({ onChoose, error }: Props): ReactElement {
   const search = useSearch(text, position);
   const found = useSearchPlacesQuery(search, { skip: !search.q && !position });
   const answered = found.isUninitialized || found.error ? [] : (found.data?.places ?? []);
-  const places = answered.slice(0, search.q ? MATCHES_SHOWN : NEARBY_SHOWN);
+  const isAtHand = (place: Place): boolean =>
+    place.kind !== 'neighborhood' && !!position && isNearEnoughToReport(position, place);
+  const places = search.q
+    ? answered.slice(0, MATCHES_SHOWN)
+    : answered.filter(isAtHand).slice(0, NEARBY_SHOWN);
 
   const nothingFound = search.q !== '' && found.currentData?.places.length === 0;
   const problem = found.error ? toRefusal(found.error).message : undefined;

@@ -15,7 +15,9 @@ interface Props {
 export function PlaceRow({ place, onPress, ...row }: Props): ReactElement {
   const meters = useDistanceTo()(place);
   const kind = place.kind.charAt(0).toUpperCase() + place.kind.slice(1);
-  const detail = formatFacts(kind, place.address, meters !== null && formatDistance(meters));
+  const isKindNamed = place.name.toLowerCase().includes(place.kind);
+  const distance = meters !== null && formatDistance(meters);
+  const detail = formatFacts(!isKindNamed && kind, distance, place.address);
   return (
     <ListRow
       icon="location-outline"

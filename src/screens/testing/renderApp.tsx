@@ -10,7 +10,7 @@ import { Linking } from 'react-native';
 import { App } from '../../../App';
 import type { Point } from '../../../core/rules/geo';
 import { City, newEmail, type Person } from '../../../e2e/support/City';
-import { type ServerChoice, ServerProcess } from '../../../e2e/support/ServerProcess';
+import { ServerProcess } from '../../../e2e/support/ServerProcess';
 import { secureToken } from '../../utils/platform/secureToken';
 import { device } from '../../utils/testing/nativeModules/device';
 
@@ -26,8 +26,8 @@ interface Launch {
 }
 
 /** Call it once at the top of a test file: it runs a real server for that file. */
-export function setUpApp(command: ServerChoice['command'] = 'serve') {
-  const server = new ServerProcess({ program: 'source', command });
+export function setUpApp() {
+  const server = new ServerProcess({ program: 'source' });
   const city = new City(server);
   /** Moved before each test to a place that the test has to itself. */
   const spot: Point = { lat: 0, lon: 0 };
