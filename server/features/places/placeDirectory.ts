@@ -19,6 +19,9 @@ interface Listing {
   json: string | undefined;
 }
 
+/** Begins thousands of addresses, and tells none of them apart. */
+const NEAR = /^Near /;
+
 /** Every place that search can find: the bundled ones and those imported. Dropped pins stay out. */
 export class PlaceDirectory {
   private readonly listings = new Map<string, Listing>();
@@ -45,7 +48,10 @@ export class PlaceDirectory {
     for (const place of places) {
       if (this.listings.has(place.id)) continue;
       const listing: Listing = { place, entry: 0, json: undefined };
-      listing.entry = this.index.add(listing, place);
+      listing.entry = this.index.add(listing, {
+        ...place,
+        address: place.address.replace(NEAR, ''),
+      });
       this.listings.set(place.id, listing);
       if (this.idsWithLines.has(place.id)) this.index.watch(listing.entry);
     }

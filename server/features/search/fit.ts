@@ -16,7 +16,7 @@ export const Fit = {
   nameAndDetail: 8,
   partOfNameAndDetail: 9,
   details: 10,
-  /** Added for each forgiven slip. */
+  /** The usual cost of a slip, which puts it behind every match without one. */
   slip: 11,
   none: Infinity,
 } as const;
@@ -25,6 +25,8 @@ export interface MarkedQuery {
   readonly table: Int32Array;
   readonly marks: Int32Array;
   readonly termCount: number;
+  /** What each forgiven slip adds to the fit. */
+  readonly slipCost: number;
   readonly namesKind: boolean;
   /** A number and at least one more word. */
   readonly mayBeAddress: boolean;
@@ -71,7 +73,7 @@ export function fitOf(entry: number, query: MarkedQuery): number {
     else if (query.namesKind) fit = Fit.kind;
     else if (isCovered && termCount > 1) fit = Fit.allOfName;
     else if (isInOrder) fit = Fit.startOfName;
-    if (!slips || !isAtAddress) return fit + slips * Fit.slip;
+    if (!slips || !isAtAddress) return fit + slips * query.slipCost;
   }
   if (isOfKind) return Fit.kind;
   if (isAtAddress) return query.mayBeAddress ? Fit.houseAndStreet : Fit.startOfAddress;
@@ -84,8 +86,8 @@ export function fitOf(entry: number, query: MarkedQuery): number {
     open ^= term;
   }
   if (open) return Fit.none;
-  if (!touchesName) return Fit.details + slips * Fit.slip;
-  return (isCovered ? Fit.nameAndDetail : Fit.partOfNameAndDetail) + slips * Fit.slip;
+  if (!touchesName) return Fit.details + slips * query.slipCost;
+  return (isCovered ? Fit.nameAndDetail : Fit.partOfNameAndDetail) + slips * query.slipCost;
 }
 
 /**

@@ -97,6 +97,12 @@ describe('order', () => {
     expect(indexOf(rows.slice(0, 2))('joes pizza')).toEqual([rows[1], rows[0]]);
   });
 
+  it('weighs a slip in the last word against a longer name that the query begins', () => {
+    const rows = ['Shake Shack', 'Shake Shake Karaoke'];
+    expect(indexOf(rows)('shake shak')).toEqual(rows);
+    expect(indexOf(rows.toReversed())('shake shak')).toEqual(rows.toReversed());
+  });
+
   it('lists a kind by distance, whether the name says it or not', () => {
     const rows = ['Lawn||restroom', 'Ess||bagels, pretzels', 'Restroom||restroom', 'Bagel Hole'];
     const search = indexOf(rows);

@@ -27,11 +27,13 @@ export interface SearchOptions<Item> {
 /** One way to read a query. */
 interface Reading {
   readonly terms: readonly string[];
-  readonly forgiveSlips?: boolean;
+  /** Slips are forgiven, at this cost each, if it is given. */
+  readonly slipCost?: number;
   readonly penalty?: number;
 }
 
-const MAX_RESPACINGS = 8;
+const MAX_RESPACINGS = 4;
+const FEW = 2;
 
 /** Forgiving search by name, kind and address, in memory. Entries can be added at any time. */
 export class SearchIndex<Item> {
@@ -84,14 +86,22 @@ export class SearchIndex<Item> {
 
     if (query.trim() === '') this.collectNearest(options, shortlist);
     read({ terms });
+    // "shake shak" begins one long name, but is as likely to be all of another with a slip.
+    if (
+      shortlist.bestFit === Fit.startOfName &&
+      shortlist.size <= FEW &&
+      this.mayEndInSlip(terms)
+    ) {
+      read({ terms, slipCost: Fit.startOfName });
+    }
     // Looser readings cost more, so they wait until the query begins no name or address.
     if (shortlist.bestFit > Fit.houseAndStreet) {
       const essential = withoutPadding(terms);
       const isPadded = essential.length < terms.length;
       if (isPadded) read({ terms: essential });
       if (shortlist.worstFit > Fit.details && shortlist.bestFit !== Fit.nameAndDetail) {
-        read({ terms, forgiveSlips: true });
-        if (isPadded) read({ terms: essential, forgiveSlips: true });
+        read({ terms, slipCost: Fit.slip });
+        if (isPadded) read({ terms: essential, slipCost: Fit.slip });
         const respaced = respacings(terms, (word) => this.vocabulary.has(word));
         for (const each of respaced.slice(0, MAX_RESPACINGS)) {
           read({ terms: each.slice(0, MAX_TERMS), penalty: Fit.slip });
@@ -101,6 +111,11 @@ export class SearchIndex<Item> {
       if (shortlist.bestFit === Fit.none) read({ terms: essential.slice(0, -1) });
     }
     return shortlist.entries.map((entry) => this.itemOf(entry));
+  }
+
+  private mayEndInSlip(terms: readonly string[]): boolean {
+    const last = terms.at(-1) ?? '';
+    return terms.length > 1 && last.length > 3 && !this.vocabulary.has(last);
   }
 
   private collectNearest({ near, accepts }: SearchOptions<Item>, shortlist: Shortlist): void {
@@ -117,13 +132,14 @@ export class SearchIndex<Item> {
 
   /** Offers the shortlist every entry that holds the reading's rarest term. */
   private collect(reading: Reading, options: SearchOptions<Item>, shortlist: Shortlist): void {
-    const { terms, forgiveSlips = false, penalty = 0 } = reading;
+    const { terms, slipCost = 0, penalty = 0 } = reading;
     if (terms.length === 0) return;
-    const rarest = this.rarestOf(this.vocabulary.mark(terms, forgiveSlips));
+    const rarest = this.rarestOf(this.vocabulary.mark(terms, slipCost > 0));
     const query: MarkedQuery = {
       table: this.table.values,
       marks: this.vocabulary.marks,
       termCount: terms.length,
+      slipCost,
       namesKind: spellingsOf(terms.join(' ')).some((each) => this.kindPhrases.has(singular(each))),
       mayBeAddress: terms.length > 1 && isNumber(terms[0] as string),
     };

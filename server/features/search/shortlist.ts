@@ -17,6 +17,10 @@ export class Shortlist {
     return this.best[0]?.fit ?? Infinity;
   }
 
+  get size(): number {
+    return this.best.length;
+  }
+
   get entries(): number[] {
     return this.best.map(({ entry }) => entry);
   }
