@@ -55,7 +55,10 @@ export function widen({ mean, covariance }: Belief, factor: number, variance: nu
 }
 
 export function project(belief: Belief, weights: readonly number[]): Projection {
-  const covariance = weights.map((_, row) => dot(weights, belief.covariance, row * weights.length));
+  const covariance: number[] = [];
+  for (let start = 0; start < belief.covariance.length; start += weights.length) {
+    covariance.push(dot(weights, belief.covariance, start));
+  }
   return { mean: dot(weights, belief.mean), variance: dot(weights, covariance), covariance };
 }
 

@@ -24,7 +24,8 @@ export function learnKnownHours(reports: readonly WaitReport[], until: number): 
       (step) => weekly.get((mark + side * step + MARKS_PER_WEEK) % MARKS_PER_WEEK) ?? [],
     );
 
-  return Array.from({ length: MARKS_PER_WEEK }, (_, mark) => mark).filter((mark) => {
+  const marks = Array.from({ length: MARKS_PER_WEEK }, (_, mark) => mark);
+  const known = marks.map((mark) => {
     const own = isHabit(weekly.get(mark), DAYS_ON_THE_WEEKDAY);
     if (!own && !isHabit(daily.get(mark % MARKS_PER_DAY), DAYS_ON_ANY_WEEKDAY)) return false;
     const sides = [seenBeside(mark, -1), seenBeside(mark, 1)];
@@ -33,6 +34,10 @@ export function learnKnownHours(reports: readonly WaitReport[], until: number): 
       sides.some((side) => side.some((seen) => until - seen.lastDay <= GONE_AFTER_MIN))
     );
   });
+  // One missing mark is a pause in the reports, not in the line.
+  return marks.filter(
+    (mark) => known[mark] || (known.at(mark - 1) && known[(mark + 1) % MARKS_PER_WEEK]),
+  );
 }
 
 export function isKnownToRun(hours: KnownHours, minute: number): boolean {

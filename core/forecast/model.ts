@@ -1,62 +1,56 @@
-import { MINUTES_PER_DAY } from './wallClock';
 import type { Factor } from './kalman';
 
+/** One way in which a line can depart from its shape. */
 interface Temperament {
   /** How far a new line is assumed to be of this kind. The shares add up to 1. */
   share: number;
-  factors: [moment: Factor, today: Factor, season: Factor, daily: Factor, weekly: Factor];
+  factors: [moment: Factor, today: Factor, week: Factor, season: Factor, weekdays: Factor];
 }
 
 export const TODAY_FACTOR = 1;
 
 const departure = (sd: number, lastsMin: number): Factor => ({ sd, lastsMin });
-/** How strongly the line follows one part of its shape. */
-const strength = (guess: number, sd: number): Factor => ({ guess, sd, lastsMin: Infinity });
+const week = (sd: number): Factor => departure(sd, 5500);
+const season = departure(0.5, 300_000);
+/** How much of the weekly curve is a real habit and not chance. */
+const weekdays = (guess: number, sd: number): Factor => ({ guess, sd, lastsMin: Infinity });
 
+/** Keeps to its shape. Without this kind, one lie at dawn would move a line that never varies. */
+const calm: Temperament = {
+  share: 0.01,
+  factors: [departure(0.03, 60), departure(0.04, 600), week(0.03), season, weekdays(0.9, 0.3)],
+};
+
+/** Wobbles from minute to minute, but each day is like the last. */
 const steady: Temperament = {
-  share: 0.08,
-  factors: [
-    departure(0.16, 43),
-    departure(0.05, 220),
-    departure(0.8, 200 * MINUTES_PER_DAY),
-    strength(0.93, 0.2),
-    strength(0.43, 0.1),
-  ],
+  share: 0.14,
+  factors: [departure(0.146, 43), departure(0.057, 210), week(0.116), season, weekdays(0.54, 0.08)],
 };
 
-const jumpy: Temperament = {
-  share: 0.87,
-  factors: [
-    departure(0.04, 270),
-    departure(0.79, 1400),
-    departure(0.36, 60 * MINUTES_PER_DAY),
-    strength(1.24, 0.21),
-    strength(0.7, 0.22),
-  ],
-};
-
+/** Builds up or clears over hours. */
 const drifting: Temperament = {
-  share: 0.05,
-  factors: [
-    departure(0.15, 400),
-    departure(0.25, 410),
-    departure(0.82, 135 * MINUTES_PER_DAY),
-    strength(1.3, 0.28),
-    strength(0.44, 0.39),
-  ],
+  share: 0.08,
+  factors: [departure(0.143, 360), departure(0.2, 340), week(0.127), season, weekdays(0.56, 0.2)],
 };
 
-/** Fitted to real queues as docs/forecast.md describes. Each sd is in levels unless it says otherwise. */
+/** Holds a level for hours, and may start any day at another. */
+const jumpy: Temperament = {
+  share: 0.77,
+  factors: [departure(0.04, 280), departure(0.7, 1300), week(0.167), season, weekdays(0.72, 0.2)],
+};
+
+/** Fitted to real queues, as docs/forecast.md describes. Spreads are in levels: see scale.ts. */
 export const MODEL = {
-  scale: { offsetMin: 42, typicalMin: 45, emptyMargin: 0.13 },
-  reports: { relativeSd: 0.235, leastSd: 0.1, falseZeros: 0.017, otherLiesPerMin: 0.0002 },
+  scale: { offsetMin: 44, typicalMin: 45, emptyMargin: 0.15 },
+  reports: { relativeSd: 0.225, leastSd: 0.106, falseZeros: 0.035, otherLiesPerMin: 0.00033 },
   shape: {
-    daily: { reachMin: 85, halfLifeDays: 27, priorReports: 0.6 },
-    weekly: { reachMin: 315, halfLifeDays: 40, priorReports: 3.7 },
-    dayLevel: { halfLifeDays: 6, priorReports: 1.4, oneOffShare: 0.21 },
+    daily: { reachMin: 80, halfLifeDays: 25, priorReports: 0.4 },
+    weekly: { reachMin: 400, halfLifeDays: 45, priorReports: 3.6 },
+    dayLevel: { halfLifeDays: 7, priorReports: 1, oneOffShare: 0.2 },
   },
-  temperaments: { steady, jumpy, drifting },
+  temperaments: { calm, steady, drifting, jumpy },
   /** The chance, at each report, that the line has changed its temperament. */
-  temperamentChange: 0.0017,
-  rangeSds: 1,
+  temperamentChange: 0.0022,
+  /** How many standard deviations the range reaches to each side. */
+  rangeSds: 1.05,
 };

@@ -8,8 +8,8 @@ import { HALF_HOUR_MIN, MINUTES_PER_DAY } from './wallClock';
 /** The forecast for a wall minute from now on, or null where it has nothing to say. */
 export type Outlook = (minute: number) => WaitRange | null;
 
-const PEOPLE_OUTSIDE_KNOWN_HOURS = 3;
-const REACH_OUTSIDE_KNOWN_HOURS_MIN = 60;
+const PEOPLE_TO_SHOW_A_RUN = 3;
+const UNEXPECTED_RUN_MIN = 60;
 
 /** `now` and `endedAt`, when people ended the line, are wall minutes. */
 export function outlookFor(
@@ -23,19 +23,19 @@ export function outlookFor(
   hearReports(tracker, habits.shape, weighVoices(today));
 
   const closedUntil = endedAt === null ? -Infinity : endOfRun(habits, endedAt);
-  const openUntil = endedAt === null ? unexpectedRunUntil(habits, today) : -Infinity;
+  const openUntil = endedAt === null ? seenRunningUntil(habits, today) : -Infinity;
   return (minute) =>
     minute <= openUntil || (minute >= closedUntil && isKnownToRun(habits.hours, minute))
       ? expectWait(tracker, habits.shape, minute)
       : null;
 }
 
-/** A new line, or one running at an odd hour, is taken to last a little past its last report. */
-function unexpectedRunUntil({ hours }: Habits, today: readonly WaitReport[]): number {
+/** A line that is being reported is running, and is taken to last a little past its last report. */
+function seenRunningUntil({ hours }: Habits, today: readonly WaitReport[]): number {
   const last = today[today.length - 1];
-  if (!last || isKnownToRun(hours, last.minute)) return -Infinity;
-  if (countPeople(today) < PEOPLE_OUTSIDE_KNOWN_HOURS) return -Infinity;
-  return last.minute + REACH_OUTSIDE_KNOWN_HOURS_MIN;
+  if (!last || countPeople(today) < PEOPLE_TO_SHOW_A_RUN) return -Infinity;
+  // Within known hours the report may be the last before closing; outside them nothing says so.
+  return last.minute + (isKnownToRun(hours, last.minute) ? HALF_HOUR_MIN : UNEXPECTED_RUN_MIN);
 }
 
 /** A line that people ended stays shut until its next break in known hours, or its next day. */

@@ -4,7 +4,7 @@ import * as kalman from './kalman';
 import { MODEL, TODAY_FACTOR } from './model';
 import { levelsPerMinute, toLevel, toMinutes } from './scale';
 import { curveAt, type Shape } from './shape';
-import type { Voice, WaitReport } from './voices';
+import type { Voice } from './voices';
 
 /** How a line stands against its shape, as of its last report. */
 export interface Tracker {
@@ -21,7 +21,7 @@ interface Filter {
   fit: number;
 }
 
-export interface HeardReport extends WaitReport {
+export interface HeardReport extends Omit<Voice, 'say'> {
   /** Its share, times the chance that it was honest. */
   weight: number;
 }
@@ -30,7 +30,7 @@ export interface HeardReport extends WaitReport {
 const PEOPLE_TO_OVERRULE = 3;
 
 export function newTracker(): Tracker {
-  const filters = (['steady', 'jumpy', 'drifting'] as const).map((temperament) => {
+  const filters = (['calm', 'steady', 'drifting', 'jumpy'] as const).map((temperament) => {
     const { factors, share } = MODEL.temperaments[temperament];
     return { temperament, belief: kalman.priorBelief(factors), fit: share };
   });
@@ -50,15 +50,12 @@ export function hearReports(
 ): HeardReport[] {
   const doubters = new Set<Voice['reporter']>();
   return voices.map((voice) => {
-    const { minute, waitMin, reporter } = voice;
+    const { minute, waitMin, reporter, say, share } = voice;
     passTime(tracker, minute);
-    const weights = factorWeights(shape, minute);
-    const compareAll = (): Comparison[] =>
-      tracker.filters.map((filter) => compare(filter, weights, waitMin));
-    let comparisons = compareAll();
+    let comparisons = compare(tracker, shape, voice);
     let asLie = lieDensity(waitMin);
 
-    if (voice.say > 0) {
+    if (say > 0) {
       const unlikely = blend(comparisons, (one) => one.asHonest) < asLie;
       const side = unlikely ? Math.sign(blend(comparisons, (one) => one.error)) : 0;
       if (side * tracker.doubted <= 0) {
@@ -72,14 +69,14 @@ export function hearReports(
       for (const { filter, error } of comparisons) {
         kalman.widen(filter.belief, TODAY_FACTOR, error * error);
       }
-      comparisons = compareAll();
+      comparisons = compare(tracker, shape, voice);
       asLie = 0;
       tracker.doubted = 0;
     }
 
     const honesty = blend(comparisons, ({ asHonest }) => asHonest / (asHonest + asLie));
-    learnFrom(comparisons, asLie, voice.say);
-    return { minute, waitMin, reporter, weight: voice.share * honesty };
+    learnFrom(comparisons, asLie, say);
+    return { minute, waitMin, reporter, share, weight: share * honesty };
   });
 }
 
@@ -92,8 +89,9 @@ export function expectWait(tracker: Tracker, shape: Shape, minute: number): Wait
     filter,
     projection: kalman.project(filter.belief, weights),
   }));
-  const level = blend(views, ({ projection }) => projection.mean);
-  const variance = blend(views, ({ projection: one }) => one.variance + (one.mean - level) ** 2);
+  const mean = blend(views, ({ projection }) => projection.mean);
+  const variance = blend(views, ({ projection: one }) => one.variance + (one.mean - mean) ** 2);
+  const level = curveAt(shape.daily, minute) + mean;
   const reach = MODEL.rangeSds * Math.sqrt(variance);
   return {
     waitMin: Math.round(toMinutes(level)),
@@ -113,7 +111,7 @@ function passTime(tracker: Tracker, minute: number): void {
 
 /** In the order of a temperament's factors. */
 function factorWeights(shape: Shape, minute: number): number[] {
-  return [1, 1, 1, curveAt(shape.daily, minute), curveAt(shape.weekly, minute)];
+  return [1, 1, 1, 1, curveAt(shape.weekly, minute)];
 }
 
 interface Comparison {
@@ -125,14 +123,20 @@ interface Comparison {
   asHonest: number;
 }
 
-function compare(filter: Filter, weights: readonly number[], waitMin: number): Comparison {
-  const projection = kalman.project(filter.belief, weights);
-  const error = toLevel(waitMin) - projection.mean;
-  const about = (toMinutes(projection.mean) + waitMin) / 2;
-  const noise = MODEL.reports.relativeSd * about * levelsPerMinute(about);
-  const variance = projection.variance + noise * noise + MODEL.reports.leastSd ** 2;
-  const asHonest = Math.exp((-error * error) / (2 * variance)) / Math.sqrt(2 * Math.PI * variance);
-  return { filter, projection, error, variance, asHonest };
+function compare({ filters }: Tracker, shape: Shape, { minute, waitMin }: Voice): Comparison[] {
+  const weights = factorWeights(shape, minute);
+  const level = toLevel(waitMin);
+  const daily = curveAt(shape.daily, minute);
+  return filters.map((filter) => {
+    const projection = kalman.project(filter.belief, weights);
+    const expected = daily + projection.mean;
+    const about = (toMinutes(expected) + waitMin) / 2;
+    const noise = MODEL.reports.relativeSd * about * levelsPerMinute(about);
+    const variance = projection.variance + noise ** 2 + MODEL.reports.leastSd ** 2;
+    const error = level - expected;
+    const asHonest = Math.exp(-(error ** 2) / (2 * variance)) / Math.sqrt(2 * Math.PI * variance);
+    return { filter, projection, error, variance, asHonest };
+  });
 }
 
 function lieDensity(waitMin: number): number {

@@ -1,4 +1,4 @@
-import type { UsualHour } from '../contract/forecast';
+import type { UsualHour, WaitRange } from '../contract/forecast';
 import { groupBy } from './groupBy';
 import { isKnownToRun, type KnownHours } from './knownHours';
 import type { HeardReport } from './tracker';
@@ -23,16 +23,11 @@ export function learnUsualWaits(
         isKnownToRun(hours, hour * 60 + HALF_HOUR_MIN),
     )
     .sort(([a], [b]) => a - b)
-    .map(([hour, inHour]) => {
-      const quantile = quantilesOf(inHour, until);
-      return {
-        ...usualHourAt(hour * 60),
-        waitMin: quantile(0.5),
-        lowMin: quantile(0.1),
-        highMin: quantile(0.9),
-        reportCount: inHour.length,
-      };
-    });
+    .map(([hour, inHour]) => ({
+      ...usualHourAt(hour * 60),
+      ...rangeOf(inHour, until),
+      reportCount: inHour.length,
+    }));
 }
 
 /** The `weekday` and `hour` of the usual wait that covers a wall minute. */
@@ -41,13 +36,26 @@ export function usualHourAt(minute: number): Pick<UsualHour, 'weekday' | 'hour'>
   return { weekday: Math.floor(hour / 24) + 1, hour: hour % 24 };
 }
 
-function quantilesOf(reports: HeardReport[], until: number): (fraction: number) => number {
+/** A median shrugs off lies by itself. The ends of a range do not, so doubted reports count less there. */
+function rangeOf(reports: HeardReport[], until: number): WaitRange {
+  reports.sort((a, b) => a.waitMin - b.waitMin);
+  const freshness = ({ minute }: HeardReport): number => 2 ** ((minute - until) / HALF_LIFE_MIN);
+  const byShare = quantilesOf(reports, (report) => report.share * freshness(report));
+  const byWeight = quantilesOf(reports, (report) => report.weight * freshness(report));
+  const waitMin = byShare(0.5);
+  return {
+    waitMin,
+    lowMin: Math.min(waitMin, byWeight(0.1)),
+    highMin: Math.max(waitMin, byWeight(0.9)),
+  };
+}
+
+function quantilesOf(
+  sorted: readonly HeardReport[],
+  weightOf: (report: HeardReport) => number,
+): (fraction: number) => number {
   let total = 0;
-  const steps = reports
-    .sort((a, b) => a.waitMin - b.waitMin)
-    .map(({ waitMin, weight, minute }) => {
-      total += weight * 2 ** ((minute - until) / HALF_LIFE_MIN);
-      return { waitMin, weightUpTo: total };
-    });
-  return (fraction) => steps.find((step) => step.weightUpTo >= fraction * total)?.waitMin ?? 0;
+  const weightsUpTo = sorted.map((report) => (total += weightOf(report)));
+  return (fraction) =>
+    sorted[weightsUpTo.findIndex((weight) => weight >= fraction * total)]?.waitMin ?? 0;
 }

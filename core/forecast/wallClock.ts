@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '../time/durations';
-import { inNewYork } from '../time/newYork';
+import { newYorkLagMin } from '../time/newYork';
 
 /**
  * Crowds follow the clock on the wall, so the forecast counts time in "wall minutes": minutes on
@@ -14,7 +14,7 @@ const FIRST_MONDAY = Date.UTC(1970, 0, 5);
 const DAY_TURNS_AT_MIN = 4 * 60;
 
 export function toWallMinute(time: number): number {
-  return Math.floor((time - FIRST_MONDAY) / MINUTE) + inNewYork(time).utcOffset();
+  return Math.floor((time - FIRST_MONDAY) / MINUTE) - newYorkLagMin(time);
 }
 
 /** A moment no later than the first at which the clocks showed this minute. */
