@@ -23,6 +23,10 @@ test('it names the first time from which the wait clearly differs', () => {
   expect(advice([long, long])).toBe('Usually longer after 1:30 pm: 70 to 100 min');
 });
 
+test('it names the foot of a slope', () => {
+  expect(advice([[30, 38], short, short])).toBe('Usually shorter after 2 pm: 10 to 20 min');
+});
+
 test('a time to come back beats a warning', () => {
   expect(advice([long, long, null, short, short])).toBe('Usually shorter after 3 pm: 10 to 20 min');
 });

@@ -8,6 +8,8 @@ export interface Moment extends WaitRange {
 }
 
 const WORTH_SAYING_MIN = 10;
+/** Advice names the foot of a slope, not its first step. */
+const MOST_OF_THE_CHANGE = 0.75;
 
 /**
  * Names the first time from which the wait is clearly shorter than now or, failing that, clearly
@@ -21,10 +23,15 @@ export function adviseOn(
 ): Advice | null {
   const lowest = Math.min(now.lowMin, liveMin ?? now.lowMin);
   const highest = Math.max(now.highMin, liveMin ?? now.highMin);
+  const gap = (later: WaitRange): number => Math.abs(later.waitMin - now.waitMin);
   const firstLasting = (differs: (later: WaitRange) => boolean): Moment | undefined => {
     const holds = (later?: Moment | null): later is Moment =>
-      !!later && differs(later) && Math.abs(later.waitMin - now.waitMin) >= WORTH_SAYING_MIN;
-    return halfHours.find((later, i): later is Moment => holds(later) && holds(halfHours[i + 1]));
+      !!later && differs(later) && gap(later) >= WORTH_SAYING_MIN;
+    const lasting = halfHours.filter(
+      (later, index): later is Moment => holds(later) && holds(halfHours[index + 1]),
+    );
+    const widest = Math.max(...lasting.map(gap));
+    return lasting.find((later) => gap(later) >= MOST_OF_THE_CHANGE * widest);
   };
 
   const shorter = firstLasting((later) => later.highMin < lowest);

@@ -89,9 +89,8 @@ export function expectWait(tracker: Tracker, shape: Shape, minute: number): Wait
     filter,
     projection: kalman.project(filter.belief, weights),
   }));
-  const mean = blend(views, ({ projection }) => projection.mean);
-  const variance = blend(views, ({ projection: one }) => one.variance + (one.mean - mean) ** 2);
-  const level = curveAt(shape.daily, minute) + mean;
+  const level = blend(views, ({ projection }) => projection.mean);
+  const variance = blend(views, ({ projection: one }) => one.variance + (one.mean - level) ** 2);
   const reach = MODEL.rangeSds * Math.sqrt(variance);
   return {
     waitMin: Math.round(toMinutes(level)),
@@ -109,9 +108,9 @@ function passTime(tracker: Tracker, minute: number): void {
   tracker.minute += minutes;
 }
 
-/** In the order of a temperament's factors. */
+/** In the order of a temperament's factors: four departures, then the strength of each curve. */
 function factorWeights(shape: Shape, minute: number): number[] {
-  return [1, 1, 1, 1, curveAt(shape.weekly, minute)];
+  return [1, 1, 1, 1, curveAt(shape.daily, minute), curveAt(shape.weekly, minute)];
 }
 
 interface Comparison {
@@ -126,14 +125,12 @@ interface Comparison {
 function compare({ filters }: Tracker, shape: Shape, { minute, waitMin }: Voice): Comparison[] {
   const weights = factorWeights(shape, minute);
   const level = toLevel(waitMin);
-  const daily = curveAt(shape.daily, minute);
   return filters.map((filter) => {
     const projection = kalman.project(filter.belief, weights);
-    const expected = daily + projection.mean;
-    const about = (toMinutes(expected) + waitMin) / 2;
+    const about = (toMinutes(projection.mean) + waitMin) / 2;
     const noise = MODEL.reports.relativeSd * about * levelsPerMinute(about);
     const variance = projection.variance + noise ** 2 + MODEL.reports.leastSd ** 2;
-    const error = level - expected;
+    const error = level - projection.mean;
     const asHonest = Math.exp(-(error ** 2) / (2 * variance)) / Math.sqrt(2 * Math.PI * variance);
     return { filter, projection, error, variance, asHonest };
   });

@@ -1,0 +1,214 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, describe, expect, test } from 'vitest';
+import type { Forecast } from '../../../core/contract/forecast';
+import type { Line } from '../../../core/contract/lines';
+import { DAY, HOUR, MINUTE, toIso } from '../../../core/time/durations';
+import { ok } from '../../testing/client';
+import { useCity, type Person } from '../../testing/testCity';
+import { insertReports, toReportRow } from '../reports/reportRows';
+
+const city = useCity();
+const FRIDAY = Date.parse('2027-01-15T00:00:00-05:00');
+const SATURDAY_AT_TEN = toIso(FRIDAY + DAY + 10 * HOUR);
+let regulars: Person[];
+let moderator: Person;
+
+beforeAll(async () => {
+  regulars = await Promise.all(Array.from({ length: 12 }, () => city.person()));
+  moderator = await city.moderator();
+});
+
+/** A line with three weeks of half-hourly reports from 09:00 to 17:00. It is now Friday at 10:00. */
+async function lineWithHistory(waitAt: (hour: number) => number, ended = false): Promise<Line> {
+  city.clock.set(FRIDAY + 10 * HOUR);
+  const line = await city.line({ waitMin: waitAt(10) });
+  const reports = [];
+  for (let day = -21; day < 0; day++) {
+    for (let hour = 9; hour < 17; hour += 0.5) {
+      const filing = {
+        lineId: line.id,
+        userId: regulars[reports.length % regulars.length].id,
+        createdAt: FRIDAY + day * DAY + hour * HOUR,
+        reopened: false,
+      };
+      reports.push(
+        toReportRow({ waitMin: waitAt(hour), ended, lat: line.lat, lon: line.lon }, filing),
+      );
+    }
+  }
+  await insertReports(city.context.db, reports);
+  return line;
+}
+
+const forecast = (line: { id: string }): Promise<Forecast> =>
+  ok(city.guest.get(`/lines/${line.id}/forecast`));
+const usualAt = async (line: Line, weekday: number, hour: number) =>
+  (await forecast(line)).usual.find((one) => one.weekday === weekday && one.hour === hour);
+const moderate = (action: string, targetType: string, targetId: string, intoId?: string) =>
+  ok(moderator.post('/moderation', { action, targetType, targetId, intoId }));
+
+describe('GET /lines/:id/forecast', () => {
+  test('a guest gets now and each half hour of the known hours, advice and usual waits', async () => {
+    const line = await lineWithHistory((hour) => (hour < 14 ? 60 : 10));
+    const { points, advice, usual } = await forecast(line);
+
+    const hours = points.map((point) => (Date.parse(point.at) - FRIDAY) / HOUR);
+    const today = Array.from({ length: 15 }, (_, index) => 10 + index / 2);
+    expect(hours).toEqual([...today, 32.5, 33, 33.5, 34]);
+    expect(points[0].waitMin).toBeCloseTo(60, -1);
+    expect(advice?.text).toMatch(/^Usually shorter after 2(:30)? pm: \d+ to \d+ min$/);
+    expect(usual).toHaveLength(7 * 8);
+    expect(usual).toContainEqual({
+      weekday: 6,
+      hour: 15,
+      waitMin: 10,
+      lowMin: 10,
+      highMin: 10,
+      reportCount: 6,
+    });
+  });
+
+  test('a new line, and a history of "ended" reports, give nothing', async () => {
+    for (const line of [await city.line(), await lineWithHistory(() => 30, true)]) {
+      expect(await forecast(line)).toMatchObject({ points: [], advice: null, usual: [] });
+    }
+  });
+
+  test('four people who say 0 are believed at once, and one who repeats it is not', async () => {
+    const line = await lineWithHistory(() => 60);
+    const pest = await city.person();
+    for (let repeat = 0; repeat < 6; repeat++) {
+      city.clock.advance(10 * MINUTE);
+      await ok(city.report(line, { waitMin: 0 }, pest));
+    }
+    expect((await forecast(line)).points[0].waitMin).toBeGreaterThanOrEqual(55);
+
+    for (let other = 0; other < 3; other++) await ok(city.report(line, { waitMin: 0 }));
+    expect((await forecast(line)).points[0].waitMin).toBeLessThanOrEqual(15);
+  });
+
+  test('a line that a moderator ends is silent until tomorrow', async () => {
+    const line = await lineWithHistory(() => 30);
+    await moderate('end', 'line', line.id);
+    const { points } = await forecast(line);
+    expect(points[0].at).toBe(toIso(FRIDAY + DAY + 8.5 * HOUR));
+  });
+
+  test("today's reports join the usual waits the next day", async () => {
+    const line = await lineWithHistory(() => 30);
+    expect((await usualAt(line, 5, 10))?.reportCount).toBe(6);
+    city.clock.advance(DAY);
+    expect((await usualAt(line, 5, 10))?.reportCount).toBe(7);
+  });
+
+  test('a correction shows at once, even across the turn of the day', async () => {
+    const [corrected, twin] = [await lineWithHistory(() => 30), await lineWithHistory(() => 30)];
+    const [author, id] = [await city.person(), randomUUID()];
+    city.clock.set(FRIDAY + DAY + 4 * HOUR - MINUTE);
+    await ok(city.report(corrected, { id, waitMin: 20 }, author));
+    await ok(city.report(twin, { waitMin: 45 }, author));
+    city.clock.advance(MINUTE);
+    expect(await forecast(corrected)).not.toEqual(await forecast(twin));
+
+    await ok(author.patch(`/reports/${id}`, { waitMin: 45 }));
+    expect(await forecast(corrected)).toEqual(await forecast(twin));
+  });
+
+  test('hiding and restoring an old report shows at once', async () => {
+    const line = await lineWithHistory(() => 30);
+    const id = randomUUID();
+    await ok(city.report(line, { id, waitMin: 30 }));
+    city.clock.advance(2 * DAY);
+    expect((await usualAt(line, 5, 10))?.reportCount).toBe(8);
+    await moderate('hide', 'report', id);
+    expect((await usualAt(line, 5, 10))?.reportCount).toBe(7);
+    await moderate('restore', 'report', id);
+    expect((await usualAt(line, 5, 10))?.reportCount).toBe(8);
+  });
+
+  test('after a merge both ids answer with the joint history', async () => {
+    const [source, target] = [await lineWithHistory(() => 30), await city.line()];
+    expect((await forecast(target)).usual).toEqual([]);
+    const { usual } = await forecast(source);
+    await moderate('merge', 'line', source.id, target.id);
+    expect((await forecast(target)).usual).toEqual(usual);
+    expect(await forecast(source)).toEqual(await forecast(target));
+  });
+
+  test('hidden, deleted and unknown lines are not found', async () => {
+    const owner = await city.person();
+    const [hidden, deleted] = [await city.line({}, owner), await city.line({}, owner)];
+    await forecast(deleted);
+    await moderate('hide', 'line', hidden.id);
+    await ok(owner.delete(`/lines/${deleted.id}`));
+    for (const id of [hidden.id, deleted.id, randomUUID()]) {
+      expect((await city.guest.get(`/lines/${id}/forecast`)).status).toBe(404);
+    }
+    expect((await owner.get(`/lines/${hidden.id}/forecast`)).status).toBe(200);
+  });
+});
+
+describe('GET /saved/usual', () => {
+  async function saverOf(lines: Line[]): Promise<Person> {
+    const saver = await city.person();
+    for (const { id } of lines) {
+      await ok(saver.put('/saved', { targetType: 'line', targetId: id, saved: true }));
+    }
+    return saver;
+  }
+
+  async function ranking(saver: Person, at = SATURDAY_AT_TEN) {
+    const { items } = await ok(saver.get(`/saved/usual?at=${at}`));
+    return items.map(({ lineId, usual }) => [lineId, usual?.waitMin ?? null]);
+  }
+
+  test('on Friday night, ended lines are ranked for Saturday', async () => {
+    const slow = await lineWithHistory(() => 40);
+    const early = await lineWithHistory((hour) => (hour < 12 ? 20 : 50));
+    const fresh = await city.line();
+    const saver = await saverOf([early, slow, fresh]);
+    city.clock.set(FRIDAY + 22 * HOUR);
+    expect((await city.read(slow)).status).toBe('ended');
+
+    const morning = [
+      [early.id, 20],
+      [slow.id, 40],
+      [fresh.id, null],
+    ];
+    expect(await ranking(saver), 'learned by the request').toEqual(morning);
+    expect(await ranking(saver), 'stored').toEqual(morning);
+    expect((await ranking(saver, toIso(FRIDAY + DAY + 15 * HOUR)))[0]).toEqual([slow.id, 40]);
+    expect((await ranking(saver, toIso(FRIDAY + DAY + 3 * HOUR)))[0][1]).toBeNull();
+    expect(await ranking(await city.person())).toEqual([]);
+  });
+
+  test('it follows a merge, and leaves a hidden line out', async () => {
+    const [source, hidden] = [await lineWithHistory(() => 30), await lineWithHistory(() => 10)];
+    const target = await city.line();
+    const saver = await saverOf([hidden, target]);
+    expect(await ranking(saver)).toContainEqual([target.id, null]);
+    await moderate('merge', 'line', source.id, target.id);
+    await moderate('hide', 'line', hidden.id);
+    expect(await ranking(saver)).toEqual([[target.id, 30]]);
+  });
+
+  test('a job learns saved lines before anyone asks, and no others', async () => {
+    const [saved, other] = [await lineWithHistory(() => 30), await lineWithHistory(() => 30)];
+    await saverOf([saved]);
+    await city.pass(MINUTE);
+    const learned = await city.context.db
+      .selectFrom('lineHabits')
+      .select('lineId')
+      .where('lineId', 'in', [saved.id, other.id])
+      .execute();
+    expect(learned).toEqual([{ lineId: saved.id }]);
+  });
+
+  test('it needs a session and a time', async () => {
+    expect((await city.guest.get(`/saved/usual?at=${SATURDAY_AT_TEN}`)).status).toBe(401);
+    for (const query of ['', '?at=Saturday', '?at=2027-01-16T10:00:00']) {
+      const { body } = await regulars[0].get(`/saved/usual${query}`);
+      expect(body).toMatchObject({ code: 'VALIDATION', fields: { at: expect.any(String) } });
+    }
+  });
+});

@@ -1,0 +1,22 @@
+import type { Forecast } from '../../../core/contract/forecast';
+import { forecastLine } from '../../../core/forecast/lineForecast';
+import { noLaterThan } from '../../../core/forecast/wallClock';
+import type { AppContext } from '../../context';
+import type { Viewer } from '../auth/viewer';
+import { findLine } from '../lines/lineStore';
+import { toPin } from '../lines/pin';
+import { loadHabits } from './habitStore';
+import { readWaits } from './readWaits';
+
+export async function loadForecast(
+  context: AppContext,
+  id: string,
+  viewer: Viewer | null,
+): Promise<Forecast> {
+  const line = await findLine(context, id, viewer);
+  const now = context.clock.now();
+  const habits = await loadHabits(context.db, line, now);
+  const reports = await readWaits(context.db, line.id, noLaterThan(habits.until), now);
+  const { estimateMin } = toPin(line, now);
+  return forecastLine(habits, { reports, endedAt: line.endedAt, estimateMin }, now);
+}
