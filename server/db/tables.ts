@@ -45,6 +45,27 @@ interface SignInCodes {
   createdAt: number;
 }
 
+/** How many sign-in codes one network address asked for in one hour. */
+interface CodeRequests {
+  address: string;
+  hourStart: number;
+  count: number;
+}
+
+/** An Apple or Google account that signs in as a user. */
+interface Identities {
+  provider: 'apple' | 'google';
+  subject: string;
+  userId: string;
+  /** Encrypted. Apple needs it to revoke the sign-in when the account is deleted. */
+  sealedRefreshToken: string | null;
+}
+
+interface SpentIdentityTokens {
+  tokenHash: string;
+  expiresAt: number;
+}
+
 /** One row for each accepted create. It outlives what it made, so deleting refunds no quota. */
 interface Receipts {
   id: string;
@@ -239,6 +260,9 @@ export interface Tables {
   users: Users;
   sessions: Sessions;
   signInCodes: SignInCodes;
+  codeRequests: CodeRequests;
+  identities: Identities;
+  spentIdentityTokens: SpentIdentityTokens;
   receipts: Receipts;
   places: Places;
   lines: Lines;

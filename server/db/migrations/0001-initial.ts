@@ -34,6 +34,27 @@ create table "signInCodes" (
 );
 create index on "signInCodes" (email);
 
+create table "codeRequests" (
+  address text not null,
+  "hourStart" bigint not null,
+  count int not null,
+  primary key ("hourStart", address)
+);
+
+create table identities (
+  provider text not null,
+  subject text not null,
+  "userId" uuid not null references users on delete cascade,
+  "sealedRefreshToken" text,
+  primary key (provider, subject)
+);
+create index on identities ("userId");
+
+create table "spentIdentityTokens" (
+  "tokenHash" text primary key,
+  "expiresAt" bigint not null
+);
+
 create table receipts (
   id uuid primary key,
   "userId" uuid not null references users on delete cascade,
