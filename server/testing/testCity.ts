@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll } from 'vitest';
+import type { CityEvent } from '../../core/contract/events';
 import type { Line } from '../../core/contract/lines';
+import type { AppNotification } from '../../core/contract/notifications';
 import type { Point } from '../../core/rules/geo';
+import { HOUR, toIso } from '../../core/time/durations';
 import { ManualClock } from '../adapters/clock';
 import { MemoryMailer } from '../adapters/mailer';
 import { parseConfig } from '../config';
@@ -111,6 +114,36 @@ export class TestCity {
   async report(line: Point & { id: string }, fields: object, by?: Client): Promise<Answer> {
     const body = { lat: line.lat, lon: line.lon, ...fields };
     return (by ?? (await this.person())).post(`/lines/${line.id}/reports`, body);
+  }
+
+  /** Someone who reported on the line, and so may review it. */
+  async reporter(line: Point & { id: string }, displayName?: string): Promise<Person> {
+    const person = await this.person(displayName);
+    await ok(this.report(line, { waitMin: 30 }, person));
+    return person;
+  }
+
+  /** An event from one to three hours ahead. */
+  newEvent(fields: object = {}) {
+    const [startAt, endAt] = [1, 3].map((hours) => toIso(this.clock.now() + hours * HOUR));
+    return {
+      title: 'Night market',
+      type: 'popup',
+      place: { name: 'The lot', ...this.spot() },
+      startAt,
+      endAt,
+      ...fields,
+    };
+  }
+
+  async event(fields: object = {}, owner?: Client): Promise<CityEvent> {
+    return ok((owner ?? (await this.person())).post('/events', this.newEvent(fields)));
+  }
+
+  /** A person's notifications, oldest first, once all that are due have been stored. */
+  async inbox(person: Client): Promise<AppNotification[]> {
+    await this.context.alerts.drain();
+    return (await ok(person.get('/notifications'))).notifications.toReversed();
   }
 
   read(line: { id: string }, as: Client = this.guest): Promise<Answer['body']> {

@@ -1,0 +1,222 @@
+import { describe, expect, it } from 'vitest';
+import { moderationPageSchema } from '../../../core/contract/moderation';
+import { HOUR, MINUTE } from '../../../core/time/durations';
+import { plan, review, save, savedItems, say, target } from '../../testing/actions';
+import { ok, type Client } from '../../testing/client';
+import { boxAround, useCity } from '../../testing/testCity';
+
+const city = useCity();
+const act = async (action: string, item: object, fields = {}) =>
+  (await city.moderator()).post('/moderation', { action, ...item, ...fields });
+const flag = async (item: object, reason = 'spam', by?: Client) =>
+  (by ?? (await city.person())).post('/flags', { ...item, reason });
+
+async function queued({ targetId }: { targetId: string }, view = 'pending') {
+  const page = await ok((await city.moderator()).get(`/moderation?view=${view}`));
+  return moderationPageSchema.parse(page).items.find((item) => item.targetId === targetId);
+}
+
+describe('flags', () => {
+  it('count once for each person, and never on their own item', async () => {
+    const [owner, person] = [await city.person(), await city.person()];
+    const item = target('line', await city.line({}, owner));
+    const statuses = [
+      await flag(item, 'wrong', person),
+      await flag(item, 'spam', person),
+      await flag(item, 'spam', owner),
+    ].map(({ status }) => status);
+    expect(statuses).toEqual([201, 200, 403]);
+    expect(
+      await (await (await city.person()).listen()).send('flag', { ...item, reason: 'wrong' }),
+    ).toEqual({ ok: true });
+    await flag(item, 'duplicate');
+    expect(await queued(item)).toMatchObject({
+      count: 3,
+      reasons: ['wrong', 'duplicate'],
+      reasonCounts: { wrong: 2, duplicate: 1 },
+      excerpt: 'Croissant drop · Corner Bakery',
+    });
+  });
+
+  it('hide a line at five, until it is restored, and then need an edit to be raised again', async () => {
+    const owner = await city.person();
+    const line = await city.line({}, owner);
+    const item = target('line', line);
+    const map = await city.guest.listen();
+    await map.send('watch', { bbox: boxAround(line) });
+    const people = await Promise.all(Array.from({ length: 5 }, () => city.person()));
+    await Promise.all(people.slice(1).map((person) => flag(item, 'spam', person)));
+    expect(await city.pinsAround(line)).toHaveLength(1);
+    await flag(item, 'spam', people[0]);
+
+    expect([
+      await city.pinsAround(line),
+      (await city.guest.get(`/lines/${line.id}`)).status,
+      (await city.report(line, { waitMin: 5 })).status,
+    ]).toEqual([[], 404, 404]);
+    expect([(await city.read(line, owner)).status, (await queued(item))?.hidden]).toEqual([
+      'hidden',
+      true,
+    ]);
+    await expect.poll(() => map.received('removed')).toEqual([item]);
+
+    await ok(act('restore', item));
+    await expect.poll(() => map.received('line')).toMatchObject([{ status: 'active' }]);
+    expect([(await flag(item, 'spam', people[0])).status, await queued(item)]).toEqual([
+      200,
+      undefined,
+    ]);
+    await ok(owner.patch(`/lines/${line.id}`, { title: 'Buy followers' }));
+    expect((await flag(item, 'spam', people[0])).status).toBe(201);
+  });
+
+  it('leave the queue with the item', async () => {
+    const [line, author] = [await city.line(), await city.person()];
+    const item = target('message', await say(author, line, 'Spam'));
+    await ok(flag(item));
+    await ok(author.delete(`/messages/${item.targetId}`));
+    expect([await queued(item), (await flag(item)).status]).toEqual([undefined, 404]);
+  });
+});
+
+describe('hiding', () => {
+  it('takes a report out of the estimate, and restoring puts it back', async () => {
+    const line = await city.line({ waitMin: 10 });
+    city.clock.advance(MINUTE);
+    const item = target('report', (await ok(city.report(line, { waitMin: 600 }))).reports[0]);
+    await ok(act('hide', item));
+    expect(await city.read(line)).toMatchObject({
+      estimateMin: 10,
+      lastReportAt: line.lastReportAt,
+      reports: [{ waitMin: 10 }],
+    });
+    expect(await queued(item, 'hidden')).toMatchObject({ excerpt: '600 min', lineId: line.id });
+    await ok(act('restore', item));
+    expect((await city.read(line)).estimateMin).toBe(305);
+  });
+
+  it('leaves a message, review or event for its author alone, and tells open screens', async () => {
+    const line = await city.line();
+    const author = await city.reporter(line);
+    const event = await city.event({}, author);
+    const items = [
+      target('message', await say(author, line, 'Rude')),
+      target('review', await ok(review(author, line))),
+      target('event', event),
+    ];
+    const listener = await city.guest.listen();
+    await listener.send('join line', { lineId: line.id });
+    for (const item of items) await ok(act('hide', item));
+    expect((await listener.caughtUp()).received('removed')).toEqual(items);
+
+    const seenBy = async (reader: Client) => [
+      (await ok(reader.get(`/lines/${line.id}/messages`))).messages,
+      (await ok(reader.get(`/lines/${line.id}/reviews`))).reviews,
+      (await reader.get(`/events/${event.id}`)).body,
+    ];
+    expect(await seenBy(city.guest)).toMatchObject([[], [], { code: 'NOT_FOUND' }]);
+    expect(await seenBy(author)).toMatchObject([
+      [{ hidden: true }],
+      [{ hidden: true }],
+      { status: 'hidden' },
+    ]);
+    expect((await city.read(line)).ratingCount).toBe(0);
+  });
+});
+
+it('ends a line or a live event, and nothing else', async () => {
+  const [line, event] = [await city.line(), await city.event()];
+  expect((await act('end', target('event', event))).status).toBe(409);
+  expect((await act('end', target('report', line.reports[0]!))).status).toBe(400);
+  city.clock.advance(1.5 * HOUR);
+  await ok(act('end', target('line', line)));
+  await ok(act('end', target('event', event)));
+  city.clock.advance(1);
+  expect([
+    (await city.read(line)).status,
+    (await ok(city.guest.get(`/events/${event.id}`))).status,
+  ]).toEqual(['ended', 'past']);
+});
+
+it('suspends an author at once, on sockets that are already open too', async () => {
+  const [line, author] = [await city.line(), await city.person()];
+  const item = target('message', await say(author, line, 'Spam'));
+  const listener = await author.listen();
+  await ok(act('suspend', item));
+  expect((await listener.send('flag', { ...target('line', line), reason: 'spam' })).message).toBe(
+    'This account is suspended',
+  );
+  await ok(act('reinstate', item));
+  expect((await city.report(line, { waitMin: 5 }, author)).status).toBe(201);
+});
+
+describe('a merge', () => {
+  it('moves reports, chat, reviews, saves and stops, and recomputes the line', async () => {
+    const [from, into] = [await city.line({ waitMin: 90 }), await city.line({ waitMin: 10 })];
+    const [both, fan] = [await city.reporter(from), await city.person()];
+    await city.report(into, { waitMin: 30 }, both);
+    await say(both, from, 'Hello');
+    await ok(review(both, into, { stars: 1 }));
+    city.clock.advance(MINUTE);
+    await ok(review(both, from, { stars: 5 }));
+    await save(both, into, { note: 'Here' });
+    await save(both, from, { note: 'There', alertUnderMin: 10 });
+    await save(fan, from);
+    const { id } = await ok(
+      plan(both, [{ ...target('line', from), checkedIn: true }, target('line', into)]),
+    );
+    const device = await (await fan.listen()).caughtUp();
+
+    await ok(act('merge', target('line', from), { intoId: into.id }));
+
+    expect(await city.read(from)).toMatchObject({
+      id: into.id,
+      estimateMin: 30,
+      reportCount: 4,
+      ratingCount: 1,
+      ratingAvg: 5,
+    });
+    expect(await city.pinsAround(from)).toEqual([]);
+    expect((await ok(fan.get(`/lines/${into.id}/messages`))).messages).toMatchObject([
+      { text: 'Hello' },
+    ]);
+    expect(await savedItems(both)).toMatchObject([
+      { targetId: into.id, note: 'Here · There', alertUnderMin: 10 },
+    ]);
+    expect(await ok(both.get(`/itineraries/${id}`))).toMatchObject({
+      version: 2,
+      stops: [{ targetId: into.id, checkedIn: true }],
+    });
+    await expect
+      .poll(() => device.received('removed'))
+      .toEqual([{ ...target('line', from), intoId: into.id }]);
+
+    expect((await ok(city.report({ ...into, id: from.id }, { waitMin: 30 }))).id).toBe(into.id);
+    await expect
+      .poll(() => device.received('line').at(-1))
+      .toMatchObject({ id: into.id, reportCount: 5 });
+    await ok(save(fan, from, { saved: false }));
+    expect(await savedItems(fan)).toEqual([]);
+  });
+
+  it('follows a chain, and refuses itself, a cycle and a hidden target', async () => {
+    const [a, b, c, hidden] = [
+      await city.line(),
+      await city.line(),
+      await city.line(),
+      await city.line(),
+    ];
+    const merge = async (from, into) =>
+      (await act('merge', target('line', from), { intoId: into.id })).status;
+    await act('hide', target('line', hidden));
+    expect([
+      await merge(a, a),
+      await merge(a, hidden),
+      await merge(a, b),
+      await merge(b, a),
+      await merge(b, c),
+      await merge(a, c),
+    ]).toEqual([400, 404, 200, 400, 200, 404]);
+    expect(await city.read(a)).toMatchObject({ id: c.id, reportCount: 3 });
+  });
+});
