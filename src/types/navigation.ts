@@ -8,6 +8,9 @@ import type { Point } from '../../core/rules/geo';
 export type TabParams = {
   /** `show` is opened once, then cleared. */
   Map: { show?: { line: Pin } | { place: Place } } | undefined;
+  Saved: undefined;
+  Calendar: undefined;
+  Itinerary: undefined;
   Profile: undefined;
 };
 
@@ -20,6 +23,20 @@ export type RootStackParams = {
   ReportWait: { lineId: string };
   /** With neither `place` nor `point`, the form offers the places around the user. */
   NewLine: { place?: Place; point?: Point; category?: Category } | undefined;
+  /** `waitedMin` is what the line timer measured. */
+  Review: { lineId: string; waitedMin?: number };
+  Reviews: { lineId: string };
+  WaitedLines: undefined;
+  MyReviews: undefined;
+  Inbox: undefined;
+  Chat: { lineId: string };
+  EventDetail: { eventId: string };
+  /** Edits the event named, or starts a new one on `day`. */
+  EventForm: { eventId?: string; day?: string } | undefined;
+  ItineraryDetail: { itineraryId: string };
+  Moderation: undefined;
+  Blocked: undefined;
+  DataKept: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
