@@ -4,7 +4,7 @@ import type { Pin } from '../../../core/contract/lines';
 import type { Point } from '../../../core/rules/geo';
 import { Button } from '../../component/ui/Button';
 import { LiveLineRow } from '../shared/LiveLineRow';
-import { useNearestFirst } from './useNearestFirst';
+import { useNearestFirst } from './nearestFirst';
 
 const PAGE = 25;
 

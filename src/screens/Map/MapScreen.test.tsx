@@ -97,10 +97,12 @@ test('chips filter the pins, and the list is nearest first', async () => {
 });
 
 test('with no restroom line in view, the chip offers the nearest restrooms', async () => {
-  await openApp({ at: MIDTOWN });
+  await city.createLine(await city.place('Bryant Park restroom'), { category: 'restroom' });
+  await openApp({ at: await city.place("Katz's Delicatessen") });
   await choose('Restroom');
   await screen.findByText('Nearest known restrooms');
-  await press(/^Bryant Park/);
+  expect(screen.queryByText('Bryant Park restroom')).toBeNull();
+  await press(/^Seward Park/);
   expect(await screen.findByTestId('place-card')).toHaveTextContent(/Report a line here/);
 });
 

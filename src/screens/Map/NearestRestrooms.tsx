@@ -5,7 +5,7 @@ import { useSearchPlacesQuery } from '../../api/places';
 import { Text } from '../../component/ui/Text';
 import { PlaceRow } from '../shared/PlaceRow';
 import { useSearch } from '../shared/useSearch';
-import { useNearestFirst } from './useNearestFirst';
+import { nearestFirst, useNearestFirst } from './nearestFirst';
 
 const SHOWN = 3;
 
@@ -17,7 +17,9 @@ interface Props {
 /** Someone who taps the Restroom chip needs a restroom, with or without a line. */
 export function NearestRestrooms({ near, onPress }: Props): ReactElement | null {
   const { data } = useSearchPlacesQuery(useSearch('restroom', near));
-  const places = useNearestFirst(data?.places.slice(0, SHOWN) ?? [], near);
+  // Search ranks a place with a live line above nearer ones.
+  const nearest = nearestFirst(data?.places ?? [], near).slice(0, SHOWN);
+  const places = useNearestFirst(nearest, near);
   if (places.length === 0) return null;
   return (
     <>
