@@ -4,6 +4,7 @@ import { authRoutes } from './features/auth/routes';
 import { blockRoutes } from './features/blocks/routes';
 import { chatRoutes } from './features/chat/routes';
 import { eventRoutes } from './features/events/routes';
+import { forecastRoutes } from './features/forecast/routes';
 import { itineraryRoutes } from './features/itineraries/routes';
 import { lineRoutes } from './features/lines/routes';
 import { metaRoutes } from './features/meta/routes';
@@ -25,6 +26,7 @@ export const ROUTES: ((api: Api, context: AppContext) => void)[] = [
   lineRoutes,
   reportRoutes,
   savedRoutes,
+  forecastRoutes,
   notificationRoutes,
   reviewRoutes,
   chatRoutes,
