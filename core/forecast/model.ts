@@ -67,6 +67,6 @@ export const MODEL = {
   temperaments: { calm, steady, drifting, jumpy },
   /** The chance, at each report, that the line has changed its temperament. */
   temperamentChange: 0.0022,
-  /** How many standard deviations the range reaches to each side. */
-  rangeSds: 1.2,
+  /** It reaches this many standard deviations to each side. No wait is surer than `leastSd`. */
+  range: { sds: 1.1, leastSd: 0.09 },
 };

@@ -137,8 +137,8 @@ describe('silence', () => {
 
   test('three people at a new line are enough for the next hour only', () => {
     const reports = [11.5, 11.75, 12].map((hour) => said(at(0, hour), 20));
-    expect(forecastOf(reports, at(0, 12), at(0, 13))!.waitMin).toBeCloseTo(20, -1);
-    expect(forecastOf(reports, at(0, 12), at(0, 13.5))).toBeNull();
+    expect(forecastOf(reports, at(0, 12), at(0, 12.9))!.waitMin).toBeCloseTo(20, -1);
+    expect(forecastOf(reports, at(0, 12), at(0, 13))).toBeNull();
   });
 
   test('a line that people ended is silent until it next opens', () => {

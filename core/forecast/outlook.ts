@@ -25,7 +25,7 @@ export function outlookFor(
   const closedUntil = endedAt === null ? -Infinity : endOfRun(habits, endedAt);
   const openUntil = endedAt === null ? seenRunningUntil(habits, today) : -Infinity;
   return (minute) =>
-    minute <= openUntil || (minute >= closedUntil && isKnownToRun(habits.hours, minute))
+    minute < openUntil || (minute >= closedUntil && isKnownToRun(habits.hours, minute))
       ? expectWait(tracker, habits.shape, minute)
       : null;
 }

@@ -91,7 +91,7 @@ export function expectWait(tracker: Tracker, shape: Shape, minute: number): Wait
   }));
   const level = blend(views, ({ projection }) => projection.mean);
   const variance = blend(views, ({ projection: one }) => one.variance + (one.mean - level) ** 2);
-  const reach = MODEL.rangeSds * Math.sqrt(variance);
+  const reach = MODEL.range.sds * Math.sqrt(variance + MODEL.range.leastSd ** 2);
   return {
     waitMin: Math.round(toMinutes(level)),
     lowMin: Math.round(toMinutes(level - reach)),
