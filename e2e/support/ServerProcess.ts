@@ -1,9 +1,9 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { createEmptyDataDir } from '../../server/testing/emptyDataDir';
 
 const ROOT = join(__dirname, '../..');
 
@@ -24,7 +24,7 @@ export class ServerProcess {
   private child!: ChildProcess;
   private output: string[] = [];
   private readonly events = new EventEmitter();
-  private readonly dataDir = mkdtempSync(join(tmpdir(), 'line-tracker-test-'));
+  private readonly dataDir = createEmptyDataDir();
 
   constructor(private readonly choice: ServerChoice) {}
 

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { createEmptyDataDir } from './emptyDataDir';
 
 /** A PostgreSQL server on which tests may create databases. Without it they use the embedded one. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
@@ -13,7 +14,7 @@ export interface TestDatabase {
 }
 
 export async function createTestDatabase(): Promise<TestDatabase> {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), 'nlt-test-'));
+  const DATA_DIR = POSTGRES_URL ? await mkdtemp(join(tmpdir(), 'nlt-test-')) : createEmptyDataDir();
   const removeFolder = () => rm(DATA_DIR, { recursive: true, force: true });
   if (!POSTGRES_URL) return { settings: { DATA_DIR }, remove: removeFolder };
 
