@@ -16,7 +16,7 @@ export default defineConfig({
       // These read public data sets that are not part of the repository: see docs/testing.md.
       {
         extends: true,
-        test: { name: 'realdata', include: ['{core,server,scripts}/**/*.realdata.test.ts'] },
+        test: { name: 'realdata', include: ['{core,server,scripts,bench}/**/*.realdata.test.ts'] },
       },
     ],
   },
