@@ -1,0 +1,22 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { showToast } from '../../store/toasts';
+import { push } from '../../utils/platform/push';
+import { useLatestCallback } from '../../utils/useLatestCallback';
+
+/** Opens what a tapped alert names. An alert that the system may not show becomes a toast. */
+export function AlertHost(): null {
+  const linkTo = useLinkTo();
+  const open = useLatestCallback((path: string) => linkTo(`/${path}`));
+
+  useEffect(() => push.onOpen(open), [open]);
+  useEffect(
+    () =>
+      push.onMessage(async ({ channel, title, body, path }) => {
+        if (!path || (await push.permission(channel)) === 'granted') return;
+        showToast(`${title}: ${body}`, { label: 'Open', onPress: () => open(path) });
+      }),
+    [open],
+  );
+  return null;
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { ShownDestination } from '../../../core/contract/targets';
+import { ActionButton } from '../../component/ui/ActionButton';
+import { IconButton } from '../../component/ui/IconButton';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSavesById } from '../../store/saved';
+import { toggleSave } from './saveActions';
+
+interface Props {
+  /** With its line or event, so that Saved can show it before the server answers. */
+  target: ShownDestination;
+  /** A bookmark at the end of a row, or a labelled icon among a screen's actions. */
+  variant: 'icon' | 'action';
+}
+
+export function SaveButton({ target, variant }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const isSaved = useAppSelector((state) => target.targetId in selectSavesById(state));
+  const icon = isSaved ? 'bookmark' : 'bookmark-outline';
+  const toggle = (): void => void dispatch(toggleSave(target));
+  if (variant === 'action') {
+    return <ActionButton icon={icon} label={isSaved ? 'Saved' : 'Save'} onPress={toggle} />;
+  }
+  const title = (target.line ?? target.event)?.title ?? 'this';
+  return (
+    <IconButton
+      icon={icon}
+      color="accent"
+      label={isSaved ? `Remove ${title} from Saved` : `Save ${title}`}
+      onPress={toggle}
+    />
+  );
+}

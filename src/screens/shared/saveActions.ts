@@ -1,0 +1,48 @@
+import type { ShownDestination } from '../../../core/contract/targets';
+import { askForAlertsOnce } from '../../store/alerts';
+import { selectSavesById } from '../../store/saved';
+import { addSave, removeSave, restoreSave, type SavedWrite } from '../../store/savedWrites';
+import type { AppThunk } from '../../store/store';
+import { dismissToast, showToast } from '../../store/toasts';
+import { haptics } from '../../utils/platform/haptics';
+import { visitSignIn } from './signInGate';
+
+/**
+ * Resolves true unless the write was dropped or rolled back. It does not go through `useWrite`,
+ * which would ignore a second tap while the first is under way.
+ */
+function writeSignedIn(write: SavedWrite, failure: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const isSignedIn = (): boolean => getState().session.user !== null;
+    if (!isSignedIn() && !((await visitSignIn('Sign in to save this')) && isSignedIn())) {
+      return false;
+    }
+    const refusal = await dispatch(write);
+    if (!refusal) return true;
+    if (!isSignedIn()) return dispatch(writeSignedIn(write, failure));
+    haptics.warning();
+    showToast(`${failure}. ${refusal.message}`);
+    return false;
+  };
+}
+
+/** Saves what is not saved and removes what is, with a way back. */
+export function toggleSave(target: ShownDestination): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    haptics.selection();
+    const item = selectSavesById(getState())[target.targetId];
+    if (!item) {
+      dismissToast();
+      const isSaved = await dispatch(writeSignedIn(addSave(target), 'Not saved'));
+      if (isSaved) await dispatch(askForAlertsOnce());
+      return;
+    }
+    const undo = {
+      label: 'Undo',
+      onPress: () => void dispatch(writeSignedIn(restoreSave(item), 'Not saved')),
+    };
+    // What is no longer available cannot be saved again.
+    showToast('Removed from Saved', (item.line ?? item.event) && undo);
+    await dispatch(writeSignedIn(removeSave(item), 'Not removed'));
+  };
+}
