@@ -1,6 +1,10 @@
+import { followAlertPermissions } from './alerts';
+import { raiseAlerts, registerForPush } from './alertService';
 import { stayConnected } from './connectionService';
+import { remindOfEvents } from './eventReminders';
 import { followPins } from './pins';
 import { followLocationPermission } from './position';
+import { followSaves } from './saved';
 import { followSession } from './session';
 import type { Service } from './store';
 
@@ -9,5 +13,10 @@ export const services: readonly Service[] = [
   followSession,
   followLocationPermission,
   followPins,
+  followSaves,
+  followAlertPermissions,
+  registerForPush,
+  raiseAlerts,
+  remindOfEvents,
   stayConnected,
 ];

@@ -4,6 +4,7 @@ import { useGetConfigQuery } from '../../api/config';
 import { useGetMeQuery } from '../../api/me';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { useUser } from '../../store/session';
+import { AlertHost } from '../Inbox/AlertHost';
 import { navigationRef } from '../shared/navigationRef';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
@@ -44,6 +45,7 @@ export function Navigation(): ReactElement {
     >
       <RootStack />
       <SampleDataLabel />
+      <AlertHost />
       <ToastHost />
     </NavigationContainer>
   );
