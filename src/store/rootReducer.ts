@@ -3,6 +3,7 @@ import { api } from '../api/api';
 import { alertsReducer } from './alerts';
 import { clockReducer } from './clock';
 import { connectionReducer } from './connection';
+import { itineraryEditsReducer } from './itineraryEdits';
 import { pinsReducer } from './pins';
 import { positionReducer } from './position';
 import { preferencesReducer } from './preferences';
@@ -15,6 +16,7 @@ export const rootReducer = combineReducers({
   alerts: alertsReducer,
   clock: clockReducer,
   connection: connectionReducer,
+  itineraryEdits: itineraryEditsReducer,
   pins: pinsReducer,
   position: positionReducer,
   preferences: preferencesReducer,

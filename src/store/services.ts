@@ -2,6 +2,8 @@ import { followAlertPermissions } from './alerts';
 import { raiseAlerts, registerForPush } from './alertService';
 import { stayConnected } from './connectionService';
 import { remindOfEvents } from './eventReminders';
+import { followEvents } from './events';
+import { followItineraries } from './itineraries';
 import { followPins } from './pins';
 import { followLocationPermission } from './position';
 import { followSaves } from './saved';
@@ -18,5 +20,7 @@ export const services: readonly Service[] = [
   registerForPush,
   raiseAlerts,
   remindOfEvents,
+  followEvents,
+  followItineraries,
   stayConnected,
 ];
