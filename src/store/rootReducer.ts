@@ -4,9 +4,11 @@ import { alertsReducer } from './alerts';
 import { clockReducer } from './clock';
 import { connectionReducer } from './connection';
 import { itineraryEditsReducer } from './itineraryEdits';
+import { lineTimerReducer } from './lineTimer';
 import { pinsReducer } from './pins';
 import { positionReducer } from './position';
 import { preferencesReducer } from './preferences';
+import { reviewDraftsReducer } from './reviewDrafts';
 import { savedReducer } from './saved';
 import { serverConfigReducer } from './serverConfig';
 import { sessionReducer } from './session';
@@ -17,9 +19,11 @@ export const rootReducer = combineReducers({
   clock: clockReducer,
   connection: connectionReducer,
   itineraryEdits: itineraryEditsReducer,
+  lineTimer: lineTimerReducer,
   pins: pinsReducer,
   position: positionReducer,
   preferences: preferencesReducer,
+  reviewDrafts: reviewDraftsReducer,
   saved: savedReducer,
   serverConfig: serverConfigReducer,
   session: sessionReducer,

@@ -20,7 +20,8 @@ export type RootStackParams = {
   /** Matches nearer to `near` come first. */
   Search: { near: Point };
   LineDetail: { lineId: string };
-  ReportWait: { lineId: string };
+  /** A report leads to Line detail, unless `thenGoBack` is set. */
+  ReportWait: { lineId: string; thenGoBack?: boolean };
   /** With neither `place` nor `point`, the form offers the places around the user. */
   NewLine: { place?: Place; point?: Point; category?: Category } | undefined;
   /** `waitedMin` is what the line timer measured. */

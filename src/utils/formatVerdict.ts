@@ -1,7 +1,12 @@
-import type { Pin } from '../../core/contract/lines';
+import type { LineDetail, Pin } from '../../core/contract/lines';
 import { worthItShare } from '../../core/rules/reviewTally';
+import { DAY } from '../../core/time/durations';
+import { inNewYork } from '../../core/time/newYork';
+import { formatAge } from './formatTime';
 
 type Votes = Pick<Pin, 'ratingCount' | 'worthItCount'>;
+
+export const sayOrSays = (voters: number): string => (voters === 1 ? 'says' : 'say');
 
 /** "14 of 17", "900 of 1,200". */
 export function formatVotes({ ratingCount, worthItCount }: Votes): string {
@@ -12,8 +17,7 @@ export function formatVotes({ ratingCount, worthItCount }: Votes): string {
 export function formatShortVerdict(votes: Votes): string | null {
   if (votes.ratingCount === 0) return null;
   const share = worthItShare(votes);
-  const verb = votes.ratingCount === 1 ? 'says' : 'say';
-  return `${share === null ? formatVotes(votes) : `${share}%`} ${verb} worth it`;
+  return `${share === null ? formatVotes(votes) : `${share}%`} ${sayOrSays(votes.ratingCount)} worth it`;
 }
 
 function rank(votes: Votes): number[] {
@@ -26,4 +30,19 @@ export function compareByVerdict(first: Votes, second: Votes): number {
   const rival = rank(first);
   const gaps = rank(second).map((value, index) => value - (rival[index] ?? 0));
   return gaps.find((gap) => gap !== 0) ?? 0;
+}
+
+/** "8 of 10 who waited 40 min or more say worth it". Null with no live wait or no review to go by. */
+export function formatVerdictNow(line: LineDetail): string | null {
+  if (line.status !== 'active' || !line.estimateMin || line.ratingCount === 0) return null;
+  const peers = line.verdict.atCurrentWait;
+  if (!peers) return `No reviewer has waited as long as ${line.estimateMin} min`;
+  const votes = formatVotes({ ratingCount: peers.count, worthItCount: peers.worthItCount });
+  return `${votes} who waited ${peers.minWaitMin} min or more ${sayOrSays(peers.count)} worth it`;
+}
+
+/** "3 days ago" for a week, then "Mar 4, 2027". */
+export function formatReviewDate(time: string, now: number): string {
+  const isRecent = now - Date.parse(time) < 7 * DAY;
+  return isRecent ? formatAge(time, now) : inNewYork(time).format('MMM D, YYYY');
 }

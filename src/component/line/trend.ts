@@ -3,7 +3,7 @@ import { HOUR } from '../../../core/time/durations';
 import { formatAge } from '../../utils/formatTime';
 
 export const TREND_HOURS = 6;
-export const TREND_MS = TREND_HOURS * HOUR;
+const TREND_MS = TREND_HOURS * HOUR;
 
 export interface TrendPoint {
   at: number;
@@ -44,4 +44,11 @@ export function summarizeTrend(points: readonly TrendPoint[], now: number): stri
   const [low, high] = [Math.min(...waits), Math.max(...waits)];
   if (low === high) return `Steady at ${low} min.`;
   return `Between ${low} and ${high} min, most recently ${latest.waitMin}.`;
+}
+
+/** Where a time and a wait fall on the chart. */
+export interface TrendScale {
+  x: (at: number) => number;
+  y: (minutes: number) => number;
+  topMin: number;
 }

@@ -1,18 +1,24 @@
-import { type ReactElement, useState } from 'react';
-import type { Line, Pin } from '../../../core/contract/lines';
-import { Button } from '../../component/ui/Button';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { VerdictNow } from '../../component/review/VerdictNow';
+import { space } from '../../component/theme/tokens';
 import { Screen } from '../../component/ui/Screen';
 import { Text } from '../../component/ui/Text';
+import { showToast } from '../../store/toasts';
 import { useLine } from '../../store/useLine';
 import type { ScreenProps } from '../../types/navigation';
 import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { ActionRow } from './ActionRow';
 import { CorrectionNotice } from './CorrectionNotice';
 import { LineHeader } from './LineHeader';
+import { MainButtons } from './MainButtons';
 import { OwnerSection } from './OwnerSection';
 import { ReportsSection } from './ReportsSection';
+import { ReviewsSection } from './ReviewsSection';
 import { StatusNotices } from './StatusNotices';
 import { TileRow } from './Tile';
 import { TrendSection } from './TrendSection';
+import { VerdictTile } from './VerdictTile';
 import { WaitTile } from './WaitTile';
 
 export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'>): ReactElement {
@@ -20,37 +26,45 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
   const { line, pin, refusal, refetch, now } = useLine(lineId);
   const [refreshing, setRefreshing] = useState(false);
 
+  const mergedIntoId = line && line.id !== lineId ? line.id : null;
+  useEffect(() => {
+    if (!mergedIntoId) return;
+    navigation.setParams({ lineId: mergedIntoId });
+    showToast('That line was merged into this one');
+  }, [mergedIntoId, navigation]);
+
   function refresh(): void {
     setRefreshing(true);
     void refetch().finally(() => setRefreshing(false));
   }
 
-  const reportButton = pin && pin.status !== 'hidden' && (
-    <Button
-      label={reportLabel(pin, line)}
-      onPress={() => navigation.navigate('ReportWait', { lineId })}
-    />
-  );
+  const isPublic = pin && pin.status !== 'hidden';
   return (
     <Screen
       testID="line-detail"
       header={<LineHeader pin={pin} line={line} onBack={navigation.goBack} />}
-      footer={reportButton}
+      footer={isPublic && <MainButtons pin={pin} line={line} now={now} />}
       refreshing={refreshing}
       onRefresh={refresh}
     >
       {line && <StatusNotices line={line} refusal={refusal} onRetry={refresh} />}
       {pin && (
-        <TileRow>
-          <WaitTile pin={pin} reporterCount={line?.reporterCount} now={now} />
-        </TileRow>
+        <View style={styles.answers}>
+          <TileRow>
+            <WaitTile pin={pin} reporterCount={line?.reporterCount} now={now} />
+            <VerdictTile pin={pin} line={line} />
+          </TileRow>
+          {line && <VerdictNow line={line} />}
+        </View>
       )}
+      {isPublic && <ActionRow pin={pin} viewer={line?.viewer} />}
       {line ? (
         <>
           <CorrectionNotice line={line} now={now} />
           {!!line.description && <Text selectable>{line.description}</Text>}
-          <TrendSection line={line} now={now} />
+          <TrendSection key={line.id} line={line} now={now} />
           <ReportsSection line={line} now={now} />
+          {line.ratingCount > 0 && <ReviewsSection line={line} now={now} />}
           {line.viewer?.isOwner && <OwnerSection line={line} onDeleted={navigation.goBack} />}
         </>
       ) : (
@@ -64,7 +78,4 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
   );
 }
 
-function reportLabel(pin: Pin, line: Line | undefined): string {
-  if (line?.needsRestart) return 'Start this line again';
-  return pin.status === 'ended' ? "Line's back? Report wait" : 'Report wait';
-}
+const styles = StyleSheet.create({ answers: { gap: space.md } });

@@ -4,8 +4,9 @@ import { categories } from '../../component/line/categories';
 import { SignBand } from '../../component/ui/SignBand';
 import { formatFacts } from '../../utils/formatFacts';
 import { statusLabels } from '../../utils/formatWait';
+import { ShareButton } from '../shared/ShareButton';
 
-const ONE_LINE_CHARS = 40;
+const ONE_LINE_CHARS = 36;
 
 /** Breaks between name and address when both won't fit on a line. */
 function describePlace(name: string, address: string | undefined): string {
@@ -28,6 +29,7 @@ export function LineHeader({ pin, line, onBack }: Props): ReactElement {
       title={pin.title}
       subtitle={describePlace(pin.placeName, line?.place.address)}
       onBack={onBack}
+      actions={pin.status !== 'hidden' && <ShareButton line={pin} />}
     />
   );
 }

@@ -10,7 +10,7 @@ import { LinePlaceholder } from '../shared/LinePlaceholder';
 import { ReportSheet } from './ReportSheet';
 
 export function ReportWaitScreen({ route, navigation }: ScreenProps<'ReportWait'>): ReactElement {
-  const { lineId } = route.params;
+  const { lineId, thenGoBack } = route.params;
   const { line, pin, refusal, refetch, now } = useLine(lineId);
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
@@ -21,7 +21,8 @@ export function ReportWaitScreen({ route, navigation }: ScreenProps<'ReportWait'
 
   function onSent(): void {
     showToast('Thanks. Your report is in');
-    navigation.popTo('LineDetail', { lineId });
+    if (thenGoBack) navigation.goBack();
+    else navigation.popTo('LineDetail', { lineId });
   }
 
   const sheet = { visible: focused, onClose: navigation.goBack };

@@ -5,6 +5,7 @@ import { useGetMeQuery } from '../../api/me';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { useUser } from '../../store/session';
 import { AlertHost } from '../Inbox/AlertHost';
+import { LineTimerFrame } from '../shared/LineTimerFrame';
 import { navigationRef } from '../shared/navigationRef';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
@@ -43,9 +44,11 @@ export function Navigation(): ReactElement {
       theme={useNavigationTheme()}
       documentTitle={documentTitle}
     >
-      <RootStack />
-      <SampleDataLabel />
-      <AlertHost />
+      <LineTimerFrame>
+        <RootStack />
+        <SampleDataLabel />
+        <AlertHost />
+      </LineTimerFrame>
       <ToastHost />
     </NavigationContainer>
   );

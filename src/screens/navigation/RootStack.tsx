@@ -6,11 +6,15 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import type { RootStackParams } from '../../types/navigation';
 import { LineDetailScreen } from '../LineDetail/LineDetailScreen';
+import { MyReviewsScreen } from '../MyReviews/MyReviewsScreen';
 import { NewLineScreen } from '../NewLine/NewLineScreen';
 import { OnboardingScreen } from '../Onboarding/OnboardingScreen';
 import { ReportWaitScreen } from '../ReportWait/ReportWaitScreen';
+import { ReviewScreen } from '../Review/ReviewScreen';
+import { ReviewsScreen } from '../Reviews/ReviewsScreen';
 import { SearchScreen } from '../Search/SearchScreen';
 import { SignInScreen } from '../SignIn/SignInScreen';
+import { WaitedLinesScreen } from '../WaitedLines/WaitedLinesScreen';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -33,6 +37,10 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Tabs" component={Home} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="LineDetail" component={LineDetailScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Reviews" component={ReviewsScreen} />
+      <Stack.Screen name="WaitedLines" component={WaitedLinesScreen} />
+      <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
       <Stack.Screen name="NewLine" component={NewLineScreen} />
       <Stack.Screen name="ReportWait" component={ReportWaitScreen} options={asSheet} />
       <Stack.Screen

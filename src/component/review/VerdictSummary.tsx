@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { LineDetail } from '../../../core/contract/lines';
+import { formatCount } from '../../utils/formatCount';
+import { formatShortVerdict } from '../../utils/formatVerdict';
+import { makeStyles } from '../theme/makeStyles';
+import { space } from '../theme/tokens';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Meter } from './Meter';
+import { StarCounts } from './StarCounts';
+
+/** The whole verdict of a line that has at least one review. */
+export function VerdictSummary({ line }: { line: LineDetail }): ReactElement {
+  const styles = useStyles();
+  const { ratingCount, worthItCount, ratingAvg, verdict } = line;
+  return (
+    <Card testID="verdict-summary" style={styles.card}>
+      <View style={styles.share}>
+        <View style={styles.spread}>
+          <Text variant="heading">{formatShortVerdict(line)}</Text>
+          <Text variant="meta" color="muted">
+            {formatCount(ratingCount, 'review')}
+          </Text>
+        </View>
+        <Meter share={worthItCount / ratingCount} height={10} />
+      </View>
+      <View style={styles.stars}>
+        <View accessible style={styles.average}>
+          <View style={styles.figure}>
+            <Text variant="title">{ratingAvg?.toFixed(1)}</Text>
+            <Icon name="star" size={18} />
+          </View>
+          <Text variant="meta" color="muted">
+            average
+          </Text>
+        </View>
+        <StarCounts counts={verdict.starCounts} />
+      </View>
+      <View accessible style={[styles.spread, styles.ruled]}>
+        <Text variant="meta" color="muted">
+          Median actual wait
+        </Text>
+        <Text variant="heading">{verdict.medianWaitMin} min</Text>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { gap: space.lg, paddingBottom: space.md },
+  share: { gap: space.sm },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  stars: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  average: { minWidth: 72 },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  ruled: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
+}));

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import type { LineDetail, Pin } from '../../../core/contract/lines';
+import { Banner } from '../../component/ui/Banner';
+import { Button } from '../../component/ui/Button';
+import { FieldError } from '../../component/ui/FieldError';
+import { IconButton } from '../../component/ui/IconButton';
+import { Screen } from '../../component/ui/Screen';
+import { SignBand } from '../../component/ui/SignBand';
+import { useAppDispatch } from '../../store/hooks';
+import { reviewDraftDropped, reviewDrafted, useReviewDraft } from '../../store/reviewDrafts';
+import { formatFacts } from '../../utils/formatFacts';
+import { DeleteReview } from '../shared/DeleteReview';
+import { draftFor, errorsOf } from './draft';
+import { NotEligibleNotice, WaysToQualify } from './NotEligible';
+import { ReviewFields } from './ReviewFields';
+import { useSendReview } from './useSendReview';
+
+interface Props {
+  pin: Pin;
+  /** Null for a guest, after a session has expired, and offline. */
+  viewer: LineDetail['viewer'];
+  /** What the line timer measured. */
+  waitedMin: number | undefined;
+  onLeave: () => void;
+}
+
+export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const own = viewer?.review ?? null;
+  const stored = useReviewDraft(pin.id);
+  const draft = { ...draftFor(own), ...stored };
+  const [restored, setRestored] = useState(!!stored && waitedMin === undefined);
+  const [deleting, setDeleting] = useState(false);
+  const { run, busy, refusal } = useSendReview(pin.id, own, onLeave);
+
+  // Only someone who could review has a draft, so an expired session does not lock it.
+  const locked = viewer ? !viewer.canReview && !own : !stored;
+  // After one refusal, each error goes as soon as its answer is put right.
+  const errors = refusal?.fields ? errorsOf(draft) : {};
+
+  function discard(): void {
+    dispatch(reviewDraftDropped(pin.id));
+    setRestored(false);
+  }
+
+  const header = (
+    <SignBand
+      title={own ? 'Your review' : 'Review'}
+      subtitle={formatFacts(pin.title, pin.placeName)}
+      onBack={onLeave}
+      actions={
+        own && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete review"
+            color="onSign"
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
+    />
+  );
+  const submit = (
+    <>
+      {Object.keys(errors).length > 0 && <FieldError message="Check the answers marked above" />}
+      {refusal && !refusal.fields && (
+        <Banner tone="danger" message={refusal.message} detail="Your draft is kept." />
+      )}
+      <Button label={own ? 'Save changes' : 'Post review'} busy={busy} onPress={() => run(draft)} />
+    </>
+  );
+  return (
+    <Screen
+      testID="review-form"
+      header={header}
+      footer={locked ? <WaysToQualify line={pin} /> : submit}
+    >
+      {locked && <NotEligibleNotice />}
+      {own?.hidden && (
+        <Banner tone="danger" message="Hidden by a moderator" detail="Only you can see it." />
+      )}
+      {restored && !locked && (
+        <Banner
+          tone="info"
+          icon="document-text-outline"
+          message={own ? 'You have unsaved changes' : 'Your draft, not yet posted'}
+          action={{ label: 'Discard', onPress: discard }}
+        />
+      )}
+      <ReviewFields
+        draft={draft}
+        errors={errors}
+        measured={draft.wait === waitedMin?.toString()}
+        disabled={locked}
+        onChange={(change) => dispatch(reviewDrafted({ lineId: pin.id, ...draft, ...change }))}
+      />
+      {own && deleting && (
+        <DeleteReview review={own} onDeleted={onLeave} onClose={() => setDeleting(false)} />
+      )}
+    </Screen>
+  );
+}

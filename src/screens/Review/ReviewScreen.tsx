@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../component/ui/Screen';
+import { SignBand } from '../../component/ui/SignBand';
+import { useReviewDraft } from '../../store/reviewDrafts';
+import { useLine } from '../../store/useLine';
+import type { ScreenProps } from '../../types/navigation';
+import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { ReviewForm } from './ReviewForm';
+
+export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactElement {
+  const { lineId, waitedMin } = route.params;
+  const { line, pin, refusal, refetch } = useLine(lineId);
+  const hasDraft = useReviewDraft(lineId) !== undefined;
+
+  // Offline, a draft that has been started can still be written.
+  if (pin && (line || (hasDraft && refusal))) {
+    return (
+      <ReviewForm
+        key={pin.id}
+        pin={pin}
+        viewer={line?.viewer ?? null}
+        waitedMin={waitedMin}
+        onLeave={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <Screen header={<SignBand title="Review" subtitle={pin?.title} onBack={navigation.goBack} />}>
+      <LinePlaceholder refusal={refusal} heights={[96, 80, 136, 112]} onRetry={refetch} />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../component/ui/Button';
+import { EmptyState } from '../../component/ui/EmptyState';
+import { Screen } from '../../component/ui/Screen';
+import { SignBand } from '../../component/ui/SignBand';
+import { useLine } from '../../store/useLine';
+import type { ScreenProps } from '../../types/navigation';
+import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { ReviewList } from './ReviewList';
+
+export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): ReactElement {
+  const { line, pin, refusal, refetch, now } = useLine(route.params.lineId);
+  const header = <SignBand title="Reviews" subtitle={pin?.title} onBack={navigation.goBack} />;
+  if (!line) {
+    return (
+      <Screen header={header}>
+        <LinePlaceholder refusal={refusal} heights={[220, 96, 96]} onRetry={refetch} />
+      </Screen>
+    );
+  }
+
+  const own = line.viewer?.review;
+  const writeButton = !own && (
+    <Button
+      label="Write a review"
+      onPress={() => navigation.navigate('Review', { lineId: line.id })}
+    />
+  );
+  return (
+    <Screen testID="reviews" scroll={false} header={header} footer={writeButton}>
+      {line.ratingCount > 0 || own ? (
+        <ReviewList line={line} now={now} />
+      ) : (
+        <EmptyState
+          message="No reviews yet"
+          detail="Waited here? Tell the next person if it was worth it."
+        />
+      )}
+    </Screen>
+  );
+}

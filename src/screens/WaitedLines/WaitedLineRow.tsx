@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { WaitedLinePage } from '../../../core/contract/history';
+import { categories } from '../../component/line/categories';
+import { ListRow } from '../../component/ui/ListRow';
+import { Text } from '../../component/ui/Text';
+import { useReviewDraft } from '../../store/reviewDrafts';
+import { formatFacts } from '../../utils/formatFacts';
+import { formatReviewDate } from '../../utils/formatVerdict';
+
+interface Props {
+  visit: WaitedLinePage['items'][number];
+  now: number;
+  last: boolean;
+}
+
+/** Opens the form while there is a review to write, and the line once there is not. */
+export function WaitedLineRow({ visit, now, last }: Props): ReactElement {
+  const { line, waitedAt, reviewed } = visit;
+  const navigation = useNavigation();
+  const hasDraft = useReviewDraft(line.id) !== undefined;
+  return (
+    <ListRow
+      testID="waited-line"
+      icon={categories[line.category].icon}
+      title={line.title}
+      detail={formatFacts(line.placeName, formatReviewDate(waitedAt, now))}
+      last={last}
+      onPress={() => navigation.navigate(reviewed ? 'LineDetail' : 'Review', { lineId: line.id })}
+    >
+      {!reviewed && (
+        <Text variant="label" color="accent">
+          {hasDraft ? 'Finish your review' : 'Was it worth it?'}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toRefusal } from '../../api/refusal';
+import { space } from '../../component/theme/tokens';
+import { Banner } from '../../component/ui/Banner';
+import { Button } from '../../component/ui/Button';
+import { LoadFailed } from '../../component/ui/LoadFailed';
+import { Skeleton } from '../../component/ui/Skeleton';
+import type { Paged } from '../../types/paging';
+
+interface Props<Page, Item> {
+  query: Paged<Page>;
+  itemsOf: (page: Page) => Item[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item, neighbours: { previous?: Item; next?: Item }) => ReactElement;
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+/** A screen-high list that loads its next page as its end comes near. */
+export function PagedList<Page, Item>({
+  query,
+  itemsOf,
+  keyOf,
+  renderRow,
+  header,
+  empty,
+}: Props<Page, Item>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  // A row edited between two requests can move, and so arrive in both pages.
+  const loaded = currentData?.pages.flatMap(itemsOf) ?? [];
+  const items = [...new Map(loaded.map((item) => [keyOf(item), item])).values()];
+  const failure = error && !isFetching ? toRefusal(error).message : null;
+
+  function renderEnd(): ReactElement {
+    if (!currentData) {
+      if (failure) return <LoadFailed message={failure} onRetry={() => refetch()} />;
+      return <Skeleton heights={[96, 96, 96]} />;
+    }
+    if (items.length === 0 && !hasNextPage && !failure) return empty;
+    const retry = { label: 'Retry', onPress: () => refetch() };
+    return (
+      <>
+        {failure && <Banner tone="danger" message={failure} action={retry} />}
+        {hasNextPage && (
+          <Button
+            variant="link"
+            label="Show more"
+            busy={isFetching}
+            onPress={() => fetchNextPage()}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) =>
+        renderRow(item, { previous: items[index - 1], next: items[index + 1] })
+      }
+      onEndReached={() => hasNextPage && !isFetching && !failure && fetchNextPage()}
+      ListHeaderComponent={header}
+      ListFooterComponent={<View style={styles.end}>{renderEnd()}</View>}
+      ListFooterComponentStyle={styles.grow}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.lg },
+  grow: { flexGrow: 1 },
+  end: { flexGrow: 1, paddingTop: space.lg },
+});

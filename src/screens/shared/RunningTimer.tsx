@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+import { isLive } from '../../../core/rules/lineStatus';
+import { SECOND } from '../../../core/time/durations';
+import { TimerBar } from '../../component/review/TimerBar';
+import { useNow } from '../../store/clock';
+import { useAppDispatch } from '../../store/hooks';
+import { timerStarted, timerStopped } from '../../store/lineTimer';
+import { reviewDrafted } from '../../store/reviewDrafts';
+import { showToast } from '../../store/toasts';
+import { useLine } from '../../store/useLine';
+import { elapsedMs, isForgotten, type LineTimer, measuredWait } from '../../utils/lineTimer';
+import { navigationRef } from './navigationRef';
+
+export function RunningTimer({ timer }: { timer: LineTimer }): ReactElement {
+  const { lineId } = timer;
+  const dispatch = useAppDispatch();
+  const now = useNow(SECOND);
+  const { line } = useLine(lineId);
+  const forgotten = isForgotten(timer, now);
+
+  // Each report earns one offer of the next, so the offer is known by the report before it.
+  const lastReportId = line?.reports.find(({ mine }) => mine)?.id;
+  const [declinedAfter, setDeclinedAfter] = useState<string>();
+  const mayReport =
+    line && isLive(line.status) && (!line.nextReportAt || Date.parse(line.nextReportAt) <= now);
+  const offersReport = mayReport && !forgotten && lastReportId !== declinedAfter;
+
+  function finish(): void {
+    const waitedMin = measuredWait(timer, now);
+    if (waitedMin !== undefined) dispatch(reviewDrafted({ lineId, wait: String(waitedMin) }));
+    dispatch(timerStopped());
+    navigationRef.navigate('Review', { lineId, waitedMin });
+  }
+
+  function leave(): void {
+    dispatch(timerStopped());
+    showToast('Timer stopped', { label: 'Undo', onPress: () => dispatch(timerStarted(timer)) });
+  }
+
+  const offer = {
+    onAccept: () => navigationRef.navigate('ReportWait', { lineId, thenGoBack: true }),
+    onDecline: () => setDeclinedAfter(lastReportId),
+  };
+  return (
+    <TimerBar
+      title={timer.title}
+      elapsedMs={forgotten ? null : elapsedMs(timer, now)}
+      reportOffer={offersReport ? offer : undefined}
+      onOpen={() => navigationRef.navigate('LineDetail', { lineId })}
+      onThrough={finish}
+      onLeft={leave}
+    />
+  );
+}

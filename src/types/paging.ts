@@ -1,0 +1,9 @@
+/** What a list needs of an infinite query. */
+export interface Paged<Page> {
+  currentData?: { pages: Page[] };
+  error?: unknown;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => unknown;
+}

@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { LIMITS } from '../../core/contract/limits';
+import type { Line, Pin } from '../../core/contract/lines';
+import { MINUTE } from '../../core/time/durations';
+
+const SLACK_MIN = 90;
+const JOIN_WINDOW = 30 * MINUTE;
+
+/** Times are the server's, in milliseconds. */
+export const lineTimerSchema = z.object({
+  lineId: z.string(),
+  title: z.string(),
+  startedAt: z.number(),
+  /** Past this, the timer was more likely forgotten than the wait that long. */
+  trustedUntil: z.number(),
+});
+export type LineTimer = z.infer<typeof lineTimerSchema>;
+
+/** The wait that the user has just reported on a live line, which is when the timer is offered. */
+export function joinableWait({ status, reports }: Line, now: number): number | null {
+  const own = reports.find(({ mine }) => mine);
+  if (status !== 'active' || !own || own.ended) return null;
+  return now - Date.parse(own.createdAt) <= JOIN_WINDOW ? own.waitMin : null;
+}
+
+export function startTimer(
+  line: Pick<Pin, 'id' | 'title'>,
+  waitMin: number,
+  now: number,
+): LineTimer {
+  const timer = { lineId: line.id, title: line.title, startedAt: now, trustedUntil: now };
+  return confirmTimer(timer, waitMin, now);
+}
+
+/** A report shows that its author is still in line. It cannot revive a forgotten timer. */
+export function confirmTimer(timer: LineTimer, waitMin: number, now: number): LineTimer {
+  if (isForgotten(timer, now)) return timer;
+  const plausible = Math.max(timer.trustedUntil, now + (2 * waitMin + SLACK_MIN) * MINUTE);
+  return { ...timer, trustedUntil: Math.min(plausible, timer.startedAt + LIMITS.waitMin * MINUTE) };
+}
+
+export function isForgotten({ trustedUntil }: LineTimer, now: number): boolean {
+  return now > trustedUntil;
+}
+
+export function elapsedMs({ startedAt }: LineTimer, now: number): number {
+  return Math.max(0, now - startedAt);
+}
+
+/** Whole minutes; undefined once the timer is no measure of the wait. */
+export function measuredWait(timer: LineTimer, now: number): number | undefined {
+  return isForgotten(timer, now) ? undefined : Math.round(elapsedMs(timer, now) / MINUTE);
+}
