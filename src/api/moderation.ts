@@ -1,0 +1,55 @@
+import { type Viewport, viewportSchema } from '../../core/contract/lines';
+import {
+  type ModerationAction,
+  type ModerationPage,
+  moderationPageSchema,
+  type ModerationQuery,
+  type NewFlag,
+} from '../../core/contract/moderation';
+import type { Bbox } from '../../core/rules/geo';
+import { api } from './api';
+import { changesWhatIsVisible } from './blocks';
+import { isRefusal } from './refusal';
+import { askSocket } from './socketRequest';
+
+const moderationApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    flag: build.mutation<unknown, NewFlag>({
+      // Chat's flags use its socket. One that gets no answer there is safe to repeat over HTTP.
+      async queryFn(body, _api, _options, baseQuery) {
+        const answer =
+          body.targetType === 'message' &&
+          (await askSocket((socket) => socket.emitWithAck('flag', body)));
+        if (!answer) return baseQuery({ url: '/flags', method: 'POST', body });
+        return isRefusal(answer) ? { error: answer } : { data: answer };
+      },
+    }),
+    getQueue: build.infiniteQuery<ModerationPage, ModerationQuery['view'], string | null>({
+      query: ({ queryArg: view, pageParam: cursor }) => ({
+        url: '/moderation',
+        params: { view, cursor },
+      }),
+      responseSchema: moderationPageSchema,
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: ({ nextCursor }) => nextCursor,
+      },
+    }),
+    /** Unlike `getPins`, this leaves the map's offline copy and its time alone. */
+    getMergeTargets: build.query<Viewport, Bbox>({
+      query: (bbox) => ({ url: '/lines', params: { bbox: bbox.join() } }),
+      responseSchema: viewportSchema,
+    }),
+    moderate: build.mutation<unknown, ModerationAction>({
+      query: (body) => ({ url: '/moderation', method: 'POST', body }),
+      ...changesWhatIsVisible,
+    }),
+  }),
+});
+
+export const {
+  useFlagMutation,
+  useGetQueueInfiniteQuery,
+  useGetMergeTargetsQuery,
+  useModerateMutation,
+} = moderationApi;

@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { FORMER_USER } from '../../../../core/contract/account';
+import { useModerateMutation } from '../../../api/moderation';
+import { FieldError } from '../../../component/ui/FieldError';
+import { ListRow } from '../../../component/ui/ListRow';
+import { showToast } from '../../../store/toasts';
+import { ConfirmWrite } from '../ConfirmWrite';
+import { useWrite } from '../useWrite';
+import { MergeSheet } from './MergeSheet';
+import { type ActionName, actionWords, type Subject } from './words';
+
+interface Moderation {
+  /** The actions, for a sheet. */
+  rows: ReactElement;
+  /** A question about the chosen action. It takes the sheet's place. */
+  question: ReactElement | null;
+}
+
+/** A moderator's actions on one item. `decisions` come first, and depend on where it was met. */
+export function useModeration(
+  subject: Subject,
+  decisions: readonly ActionName[],
+  onDone: () => void,
+): Moderation {
+  const [asked, setAsked] = useState<ActionName | null>(null);
+  const [moderate] = useModerateMutation();
+  const { targetType, targetId } = subject;
+
+  async function act(action: ActionName, intoId?: string): Promise<void> {
+    await moderate({ action, targetType, targetId, intoId }).unwrap();
+    showToast(actionWords(action, subject).done);
+    onDone();
+  }
+  const { run, refusal } = useWrite(act);
+
+  const actions = [...decisions, ...otherActions(subject)];
+  const rows = (
+    <View>
+      {actions.map((action, index) => {
+        const { label, icon, warning } = actionWords(action, subject);
+        return (
+          <ListRow
+            key={action}
+            title={label}
+            icon={icon}
+            danger={!!warning}
+            trailing={action === 'merge' ? undefined : null}
+            last={index === actions.length - 1}
+            onPress={() => (warning || action === 'merge' ? setAsked(action) : run(action))}
+          />
+        );
+      })}
+      <FieldError message={refusal?.message} />
+    </View>
+  );
+
+  const goBack = (): void => setAsked(null);
+  if (!asked) return { rows, question: null };
+  if (asked === 'merge') {
+    const merge = (intoId: string): Promise<void> => act('merge', intoId);
+    return { rows, question: <MergeSheet lineId={targetId} merge={merge} onClose={goBack} /> };
+  }
+  const { label, warning = '' } = actionWords(asked, subject);
+  const question = (
+    <ConfirmWrite
+      title={`${label}?`}
+      message={warning}
+      confirmLabel={asked === 'suspend' ? 'Suspend' : label}
+      action={() => act(asked)}
+      onClose={goBack}
+    />
+  );
+  return { rows, question };
+}
+
+function otherActions({ targetType, hidden, authorName, authorSuspended }: Subject): ActionName[] {
+  const actions: ActionName[] = [];
+  if (targetType === 'line') actions.push('merge');
+  if (!hidden && (targetType === 'line' || targetType === 'event')) actions.push('end');
+  if (authorName !== FORMER_USER) actions.push(authorSuspended ? 'reinstate' : 'suspend');
+  return actions;
+}

@@ -1,0 +1,65 @@
+import type { FlagReason, ModerationAction } from '../../../../core/contract/moderation';
+import type { Target } from '../../../../core/contract/targets';
+import type { IconName } from '../../../component/ui/Icon';
+
+export const flagReasons: Record<FlagReason, { label: string; icon: IconName }> = {
+  spam: { label: 'Spam', icon: 'megaphone-outline' },
+  wrong: { label: 'Wrong', icon: 'close-circle-outline' },
+  offensive: { label: 'Offensive', icon: 'warning-outline' },
+  duplicate: { label: 'Duplicate', icon: 'copy-outline' },
+};
+
+export type ActionName = ModerationAction['action'];
+
+/** What is known of the thing acted on. Only the queue knows the last two. */
+export interface Subject extends Target {
+  authorName?: string;
+  authorSuspended?: boolean;
+  hidden?: boolean;
+}
+
+interface ActionWords {
+  label: string;
+  icon: IconName;
+  /** What will happen, for an action that is confirmed first. */
+  warning?: string;
+  done: string;
+}
+
+export function actionWords(action: ActionName, subject: Subject): ActionWords {
+  const { targetType, authorName = 'the author', hidden } = subject;
+  const words: Record<ActionName, ActionWords> = {
+    hide: {
+      label: hidden ? 'Keep hidden' : `Hide ${targetType}`,
+      icon: 'eye-off-outline',
+      warning: 'Only its author will see it. You can restore it from the moderation queue.',
+      done: 'Hidden',
+    },
+    restore: hidden
+      ? { label: `Restore ${targetType}`, icon: 'eye-outline', done: 'Restored' }
+      : { label: 'Dismiss flags', icon: 'checkmark-circle-outline', done: 'Flags dismissed' },
+    end: {
+      label: `End ${targetType}`,
+      icon: 'stop-circle-outline',
+      warning: 'It leaves the map and shows as ended for everyone.',
+      done: 'Ended',
+    },
+    merge: {
+      label: 'Merge into another line',
+      icon: 'git-merge-outline',
+      done: 'Lines merged',
+    },
+    suspend: {
+      label: `Suspend ${authorName}`,
+      icon: 'person-remove-outline',
+      warning: 'They can still read, but cannot post until a moderator reinstates them.',
+      done: 'Account suspended',
+    },
+    reinstate: {
+      label: `Reinstate ${authorName}`,
+      icon: 'person-add-outline',
+      done: 'Account reinstated',
+    },
+  };
+  return words[action];
+}
