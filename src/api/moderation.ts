@@ -9,6 +9,7 @@ import {
 import type { Bbox } from '../../core/rules/geo';
 import { api } from './api';
 import { changesWhatIsVisible } from './blocks';
+import { byCursor, type Cursor } from './paging';
 import { isRefusal } from './refusal';
 import { askSocket } from './socketRequest';
 
@@ -24,16 +25,13 @@ const moderationApi = api.injectEndpoints({
         return isRefusal(answer) ? { error: answer } : { data: answer };
       },
     }),
-    getQueue: build.infiniteQuery<ModerationPage, ModerationQuery['view'], string | null>({
+    getQueue: build.infiniteQuery<ModerationPage, ModerationQuery['view'], Cursor>({
       query: ({ queryArg: view, pageParam: cursor }) => ({
         url: '/moderation',
         params: { view, cursor },
       }),
       responseSchema: moderationPageSchema,
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: ({ nextCursor }) => nextCursor,
-      },
+      infiniteQueryOptions: byCursor,
     }),
     /** Unlike `getPins`, this leaves the map's offline copy and its time alone. */
     getMergeTargets: build.query<Viewport, Bbox>({

@@ -23,10 +23,10 @@ import { useUser } from '../../store/session';
 import { showToast } from '../../store/toasts';
 import { ConfirmWrite } from './ConfirmWrite';
 import { useModeration } from './moderation/useModeration';
-import { flagReasons } from './moderation/words';
+import { reasonLabels } from './moderation/words';
 import { useWrite } from './useWrite';
 
-const reasonOptions = FLAG_REASONS.map((value) => ({ value, label: flagReasons[value].label }));
+const reasonOptions = FLAG_REASONS.map((value) => ({ value, label: reasonLabels[value] }));
 
 interface Props {
   target: Target;

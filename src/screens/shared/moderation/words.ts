@@ -2,11 +2,11 @@ import type { FlagReason, ModerationAction } from '../../../../core/contract/mod
 import type { Target } from '../../../../core/contract/targets';
 import type { IconName } from '../../../component/ui/Icon';
 
-export const flagReasons: Record<FlagReason, { label: string; icon: IconName }> = {
-  spam: { label: 'Spam', icon: 'megaphone-outline' },
-  wrong: { label: 'Wrong', icon: 'close-circle-outline' },
-  offensive: { label: 'Offensive', icon: 'warning-outline' },
-  duplicate: { label: 'Duplicate', icon: 'copy-outline' },
+export const reasonLabels: Record<FlagReason, string> = {
+  spam: 'Spam',
+  wrong: 'Wrong',
+  offensive: 'Offensive',
+  duplicate: 'Duplicate',
 };
 
 export type ActionName = ModerationAction['action'];

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useGetBlocksQuery } from '../../api/blocks';
+import { toRefusal } from '../../api/refusal';
+import { Card } from '../../component/ui/Card';
+import { EmptyState } from '../../component/ui/EmptyState';
+import { LoadFailed } from '../../component/ui/LoadFailed';
+import { Screen } from '../../component/ui/Screen';
+import { SignBand } from '../../component/ui/SignBand';
+import { Skeleton } from '../../component/ui/Skeleton';
+import { Text } from '../../component/ui/Text';
+import type { ScreenProps } from '../../types/navigation';
+import { BlockedRow } from './BlockedRow';
+
+export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>): ReactElement {
+  return (
+    <Screen
+      testID="blocked"
+      header={<SignBand title="Blocked people" onBack={navigation.goBack} />}
+    >
+      <BlockedPeople />
+    </Screen>
+  );
+}
+
+function BlockedPeople(): ReactElement {
+  const { data, error, refetch } = useGetBlocksQuery();
+  if (error) return <LoadFailed message={toRefusal(error).message} onRetry={() => refetch()} />;
+  if (!data) return <Skeleton heights={[56, 56]} />;
+  const { blocks } = data;
+  if (blocks.length === 0) {
+    return (
+      <EmptyState
+        message="Nobody is blocked"
+        detail="To block someone, open the options on their message, review or note."
+      />
+    );
+  }
+  return (
+    <>
+      <Text color="muted">You do not see their messages, reviews or notes.</Text>
+      <Card rows>
+        {blocks.map((block, index) => (
+          <BlockedRow key={block.id} block={block} last={index === blocks.length - 1} />
+        ))}
+      </Card>
+    </>
+  );
+}

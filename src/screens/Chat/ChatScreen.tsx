@@ -1,0 +1,52 @@
+import { type ReactElement, useRef } from 'react';
+import { Banner } from '../../component/ui/Banner';
+import { Screen } from '../../component/ui/Screen';
+import { SignBand } from '../../component/ui/SignBand';
+import { useOffline } from '../../store/connection';
+import { useLine } from '../../store/useLine';
+import type { ScreenProps } from '../../types/navigation';
+import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { Composer } from './Composer';
+import { MessageList, type MessageListHandle } from './MessageList';
+
+export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactElement {
+  const { pin, refusal, refetch, now } = useLine(route.params.lineId);
+  // After a merge, the chat is that of the line which stayed.
+  const lineId = pin?.id ?? route.params.lineId;
+  const list = useRef<MessageListHandle>(null);
+  const offline = useOffline();
+  const isGone = refusal?.code === 'NOT_FOUND' || refusal?.code === 'VALIDATION';
+  return (
+    <Screen
+      testID="chat"
+      scroll={false}
+      header={
+        <SignBand
+          overline={pin && 'Chat'}
+          title={pin?.title ?? 'Chat'}
+          subtitle={pin?.placeName}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        !isGone && (
+          <>
+            {offline && (
+              <Banner icon="cloud-offline-outline" message="Offline – this chat may be behind" />
+            )}
+            <Composer
+              lineId={lineId}
+              onSent={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+            />
+          </>
+        )
+      }
+    >
+      {isGone ? (
+        <LinePlaceholder refusal={refusal} heights={[]} onRetry={refetch} />
+      ) : (
+        <MessageList key={lineId} ref={list} lineId={lineId} now={now} />
+      )}
+    </Screen>
+  );
+}
