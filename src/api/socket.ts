@@ -36,11 +36,14 @@ export function watchBox(bbox: Bbox): void {
   connectedSocket()?.emit('watch', { bbox }, ignoreAck);
 }
 
-/** Receives a line's changes and chat until the returned function is called. */
-export function joinLine(lineId: string): () => void {
+/**
+ * Receives a line's changes and chat until the returned function is called. `onJoined` is called
+ * if this call is what joins the line: until then, its events were missed.
+ */
+export function joinLine(lineId: string, onJoined: () => void = ignoreAck): () => void {
   const followers = joinedLines.get(lineId) ?? 0;
   joinedLines.set(lineId, followers + 1);
-  if (followers === 0) connectedSocket()?.emit('join line', { lineId }, ignoreAck);
+  if (followers === 0) connectedSocket()?.emit('join line', { lineId }, onJoined);
   return () => {
     const remaining = (joinedLines.get(lineId) ?? 1) - 1;
     if (remaining > 0) return void joinedLines.set(lineId, remaining);

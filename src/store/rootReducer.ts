@@ -5,6 +5,7 @@ import { clockReducer } from './clock';
 import { connectionReducer } from './connection';
 import { itineraryEditsReducer } from './itineraryEdits';
 import { lineTimerReducer } from './lineTimer';
+import { outboxReducer } from './outbox';
 import { pinsReducer } from './pins';
 import { positionReducer } from './position';
 import { preferencesReducer } from './preferences';
@@ -20,6 +21,7 @@ export const rootReducer = combineReducers({
   connection: connectionReducer,
   itineraryEdits: itineraryEditsReducer,
   lineTimer: lineTimerReducer,
+  outbox: outboxReducer,
   pins: pinsReducer,
   position: positionReducer,
   preferences: preferencesReducer,

@@ -1,5 +1,6 @@
 import { followAlertPermissions } from './alerts';
 import { raiseAlerts, registerForPush } from './alertService';
+import { deliverOutbox, followChats } from './chatService';
 import { stayConnected } from './connectionService';
 import { remindOfEvents } from './eventReminders';
 import { followEvents } from './events';
@@ -22,5 +23,7 @@ export const services: readonly Service[] = [
   remindOfEvents,
   followEvents,
   followItineraries,
+  followChats,
   stayConnected,
+  deliverOutbox,
 ];

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { fonts, radius, size, space, typography } from '../theme/tokens';
@@ -21,6 +21,8 @@ interface Props extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
   /** Large, spaced digits for a sign-in code. */
   code?: boolean;
+  /** Starts one line high and grows with its text, as a chat's input does. */
+  grows?: boolean;
   ref?: Ref<FieldHandle>;
 }
 
@@ -33,6 +35,7 @@ export function Field({
   icon,
   trailing,
   code = false,
+  grows = false,
   onFocus,
   onBlur,
   ...input
@@ -65,7 +68,13 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline, code && styles.code]}
+          multiline={grows}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            grows && styles.growing,
+            code && styles.code,
+          ]}
           {...input}
         />
         {trailing}
@@ -112,5 +121,7 @@ const useStyles = makeStyles(({ colors }) => ({
     color: colors.text,
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
+  // A phone's input grows by itself; a browser's has to be told.
+  growing: { maxHeight: 132, ...Platform.select({ web: { fieldSizing: 'content' } }) },
   code: { fontFamily: fonts.extrabold, fontSize: 32, letterSpacing: 10, textAlign: 'center' },
 }));

@@ -5,7 +5,10 @@ import {
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import type { RootStackParams } from '../../types/navigation';
+import { BlockedScreen } from '../Blocked/BlockedScreen';
+import { ChatScreen } from '../Chat/ChatScreen';
 import { LineDetailScreen } from '../LineDetail/LineDetailScreen';
+import { ModerationScreen } from '../Moderation/ModerationScreen';
 import { MyReviewsScreen } from '../MyReviews/MyReviewsScreen';
 import { NewLineScreen } from '../NewLine/NewLineScreen';
 import { OnboardingScreen } from '../Onboarding/OnboardingScreen';
@@ -41,6 +44,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Reviews" component={ReviewsScreen} />
       <Stack.Screen name="WaitedLines" component={WaitedLinesScreen} />
       <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
+      <Stack.Screen name="Chat" component={ChatScreen} />
+      <Stack.Screen name="Moderation" component={ModerationScreen} />
+      <Stack.Screen name="Blocked" component={BlockedScreen} />
       <Stack.Screen name="NewLine" component={NewLineScreen} />
       <Stack.Screen name="ReportWait" component={ReportWaitScreen} options={asSheet} />
       <Stack.Screen

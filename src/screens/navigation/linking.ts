@@ -7,6 +7,9 @@ const BASE = '/app/';
 const screens = {
   Tabs: { screens: { Map: '', Profile: 'profile' } },
   LineDetail: 'line/:lineId',
+  Chat: 'line/:lineId/chat',
+  Moderation: 'moderation',
+  Blocked: 'blocked',
 };
 
 /** Params come from the path alone: a query string from outside could hold anything. */
