@@ -1,5 +1,6 @@
 import { type NotificationPage, notificationPageSchema } from '../../core/contract/notifications';
 import { api } from './api';
+import { byCursor, type Cursor } from './paging';
 
 export const notificationsApi = api
   .enhanceEndpoints({ addTagTypes: ['Notifications'] })
@@ -11,11 +12,8 @@ export const notificationsApi = api
         responseSchema: notificationPageSchema,
         providesTags: ['Notifications'],
       }),
-      getInbox: build.infiniteQuery<NotificationPage, void, string | null>({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: ({ nextCursor }) => nextCursor,
-        },
+      getInbox: build.infiniteQuery<NotificationPage, void, Cursor>({
+        infiniteQueryOptions: byCursor,
         query: ({ pageParam }) => ({ url: '/notifications', params: { cursor: pageParam } }),
         responseSchema: notificationPageSchema,
         providesTags: ['Notifications'],

@@ -7,6 +7,7 @@ import { isOlderPin } from '../../core/rules/pinAge';
 import { savedApi } from '../api/saved';
 import { pinReceived } from '../api/signals';
 import { onServerEvent } from '../api/socket';
+import { useAppSelector } from './hooks';
 import { persisted } from './persisted';
 import { signedOut } from './session';
 import type { RootState, Service } from './store';
@@ -117,6 +118,9 @@ export const selectSavesById = createSelector(
 /** As last heard: pass their lines through `agePin` before showing them. */
 export const selectSaves = createSelector(selectSavesById, (byId) => Object.values(byId));
 export const selectSavesLoadedAt = (state: RootState): string | null => state.saved.list.loadedAt;
+
+export const useIsSaved = (targetId: string): boolean =>
+  useAppSelector((state) => targetId in selectSavesById(state));
 
 export const followSaves: Service = whileSignedIn(({ dispatch, getState }) => {
   const isSaved = (id: string): boolean => id in getState().saved.list.byId;

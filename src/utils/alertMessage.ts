@@ -3,25 +3,26 @@ import type { AppNotification, NotificationKind } from '../../core/contract/noti
 import { isQuietHour } from '../../core/time/newYork';
 import type { PushChannel, PushMessage } from '../types/platformPush';
 
-const routes: Record<NotificationKind, { channel: PushChannel; screen: 'line' | 'event' }> = {
-  wait_changed: { channel: 'saved', screen: 'line' },
-  wait_under: { channel: 'saved', screen: 'line' },
-  line_ended: { channel: 'saved', screen: 'line' },
-  event_live: { channel: 'saved', screen: 'event' },
-  mention: { channel: 'replies', screen: 'line' },
-  event_nearby: { channel: 'nearby', screen: 'event' },
+const channels: Record<NotificationKind, PushChannel> = {
+  wait_changed: 'saved',
+  wait_under: 'saved',
+  line_ended: 'saved',
+  event_live: 'saved',
+  mention: 'replies',
+  event_nearby: 'nearby',
 };
 
-/** The address of the line or event that a notification opens. */
+/** The address of the line, chat or event that a notification opens. */
 export function alertPath({ kind, targetId }: Pick<AppNotification, 'kind' | 'targetId'>): string {
-  return `${routes[kind].screen}/${targetId}`;
+  if (kind === 'event_live' || kind === 'event_nearby') return `event/${targetId}`;
+  return kind === 'mention' ? `line/${targetId}/chat` : `line/${targetId}`;
 }
 
 export const reminderId = (eventId: string): string => `start-${eventId}`;
 
 export function toAlertMessage(notification: AppNotification, now: number): PushMessage {
   const { id, kind, title, text } = notification;
-  const { channel } = routes[kind];
+  const channel = channels[kind];
   return {
     id,
     channel,

@@ -3,26 +3,51 @@ import { View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import type { Point } from '../../../core/rules/geo';
 import { Button } from '../../component/ui/Button';
+import { Segments } from '../../component/ui/Segments';
+import { compareByVerdict } from '../../utils/formatVerdict';
+import { compareByWait } from '../../utils/sortLines';
 import { LiveLineRow } from '../shared/LiveLineRow';
 import { useNearestFirst } from './nearestFirst';
 
 const PAGE = 25;
 
-interface Props {
+const sorts = [
+  { value: 'distance', label: 'Nearest' },
+  { value: 'wait', label: 'Shortest wait' },
+  { value: 'verdict', label: 'Most worth it' },
+] as const;
+export type ListSort = (typeof sorts)[number]['value'];
+
+const comparers = { distance: () => 0, wait: compareByWait, verdict: compareByVerdict };
+
+export interface LineListProps {
   lines: Pin[];
   origin: Point;
   now: number;
+  sort: ListSort;
+  onSortChange: (sort: ListSort) => void;
   onPress: (line: Pin) => void;
 }
 
-/** The map's lines, nearest first. It is also the map's equivalent for a screen reader. */
-export function LineList({ lines, origin, now, onPress }: Props): ReactElement {
+/** The map's lines, the nearer first among equals. It is also the map's equivalent for a screen reader. */
+export function LineList({
+  lines,
+  origin,
+  now,
+  sort,
+  onSortChange,
+  onPress,
+}: LineListProps): ReactElement {
   const [limit, setLimit] = useState(PAGE);
-  const sorted = useNearestFirst(lines, origin);
+  const sorted = [...useNearestFirst(lines, origin)].sort(comparers[sort]);
   return (
     <View testID="line-list">
+      {lines.length > 1 && (
+        <Segments label="Sort by" options={sorts} value={sort} onChange={onSortChange} />
+      )}
       {sorted.slice(0, limit).map((line) => (
         <LiveLineRow
+          readOnly
           key={line.id}
           line={line}
           now={now}

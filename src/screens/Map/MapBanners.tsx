@@ -4,7 +4,7 @@ import { useOffline } from '../../store/connection';
 import { useAppSelector } from '../../store/hooks';
 import { selectPinsLoadedAt } from '../../store/pins';
 import { selectLocationOff } from '../../store/position';
-import { formatClock } from '../../utils/formatTime';
+import { OfflineBanner } from '../shared/OfflineBanner';
 
 interface Props {
   floating: boolean;
@@ -17,14 +17,7 @@ export function MapBanners({ floating, onEnableLocation }: Props): ReactElement 
   const locationOff = useAppSelector(selectLocationOff);
   return (
     <>
-      {offline && (
-        <Banner
-          floating={floating}
-          icon="cloud-offline-outline"
-          message={loadedAt ? `Offline – data from ${formatClock(loadedAt)}` : 'Offline'}
-          detail={loadedAt ? undefined : 'Lines will appear once you are connected.'}
-        />
-      )}
+      {offline && <OfflineBanner floating={floating} loadedAt={loadedAt} />}
       {locationOff && (
         <Banner
           floating={floating}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Category } from '../../../core/contract/lines';
 import { categoryOptions } from '../../component/line/categories';
 import { makeStyles } from '../../component/theme/makeStyles';
 import { floating as shadow, radius, size, space } from '../../component/theme/tokens';
@@ -10,21 +9,26 @@ import { Icon } from '../../component/ui/Icon';
 import { Text } from '../../component/ui/Text';
 import { Touchable } from '../../component/ui/Touchable';
 import { MapBanners } from './MapBanners';
+import type { MapFilter } from './mapFilter';
 
-const filters: ChipOption<Category | null>[] = [{ value: null, label: 'All' }, ...categoryOptions];
+const filters: ChipOption<MapFilter>[] = [
+  { value: null, label: 'All' },
+  { value: 'saved', label: 'Saved', icon: 'bookmark-outline' },
+  ...categoryOptions,
+];
 
 interface Props {
   floating: boolean;
-  category: Category | null;
-  onCategoryChange: (category: Category | null) => void;
+  filter: MapFilter;
+  onFilterChange: (filter: MapFilter) => void;
   onSearch: () => void;
   onEnableLocation: () => void;
 }
 
 export function MapHeader({
   floating,
-  category,
-  onCategoryChange,
+  filter,
+  onFilterChange,
   onSearch,
   onEnableLocation,
 }: Props): ReactElement {
@@ -44,10 +48,10 @@ export function MapHeader({
       <View style={!floating && styles.gutter}>
         <ChipRow
           wrap={!floating}
-          label="Category"
+          label="Show"
           options={filters}
-          value={category}
-          onChange={onCategoryChange}
+          value={filter}
+          onChange={onFilterChange}
           floating={floating}
         />
       </View>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ERRORS } from '../../../core/contract/errors';
-import type { Category } from '../../../core/contract/lines';
 import type { Place } from '../../../core/contract/places';
 import { isInsideCity } from '../../../core/rules/cityLimit';
 import { MIDTOWN } from '../../../core/rules/geo';
@@ -11,6 +10,10 @@ import { size, space } from '../../component/theme/tokens';
 import { type Action, Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
 import { Text } from '../../component/ui/Text';
+import { useAppSelector } from '../../store/hooks';
+import { selectSaves } from '../../store/saved';
+import { formatCount } from '../../utils/formatCount';
+import type { MapFilter } from './mapFilter';
 import { NearestRestrooms } from './NearestRestrooms';
 import { type Camera, ZOOM } from './useCamera';
 import type { MapLines } from './useMapLines';
@@ -19,7 +22,7 @@ const BE_THE_FIRST = 'Be the first to report a line';
 
 interface Props {
   lines: MapLines;
-  category: Category | null;
+  filter: MapFilter;
   camera: Camera;
   onShowAll: () => void;
   onPlacePress: (place: Place) => void;
@@ -28,7 +31,7 @@ interface Props {
 /** Says why the map shows no lines, or not all of them, and what to do about it. */
 export function MapNotice({
   lines,
-  category,
+  filter,
   camera,
   onShowAll,
   onPlacePress,
@@ -46,9 +49,10 @@ export function MapNotice({
   }
   if (!lines.loaded || lines.inView.length > 0) return null;
 
-  const message = category
-    ? `No ${categories[category].label.toLowerCase()} lines here`
-    : BE_THE_FIRST;
+  const showAll = { label: 'Show all', onPress: onShowAll };
+  if (filter === 'saved')
+    return <NoSavedLines liveElsewhere={lines.all.length} showAll={showAll} />;
+  const message = filter ? `No ${categories[filter].label.toLowerCase()} lines here` : BE_THE_FIRST;
   if (!isInsideCity(camera.origin)) {
     const go = {
       label: 'Go to New York',
@@ -56,14 +60,37 @@ export function MapNotice({
     };
     return <Notice message={message} detail={ERRORS.OUTSIDE_CITY[1]} action={go} />;
   }
-  if (!category) {
+  if (!filter) {
     const add = { label: 'Add one', onPress: () => navigation.navigate('NewLine') };
     return <Notice message={message} detail="No one has reported a wait here." action={add} />;
   }
   return (
-    <Notice message={message} action={{ label: 'Show all', onPress: onShowAll }}>
-      {category === 'restroom' && <NearestRestrooms near={camera.origin} onPress={onPlacePress} />}
+    <Notice message={message} action={showAll}>
+      {filter === 'restroom' && <NearestRestrooms near={camera.origin} onPress={onPlacePress} />}
     </Notice>
+  );
+}
+
+function NoSavedLines({
+  liveElsewhere,
+  showAll,
+}: {
+  liveElsewhere: number;
+  showAll: Action;
+}): ReactElement {
+  const navigation = useNavigation();
+  const hasSaves = useAppSelector(selectSaves).length > 0;
+  if (!hasSaves) return <Notice message="Save lines to see them here" action={showAll} />;
+  if (liveElsewhere === 0) return <Notice message="No saved line is live now" action={showAll} />;
+  return (
+    <Notice
+      message="No saved lines here"
+      detail={`${formatCount(liveElsewhere, 'saved line')} elsewhere in the city`}
+      action={{
+        label: 'Open Saved',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Saved' }),
+      }}
+    />
   );
 }
 

@@ -1,21 +1,23 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Category, Pin } from '../../../core/contract/lines';
+import type { Pin } from '../../../core/contract/lines';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { size } from '../../component/theme/tokens';
 import { useNow } from '../../store/clock';
 import { useFollowPosition } from '../../store/position';
-import { LineList } from './LineList';
+import { LineList, type ListSort } from './LineList';
 import { LineListSheet, type Listing } from './LineListSheet';
 import { ListPanel } from './ListPanel';
 import { MapButtons } from './MapButtons';
+import { categoryOf, type MapFilter } from './mapFilter';
 import { MapHeader } from './MapHeader';
 import { MapNotice } from './MapNotice';
 import { MapStage } from './MapStage';
 import { SelectionCard } from './SelectionCard';
 import { useCamera, ZOOM } from './useCamera';
 import { useLocateMe } from './useLocateMe';
+import { useMapForecasts } from './useMapForecasts';
 import { useMapLines } from './useMapLines';
 import { useSelection } from './useSelection';
 
@@ -27,25 +29,28 @@ export function MapScreen(): ReactElement {
   const now = useNow();
   useFollowPosition(focused);
 
-  const [category, setCategory] = useState<Category | null>(null);
+  const [filter, setFilter] = useState<MapFilter>(null);
+  const [sort, setSort] = useState<ListSort>('distance');
   const [listing, setListing] = useState<Listing | null>(null);
   const camera = useCamera();
-  const lines = useMapLines(camera.bbox, category, now);
-  const { selection, select, show } = useSelection(camera, () => setCategory(null));
+  const lines = useMapLines(camera.bbox, filter, now);
+  const forecasts = useMapForecasts(camera.bbox, filter);
+  const { selection, select, show } = useSelection(camera, () => setFilter(null));
   const locateMe = useLocateMe((point) => camera.moveTo(point, ZOOM.neighborhood));
   const hasPanel = wide || !camera.hasMap;
 
   const openLine = ({ id }: Pin): void => navigation.navigate('LineDetail', { lineId: id });
-  function filter(chosen: Category | null): void {
-    setCategory(chosen);
+  const list = { origin: camera.origin, now, sort, onSortChange: setSort };
+  function narrow(chosen: MapFilter): void {
+    setFilter(chosen);
     select(null);
   }
 
   const header = (
     <MapHeader
       floating={!hasPanel}
-      category={category}
-      onCategoryChange={filter}
+      filter={filter}
+      onFilterChange={narrow}
       onSearch={() => navigation.navigate('Search', { near: camera.origin })}
       onEnableLocation={locateMe}
     />
@@ -55,17 +60,22 @@ export function MapScreen(): ReactElement {
       lineCount={hasPanel || selection ? 0 : lines.inView.length}
       onList={() => setListing('inView')}
       onLocate={camera.hasMap ? locateMe : undefined}
-      onAdd={() => navigation.navigate('NewLine', { category: category ?? undefined })}
+      onAdd={() => navigation.navigate('NewLine', { category: categoryOf(filter) })}
     />
   );
   const card = selection ? (
-    <SelectionCard selection={selection} now={now} onClose={() => select(null)} />
+    <SelectionCard
+      selection={selection}
+      forecasts={forecasts}
+      now={now}
+      onClose={() => select(null)}
+    />
   ) : (
     <MapNotice
       lines={lines}
-      category={category}
+      filter={filter}
       camera={camera}
-      onShowAll={() => filter(null)}
+      onShowAll={() => narrow(null)}
       onPlacePress={(place) => show({ place })}
     />
   );
@@ -87,8 +97,7 @@ export function MapScreen(): ReactElement {
         >
           <LineList
             lines={lines.inView}
-            origin={camera.origin}
-            now={now}
+            {...list}
             onPress={camera.hasMap ? ({ id }) => select({ kind: 'line', id }) : openLine}
           />
         </ListPanel>
@@ -97,6 +106,7 @@ export function MapScreen(): ReactElement {
         <MapStage
           camera={camera}
           lines={lines.all}
+          forecasts={forecasts}
           now={now}
           selection={selection}
           onSelect={select}
@@ -114,8 +124,8 @@ export function MapScreen(): ReactElement {
         <LineListSheet
           listing={listing}
           lines={lines}
-          origin={camera.origin}
-          now={now}
+          forecasts={forecasts}
+          {...list}
           onPress={openLine}
           onClose={() => setListing(null)}
         />

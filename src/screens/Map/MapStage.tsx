@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { CityEvent } from '../../../core/contract/events';
 import type { Pin } from '../../../core/contract/lines';
 import { MIDTOWN } from '../../../core/rules/geo';
 import { MapCanvas } from '../../component/map/MapCanvas';
@@ -14,6 +15,7 @@ import type { Selection } from './useSelection';
 interface Props {
   camera: Camera;
   lines: Pin[];
+  forecasts: CityEvent[];
   now: number;
   selection: Selection | null;
   onSelect: (selection: Selection | null) => void;
@@ -39,6 +41,7 @@ function markOf(
 /** The map, with a header floating over its top and a dock over its bottom. */
 export function MapStage({
   camera,
+  forecasts,
   selection,
   onSelect,
   header,
@@ -52,6 +55,10 @@ export function MapStage({
   const [bottom, setBottom] = useState(0);
   const isCovered = header !== null;
   const insets = useMemo(() => (isCovered ? { top, bottom } : undefined), [isCovered, top, bottom]);
+  const dashed = useMemo(
+    () => forecasts.map(({ id, title, place: { lat, lon } }) => ({ id, title, lat, lon })),
+    [forecasts],
+  );
   return (
     <View style={styles.stage}>
       <View
@@ -77,7 +84,8 @@ export function MapStage({
         {...markOf(selection, canvas.lines)}
         onViewportChange={camera.onViewportChange}
         onUnavailable={camera.onUnavailable}
-        onPinPress={({ id }) => onSelect({ kind: 'line', id })}
+        forecasts={dashed}
+        onPinPress={onSelect}
         onMapPress={() => onSelect(null)}
         onMapLongPress={(point) => onSelect({ kind: 'point', point })}
         {...canvas}

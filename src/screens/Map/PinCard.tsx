@@ -4,6 +4,8 @@ import { agePin } from '../../../core/rules/pinAge';
 import { LineCard } from '../../component/line/LineCard';
 import { useAppSelector } from '../../store/hooks';
 import { selectPinsById } from '../../store/pins';
+import { selectSavesById } from '../../store/saved';
+import { SaveButton } from '../shared/SaveButton';
 import { useDistanceTo } from '../shared/useDistanceTo';
 
 interface Props {
@@ -15,7 +17,9 @@ interface Props {
 export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
   const navigation = useNavigation();
   const distanceTo = useDistanceTo();
-  const pin = useAppSelector((state) => selectPinsById(state)[lineId]);
+  const pin = useAppSelector(
+    (state) => selectPinsById(state)[lineId] ?? selectSavesById(state)[lineId]?.line,
+  );
   useEffect(() => {
     if (!pin) onClose();
   }, [pin, onClose]);
@@ -25,6 +29,9 @@ export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
       line={agePin(pin, now)}
       now={now}
       distanceMeters={distanceTo(pin)}
+      trailing={
+        <SaveButton variant="icon" target={{ targetType: 'line', targetId: lineId, line: pin }} />
+      }
       onDetails={() => navigation.navigate('LineDetail', { lineId })}
       onReport={() => navigation.navigate('ReportWait', { lineId })}
     />

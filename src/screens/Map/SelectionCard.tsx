@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import type { CityEvent } from '../../../core/contract/events';
+import { EventCard } from '../shared/EventCard';
 import { PinCard } from './PinCard';
 import { PlaceCard } from './PlaceCard';
 import { PointCard } from './PointCard';
@@ -6,17 +8,39 @@ import type { Selection } from './useSelection';
 
 interface Props {
   selection: Selection;
+  forecasts: CityEvent[];
   now: number;
   onClose: () => void;
 }
 
-export function SelectionCard({ selection, ...card }: Props): ReactElement {
+export function SelectionCard({ selection, forecasts, ...card }: Props): ReactElement {
   switch (selection.kind) {
     case 'line':
       return <PinCard lineId={selection.id} {...card} />;
+    case 'forecast':
+      return (
+        <ForecastCard
+          event={forecasts.find(({ id }) => id === selection.id)}
+          onClose={card.onClose}
+        />
+      );
     case 'place':
       return <PlaceCard place={selection.place} {...card} />;
     case 'point':
       return <PointCard point={selection.point} onClose={card.onClose} />;
   }
+}
+
+/** It closes when its event ends or leaves the map. */
+function ForecastCard({
+  event,
+  onClose,
+}: {
+  event?: CityEvent;
+  onClose: () => void;
+}): ReactElement | null {
+  useEffect(() => {
+    if (!event) onClose();
+  }, [event, onClose]);
+  return event ? <EventCard event={event} /> : null;
 }

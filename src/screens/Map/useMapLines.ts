@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
-import type { Category, Pin } from '../../../core/contract/lines';
+import type { Pin } from '../../../core/contract/lines';
 import { type Bbox, bboxContains } from '../../../core/rules/geo';
 import { isLive } from '../../../core/rules/lineStatus';
 import { agePin } from '../../../core/rules/pinAge';
@@ -9,9 +9,11 @@ import { type ApiRefusal, toRefusal } from '../../api/refusal';
 import { watchBox } from '../../api/socket';
 import { useAppSelector } from '../../store/hooks';
 import { selectPinsById } from '../../store/pins';
+import { selectSaves } from '../../store/saved';
 import { useRefetchAt } from '../../store/useRefetchAt';
+import { nextExpiry } from '../../utils/nextExpiry';
+import { categoryOf, type MapFilter } from './mapFilter';
 
-/** Among hundreds of pins one expires every few seconds, so their refetches are grouped. */
 const EXPIRY_STEP_MS = 10_000;
 
 export interface MapLines {
@@ -25,36 +27,32 @@ export interface MapLines {
   refetch: () => void;
 }
 
-function nextExpiry(pins: Pin[]): string | null {
-  const times = pins.flatMap(({ validUntil }) => (validUntil ? [Date.parse(validUntil)] : []));
-  if (times.length === 0) return null;
-  return new Date(Math.ceil(Math.min(...times) / EXPIRY_STEP_MS) * EXPIRY_STEP_MS).toISOString();
-}
-
 /** The map's pins: fetched for the box, changed by the socket and aged to `now`. */
-export function useMapLines(bbox: Bbox | null, category: Category | null, now: number): MapLines {
-  const { currentData, error, refetch } = useGetPinsQuery(
-    bbox ? { bbox, category: category ?? undefined } : skipToken,
-  );
+export function useMapLines(bbox: Bbox | null, filter: MapFilter, now: number): MapLines {
+  const category = categoryOf(filter);
+  const { currentData, error, refetch } = useGetPinsQuery(bbox ? { bbox, category } : skipToken);
   useEffect(() => {
     if (bbox) watchBox(bbox);
   }, [bbox]);
 
   const byId = useAppSelector(selectPinsById);
+  // Saves carry their own pins, so they all show even where the box holds too many lines.
+  const saves = useAppSelector((state) => (filter === 'saved' ? selectSaves(state) : null));
   const { all, inView } = useMemo(() => {
-    const live = Object.values(byId)
+    const pins = saves?.flatMap(({ line }) => line ?? []) ?? Object.values(byId);
+    const live = pins
       .filter((pin) => !category || pin.category === category)
       .map((pin) => agePin(pin, now))
       .filter(({ status }) => isLive(status));
     return { all: live, inView: live.filter((pin) => bbox && bboxContains(bbox, pin)) };
-  }, [byId, bbox, category, now]);
-  useRefetchAt(nextExpiry(inView), refetch);
+  }, [byId, saves, bbox, category, now]);
+  useRefetchAt(nextExpiry(inView, EXPIRY_STEP_MS), refetch);
 
   return {
     all,
     inView,
     loaded: currentData !== undefined && !error,
-    truncated: currentData?.truncated ?? false,
+    truncated: !saves && currentData?.truncated === true,
     refusal: error ? toRefusal(error) : null,
     refetch,
   };

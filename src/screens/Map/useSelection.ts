@@ -1,4 +1,4 @@
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { type RouteProp, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import type { Pin } from '../../../core/contract/lines';
@@ -6,13 +6,15 @@ import type { Place } from '../../../core/contract/places';
 import type { Point } from '../../../core/rules/geo';
 import { pinReceived } from '../../api/signals';
 import { useAppDispatch } from '../../store/hooks';
+import type { MapTarget } from '../../types/map';
 import type { TabParams } from '../../types/navigation';
+import { takeBackButton } from '../../utils/platform/backButton';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import { type Camera, ZOOM } from './useCamera';
 
 /** What the bottom card is about. */
 export type Selection =
-  { kind: 'line'; id: string } | { kind: 'place'; place: Place } | { kind: 'point'; point: Point };
+  MapTarget | { kind: 'place'; place: Place } | { kind: 'point'; point: Point };
 
 interface SelectionControls {
   selection: Selection | null;
@@ -42,6 +44,9 @@ export function useSelection(camera: Camera, onArrival: () => void): SelectionCo
     show(sent);
     navigation.setParams({ show: undefined });
   }, [sent, arrive, show, dispatch, navigation]);
+
+  const isOpen = useIsFocused() && selection !== null;
+  useEffect(() => (isOpen ? takeBackButton(() => select(null)) : undefined), [isOpen]);
 
   return { selection, select, show };
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { ShownDestination } from '../../../core/contract/targets';
 import { ActionButton } from '../../component/ui/ActionButton';
 import { IconButton } from '../../component/ui/IconButton';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSavesById } from '../../store/saved';
+import { useAppDispatch } from '../../store/hooks';
+import { useIsSaved } from '../../store/saved';
 import { toggleSave } from './saveActions';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 
 export function SaveButton({ target, variant }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const isSaved = useAppSelector((state) => target.targetId in selectSavesById(state));
+  const isSaved = useIsSaved(target.targetId);
   const icon = isSaved ? 'bookmark' : 'bookmark-outline';
   const toggle = (): void => void dispatch(toggleSave(target));
   if (variant === 'action') {

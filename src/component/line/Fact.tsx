@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, typography } from '../theme/tokens';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface Props {
+  icon: IconName;
+  /** Nothing is drawn without one. */
+  text: string | null;
+  numberOfLines?: number;
+}
+
+/** One more line of a row, led by a small icon. */
+export function Fact({ icon, text, numberOfLines = 1 }: Props): ReactElement | null {
+  if (!text) return null;
+  return (
+    <View style={styles.fact}>
+      <View style={styles.mark}>
+        <Icon name={icon} size={14} color="muted" />
+      </View>
+      <Text variant="meta" color="muted" numberOfLines={numberOfLines} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', gap: space.xs },
+  mark: { height: typography.meta.lineHeight, justifyContent: 'center' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import type { CityEvent } from '../../../core/contract/events';
+import type { Bbox } from '../../../core/rules/geo';
+import { useAppSelector } from '../../store/hooks';
+import { selectSavesById } from '../../store/saved';
+import { useLiveForecasts } from '../../store/useLiveForecasts';
+import type { MapFilter } from './mapFilter';
+
+/** The events drawn as dashed pins. They have no category, so a category's chip hides them. */
+export function useMapForecasts(bbox: Bbox | null, filter: MapFilter): CityEvent[] {
+  const events = useLiveForecasts(bbox);
+  const saves = useAppSelector(selectSavesById);
+  return useMemo(
+    () => events.filter(({ id }) => filter === null || (filter === 'saved' && id in saves)),
+    [events, filter, saves],
+  );
+}

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { UsualHour } from '../../../core/contract/forecast';
+import type { SavedItem } from '../../../core/contract/saved';
+import { agePin } from '../../../core/rules/pinAge';
+import { EventRow } from '../../component/event/EventRow';
+import { LineRow } from '../../component/line/LineRow';
+import { UsualRow } from '../../component/line/UsualRow';
+import { makeStyles } from '../../component/theme/makeStyles';
+import { size, space } from '../../component/theme/tokens';
+import { Button } from '../../component/ui/Button';
+import { Icon } from '../../component/ui/Icon';
+import { IconButton } from '../../component/ui/IconButton';
+import { ListRow } from '../../component/ui/ListRow';
+import { useAppSelector } from '../../store/hooks';
+import { selectSavesById } from '../../store/saved';
+import { SaveButton } from '../shared/SaveButton';
+import { useDistanceTo } from '../shared/useDistanceTo';
+import { SaveFacts, spokenFacts } from './SaveFacts';
+
+interface Props {
+  targetId: string;
+  now: number;
+  /** Given on a board for another time, where null is a line with no usual wait then. */
+  usual?: UsualHour | null;
+  last: boolean;
+  onOptions: (targetId: string) => void;
+}
+
+/** Reads its own save, so that news of one line renders one row. */
+export const SavedRow = memo(function SavedRow({
+  targetId,
+  last,
+  ...props
+}: Props): ReactElement | null {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const item = useAppSelector((state) => selectSavesById(state)[targetId]);
+  if (!item) return null;
+  return (
+    <View testID={`saved-${targetId}`} style={!last && styles.ruled}>
+      <Summary item={item} {...props} />
+      {item.awaitsReview && props.usual === undefined && (
+        <Button
+          variant="link"
+          icon="thumbs-up-outline"
+          label="Was it worth it?"
+          style={styles.question}
+          onPress={() => navigation.navigate('Review', { lineId: targetId })}
+        />
+      )}
+    </View>
+  );
+});
+
+type SummaryProps = Omit<Props, 'targetId' | 'last'> & { item: SavedItem };
+
+function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const distanceTo = useDistanceTo();
+  const { line, event, targetId } = item;
+  const title = (line ?? event)?.title;
+
+  const shared = {
+    last: true,
+    trailing: (
+      <View style={styles.controls}>
+        {!!title && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            color="muted"
+            label={`Options for ${title}`}
+            style={styles.options}
+            onPress={() => onOptions(targetId)}
+          />
+        )}
+        <SaveButton target={item} variant="icon" />
+      </View>
+    ),
+  };
+  const extra = <SaveFacts item={item} />;
+  if (event) {
+    const open = (): void => navigation.navigate('EventDetail', { eventId: targetId });
+    return (
+      <EventRow
+        event={event}
+        now={now}
+        distanceMeters={distanceTo(event.place)}
+        extra={extra}
+        onPress={open}
+        {...shared}
+      />
+    );
+  }
+  if (!line) {
+    const mark = (
+      <View style={styles.gone}>
+        <Icon name="remove-circle-outline" size={28} color="muted" />
+      </View>
+    );
+    return (
+      <ListRow
+        title="No longer available"
+        detail={`This ${item.targetType} was removed`}
+        leading={mark}
+        {...shared}
+      >
+        {extra}
+      </ListRow>
+    );
+  }
+  const row = {
+    ...shared,
+    extra,
+    spokenExtra: spokenFacts(item),
+    distanceMeters: distanceTo(line),
+    onPress: () => navigation.navigate('LineDetail', { lineId: targetId }),
+  };
+  if (usual !== undefined) return <UsualRow line={line} usual={usual} {...row} />;
+  return <LineRow line={agePin(line, now)} now={now} hideCategory {...row} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  // The glyphs, not their targets, line up with the gutter.
+  controls: { flexDirection: 'row', marginRight: -space.md, marginLeft: -space.sm },
+  options: { width: 44, marginRight: -space.xs },
+  question: { alignSelf: 'flex-start', marginLeft: size.target + space.md, marginTop: -space.lg },
+  gone: { width: size.target, alignItems: 'center' },
+}));

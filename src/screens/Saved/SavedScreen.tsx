@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { Screen } from '../../component/ui/Screen';
+import { SignBand } from '../../component/ui/SignBand';
+import { useNow } from '../../store/clock';
+import { useFollowPosition } from '../../store/position';
+import { useUser } from '../../store/session';
+import { BoardHeader } from './BoardHeader';
+import { BoardList } from './BoardList';
+import { BoardPlaceholder, NothingSaved } from './BoardPlaceholder';
+import { PlanSheet } from './PlanSheet';
+import { SaveOptions } from './SaveOptions';
+import { SortSheet } from './SortSheet';
+import { useBoard } from './useBoard';
+
+export function SavedScreen(): ReactElement {
+  const user = useUser();
+  if (user) return <SavedBoard key={user.id} />;
+  return (
+    <Screen inTabs header={<SignBand title="Saved" />}>
+      <NothingSaved isGuest />
+    </Screen>
+  );
+}
+
+function SavedBoard(): ReactElement {
+  useFollowPosition(useIsFocused());
+  const now = useNow();
+  const board = useBoard(now);
+  const [sheet, setSheet] = useState<'sort' | 'plan' | null>(null);
+  const [optionsFor, setOptionsFor] = useState<string | null>(null);
+
+  const closeSheet = (): void => setSheet(null);
+  const choose: typeof board.changeView = (change) => {
+    board.changeView(change);
+    closeSheet();
+  };
+
+  return (
+    <Screen
+      inTabs
+      scroll={false}
+      header={<BoardHeader board={board} onPlan={() => setSheet('plan')} />}
+    >
+      {board.isLoaded && board.sections.length > 0 ? (
+        <BoardList
+          board={board}
+          now={now}
+          onSort={() => setSheet('sort')}
+          onOptions={setOptionsFor}
+        />
+      ) : (
+        <BoardPlaceholder board={board} />
+      )}
+      {sheet === 'sort' && (
+        <SortSheet
+          value={board.view.sort}
+          onChange={(sort) => choose({ sort })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'plan' && (
+        <PlanSheet
+          value={board.view.plan}
+          now={now}
+          onChange={(plan) => choose({ plan })}
+          onClose={closeSheet}
+        />
+      )}
+      {!!optionsFor && <SaveOptions targetId={optionsFor} onClose={() => setOptionsFor(null)} />}
+    </Screen>
+  );
+}

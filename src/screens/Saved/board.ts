@@ -1,0 +1,136 @@
+import type { UsualHour } from '../../../core/contract/forecast';
+import { CATEGORIES, type Category } from '../../../core/contract/lines';
+import type { SavedItem } from '../../../core/contract/saved';
+import type { Point } from '../../../core/rules/geo';
+import { agePin } from '../../../core/rules/pinAge';
+import { ageEvent } from '../../utils/eventTime';
+import { formatFacts } from '../../utils/formatFacts';
+import { compareByVerdict } from '../../utils/formatVerdict';
+import { compareByWait } from '../../utils/sortLines';
+
+export type Sort = 'wait' | 'distance' | 'verdict' | 'saved';
+export type Filter = 'all' | 'line' | 'event' | Category;
+
+const LIVE_SECTIONS = ['live', 'upcoming', 'quiet', 'ended'] as const;
+export type SectionKey = (typeof LIVE_SECTIONS)[number] | 'usual' | 'unknown';
+
+export interface Section {
+  key: SectionKey;
+  /** Target ids, top to bottom. */
+  data: string[];
+}
+
+export type UsualByLine = ReadonlyMap<string, UsualHour | null>;
+type Compare = (a: SavedItem, b: SavedItem) => number;
+
+export function ageSave(item: SavedItem, now: number): SavedItem {
+  const line = item.line && agePin(item.line, now);
+  const event = item.event && ageEvent(item.event, now);
+  return line === item.line && event === item.event ? item : { ...item, line, event };
+}
+
+function sectionOf({ line, event }: SavedItem): SectionKey {
+  if (line?.status === 'active' || event?.status === 'live') return 'live';
+  if (line?.status === 'stale') return 'quiet';
+  return event?.status === 'upcoming' ? 'upcoming' : 'ended';
+}
+
+function passes({ targetType, line }: SavedItem, filter: Filter): boolean {
+  return filter === 'all' || filter === targetType || filter === line?.category;
+}
+
+/** Only the filters that would narrow these saves, and none at all if there is nothing to narrow. */
+export function usefulFilters(items: SavedItem[]): Filter[] {
+  const narrowing = (['line', 'event', ...CATEGORIES] as const).filter(
+    (filter) =>
+      items.some((item) => passes(item, filter)) && !items.every((item) => passes(item, filter)),
+  );
+  return narrowing.length > 0 ? ['all', ...narrowing] : [];
+}
+
+const plain = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\p{M}'’]/gu, '')
+    .toLowerCase();
+
+/** Every word of the search must be in the title, the place's name or the note. */
+export function narrow(items: SavedItem[], filter: Filter, search: string): SavedItem[] {
+  const words = plain(search).match(/\S+/g) ?? [];
+  return items.filter((item) => {
+    if (!passes(item, filter)) return false;
+    if (words.length === 0) return true;
+    const { line, event, note } = item;
+    const text = plain(
+      [line?.title, line?.placeName, event?.title, event?.place.name, note].join(' '),
+    );
+    return words.every((word) => text.includes(word));
+  });
+}
+
+const latestSavedFirst: Compare = (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt);
+const goneLast: Compare = (a, b) => Number(!(a.line ?? a.event)) - Number(!(b.line ?? b.event));
+
+/** Lines go by `compare` and come before events, which go soonest first. */
+function linesFirst(compare: typeof compareByWait): Compare {
+  return (a, b) => {
+    if (a.line && b.line) return compare(a.line, b.line);
+    if (a.event && b.event) return Date.parse(a.event.startAt) - Date.parse(b.event.startAt);
+    return Number(!a.line) - Number(!b.line);
+  };
+}
+
+function comparerFor(sort: Sort, distanceTo: (point: Point) => number | null): Compare {
+  if (sort === 'wait') return linesFirst(compareByWait);
+  if (sort === 'verdict') return linesFirst(compareByVerdict);
+  if (sort === 'saved') return latestSavedFirst;
+  const meters = ({ line, event }: SavedItem): number => {
+    const point = line ?? event?.place;
+    return (point && distanceTo(point)) ?? 0;
+  };
+  return (a, b) => meters(a) - meters(b);
+}
+
+const idsOf = (items: SavedItem[]): string[] => items.map(({ targetId }) => targetId);
+export const withRows = (sections: Section[]): Section[] =>
+  sections.filter(({ data }) => data.length > 0);
+
+/** The live board, from saves already aged. */
+export function arrange(
+  items: SavedItem[],
+  sort: Sort,
+  distanceTo: (point: Point) => number | null,
+): Section[] {
+  const compare = comparerFor(sort, distanceTo);
+  const sorted = [...items].sort(
+    (a, b) => goneLast(a, b) || compare(a, b) || latestSavedFirst(a, b),
+  );
+  return withRows(
+    LIVE_SECTIONS.map((key) => ({
+      key,
+      data: idsOf(sorted.filter((item) => sectionOf(item) === key)),
+    })),
+  );
+}
+
+/** The board for another day and hour, in the order that the server ranked it. */
+export function arrangeByUsual(items: SavedItem[], usual: UsualByLine): Section[] {
+  const shown = new Set(idsOf(items.filter(({ line }) => line)));
+  const ranked = [...usual.keys()].filter((id) => shown.has(id));
+  return withRows([
+    { key: 'usual', data: ranked.filter((id) => usual.get(id)) },
+    { key: 'unknown', data: ranked.filter((id) => !usual.get(id)) },
+  ]);
+}
+
+/** "2 live now · shortest 10 min". A rough estimate is too old to be called the shortest. */
+export function summarize(items: SavedItem[]): string | undefined {
+  if (items.length === 0) return undefined;
+  const live = items.filter((item) => sectionOf(item) === 'live');
+  if (live.length === 0) return 'Nothing live right now';
+  const waits = live.flatMap(({ line }) => (line && !line.rough ? (line.estimateMin ?? []) : []));
+  return formatFacts(
+    `${live.length.toLocaleString('en-US')} live now`,
+    waits.length > 0 && `${live.length > 1 ? 'shortest ' : ''}${Math.min(...waits)} min`,
+  );
+}

@@ -1,0 +1,106 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, useState } from 'react';
+import { type ApiRefusal, toRefusal } from '../../api/refusal';
+import { useGetSavedUsualQuery } from '../../api/saved';
+import { useAppSelector } from '../../store/hooks';
+import { usePosition } from '../../store/position';
+import { selectSaves, selectSavesLoadedAt } from '../../store/saved';
+import { useDistanceTo } from '../shared/useDistanceTo';
+import {
+  ageSave,
+  arrange,
+  arrangeByUsual,
+  type Filter,
+  narrow,
+  type Section,
+  type Sort,
+  summarize,
+  usefulFilters,
+  type UsualByLine,
+} from './board';
+import { type Plan, planTime } from './plan';
+import { type Refresh, useRefresh } from './useRefresh';
+import { useSteadySections } from './useSteadySections';
+
+/** How the user has chosen to look at their saves. */
+export interface BoardView {
+  sort: Sort;
+  filter: Filter;
+  /** Null while the search box is closed. */
+  search: string | null;
+  /** Null for the live board. */
+  plan: Plan | null;
+}
+
+export interface Board extends Refresh {
+  view: BoardView;
+  changeView: (change: Partial<BoardView>) => void;
+  filters: Filter[];
+  summary: string | undefined;
+  hasSaves: boolean;
+  sections: Section[];
+  isOutOfOrder: boolean;
+  usual: UsualByLine | undefined;
+  /** There is something to show, if only that nothing is saved. */
+  isLoaded: boolean;
+  refusal: ApiRefusal | null;
+}
+
+export function useBoard(now: number): Board {
+  const refreshing = useRefresh();
+  const [chosen, setChosen] = useState<BoardView>({
+    sort: 'wait',
+    filter: 'all',
+    search: null,
+    plan: null,
+  });
+  const saves = useAppSelector(selectSaves);
+  const hasLoaded = useAppSelector(selectSavesLoadedAt) !== null;
+  const distanceTo = useDistanceTo();
+  const isLocated = usePosition() !== null;
+
+  const { sort, search, plan } = chosen;
+  const filters = useMemo(
+    () => usefulFilters(plan === null ? saves : saves.filter(({ line }) => line)),
+    [saves, plan],
+  );
+  // The last save of a category takes its chip with it.
+  const filter = filters.includes(chosen.filter) ? chosen.filter : 'all';
+
+  const ranking = useGetSavedUsualQuery(plan === null ? skipToken : planTime(plan));
+  const usual = useMemo(
+    () =>
+      ranking.currentData &&
+      new Map(ranking.currentData.items.map((item) => [item.lineId, item.usual])),
+    [ranking.currentData],
+  );
+
+  const aged = useMemo(() => saves.map((item) => ageSave(item, now)), [saves, now]);
+  const wanted = useMemo(() => {
+    const shown = narrow(aged, filter, search ?? '');
+    return usual ? arrangeByUsual(shown, usual) : arrange(shown, sort, distanceTo);
+  }, [aged, filter, search, usual, sort, distanceTo]);
+  const occasion = JSON.stringify([
+    chosen,
+    !!usual,
+    sort === 'distance' && isLocated,
+    refreshing.round,
+  ]);
+
+  return {
+    ...refreshing,
+    ...useSteadySections(wanted, occasion),
+    view: { ...chosen, filter },
+    changeView: (change) => setChosen({ ...chosen, ...change }),
+    filters,
+    summary: summarize(aged),
+    hasSaves: saves.length > 0,
+    usual,
+    isLoaded: plan === null ? hasLoaded || saves.length > 0 : usual !== undefined,
+    ...(plan !== null &&
+      ranking.error && {
+        refusal: toRefusal(ranking.error),
+        refresh: async () => void (await ranking.refetch()),
+      }),
+  };
+}

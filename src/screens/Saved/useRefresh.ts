@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useReducer, useRef, useState } from 'react';
+import { MINUTE } from '../../../core/time/durations';
+import { type ApiRefusal, toRefusal } from '../../api/refusal';
+import { useGetSavedQuery } from '../../api/saved';
+import { useAppSelector } from '../../store/hooks';
+import { selectSaves } from '../../store/saved';
+import { useRefetchAt } from '../../store/useRefetchAt';
+import { useForeground } from '../../utils/foreground';
+import { nextExpiry } from '../../utils/nextExpiry';
+import { useLatestCallback } from '../../utils/useLatestCallback';
+
+export interface Refresh {
+  /** Rises each time the rows may take a new order. */
+  round: number;
+  refusal: ApiRefusal | null;
+  isPulling: boolean;
+  /** Sorts what is known at once, and again when the server has answered. */
+  refresh: () => Promise<void>;
+  pull: () => void;
+  /** A thumb is on the list, so an answer that is still to come must not move it. */
+  holdStill: () => void;
+}
+
+/** Refreshes the board each time it comes into view, and as its waits expire. */
+export function useRefresh(): Refresh {
+  const { error, refetch } = useGetSavedQuery();
+  const [round, nextRound] = useReducer((count: number) => count + 1, 0);
+  const [isPulling, setIsPulling] = useState(false);
+  const isTouched = useRef(false);
+
+  const refresh = useLatestCallback(async () => {
+    isTouched.current = false;
+    nextRound();
+    await refetch();
+    if (!isTouched.current) nextRound();
+  });
+
+  const [focused, foreground] = [useIsFocused(), useForeground()];
+  const inView = focused && foreground;
+  useEffect(() => {
+    if (inView) void refresh();
+  }, [inView, refresh]);
+
+  const lines = useAppSelector(selectSaves).flatMap(({ line }) => line ?? []);
+  useRefetchAt(inView ? nextExpiry(lines, MINUTE) : null, refetch);
+
+  return {
+    round,
+    refusal: error ? toRefusal(error) : null,
+    isPulling,
+    refresh,
+    pull() {
+      setIsPulling(true);
+      void refresh().then(() => setIsPulling(false));
+    },
+    holdStill() {
+      isTouched.current = true;
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import type { Pin } from '../../core/contract/lines';
+
+/** A stale line shows no number, so it has none to be ranked by. */
+const shownWait = ({ status, estimateMin }: Pin): number =>
+  (status === 'active' ? estimateMin : null) ?? Number.MAX_SAFE_INTEGER;
+
+/** Shortest first, then the lines that show no wait, the most recently reported first. */
+export function compareByWait(a: Pin, b: Pin): number {
+  const gap = shownWait(a) - shownWait(b);
+  if (gap !== 0 || shownWait(a) !== Number.MAX_SAFE_INTEGER) return gap;
+  return Date.parse(b.lastReportAt) - Date.parse(a.lastReportAt);
+}
