@@ -1,3 +1,5 @@
+import { foldText } from './text';
+
 export const DUPLICATE_RADIUS_M = 50;
 
 const FILLER = new Set(['line', 'queue', 'wait', 'the', 'for', 'at', 'a', 'of']);
@@ -13,10 +15,7 @@ export function areSimilarTitles(first: string, second: string): boolean {
 }
 
 function keyWords(title: string): string[] {
-  const folded = title
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '');
+  const folded = foldText(title);
   const words = (folded.match(/[\p{L}\p{N}]+/gu) ?? [folded]).map((word) =>
     word.replace(/(..)s$/, '$1'),
   );

@@ -15,3 +15,11 @@ export function textLength(text: string): number {
 export function isReadable(text: string): boolean {
   return VISIBLE.test(text) && !UNSTORABLE.test(text);
 }
+
+/** Without case, accents or apostrophes: the form in which text is compared. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\p{M}'’]/gu, '');
+}

@@ -7,6 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { RootStackParams } from '../../types/navigation';
 import { BlockedScreen } from '../Blocked/BlockedScreen';
 import { ChatScreen } from '../Chat/ChatScreen';
+import { InboxScreen } from '../Inbox/InboxScreen';
 import { LineDetailScreen } from '../LineDetail/LineDetailScreen';
 import { ModerationScreen } from '../Moderation/ModerationScreen';
 import { MyReviewsScreen } from '../MyReviews/MyReviewsScreen';
@@ -48,6 +49,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Moderation" component={ModerationScreen} />
       <Stack.Screen name="Blocked" component={BlockedScreen} />
       <Stack.Screen name="NewLine" component={NewLineScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="ReportWait" component={ReportWaitScreen} options={asSheet} />
       <Stack.Screen
         name="SignIn"

@@ -10,6 +10,7 @@ import { Icon, type IconName } from '../../component/ui/Icon';
 import type { TabParams } from '../../types/navigation';
 import { MapScreen } from '../Map/MapScreen';
 import { ProfileScreen } from '../Profile/ProfileScreen';
+import { SavedScreen } from '../Saved/SavedScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -36,6 +37,11 @@ export function Tabs(): ReactElement {
       }}
     >
       <Tab.Screen name="Map" component={MapScreen} options={tab('Map', 'map', 'map-outline')} />
+      <Tab.Screen
+        name="Saved"
+        component={SavedScreen}
+        options={tab('Saved', 'bookmark', 'bookmark-outline')}
+      />
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}

@@ -5,8 +5,9 @@ const BASE = '/app/';
 
 /** The screens that have an address. Any other keeps the address of the one under it. */
 const screens = {
-  Tabs: { screens: { Map: '', Profile: 'profile' } },
+  Tabs: { screens: { Map: '', Saved: 'saved', Profile: 'profile' } },
   LineDetail: 'line/:lineId',
+  Inbox: 'inbox',
   Chat: 'line/:lineId/chat',
   Moderation: 'moderation',
   Blocked: 'blocked',
