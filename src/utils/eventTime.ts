@@ -1,6 +1,6 @@
 import type { CityEvent } from '../../core/contract/events';
 import { eventStatus } from '../../core/rules/eventStatus';
-import { newYorkDayBounds } from '../../core/time/newYork';
+import { newYorkDay, newYorkDayBounds } from '../../core/time/newYork';
 
 /** The event with its status at `now`. A status never moves back, as `now` may trail the server. */
 export function ageEvent<Event extends CityEvent>(event: Event, now: number): Event {
@@ -14,4 +14,9 @@ export function ageEvent<Event extends CityEvent>(event: Event, now: number): Ev
 export function isOnDay({ startAt, endAt }: CityEvent, day: string): boolean {
   const { start, end } = newYorkDayBounds(day);
   return Date.parse(startAt) < end && Date.parse(endAt) > start;
+}
+
+/** Ending at midnight adds no day. */
+export function spansDays({ startAt, endAt }: CityEvent): boolean {
+  return newYorkDay(Date.parse(startAt)) !== newYorkDay(Date.parse(endAt) - 1);
 }

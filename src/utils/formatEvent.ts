@@ -1,6 +1,7 @@
 import type { CityEvent } from '../../core/contract/events';
-import { inNewYork, newYorkDay } from '../../core/time/newYork';
-import { zoneNote } from './wallTime';
+import { inNewYork } from '../../core/time/newYork';
+import { spansDays } from './eventTime';
+import { withZone } from './wallTime';
 
 export const eventStatusLabels: Record<CityEvent['status'], string> = {
   upcoming: 'Upcoming',
@@ -15,8 +16,7 @@ function formatHour(time: string, withDate: boolean): string {
 }
 
 /** "9 pm – 11:30 pm", with dates if it runs past midnight, and "ET" on a phone in another zone. */
-export function formatEventHours({ startAt, endAt }: CityEvent): string {
-  const spansDays = newYorkDay(Date.parse(startAt)) !== newYorkDay(Date.parse(endAt) - 1);
-  const hours = `${formatHour(startAt, spansDays)} – ${formatHour(endAt, spansDays)}`;
-  return zoneNote(startAt) ? `${hours} ET` : hours;
+export function formatEventHours(event: CityEvent): string {
+  const times = [event.startAt, event.endAt].map((time) => formatHour(time, spansDays(event)));
+  return withZone(times.join(' – '), event.startAt);
 }

@@ -26,3 +26,15 @@ export function zoneNote(time: number | string): string | undefined {
   const date = new Date(time);
   return date.getTimezoneOffset() === newYorkLagMin(date.getTime()) ? undefined : 'New York time';
 }
+
+/** Moves a time by as much as the clocks' faces differ from `from` to `to`. */
+export function shiftWallTime(time: WallTime, from: WallTime, to: WallTime): WallTime {
+  const face = ({ day, clock }: WallTime): moment.Moment => moment.utc(`${day}T${clock}`);
+  const shifted = face(time).add(face(to).diff(face(from)));
+  return { day: shifted.format(DAY_FORMAT), clock: shifted.format(CLOCK_FORMAT) };
+}
+
+/** The same note where space is short: "9 pm ET". */
+export function withZone(text: string, time: number | string): string {
+  return zoneNote(time) ? `${text} ET` : text;
+}

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDeleteItineraryMutation } from '../../api/itineraries';
+import { space } from '../../component/theme/tokens';
+import { EmptyState } from '../../component/ui/EmptyState';
+import { IconButton } from '../../component/ui/IconButton';
+import { Screen } from '../../component/ui/Screen';
+import { SignBand } from '../../component/ui/SignBand';
+import { showToast } from '../../store/toasts';
+import { useItinerary } from '../../store/useItinerary';
+import type { ScreenProps } from '../../types/navigation';
+import { formatDay } from '../../utils/days';
+import { formatCount } from '../../utils/formatCount';
+import { formatFacts } from '../../utils/formatFacts';
+import { ConfirmWrite } from '../shared/ConfirmWrite';
+import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { RefreshNotice } from '../shared/RefreshNotice';
+import { NoStops } from './NoStops';
+import { RenameSheet } from './RenameSheet';
+import { StopList } from './StopList';
+
+export function ItineraryDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ItineraryDetail'>): ReactElement {
+  const { itineraryId } = route.params;
+  const { itinerary, saved, refusal, refetch, now } = useItinerary(itineraryId);
+  const [deleteItinerary] = useDeleteItineraryMutation();
+  const [open, setOpen] = useState<'rename' | 'delete' | null>(null);
+  const close = (): void => setOpen(null);
+
+  if (!itinerary || !saved) {
+    return (
+      <Screen header={<SignBand title="Itinerary" onBack={navigation.goBack} />}>
+        {refusal?.code === 'UNAUTHENTICATED' ? (
+          <EmptyState
+            message="Sign in to see this itinerary"
+            action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
+          />
+        ) : (
+          <LinePlaceholder
+            noun="itinerary"
+            refusal={refusal}
+            heights={[140, 140, 140]}
+            onRetry={refetch}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  async function remove(): Promise<void> {
+    await deleteItinerary(itineraryId).unwrap();
+    showToast('Itinerary deleted');
+    navigation.goBack();
+  }
+
+  const { name, date, stops } = itinerary;
+  const header = (
+    <SignBand
+      title={name}
+      subtitle={formatFacts(formatDay(date, 'ddd, MMM D'), formatCount(stops.length, 'stop'))}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          <IconButton
+            icon="create-outline"
+            label="Rename or change date"
+            color="onSign"
+            onPress={() => setOpen('rename')}
+          />
+          <IconButton
+            icon="trash-outline"
+            label="Delete itinerary"
+            color="onSign"
+            onPress={() => setOpen('delete')}
+          />
+        </>
+      }
+    />
+  );
+  return (
+    <Screen testID="itinerary" scroll={false} header={header}>
+      <View style={styles.notice}>
+        <RefreshNotice refusal={refusal} onRetry={refetch} />
+      </View>
+      {stops.length > 0 ? <StopList itinerary={itinerary} saved={saved} now={now} /> : <NoStops />}
+      {open === 'rename' && <RenameSheet itinerary={saved} onClose={close} />}
+      {open === 'delete' && (
+        <ConfirmWrite
+          title="Delete this itinerary?"
+          message="Its stops, times and check-ins are removed for good."
+          confirmLabel="Delete"
+          action={remove}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: space.lg, paddingTop: space.xs } });

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Stop } from '../../../core/contract/itineraries';
+import { canCheckIn } from '../../../core/rules/checkIn';
+import { Grip } from '../../component/itinerary/Grip';
+import { space } from '../../component/theme/tokens';
+import { Button } from '../../component/ui/Button';
+import { Card } from '../../component/ui/Card';
+import { Icon } from '../../component/ui/Icon';
+import { IconButton } from '../../component/ui/IconButton';
+import { Text } from '../../component/ui/Text';
+import { formatClock } from '../../utils/formatTime';
+import { withZone } from '../../utils/wallTime';
+import { StopSummary } from './StopSummary';
+import { titleOf, warningOf } from './stopWords';
+
+interface Props {
+  stop: Stop;
+  /** The itinerary's. */
+  date: string;
+  now: number;
+  lifted: boolean;
+  onGrab: () => void;
+  onPlan: () => void;
+  onCheckIn: (checkedIn: boolean) => void;
+  /** Given once the server has the check-in that allows a review. */
+  onReview?: () => void;
+  onMore: () => void;
+}
+
+export function StopCard({ stop, date, now, lifted, ...on }: Props): ReactElement {
+  const { plannedAt, checkedIn } = stop;
+  const title = titleOf(stop);
+  const warning = warningOf(stop, date);
+  const isAvailable = !!(stop.line ?? stop.event);
+  const time = plannedAt ? withZone(formatClock(plannedAt), plannedAt) : 'Set time';
+  return (
+    <Card rows floating={lifted} testID="stop" style={styles.card}>
+      <StopSummary stop={stop} now={now} trailing={<Grip onGrab={on.onGrab} />} />
+      {!!warning && (
+        <View style={styles.warning}>
+          <Icon name="warning" size={16} color="danger" />
+          <Text variant="label" color="danger">
+            {warning}
+          </Text>
+        </View>
+      )}
+      <View style={styles.footer}>
+        <View style={styles.actions}>
+          {isAvailable && (
+            <Button
+              variant="link"
+              icon="time-outline"
+              label={time}
+              aria-label={`${time} for ${title}`}
+              onPress={on.onPlan}
+            />
+          )}
+          {isAvailable && (checkedIn || canCheckIn(date, now)) && (
+            <Button
+              variant="link"
+              role="checkbox"
+              aria-checked={checkedIn}
+              aria-label={`Check in at ${title}`}
+              icon={checkedIn ? 'checkmark-circle' : 'ellipse-outline'}
+              label={checkedIn ? 'Checked in' : 'Check in'}
+              onPress={() => on.onCheckIn(!checkedIn)}
+            />
+          )}
+          {on.onReview && (
+            <Button
+              variant="link"
+              icon="star-outline"
+              label="Review"
+              aria-label={`Review ${title}`}
+              onPress={on.onReview}
+            />
+          )}
+        </View>
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="muted"
+          label={`Move or remove ${title}`}
+          onPress={on.onMore}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingLeft: space.md, paddingRight: 0 },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  footer: { flexDirection: 'row' },
+  actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import type { Stop } from '../../../core/contract/itineraries';
+import { EventRow } from '../../component/event/EventRow';
+import { LineRow } from '../../component/line/LineRow';
+import { ListRow } from '../../component/ui/ListRow';
+import { useDistanceTo } from '../shared/useDistanceTo';
+import { GONE } from './stopWords';
+
+interface Props {
+  stop: Stop;
+  now: number;
+  trailing: ReactNode;
+}
+
+/** The line or event that a stop is for, as it is now. */
+export function StopSummary({ stop, now, trailing }: Props): ReactElement {
+  const navigation = useNavigation();
+  const distanceTo = useDistanceTo();
+  const { line, event } = stop;
+  const row = { trailing, last: true };
+  if (line) {
+    return (
+      <LineRow
+        line={line}
+        now={now}
+        distanceMeters={distanceTo(line)}
+        onPress={() => navigation.navigate('LineDetail', { lineId: line.id })}
+        {...row}
+      />
+    );
+  }
+  if (event) {
+    return (
+      <EventRow
+        event={event}
+        now={now}
+        distanceMeters={distanceTo(event.place)}
+        onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+        {...row}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="ban-outline"
+      title={GONE}
+      detail={`This ${stop.targetType} was removed`}
+      {...row}
+    />
+  );
+}

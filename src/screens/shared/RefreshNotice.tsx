@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import type { ApiRefusal } from '../../api/refusal';
+import { Banner } from '../../component/ui/Banner';
+import { useOffline } from '../../store/connection';
+
+interface Props {
+  /** Why the last refresh failed. */
+  refusal: ApiRefusal | null;
+  onRetry: () => unknown;
+}
+
+/** Says so when what is on screen may have changed without the app hearing of it. */
+export function RefreshNotice({ refusal, onRetry }: Props): ReactElement | null {
+  const offline = useOffline();
+  if (!offline && !refusal) return null;
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      message={`${offline ? 'Offline' : "Couldn't refresh"} – this may be out of date`}
+      action={{ label: 'Retry', onPress: () => onRetry() }}
+    />
+  );
+}

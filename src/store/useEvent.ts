@@ -1,0 +1,23 @@
+import type { EventDetail } from '../../core/contract/events';
+import { useGetEventQuery } from '../api/events';
+import { type ApiRefusal, toRefusal } from '../api/refusal';
+import { ageEvent } from '../utils/eventTime';
+import { useNow } from './clock';
+
+interface LiveEvent {
+  /** Undefined while loading, and once the event is no longer available. */
+  event: EventDetail | undefined;
+  /** Why the last fetch failed. */
+  refusal: ApiRefusal | null;
+  refetch: () => unknown;
+  now: number;
+}
+
+/** One event, kept current by the socket and by the clock. */
+export function useEvent(eventId: string): LiveEvent {
+  const { currentData, error, refetch } = useGetEventQuery(eventId);
+  const now = useNow();
+  const refusal = error ? toRefusal(error) : null;
+  const event = refusal?.code === 'NOT_FOUND' ? undefined : currentData;
+  return { event: event && ageEvent(event, now), refusal, refetch, now };
+}

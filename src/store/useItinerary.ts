@@ -1,0 +1,53 @@
+import { useEffect, useMemo } from 'react';
+import type { Itinerary, Stop } from '../../core/contract/itineraries';
+import { agePin } from '../../core/rules/pinAge';
+import { useGetItineraryQuery } from '../api/itineraries';
+import { type ApiRefusal, toRefusal } from '../api/refusal';
+import { joinLine } from '../api/socket';
+import { ageEvent } from '../utils/eventTime';
+import { applyEdit } from '../utils/itineraryEdit';
+import { useNow } from './clock';
+import { useAppSelector } from './hooks';
+import { useRefetchAt } from './useRefetchAt';
+
+interface LiveItinerary {
+  /** With the edits still being saved. Undefined while loading, and once it is deleted. */
+  itinerary: Itinerary | undefined;
+  /** As the server has it. */
+  saved: Itinerary | undefined;
+  /** Why the last fetch failed. */
+  refusal: ApiRefusal | null;
+  refetch: () => unknown;
+  now: number;
+}
+
+function ageStop({ line, event, ...stop }: Stop, now: number): Stop {
+  return { ...stop, line: line && agePin(line, now), event: event && ageEvent(event, now) };
+}
+
+/** One itinerary, with its waits kept current by the socket and by the clock. */
+export function useItinerary(id: string): LiveItinerary {
+  const { currentData, error, refetch } = useGetItineraryQuery(id);
+  const pending = useAppSelector(({ itineraryEdits }) => itineraryEdits.pending);
+  const now = useNow();
+  const refusal = error ? toRefusal(error) : null;
+  const saved = refusal?.code === 'NOT_FOUND' ? undefined : currentData;
+
+  // Hidden lines can't be joined, so one that is restored shows at the next fetch.
+  const lines = saved?.stops.flatMap(({ line }) => line ?? []) ?? [];
+  const lineIds = lines.map((line) => line.id).sort();
+  const joinKey = lineIds.join();
+  useEffect(() => {
+    const leaves = joinKey.split(',').filter(Boolean).map(joinLine);
+    return () => leaves.forEach((leave) => leave());
+  }, [joinKey]);
+  useRefetchAt(lines.flatMap(({ validUntil }) => validUntil ?? []).sort()[0], refetch);
+
+  const itinerary = useMemo(() => {
+    if (!saved) return undefined;
+    const edits = pending.filter(({ itineraryId }) => itineraryId === id).map(({ edit }) => edit);
+    const edited = edits.reduce(applyEdit, saved);
+    return { ...edited, stops: edited.stops.map((stop) => ageStop(stop, now)) };
+  }, [saved, pending, id, now]);
+  return { itinerary, saved, refusal, refetch, now };
+}
