@@ -7,7 +7,10 @@ import { useAppSelector } from '../../store/hooks';
 import type { RootStackParams } from '../../types/navigation';
 import { BlockedScreen } from '../Blocked/BlockedScreen';
 import { ChatScreen } from '../Chat/ChatScreen';
+import { EventDetailScreen } from '../EventDetail/EventDetailScreen';
+import { EventFormScreen } from '../EventForm/EventFormScreen';
 import { InboxScreen } from '../Inbox/InboxScreen';
+import { ItineraryDetailScreen } from '../ItineraryDetail/ItineraryDetailScreen';
 import { LineDetailScreen } from '../LineDetail/LineDetailScreen';
 import { ModerationScreen } from '../Moderation/ModerationScreen';
 import { MyReviewsScreen } from '../MyReviews/MyReviewsScreen';
@@ -48,6 +51,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="Moderation" component={ModerationScreen} />
       <Stack.Screen name="Blocked" component={BlockedScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="EventForm" component={EventFormScreen} />
+      <Stack.Screen name="ItineraryDetail" component={ItineraryDetailScreen} />
       <Stack.Screen name="NewLine" component={NewLineScreen} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="ReportWait" component={ReportWaitScreen} options={asSheet} />

@@ -8,6 +8,8 @@ import { useTheme } from '../../component/theme/ThemeProvider';
 import { size, typography } from '../../component/theme/tokens';
 import { Icon, type IconName } from '../../component/ui/Icon';
 import type { TabParams } from '../../types/navigation';
+import { CalendarScreen } from '../Calendar/CalendarScreen';
+import { ItinerariesScreen } from '../Itineraries/ItinerariesScreen';
 import { MapScreen } from '../Map/MapScreen';
 import { ProfileScreen } from '../Profile/ProfileScreen';
 import { SavedScreen } from '../Saved/SavedScreen';
@@ -41,6 +43,16 @@ export function Tabs(): ReactElement {
         name="Saved"
         component={SavedScreen}
         options={tab('Saved', 'bookmark', 'bookmark-outline')}
+      />
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={tab('Calendar', 'calendar', 'calendar-outline')}
+      />
+      <Tab.Screen
+        name="Itinerary"
+        component={ItinerariesScreen}
+        options={tab('Itinerary', 'list', 'list-outline')}
       />
       <Tab.Screen
         name="Profile"

@@ -5,8 +5,18 @@ const BASE = '/app/';
 
 /** The screens that have an address. Any other keeps the address of the one under it. */
 const screens = {
-  Tabs: { screens: { Map: '', Saved: 'saved', Profile: 'profile' } },
+  Tabs: {
+    screens: {
+      Map: '',
+      Saved: 'saved',
+      Calendar: 'calendar',
+      Itinerary: 'itineraries',
+      Profile: 'profile',
+    },
+  },
   LineDetail: 'line/:lineId',
+  EventDetail: 'event/:eventId',
+  ItineraryDetail: 'itinerary/:itineraryId',
   Inbox: 'inbox',
   Chat: 'line/:lineId/chat',
   Moderation: 'moderation',

@@ -5,6 +5,8 @@ import { LoadFailed } from '../../component/ui/LoadFailed';
 import { Skeleton } from '../../component/ui/Skeleton';
 
 interface Props {
+  /** What is awaited, if not a line. */
+  noun?: string;
   refusal: ApiRefusal | null;
   /** The skeleton's blocks. */
   heights: readonly number[];
@@ -12,14 +14,14 @@ interface Props {
 }
 
 /** Stands in for a line that is loading, failed to load, or is gone. */
-export function LinePlaceholder({ refusal, heights, onRetry }: Props): ReactElement {
+export function LinePlaceholder({ noun = 'line', refusal, heights, onRetry }: Props): ReactElement {
   if (!refusal) return <Skeleton heights={heights} />;
   // VALIDATION means a link whose id was cut short or mistyped.
   if (refusal.code === 'NOT_FOUND' || refusal.code === 'VALIDATION') {
     return (
       <EmptyState
         message="No longer available"
-        detail="This line was removed, or the link is wrong."
+        detail={`This ${noun} was removed, or the link is wrong.`}
       />
     );
   }
