@@ -63,6 +63,13 @@ export class City {
     return this.call('POST /auth/verify', undefined, { email, code });
   }
 
+  async moderator(): Promise<Person> {
+    const email = newEmail();
+    const person = await this.person(email);
+    await this.server.run('moderator', 'add', email);
+    return person;
+  }
+
   async place(name: string): Promise<Place> {
     const { places } = await this.call<PlaceList>(`GET /places?q=${encodeURIComponent(name)}`);
     if (!places[0]) throw new Error(`No bundled place matches "${name}"`);

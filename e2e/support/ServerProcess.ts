@@ -1,8 +1,9 @@
-import { type ChildProcess, spawn } from 'node:child_process';
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 import { createEmptyDataDir } from '../../server/testing/emptyDataDir';
 
 const ROOT = join(__dirname, '../..');
@@ -55,6 +56,14 @@ export class ServerProcess {
       await once(this.child, 'exit');
     }
     rmSync(this.dataDir, { recursive: true, force: true });
+  }
+
+  /** Runs one of the operator's commands on this server's data. */
+  async run(...command: string[]): Promise<void> {
+    await promisify(execFile)(process.execPath, [...programs[this.choice.program], ...command], {
+      cwd: ROOT,
+      env: { PATH: process.env.PATH, DATA_DIR: this.dataDir },
+    });
   }
 
   now(): number {
