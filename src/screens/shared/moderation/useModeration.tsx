@@ -14,7 +14,7 @@ interface Moderation {
   /** The actions, for a sheet. */
   rows: ReactElement;
   /** A question about the chosen action. It takes the sheet's place. */
-  question: ReactElement | null;
+  question?: ReactElement;
 }
 
 /** A moderator's actions on one item. `decisions` come first, and depend on where it was met. */
@@ -38,16 +38,16 @@ export function useModeration(
   const rows = (
     <View>
       {actions.map((action, index) => {
-        const { label, icon, warning } = actionWords(action, subject);
+        const { label, icon, confirm } = actionWords(action, subject);
         return (
           <ListRow
             key={action}
             title={label}
             icon={icon}
-            danger={!!warning}
+            danger={!!confirm}
             trailing={action === 'merge' ? undefined : null}
             last={index === actions.length - 1}
-            onPress={() => (warning || action === 'merge' ? setAsked(action) : run(action))}
+            onPress={() => (confirm || action === 'merge' ? setAsked(action) : run(action))}
           />
         );
       })}
@@ -56,17 +56,17 @@ export function useModeration(
   );
 
   const goBack = (): void => setAsked(null);
-  if (!asked) return { rows, question: null };
+  if (!asked) return { rows };
   if (asked === 'merge') {
     const merge = (intoId: string): Promise<void> => act('merge', intoId);
     return { rows, question: <MergeSheet lineId={targetId} merge={merge} onClose={goBack} /> };
   }
-  const { label, warning = '' } = actionWords(asked, subject);
-  const question = (
+  const { label, confirm } = actionWords(asked, subject);
+  const question = confirm && (
     <ConfirmWrite
       title={`${label}?`}
-      message={warning}
-      confirmLabel={asked === 'suspend' ? 'Suspend' : label}
+      message={confirm.warning}
+      confirmLabel={confirm.verb}
       action={() => act(asked)}
       onClose={goBack}
     />

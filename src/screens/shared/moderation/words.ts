@@ -21,8 +21,8 @@ export interface Subject extends Target {
 interface ActionWords {
   label: string;
   icon: IconName;
-  /** What will happen, for an action that is confirmed first. */
-  warning?: string;
+  /** For an action that is confirmed first. */
+  confirm?: { verb: string; warning: string };
   done: string;
 }
 
@@ -32,7 +32,10 @@ export function actionWords(action: ActionName, subject: Subject): ActionWords {
     hide: {
       label: hidden ? 'Keep hidden' : `Hide ${targetType}`,
       icon: 'eye-off-outline',
-      warning: 'Only its author will see it. You can restore it from the moderation queue.',
+      confirm: {
+        verb: 'Hide',
+        warning: 'Only its author will see it. You can restore it from the moderation queue.',
+      },
       done: 'Hidden',
     },
     restore: hidden
@@ -41,7 +44,7 @@ export function actionWords(action: ActionName, subject: Subject): ActionWords {
     end: {
       label: `End ${targetType}`,
       icon: 'stop-circle-outline',
-      warning: 'It leaves the map and shows as ended for everyone.',
+      confirm: { verb: 'End', warning: 'It leaves the map and shows as ended for everyone.' },
       done: 'Ended',
     },
     merge: {
@@ -52,7 +55,10 @@ export function actionWords(action: ActionName, subject: Subject): ActionWords {
     suspend: {
       label: `Suspend ${authorName}`,
       icon: 'person-remove-outline',
-      warning: 'They can still read, but cannot post until a moderator reinstates them.',
+      confirm: {
+        verb: 'Suspend',
+        warning: 'They can still read, but cannot post until a moderator reinstates them.',
+      },
       done: 'Account suspended',
     },
     reinstate: {
