@@ -4,20 +4,35 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import { Refusal } from '../core/contract/errors';
 import { LIMITS } from '../core/contract/limits';
+import { MINUTE, SECOND } from '../core/time/durations';
 import type { AppContext } from './context';
+import { describeApi, serveApiDocs } from './features/meta/openApi';
 import { enforceAccess } from './http/access';
+import type { AddressLimits } from './http/addressLimits';
 import type { Api } from './http/api';
+import { gateRequests } from './http/gate';
+import { observeRequests, type RequestObserver } from './http/observeRequests';
+import { securePages } from './http/pageHeaders';
 import { sendRefusal, toRefusal } from './http/refusals';
 import { serveWebApp } from './http/webApp';
 import { ROUTES } from './routes';
 
+export interface AppOptions {
+  webRoot: string;
+  limits: AddressLimits;
+  observers: RequestObserver[];
+}
+
 /** Assembles the HTTP side. It does not listen. */
-export async function buildApp(context: AppContext, webRoot: string): Promise<Api> {
+export async function buildApp(context: AppContext, options: AppOptions): Promise<Api> {
   const app = fastify({
     bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 30 * SECOND,
+    connectionTimeout: MINUTE,
     frameworkErrors: (error, _, reply) => sendRefusal(reply, toRefusal(error, context.log)),
   }).withTypeProvider<ZodTypeProvider>();
 
+  acceptEmptyJson(app);
   app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input);
     return error ? { error } : { value: data };
@@ -26,20 +41,33 @@ export async function buildApp(context: AppContext, webRoot: string): Promise<Ap
   app.setSerializerCompiler(() => (body) => JSON.stringify(body));
   app.setErrorHandler((error, _, reply) => sendRefusal(reply, toRefusal(error, context.log)));
   app.setNotFoundHandler((_, reply) => sendRefusal(reply, new Refusal('NOT_FOUND')));
+  observeRequests(app, options.observers);
 
+  await describeApi(app);
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     zlibOptions: { level: 2 },
     globalDecompression: false,
   });
-  await serveWebApp(app, webRoot);
+  await app.register(async (pages) => {
+    await securePages(pages, context.config);
+    await serveWebApp(pages, options.webRoot);
+    await serveApiDocs(pages);
+  });
   await app.register(async (api: Api) => {
-    api.addHook('onRequest', (_, reply, done) => {
-      reply.header('cache-control', 'no-store');
-      done(context.changes.isInStep ? undefined : new Refusal('UNAVAILABLE'));
-    });
+    gateRequests(api, context, options.limits);
     enforceAccess(api, context);
     for (const addRoutes of ROUTES) addRoutes(api, context);
   });
   return app;
+}
+
+/** Many clients name JSON as the content type of every call, even of a DELETE with no body. */
+function acceptEmptyJson(app: Api): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
 }

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { description, version } from '../package.json';
+import { addBackupCommands } from './commands/backup';
 import { addDemoCommand } from './commands/demo';
 import { addModeratorCommand } from './commands/moderator';
 import { addPlacesCommand } from './commands/places';
@@ -15,6 +16,7 @@ addServeCommand(program, webRoot);
 addDemoCommand(program, webRoot);
 addPlacesCommand(program);
 addModeratorCommand(program);
+addBackupCommands(program);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof OperatorError ? error.message : error);

@@ -1,28 +1,50 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
+import proxyAddr from '@fastify/proxy-addr';
 import * as z from 'zod';
+import { identitySettingsSchema } from './features/identity/settings';
 import { OperatorError } from './operatorError';
 
+const portSchema = z.coerce
+  .number('must be a port number from 0 to 65535')
+  .int()
+  .min(0)
+  .max(65_535);
+const countSchema = z.coerce.number('must be a whole number above 0').int().min(1);
+
+const proxiesSchema = z.string().transform((list, context) => {
+  try {
+    return proxyAddr.compile(list.split(',').map((address) => address.trim()));
+  } catch {
+    context.addIssue('must list addresses or ranges, such as "loopback" or "10.0.0.0/8"');
+    return z.NEVER;
+  }
+});
+
 const settingsSchema = z.object({
+  ...identitySettingsSchema.shape,
   NODE_ENV: z.string().optional(),
-  PORT: z.coerce
-    .number('must be a port number from 0 to 65535')
-    .int()
-    .min(0)
-    .max(65_535)
-    .default(8080),
+  PORT: portSchema.default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default(join(homedir(), '.nyc-line-tracker')),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
+  DATABASE_POOL_SIZE: countSchema.default(10),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
     .optional(),
   MAIL_FROM: z.string().default('Nyc Line Tracker <no-reply@localhost>'),
   MAP_STYLE_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
   SUPPORT_EMAIL: z.email('must be an e-mail address').optional(),
+  TRUST_PROXY: proxiesSchema.optional(),
+  // A mobile carrier puts hundreds of phones behind one address.
+  IP_REQUESTS_PER_MINUTE: countSchema.default(6000),
+  IP_CODES_PER_HOUR: countSchema.default(200),
+  IP_SOCKETS: countSchema.default(1000),
+  METRICS_PORT: portSchema.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],

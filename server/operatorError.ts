@@ -5,3 +5,8 @@ export class OperatorError extends Error {}
 export function errorCode(error: unknown): string | undefined {
   return error instanceof Error && 'code' in error ? String(error.code) : undefined;
 }
+
+/** What went wrong, to end a sentence with. A failure to reach any of several addresses has only a code. */
+export function reasonOf(error: unknown): string {
+  return (error as Partial<Error> | null)?.message || errorCode(error) || String(error);
+}

@@ -1,17 +1,21 @@
-import type { AddressInfo } from 'node:net';
 import { buildApp } from './app';
 import type { AppContext } from './context';
+import { HeartbeatLost } from './db/changeBus';
 import { followAccounts } from './features/auth/sessions';
 import { followLines } from './features/lines/lineStore';
+import { createMetrics } from './features/meta/metrics';
 import { followPlaces } from './features/places/placeStore';
 import { followSavedLines } from './features/saved/alerts';
+import { AddressLimits } from './http/addressLimits';
 import type { Api } from './http/api';
+import { listen, type Listener } from './http/listener';
+import type { RequestObserver } from './http/observeRequests';
 import { startJobs, type Jobs } from './jobs/schedule';
-import { errorCode, OperatorError } from './operatorError';
-import { attachRealtime } from './realtime/realtime';
+import { createRealtime } from './realtime/realtime';
 
 export interface RunningServer {
   url: string;
+  metricsUrl?: string;
   jobs: Jobs;
   /** Finishes the requests under way, then closes the database. */
   close(): Promise<void>;
@@ -26,21 +30,31 @@ export interface ServerOptions {
 /** Serves the API, the sockets and the browser app on one port. It takes over the context's database. */
 export async function startServer(
   context: AppContext,
-  options: ServerOptions,
+  { webRoot, extend }: ServerOptions,
 ): Promise<RunningServer> {
-  const { config, changes, database } = context;
-  const app = await buildApp(context, options.webRoot);
-  options.extend?.(app);
-
+  const { config, changes, database, log } = context;
   followAccounts(context);
   followPlaces(context);
   followLines(context);
   followSavedLines(context);
-  attachRealtime(app, context);
+  changes.onBehind((cause) => cause instanceof HeartbeatLost && database.dropConnections());
+
+  const limits = new AddressLimits(context);
+  const realtime = createRealtime(context, limits);
+  const metrics = await createMetrics(context, realtime.countSockets);
+  const observers: RequestObserver[] = metrics ? [metrics.observeRequest] : [];
+  if (log.isLevelEnabled('debug')) observers.push((request) => log.debug(request, 'Answered'));
+
+  const app = await buildApp(context, { webRoot, limits, observers });
+  extend?.(app);
+  await app.ready();
+  realtime.attach(app.server);
   const jobs = startJobs(context);
 
+  const listeners: Listener[] = [];
   const close = async (): Promise<void> => {
-    await app.close();
+    realtime.close();
+    await Promise.all(listeners.map((listener) => listener.close()));
     await jobs.stop();
     await context.alerts.stop();
     await changes.stop();
@@ -48,23 +62,13 @@ export async function startServer(
   };
   try {
     await changes.start();
-    await app.listen({ port: config.PORT, host: config.HOST });
+    const main = await listen(app.server, config.HOST, config.PORT);
+    listeners.push(main);
+    const aside = await metrics?.listen();
+    if (aside) listeners.push(aside);
+    return { url: main.url, metricsUrl: aside && `${aside.url}/metrics`, jobs, close };
   } catch (error) {
     await close();
-    throw explainListenFailure(error, `${config.HOST}:${config.PORT}`);
+    throw error;
   }
-  const host = config.HOST.includes(':') ? `[${config.HOST}]` : config.HOST;
-  return { url: `http://${host}:${(app.server.address() as AddressInfo).port}`, jobs, close };
-}
-
-const LISTEN_FAILURES: Record<string, string> = {
-  EADDRINUSE: 'is already in use: choose another port with --port',
-  EACCES: 'needs more privileges: choose a port above 1023 with --port',
-  EADDRNOTAVAIL: 'is not an address of this machine: check --host',
-  ENOTFOUND: 'is not an address of this machine: check --host',
-};
-
-function explainListenFailure(error: unknown, address: string): unknown {
-  const explanation = LISTEN_FAILURES[errorCode(error) ?? ''];
-  return explanation ? new OperatorError(`${address} ${explanation}.`) : error;
 }

@@ -1,15 +1,20 @@
 import { once } from 'node:events';
 import type { Command } from 'commander';
+import { SECOND } from '../../core/time/durations';
 import { createContext } from '../context';
 import { placesNotice } from '../features/places/import/wording';
 import { OperatorError } from '../operatorError';
 import { startServer } from '../server';
+import { backupTasks } from './backup';
 import { setRoleTask } from './moderator';
 import { configFrom, withDatabaseOptions, type Flags } from './options';
 import { placeTasks } from './places';
 import { acceptTasks } from './tasks';
 
-const TASKS = [setRoleTask, ...placeTasks];
+/** Under the 10 seconds that container runtimes allow. */
+const STOP_DEADLINE = 8 * SECOND;
+
+const TASKS = [setRoleTask, ...placeTasks, ...backupTasks];
 
 export function addServeCommand(program: Command, webRoot: string): void {
   withDatabaseOptions(program.command('serve'))
@@ -29,9 +34,17 @@ export function addServeCommand(program: Command, webRoot: string): void {
       console.log(`Nyc Line Tracker is at ${server.url}/app/`);
       console.log(`Data: ${config.DATABASE_URL ? 'PostgreSQL' : config.DATA_DIR}`);
       console.log(placesNotice(context.places));
+      if (server.metricsUrl) console.log(`Metrics: ${server.metricsUrl}`);
       if (!config.SMTP_URL) console.log('There is no SMTP_URL, so sign-in codes are printed here.');
       await stopped;
+      // Every acknowledged write is on disk already, so leaving early loses nothing.
+      setTimeout(() => {
+        context.log.warn('Stopping without waiting any longer for the database');
+        process.exit(1);
+      }, STOP_DEADLINE);
       await server.close();
+      // A mail server that never answers would keep the process alive.
+      process.exit(0);
     });
 }
 

@@ -18,7 +18,8 @@ export type Change =
   | { kind: 'account'; userId: string }
   | { kind: 'own'; userId: string; resource: OwnResource }
   | { kind: 'notifications'; batchId: string }
-  | { kind: 'places' };
+  | { kind: 'places' }
+  | { kind: 'everything' };
 
 type ChangeOf<Kind> = Extract<Change, { kind: Kind }>;
 type Handler<T> = (changes: T[]) => void | Promise<void>;
@@ -27,13 +28,17 @@ const CHANNEL = 'changes';
 /** PostgreSQL limits a payload to 8,000 bytes, and no change takes over 160. */
 const CHANGES_PER_PAYLOAD = 48;
 const RETRY_DELAY = SECOND / 2;
-const HEARTBEAT = 5 * SECOND;
+const HEARTBEAT = 2 * SECOND;
+
+/** The database has gone quiet without closing its connections. */
+export class HeartbeatLost extends Error {}
 
 /** Carries changes to this instance's memory and sockets and, on PostgreSQL, to other instances. */
 export class ChangeBus {
   private readonly instanceId = randomUUID();
   private readonly handlers = new Map<Change['kind'], Handler<Change>[]>();
   private readonly resyncHandlers: (() => void | Promise<void>)[] = [];
+  private readonly behindHandlers: ((cause: unknown) => void)[] = [];
   private listener: pg.Client | null = null;
   private faults = 0;
   private state: 'new' | 'inStep' | 'behind' | 'stopped' = 'new';
@@ -41,7 +46,9 @@ export class ChangeBus {
   constructor(
     private readonly databaseUrl: string | undefined,
     private readonly log: Logger,
-  ) {}
+  ) {
+    this.on('everything', () => this.fallBehind(new Error('The database was restored')));
+  }
 
   /** False while changes may have been missed, when memory must not be served as live. */
   get isInStep(): boolean {
@@ -55,6 +62,11 @@ export class ChangeBus {
   /** Runs at the start, and again after any gap: the handler reloads all that it remembers. */
   onResync(handler: () => void | Promise<void>): void {
     this.resyncHandlers.push(handler);
+  }
+
+  /** Runs the moment that a gap opens. */
+  onBehind(handler: (cause: unknown) => void): void {
+    this.behindHandlers.push(handler);
   }
 
   async start(): Promise<void> {
@@ -96,6 +108,7 @@ export class ChangeBus {
     if (this.state !== 'inStep') return;
     this.state = 'behind';
     this.log.warn({ err: cause }, 'Changes may have been missed; reloading from the database');
+    for (const handler of this.behindHandlers) handler(cause);
     void this.catchUp();
   }
 
@@ -103,6 +116,7 @@ export class ChangeBus {
     while (this.state === 'behind') {
       await this.resync().catch(() => sleep(RETRY_DELAY));
     }
+    if (this.isInStep) this.log.info('Back in step with the database');
   }
 
   private async resync(): Promise<void> {
@@ -134,7 +148,9 @@ export class ChangeBus {
     });
     await client.connect();
     // A connection that only listens would never notice that the network dropped it.
-    const heartbeat = setInterval(() => client.query('select 1').catch(onFault), HEARTBEAT);
+    const heartbeat = setInterval(() => {
+      client.query('select 1').catch((cause: Error) => onFault(new HeartbeatLost(cause.message)));
+    }, HEARTBEAT);
     client.on('end', () => clearInterval(heartbeat));
     await client.query(`listen ${CHANNEL}`);
   }

@@ -3,19 +3,24 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../../core/time/durations';
 import type { Config } from '../config';
-import { OperatorError } from '../operatorError';
+import { OperatorError, reasonOf } from '../operatorError';
 import { openEmbedded, type Embedded } from './embedded';
 import { migrate } from './migrate';
 import type { Db, Tables } from './tables';
 
 export interface Database {
   db: Db;
+  pool: pg.Pool;
   /** Null on PostgreSQL. */
   embedded: Embedded | null;
+  /** Fails the queries under way. After a failover they would wait many minutes for a dead host. */
+  dropConnections(): void;
   close(): Promise<void>;
 }
 
 export const CONNECT_TIMEOUT = 5 * SECOND;
+/** How long an instance that froze in a transaction may keep its locks from the others. */
+const ABANDONED_AFTER = 30 * SECOND;
 
 // Times and counts are far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -26,27 +31,49 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
   const pool = new pg.Pool(
     embedded?.poolConfig ?? {
       connectionString: config.DATABASE_URL,
+      max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECT_TIMEOUT,
+      idle_in_transaction_session_timeout: ABANDONED_AFTER,
       keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECT_TIMEOUT,
     },
   );
-  // Without both listeners, a connection that is cut takes the process down.
-  const onError = (err: Error): void => log.warn({ err }, 'A database connection was lost');
-  pool.on('error', onError).on('connect', (client) => client.on('error', onError));
+  const clients = new Set<pg.PoolClient>();
+  // Without a listener on the pool and on each client, a connection that is cut ends the process.
+  pool
+    .on('error', () => {})
+    .on('connect', (client) => {
+      clients.add(client);
+      client.on('error', (err) => log.warn({ err }, 'A database connection was lost'));
+    })
+    .on('remove', (client) => clients.delete(client));
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  const close = async (): Promise<void> => {
-    await pool.end();
-    await embedded?.close();
+  const database: Database = {
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+    pool,
+    embedded,
+    dropConnections() {
+      for (const client of clients) client.connection.stream.destroy();
+    },
+    async close() {
+      await pool.end();
+      await embedded?.close();
+    },
   };
   try {
-    await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
-      throw new OperatorError(`The database cannot be reached: ${error.message || error.code}.`);
-    });
-    await migrate(db);
+    await checkReachable(pool);
+    await migrate(database.db);
   } catch (error) {
-    await close();
+    await database.close();
     throw error;
   }
-  return { db, embedded, close };
+  return database;
+}
+
+async function checkReachable(pool: pg.Pool): Promise<void> {
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    throw new OperatorError(`The database cannot be reached: ${reasonOf(error)}.`);
+  }
 }

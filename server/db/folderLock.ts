@@ -1,14 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
+import { chmod, mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
 import { connect, createServer, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { errorCode, OperatorError } from '../operatorError';
+import { errorCode, OperatorError, reasonOf } from '../operatorError';
 
 const LOCK_NAME = /^lock-\w+\.sock$/;
-
-export class FolderInUse extends OperatorError {}
 
 export interface FolderLock {
   /** Lets other processes talk to the holder, through `connectToHolder`. */
@@ -29,6 +27,11 @@ export function lockFolder(folder: string): Promise<FolderLock> {
       onConnection(socket.on('error', () => socket.destroy())),
     );
     await once(server.listen(join(shortPath, name)), 'listening');
+    // Whoever can connect can run commands. Another starter may have cleared the name already.
+    await chmod(join(folder, name), 0o600).catch(() => {
+      server.close();
+      throw inUse(folder);
+    });
 
     const release = async (): Promise<void> => {
       server.close();
@@ -38,10 +41,14 @@ export function lockFolder(folder: string): Promise<FolderLock> {
     if (holder) {
       holder.destroy();
       await release();
-      throw new FolderInUse(`Another process is using the data folder ${folder}.`);
+      throw inUse(folder);
     }
     return { accept: (listener) => void (onConnection = listener), release };
   });
+}
+
+function inUse(folder: string): OperatorError {
+  return new OperatorError(`Another process is using the data folder ${folder}.`);
 }
 
 /** A connection to the process that holds the folder, or null if none does. */
@@ -70,6 +77,10 @@ async function viaShortPath<T>(folder: string, use: (shortPath: string) => Promi
   try {
     await symlink(folder, join(scratch, 'd'));
     return await use(join(scratch, 'd'));
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    const reason = errorCode(error) ?? reasonOf(error);
+    throw new OperatorError(`The data folder ${folder} cannot be used (${reason}).`);
   } finally {
     await rm(scratch, { recursive: true });
   }

@@ -1,5 +1,5 @@
 import { Migrator, type Migration } from 'kysely';
-import { OperatorError } from '../operatorError';
+import { OperatorError, reasonOf } from '../operatorError';
 import * as initial from './migrations/0001-initial';
 import type { Db } from './tables';
 
@@ -11,6 +11,9 @@ export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
   if (!error) return;
-  const reason = error instanceof Error ? error.message : String(error);
+  const reason = reasonOf(error);
+  if (/previously executed migration .* is missing/.test(reason)) {
+    throw new OperatorError('The database belongs to a newer release: upgrade this one.');
+  }
   throw new OperatorError(`The database could not be brought up to date: ${reason}.`);
 }

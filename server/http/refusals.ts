@@ -6,10 +6,11 @@ import { errorCode } from '../operatorError';
 
 /** PostgreSQL's unique and foreign key violations: another write got there first. */
 const LOST_RACE = /^2350[35]$/;
-/** Its connection, resource and shutdown classes, and Node's network errors. */
-const DATABASE_DOWN = /^(08|53|57|58|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_)/;
-/** node-postgres gives these no code. */
-const CONNECTION_LOST = /Connection terminated|timeout exceeded|not queryable/;
+/** Its connection, read-only, resource and shutdown codes, and Node's network errors. */
+const DATABASE_DOWN = /^(08|25006|25P03|53|57|58|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_)/;
+/** Outages that come with no telling code. */
+const OUTAGE_WORDING =
+  /Connection terminated|timeout exceeded|not queryable|calling end|could not extend/;
 
 /** What the client is told about any failure, over HTTP or a socket. Surprises are logged. */
 export function toRefusal(error: unknown, log: Logger): Refusal {
@@ -30,7 +31,7 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
   if (LOST_RACE.test(code)) return new Refusal('CONFLICT');
   log.error({ err: error }, 'A request failed');
   return new Refusal(
-    DATABASE_DOWN.test(code) || CONNECTION_LOST.test(message) ? 'UNAVAILABLE' : 'INTERNAL',
+    DATABASE_DOWN.test(code) || OUTAGE_WORDING.test(message) ? 'UNAVAILABLE' : 'INTERNAL',
   );
 }
 

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { DAY } from '../../core/time/durations';
+import { DAY, HOUR } from '../../core/time/durations';
 import type { AppContext } from '../context';
 import { CODE_MEMORY } from '../features/auth/emailCodes';
 import { SESSION_LIFETIME } from '../features/auth/sessions';
@@ -15,6 +15,15 @@ export async function eraseExpired({ db, clock }: AppContext): Promise<void> {
   await db
     .deleteFrom('signInCodes')
     .where('createdAt', '<', now - CODE_MEMORY)
+    .execute();
+  await db
+    .deleteFrom('codeRequests')
+    .where('hourStart', '<=', now - HOUR)
+    .execute();
+  // The hour covers instances whose clocks differ.
+  await db
+    .deleteFrom('spentIdentityTokens')
+    .where('expiresAt', '<', now - HOUR)
     .execute();
   await db
     .deleteFrom('sessions')

@@ -1,7 +1,9 @@
 import { MINUTE, SECOND } from '../../core/time/durations';
 import type { AppContext } from '../context';
 import { announceLiveEvents } from '../features/events/eventAlerts';
+import { learnSavedLines } from '../features/forecast/savedLines';
 import { eraseExpired } from './eraseExpired';
+import { guardDiskSpace } from './guardDiskSpace';
 import { tidyEmbedded } from './tidyEmbedded';
 
 interface Job {
@@ -13,7 +15,9 @@ interface Job {
 const JOBS: Record<string, Job> = {
   sweepPins: { every: SECOND, run: ({ board }) => board.sweep() },
   retryAlerts: { every: SECOND, run: ({ alerts }) => alerts.drain() },
+  guardDiskSpace: { every: SECOND, run: guardDiskSpace },
   announceLiveEvents: { every: 5 * SECOND, run: announceLiveEvents },
+  learnSavedLines: { every: MINUTE, run: learnSavedLines },
   eraseExpired: { every: MINUTE, run: eraseExpired },
   tidyEmbedded: { every: MINUTE, run: tidyEmbedded },
 };

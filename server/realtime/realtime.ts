@@ -1,16 +1,18 @@
+import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
 import { Refusal } from '../../core/contract/errors';
 import { LIMITS } from '../../core/contract/limits';
 import type { AppContext } from '../context';
-import type { Api } from '../http/api';
+import type { AddressLimits } from '../http/addressLimits';
 import { feedAccounts } from './accountFeed';
+import { screenEvents } from './answer';
 import { feedChat } from './chatFeed';
 import { feedEvents } from './eventFeed';
 import { feedLines } from './lineFeed';
 import { feedModeration } from './moderationFeed';
 import { feedNotifications } from './notificationFeed';
 import { feedSaved } from './savedFeed';
-import type { Io } from './types';
+import type { ClientSocket, Io } from './types';
 
 const FEEDS = [
   feedAccounts,
@@ -22,33 +24,68 @@ const FEEDS = [
   feedModeration,
 ];
 
+/** More than a whole city's pins changing at once. A client this far behind has stopped reading. */
+const MAX_UNSENT_PACKETS = 10_000;
+
+type Connection = ClientSocket['conn'];
+
+export interface Realtime {
+  attach(server: HttpServer): void;
+  countSockets(): number;
+  close(): void;
+}
+
 /** Each instance emits to its own sockets only, so none needs an adapter or sticky routing. */
-export function attachRealtime(app: Api, context: AppContext): void {
-  const io: Io = new Server(app.server, {
+export function createRealtime(context: AppContext, limits: AddressLimits): Realtime {
+  const connections = new Set<Connection>();
+  const io: Io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LIMITS.bodyBytes,
-    allowRequest: (_, decide) => decide(null, context.changes.isInStep),
+    allowRequest: (request, decide) =>
+      decide(null, context.changes.isInStep && limits.admitSocket(request)),
   });
 
   io.use((socket, next) => {
-    const { token } = socket.handshake.auth;
-    const lookup =
-      typeof token === 'string' ? context.sessions.viewerFor(token) : Promise.resolve(null);
-    lookup.then(
-      (viewer) => {
-        socket.data = { viewer, joinedLineIds: new Set(), turn: Promise.resolve() };
-        const refusal = token && !viewer ? new Refusal('UNAUTHENTICATED') : undefined;
-        next(refusal && Object.assign(refusal, { data: refusal.body }));
-      },
+    const address = limits.addressOf(socket.request);
+    screenEvents(socket, () => limits.countRequest(address));
+    identify(context, socket).then(
+      (refusal) => next(refusal && Object.assign(refusal, { data: refusal.body })),
       () => socket.conn.close(),
     );
   });
   for (const feed of FEEDS) feed(io, context);
 
-  // A client whose transport closes reconnects and fetches again; one that is told to leave does not.
-  context.changes.onResync(() => {
-    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  // A client whose transport closes knows that it is no longer live, reconnects and fetches again.
+  context.changes.onBehind(() => connections.forEach((connection) => connection.close()));
+
+  return {
+    attach(server) {
+      io.attach(server).engine.on('connection', (connection: Connection) => {
+        connections.add(connection.once('close', () => connections.delete(connection)));
+        dropIfNotReading(connection);
+      });
+    },
+    countSockets: () => connections.size,
+    close: () => void io.engine.close(),
+  };
+}
+
+async function identify(
+  { sessions }: AppContext,
+  socket: ClientSocket,
+): Promise<Refusal | undefined> {
+  const { token } = socket.handshake.auth;
+  const viewer = typeof token === 'string' ? await sessions.viewerFor(token) : null;
+  socket.data = { viewer, joinedLineIds: new Set(), turn: Promise.resolve() };
+  return token && !viewer ? new Refusal('UNAUTHENTICATED') : undefined;
+}
+
+function dropIfNotReading(connection: Connection): void {
+  let unsent = 0;
+  connection.on('flush', () => (unsent = 0));
+  connection.on('packetCreate', () => {
+    unsent += 1;
+    if (unsent === MAX_UNSENT_PACKETS) connection.request.socket.destroy();
   });
-  app.addHook('preClose', async () => void io.engine.close());
 }

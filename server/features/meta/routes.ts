@@ -4,6 +4,7 @@ import { appConfigSchema } from '../../../core/contract/config';
 import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import type { Api } from '../../http/api';
+import { offeredProviders } from '../identity/settings';
 
 export function metaRoutes(api: Api, { config, clock, db, isDemo }: AppContext): void {
   api.get(
@@ -27,7 +28,7 @@ export function metaRoutes(api: Api, { config, clock, db, isDemo }: AppContext):
       demo: isDemo,
       mapStyleUrl: config.MAP_STYLE_URL ?? null,
       supportEmail: config.SUPPORT_EMAIL ?? null,
-      providers: { apple: false, google: false },
+      providers: offeredProviders(config),
       now: toIso(clock.now()),
     }),
   );

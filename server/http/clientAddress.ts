@@ -1,0 +1,26 @@
+import type { IncomingMessage } from 'node:http';
+import proxyAddr from '@fastify/proxy-addr';
+import ipaddr from 'ipaddr.js';
+import type { Config } from '../config';
+
+const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
+const IPV4 = /^(?:::ffff:)?([\d.]{7,15})$/;
+
+/**
+ * What a request counts against: an IPv4 address, or the /64 that an IPv6 subscriber holds whole.
+ * Null for this machine's own requests, which are not limited unless they may be a proxy's.
+ */
+export function clientAddress(
+  request: IncomingMessage,
+  trustProxy: Config['TRUST_PROXY'],
+): string | null {
+  // A connection that has already closed has no address.
+  const address =
+    (trustProxy ? proxyAddr(request, trustProxy) : request.socket.remoteAddress) ?? '';
+  if (!trustProxy && LOOPBACK.test(address)) return null;
+  const ipv4 = IPV4.exec(address)?.[1];
+  if (ipv4) return ipv4;
+  if (!ipaddr.IPv6.isValid(address)) return 'unknown';
+  const network = ipaddr.IPv6.parse(address).parts.slice(0, 4);
+  return `${network.map((part) => part.toString(16)).join(':')}::/64`;
+}
