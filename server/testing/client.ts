@@ -65,9 +65,10 @@ export class Client {
       reconnection: false,
     });
     const listener = new Listener(socket);
-    return new Promise((resolve, reject) =>
-      socket.on('connect', () => resolve(listener)).on('connect_error', reject),
-    );
+    return new Promise((resolve, reject) => {
+      socket.on('connect', () => resolve(listener)).on('connect_error', reject);
+      socket.io.on('close', (reason) => reject(new Error(reason)));
+    });
   }
 }
 
