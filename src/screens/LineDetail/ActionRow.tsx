@@ -5,6 +5,7 @@ import type { LineDetail, Pin } from '../../../core/contract/lines';
 import { space } from '../../component/theme/tokens';
 import { ActionButton } from '../../component/ui/ActionButton';
 import { AddToItinerarySheet } from '../shared/AddToItinerarySheet';
+import { FlagSheet } from '../shared/FlagSheet';
 import { SaveButton } from '../shared/SaveButton';
 
 export function ActionRow({
@@ -21,6 +22,11 @@ export function ActionRow({
   const close = (): void => setOpen(null);
   return (
     <View style={styles.row}>
+      <ActionButton
+        icon="chatbubble-outline"
+        label="Chat"
+        onPress={() => navigation.navigate('Chat', { lineId })}
+      />
       <SaveButton variant="action" target={{ ...target, line: pin }} />
       <ActionButton
         icon="list-outline"
@@ -33,9 +39,13 @@ export function ActionRow({
         label={viewer?.review ? 'Reviewed' : 'Review'}
         onPress={() => navigation.navigate('Review', { lineId })}
       />
+      {!viewer?.isOwner && (
+        <ActionButton icon="flag-outline" label="Flag" onPress={() => setOpen('flag')} />
+      )}
       {open === 'itinerary' && (
         <AddToItinerarySheet target={target} title={pin.title} onClose={close} />
       )}
+      {open === 'flag' && <FlagSheet target={target} excerpt={pin.title} onClose={close} />}
     </View>
   );
 }

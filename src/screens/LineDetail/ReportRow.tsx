@@ -7,6 +7,7 @@ import { Text } from '../../component/ui/Text';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatAge } from '../../utils/formatTime';
+import { FlagButton } from '../shared/FlagButton';
 
 interface Props {
   report: Report;
@@ -25,6 +26,15 @@ export function ReportRow({ report, now, last }: Props): ReactElement {
         waitMin === null ? 'Line ended' : `${waitMin} min`,
         peopleCount !== null && formatCount(peopleCount, 'person', 'people'),
       )}
+      trailing={
+        !report.mine && (
+          <FlagButton
+            target={{ targetType: 'report', targetId: report.id }}
+            authorName={report.authorName}
+            excerpt={note ?? undefined}
+          />
+        )
+      }
       last={last}
     >
       {!!note && <Text selectable>{note}</Text>}
