@@ -33,12 +33,14 @@ export function useItinerary(id: string): LiveItinerary {
   const refusal = error ? toRefusal(error) : null;
   const saved = refusal?.code === 'NOT_FOUND' ? undefined : currentData;
 
-  // Hidden lines can't be joined, so one that is restored shows at the next fetch.
   const lines = saved?.stops.flatMap(({ line }) => line ?? []) ?? [];
   const lineIds = lines.map((line) => line.id).sort();
   const joinKey = lineIds.join();
   useEffect(() => {
-    const leaves = joinKey.split(',').filter(Boolean).map(joinLine);
+    const leaves = joinKey
+      .split(',')
+      .filter(Boolean)
+      .map((lineId) => joinLine(lineId));
     return () => leaves.forEach((leave) => leave());
   }, [joinKey]);
   useRefetchAt(lines.flatMap(({ validUntil }) => validUntil ?? []).sort()[0], refetch);

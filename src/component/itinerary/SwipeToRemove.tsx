@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactElement, ReactNode } from 'react';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { makeStyles } from '../theme/makeStyles';
 import { radius, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
@@ -8,6 +8,7 @@ import { Text } from '../ui/Text';
 
 /** How far left a card must go, so that a slanted scroll removes nothing. */
 const THRESHOLD = 110;
+const FADE_IN_DISTANCE = 24;
 
 interface Props {
   onRemove: () => void;
@@ -17,32 +18,37 @@ interface Props {
 /** Removes a card that is swiped left. Offer a button for the same. */
 export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
-      ref={swipeable}
       rightThreshold={THRESHOLD}
       dragOffsetFromRightEdge={20}
       overshootRight={false}
       containerStyle={styles.card}
       onSwipeableOpen={onRemove}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.under}>
-          <Icon name="trash-outline" color="onAccent" />
-          <Text variant="label" color="onAccent">
-            Remove
-          </Text>
-        </View>
-      )}
+      renderRightActions={(_progress, shift) => <Underside shift={shift} />}
     >
       {children}
     </Swipeable>
   );
 }
 
+/** Invisible at rest, or it would fringe the card's corners. */
+function Underside({ shift }: { shift: SharedValue<number> }): ReactElement {
+  const styles = useStyles();
+  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, -shift.value / FADE_IN_DISTANCE) }));
+  return (
+    <Animated.View aria-hidden style={[styles.underside, fade]}>
+      <Icon name="trash-outline" color="onAccent" />
+      <Text variant="label" color="onAccent">
+        Remove
+      </Text>
+    </Animated.View>
+  );
+}
+
 const useStyles = makeStyles(({ colors }) => ({
   card: { borderRadius: radius.card },
-  under: {
+  underside: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -30,6 +30,8 @@ export function DatePlate({ day, dashed = false, past = false }: Props): ReactEl
 
 const useStyles = makeStyles(({ colors }) => ({
   plate: {
+    alignSelf: 'flex-start',
+    marginTop: 2,
     width: size.target,
     height: size.target,
     alignItems: 'center',

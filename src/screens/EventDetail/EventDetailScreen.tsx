@@ -34,7 +34,10 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
       testID="event-detail"
       header={
         <SignBand
-          overline={formatFacts(eventTypeLabels[event.type], eventStatusLabels[status])}
+          overline={formatFacts(
+            eventTypeLabels[event.type],
+            status !== 'live' && eventStatusLabels[status],
+          )}
           title={event.title}
           onBack={navigation.goBack}
         />
@@ -58,7 +61,7 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
         </EventDates>
         <PlaceRow
           last
-          place={place}
+          place={{ ...place, kind: '' }}
           onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { show: { place } } })}
         />
       </Card>

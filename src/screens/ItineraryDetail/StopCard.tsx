@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Stop } from '../../../core/contract/itineraries';
 import { canCheckIn } from '../../../core/rules/checkIn';
 import { Grip } from '../../component/itinerary/Grip';
+import { makeStyles } from '../../component/theme/makeStyles';
 import { space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
@@ -29,13 +30,14 @@ interface Props {
 }
 
 export function StopCard({ stop, date, now, lifted, ...on }: Props): ReactElement {
+  const styles = useStyles();
   const { plannedAt, checkedIn } = stop;
   const title = titleOf(stop);
   const warning = warningOf(stop, date);
   const isAvailable = !!(stop.line ?? stop.event);
   const time = plannedAt ? withZone(formatClock(plannedAt), plannedAt) : 'Set time';
   return (
-    <Card rows floating={lifted} testID="stop" style={styles.card}>
+    <Card rows testID="stop" style={[styles.card, lifted && styles.lifted]}>
       <StopSummary stop={stop} now={now} trailing={<Grip onGrab={on.onGrab} />} />
       {!!warning && (
         <View style={styles.warning}>
@@ -88,9 +90,10 @@ export function StopCard({ stop, date, now, lifted, ...on }: Props): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   card: { paddingLeft: space.md, paddingRight: 0 },
+  lifted: { borderColor: colors.accent },
   warning: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   footer: { flexDirection: 'row' },
   actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-});
+}));

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { RenderItemParams } from 'react-native-draggable-flatlist';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Itinerary, Stop } from '../../../core/contract/itineraries';
 import { canCheckIn } from '../../../core/rules/checkIn';
+import { ReorderList } from '../../component/itinerary/ReorderList';
 import { SwipeToRemove } from '../../component/itinerary/SwipeToRemove';
 import { space } from '../../component/theme/tokens';
 import { Text } from '../../component/ui/Text';
@@ -71,16 +72,14 @@ export function StopList({ itinerary, saved, now }: Props): ReactElement {
     : `Check-in opens on ${formatDay(date)}.`;
   return (
     <>
-      <DraggableFlatList<Stop>
+      <ReorderList
         testID="stops"
         data={stops}
         keyExtractor={({ targetId }) => targetId}
         renderItem={renderStop}
-        activationDistance={10}
         onDragBegin={() => haptics.selection()}
-        onDragEnd={({ data, from, to }) => from !== to && data[to] && move(data[to], to)}
-        containerStyle={styles.list}
-        contentContainerStyle={{ paddingTop: space.sm, paddingBottom: bottom + space.lg }}
+        onMove={move}
+        contentContainerStyle={{ paddingBottom: bottom + space.lg }}
         ListFooterComponent={
           <Text center variant="meta" color="muted" style={styles.hint}>
             {`Drag a handle to reorder, or swipe left to remove.\n${checkInHint}`}
@@ -111,7 +110,6 @@ export function StopList({ itinerary, saved, now }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   cell: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   hint: { padding: space.lg },
 });
