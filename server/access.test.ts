@@ -76,6 +76,8 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
     refusedAlike('WRONG_CODE'),
     () => ({ body: { email: 'nobody@example.com', code: '123456' } }),
   ],
+  ['POST /auth/apple', refusedAlike(UNSEEN), () => ({ body: { identityToken: 'a', nonce: 'b' } })],
+  ['POST /auth/google', refusedAlike(UNSEEN), () => ({ body: { identityToken: 'a' } })],
   ['POST /auth/logout', MEMBERS, plain],
   ['GET /me', MEMBERS, plain],
   ['PATCH /me', CONTRIBUTORS, () => ({ body: { displayName: 'New name' } })],

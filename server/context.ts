@@ -7,6 +7,7 @@ import { openDatabase, type Database } from './db/database';
 import { GroupCommit } from './db/groupCommit';
 import type { Db } from './db/tables';
 import { Sessions } from './features/auth/sessions';
+import { createProviders, type Providers } from './features/identity/providers';
 import { LineBoard } from './features/lines/board';
 import { PlaceDirectory } from './features/places/placeDirectory';
 import { fileReports, type ReportQueue } from './features/reports/fileReports';
@@ -23,6 +24,7 @@ export interface AppContext {
   clock: Clock;
   log: Logger;
   mailer: Mailer;
+  providers: Providers;
   database: Database;
   db: Db;
   changes: ChangeBus;
@@ -42,6 +44,7 @@ export async function createContext(
   overrides: ContextOverrides = {},
 ): Promise<AppContext> {
   const { isDemo = false, clock = systemClock, log = createLogger(config.LOG_LEVEL) } = overrides;
+  const providers = createProviders(config, { clock, log });
   const database = await openDatabase(config, log);
   const context: AppContext = {
     config,
@@ -51,6 +54,7 @@ export async function createContext(
     mailer:
       overrides.mailer ??
       (config.SMTP_URL ? smtpMailer(config.SMTP_URL, config.MAIL_FROM) : terminalMailer),
+    providers,
     database,
     db: database.db,
     changes: new ChangeBus(config.DATABASE_URL, log),

@@ -5,6 +5,7 @@ import { blockRoutes } from './features/blocks/routes';
 import { chatRoutes } from './features/chat/routes';
 import { eventRoutes } from './features/events/routes';
 import { forecastRoutes } from './features/forecast/routes';
+import { identityRoutes } from './features/identity/routes';
 import { itineraryRoutes } from './features/itineraries/routes';
 import { lineRoutes } from './features/lines/routes';
 import { metaRoutes } from './features/meta/routes';
@@ -20,6 +21,7 @@ import type { Api } from './http/api';
 export const ROUTES: ((api: Api, context: AppContext) => void)[] = [
   metaRoutes,
   authRoutes,
+  identityRoutes,
   accountRoutes,
   placeRoutes,
   searchRoutes,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema, pointSchema, singleLineText, timeSchema } from './fields';
+import { providerSchema } from './identity';
 import { LIMITS } from './limits';
 
 export const FORMER_USER = 'Former user';
@@ -18,6 +19,7 @@ export const emailSchema = z
 export const userSchema = z.object({
   id: idSchema,
   email: z.string().nullable(),
+  provider: providerSchema.nullable().describe('Set on an account that has no e-mail address'),
   displayName: z.string(),
   role: z.enum(['user', 'moderator']),
   suspended: z.boolean(),

@@ -8,12 +8,12 @@ import { anonymizeReports } from '../reports/reviseReports';
 import { deleteReviewsBy } from '../reviews/writeReviews';
 
 /** Reports and messages stay as "Former user"; lines and events stay with no owner. */
-export function deleteAccount(
+export async function deleteAccount(
   context: AppContext,
   { id: userId }: Viewer,
   messages: 'keep' | 'delete',
 ): Promise<void> {
-  return transact(context, async (tx) => {
+  const sealedRefreshToken = await transact(context, async (tx) => {
     await lockUser(tx.db, userId);
     // From here on, a write by this user waits and then fails its foreign key.
     const user = await tx.db
@@ -22,7 +22,12 @@ export function deleteAccount(
       .where('id', '=', userId)
       .forUpdate()
       .executeTakeFirst();
-    if (!user) return;
+    if (!user) return null;
+    const identity = await tx.db
+      .deleteFrom('identities')
+      .where('userId', '=', userId)
+      .returning('sealedRefreshToken')
+      .executeTakeFirst();
 
     await deleteReviewsBy(context, tx, userId);
     await anonymizeReports(context, tx, userId);
@@ -37,5 +42,8 @@ export function deleteAccount(
     // Sessions, saves, itineraries, notifications, flags and blocks go with the row.
     await tx.db.deleteFrom('users').where('id', '=', userId).execute();
     tx.announce({ kind: 'account', userId });
+    return identity?.sealedRefreshToken;
   });
+  // After the commit, so that nothing Apple does can keep an account alive.
+  if (sealedRefreshToken) await context.providers.apple?.revoke(sealedRefreshToken);
 }

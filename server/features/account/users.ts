@@ -18,7 +18,8 @@ export function nameColumns(displayName: string): { displayName: string; mention
   return { displayName, mentionKey: mentionKey(displayName) };
 }
 
-export async function findOrCreateUser(db: Db, email: string, now: number): Promise<string> {
+/** With no address, the account is always a new one. */
+export async function findOrCreateUser(db: Db, email: string | null, now: number): Promise<string> {
   const { id } = await db
     .insertInto('users')
     .values({ id: randomUUID(), email, ...nameColumns(generateDisplayName()), createdAt: now })
@@ -34,6 +35,11 @@ export async function loadUser(db: Db, id: string): Promise<User> {
     .selectFrom('users')
     .select(['id', 'email', 'displayName', 'role', 'suspended', 'createdAt'])
     .select(['notifySaved', 'notifyReplies', 'notifyNearby', 'homeArea'])
+    .select(
+      sql<User['provider']>`(select provider from identities where "userId" = ${id})`.as(
+        'provider',
+      ),
+    )
     .select(
       sql<User['counts']>`json_build_object(
         'reports', (select count(*) from reports where "userId" = ${id}),

@@ -1,0 +1,74 @@
+import type { Session } from '../../../core/contract/account';
+import { Refusal } from '../../../core/contract/errors';
+import {
+  PROVIDER_NAMES,
+  type AppleCredential,
+  type Provider,
+} from '../../../core/contract/identity';
+import type { AppContext } from '../../context';
+import { lockKey } from '../../db/sql';
+import type { Db } from '../../db/tables';
+import { transact } from '../../db/transact';
+import { findOrCreateUser, loadUser } from '../account/users';
+import { startSession } from '../auth/sessions';
+import type { VerifiedToken } from './tokenVerifier';
+
+export async function signInWithGoogle(context: AppContext, token: string): Promise<Session> {
+  const verify = context.providers.google ?? refuseUnconfigured('google');
+  return admit(context, await verify(token));
+}
+
+export async function signInWithApple(
+  context: AppContext,
+  credential: AppleCredential,
+): Promise<Session> {
+  const apple = context.providers.apple ?? refuseUnconfigured('apple');
+  const verified = await apple.verify(credential);
+  const session = await admit(context, verified);
+
+  const code = credential.authorizationCode;
+  const sealedRefreshToken = code && (await apple.exchange(code, verified.subject));
+  if (sealedRefreshToken) {
+    await context.db
+      .updateTable('identities')
+      .set({ sealedRefreshToken })
+      .where((eb) => eb.and({ provider: 'apple', subject: verified.subject }))
+      .execute();
+  }
+  return session;
+}
+
+function refuseUnconfigured(provider: Provider): never {
+  const message = `Sign in with ${PROVIDER_NAMES[provider]} is not set up here`;
+  throw new Refusal('NOT_FOUND', { message });
+}
+
+/** Spends the token, so that a copy of it is worth nothing. */
+function admit(context: AppContext, token: VerifiedToken): Promise<Session> {
+  const now = context.clock.now();
+  return transact(context, async ({ db }) => {
+    await db
+      .insertInto('spentIdentityTokens')
+      .values({ tokenHash: token.tokenHash, expiresAt: token.expiresAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('tokenHash')
+      .executeTakeFirstOrThrow(() => new Refusal('BAD_IDENTITY'));
+    const userId = await userFor(db, token, now);
+    return { token: await startSession(db, userId, now), user: await loadUser(db, userId) };
+  });
+}
+
+async function userFor(db: Db, { provider, subject }: VerifiedToken, now: number): Promise<string> {
+  await lockKey(db, `${provider}:${subject}`);
+  const known = await db
+    .selectFrom('identities')
+    .select('userId')
+    .where((eb) => eb.and({ provider, subject }))
+    .executeTakeFirst();
+  if (known) return known.userId;
+
+  // A token's address may since have passed to someone else, who could then sign in with a code.
+  const userId = await findOrCreateUser(db, null, now);
+  await db.insertInto('identities').values({ provider, subject, userId }).execute();
+  return userId;
+}
