@@ -16,6 +16,8 @@ const programs = {
 interface ServerChoice {
   program: keyof typeof programs;
   command?: 'serve' | 'demo';
+  /** More environment variables, read when the server starts. */
+  settings?: Record<string, string>;
 }
 
 /** The real server in a process of its own, with an empty database and a clock that can be moved on. */
@@ -30,7 +32,7 @@ export class ServerProcess {
   constructor(private readonly choice: ServerChoice) {}
 
   async start(): Promise<void> {
-    const { program, command = 'serve' } = this.choice;
+    const { program, command = 'serve', settings } = this.choice;
     const preload = ['--require', join(__dirname, 'shiftClock.cjs')];
     this.child = spawn(
       process.execPath,
@@ -38,7 +40,7 @@ export class ServerProcess {
       {
         cwd: ROOT,
         // Nothing else is inherited, so a developer's own database or mail server is never used.
-        env: { PATH: process.env.PATH, DATA_DIR: this.dataDir, LOG_LEVEL: 'error' },
+        env: { PATH: process.env.PATH, DATA_DIR: this.dataDir, LOG_LEVEL: 'error', ...settings },
         stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
       },
     );

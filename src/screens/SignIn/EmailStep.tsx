@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { CODE_DIGITS, emailSchema } from '../../../core/contract/account';
+import { CODE_DIGITS, emailSchema, type Session } from '../../../core/contract/account';
 import { useRequestCodeMutation } from '../../api/auth';
 import { Button } from '../../component/ui/Button';
 import { Field, type FieldHandle } from '../../component/ui/Field';
 import { Screen } from '../../component/ui/Screen';
 import { useServerConfig } from '../../store/serverConfig';
 import { Prompt } from './Prompt';
+import { ProviderButtons, useProviders } from './ProviderButtons';
 import { useAttempt } from '../shared/useAttempt';
 
 /** A sheet that is closing behind this screen would take an earlier focus back. */
@@ -17,19 +18,31 @@ interface Props {
   reason?: string;
   initialEmail: string;
   onCodeSent: (email: string) => void;
+  /** Apple and Google give a session without a code. */
+  onVerified: (session: Session) => Promise<void>;
 }
 
-export function EmailStep({ header, reason, initialEmail, onCodeSent }: Props): ReactElement {
+export function EmailStep({
+  header,
+  reason,
+  initialEmail,
+  onCodeSent,
+  onVerified,
+}: Props): ReactElement {
   const [typed, setTyped] = useState(initialEmail);
   const [requestCode] = useRequestCodeMutation();
   const { attempt, busy, refusal, clearRefusal } = useAttempt();
   const isDemo = useServerConfig()?.demo;
+  const providers = useProviders();
+  const isEmailOnly = providers.length === 0;
 
   const field = useRef<FieldHandle>(null);
   useEffect(() => {
+    // The keyboard would cover the other ways in.
+    if (!isEmailOnly) return undefined;
     const timer = setTimeout(() => field.current?.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isEmailOnly]);
 
   const send = (): Promise<void> =>
     attempt(async () => {
@@ -42,8 +55,13 @@ export function EmailStep({ header, reason, initialEmail, onCodeSent }: Props): 
     <Screen header={header} footer={<Button label="Send code" busy={busy} onPress={send} />}>
       <Prompt
         title={reason ?? 'Welcome'}
-        text={`No password. We e-mail you a ${CODE_DIGITS}-digit code, and make your account if you're new.`}
+        text={
+          isEmailOnly
+            ? `No password. We e-mail you a ${CODE_DIGITS}-digit code, and make your account if you're new.`
+            : 'No password. Been here before? Use the same way in, since each has its own account.'
+        }
       />
+      {!isEmailOnly && <ProviderButtons providers={providers} onVerified={onVerified} />}
       <Field
         ref={field}
         label="E-mail"

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import type { Session } from '../../../core/contract/account';
 import { SignBand } from '../../component/ui/SignBand';
 import { useAppDispatch } from '../../store/hooks';
 import { startSession } from '../../store/session';
@@ -12,12 +13,19 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
   const [email, setEmail] = useState('');
   const [codeSent, setCodeSent] = useState(false);
 
+  async function finish(session: Session): Promise<void> {
+    await dispatch(startSession(session));
+    // The user may have closed the screen while the server was checking.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   if (!codeSent) {
     return (
       <EmailStep
         header={<SignBand title="Sign in" onClose={navigation.goBack} />}
         reason={route.params?.reason}
         initialEmail={email}
+        onVerified={finish}
         onCodeSent={(address) => {
           setEmail(address);
           setCodeSent(true);
@@ -31,11 +39,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
         <SignBand title="Sign in" onBack={() => setCodeSent(false)} onClose={navigation.goBack} />
       }
       email={email}
-      onVerified={async (session) => {
-        await dispatch(startSession(session));
-        // The user may have closed the screen while the code was being checked.
-        if (navigation.isFocused()) navigation.goBack();
-      }}
+      onVerified={finish}
     />
   );
 }

@@ -26,8 +26,8 @@ interface Launch {
 }
 
 /** Call it once at the top of a test file: it runs a real server for that file. */
-export function setUpApp() {
-  const server = new ServerProcess({ program: 'source' });
+export function setUpApp(settings?: Record<string, string>) {
+  const server = new ServerProcess({ program: 'source', settings });
   const city = new City(server);
   /** Moved before each test to a place that the test has to itself. */
   const spot: Point = { lat: 0, lon: 0 };

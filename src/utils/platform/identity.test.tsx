@@ -20,21 +20,19 @@ test('only configured providers are offered', () => {
   expect(identity.providers()).toEqual([]);
 });
 
-test('Apple gives the token, the raw nonce, the code and the name', async () => {
+test('Apple gives the token, the raw nonce and the code', async () => {
   expect(await identity.signIn('apple')).toEqual({
     provider: 'apple',
     identityToken: 'identity-token',
     nonce: 'raw-nonce',
     authorizationCode: 'authorization-code',
-    name: 'Test User',
   });
 });
 
-test('Google gives the token and the name', async () => {
+test('Google gives the token', async () => {
   expect(await identity.signIn('google')).toEqual({
     provider: 'google',
     identityToken: 'identity-token',
-    name: 'Test User',
   });
 });
 

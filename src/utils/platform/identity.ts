@@ -1,10 +1,11 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin, isErrorWithCode } from '@react-native-google-signin/google-signin';
 import { Platform } from 'react-native';
-import type { Identity, IdentityCredential, IdentityProvider } from '../../types/platformIdentity';
+import type { Provider } from '../../../core/contract/identity';
+import type { Identity, IdentityCredential } from '../../types/platformIdentity';
 import { buildSettings } from './buildSettings';
 
-const isAvailable: Record<IdentityProvider, () => unknown> = {
+const isAvailable: Record<Provider, () => unknown> = {
   apple: () => appleAuth.isSupported && buildSettings.appleTeamId(),
   google: () =>
     buildSettings.googleWebClientId() &&
@@ -14,9 +15,10 @@ const isAvailable: Record<IdentityProvider, () => unknown> = {
 async function signInWithApple(): Promise<IdentityCredential | null> {
   try {
     // The library makes the nonce, sends Apple its hash and returns the original.
-    const { identityToken, nonce, authorizationCode, fullName } = await appleAuth.performRequest({
+    const { identityToken, nonce, authorizationCode } = await appleAuth.performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
-      requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
+      // The server keeps neither a name nor an address.
+      requestedScopes: [],
     });
     if (!identityToken) throw new Error('Apple sent no identity token');
     return {
@@ -24,7 +26,6 @@ async function signInWithApple(): Promise<IdentityCredential | null> {
       identityToken,
       nonce,
       authorizationCode: authorizationCode ?? undefined,
-      name: [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ') || undefined,
     };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === appleAuth.Error.CANCELED) return null;
@@ -43,7 +44,7 @@ async function signInWithGoogle(): Promise<IdentityCredential | null> {
   const { data } = await GoogleSignin.signIn();
   if (!data) return null;
   if (!data.idToken) throw new Error('Google sent no identity token');
-  return { provider: 'google', identityToken: data.idToken, name: data.user.name ?? undefined };
+  return { provider: 'google', identityToken: data.idToken };
 }
 
 export const identity: Identity = {

@@ -11,7 +11,6 @@ export const apple = {
   appleAuth: {
     isSupported: Platform.OS === 'ios',
     Operation: { LOGIN: 1 },
-    Scope: { EMAIL: 0, FULL_NAME: 1 },
     Error: { CANCELED: '1001' },
     async performRequest() {
       if (device.signInSheet === 'cancel') throw failure('1001');
@@ -20,7 +19,6 @@ export const apple = {
         identityToken: device.identityToken,
         nonce: 'raw-nonce',
         authorizationCode: 'authorization-code',
-        fullName: { givenName: 'Test', familyName: 'User' },
       };
     },
   },
@@ -39,7 +37,7 @@ export const google = {
       if (device.signInSheet === 'cancel') return { type: 'cancelled', data: null };
       if (device.signInSheet === 'fail') throw failure('10');
       const idToken = webClientId ? device.identityToken : null;
-      return { type: 'success', data: { idToken, user: { name: 'Test User' } } };
+      return { type: 'success', data: { idToken } };
     },
   },
 };
