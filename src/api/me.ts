@@ -12,7 +12,10 @@ export const meApi = api.enhanceEndpoints({ addTagTypes: ['Me'] }).injectEndpoin
       query: (body) => ({ url: '/me', method: 'PATCH', body }),
       responseSchema: userSchema,
     }),
+    deleteMe: build.mutation<void, { messages: 'keep' | 'delete' }>({
+      query: (params) => ({ url: '/me', method: 'DELETE', params }),
+    }),
   }),
 });
 
-export const { useGetMeQuery, useUpdateMeMutation } = meApi;
+export const { useGetMeQuery, useUpdateMeMutation, useDeleteMeMutation } = meApi;

@@ -2,7 +2,8 @@ import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { CODE_DIGITS, CODE_RESEND_SEC, type Session } from '../../../core/contract/account';
 import { Refusal } from '../../../core/contract/errors';
-import { DAY, HOUR, MINUTE, SECOND } from '../../../core/time/durations';
+import { KEPT_FOR } from '../../../core/rules/retention';
+import { HOUR, MINUTE, SECOND } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { lockKey } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
@@ -16,7 +17,7 @@ const TRIES_PER_CODE = 5;
 const SENDS_PER_HOUR = 5;
 /** Asking for a new code does not forgive wrong guesses; signing in, or a day passing, does. */
 const TRIES_PER_DAY = 25;
-export const CODE_MEMORY = DAY;
+export const CODE_MEMORY = KEPT_FOR.signInCode;
 
 type SentCode = Row<'signInCodes'>;
 

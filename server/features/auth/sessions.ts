@@ -1,14 +1,15 @@
 import { hash, randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { DAY, HOUR, MINUTE } from '../../../core/time/durations';
+import { KEPT_FOR } from '../../../core/rules/retention';
+import { HOUR, MINUTE } from '../../../core/time/durations';
 import type { Clock } from '../../adapters/clock';
 import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import type { Viewer } from './viewer';
 
-export const SESSION_LIFETIME = 90 * DAY;
+export const SESSION_LIFETIME = KEPT_FOR.unusedSession;
 /** `lastUsedAt` is only this exact, so that reading is almost never a write. */
 const USE_RESOLUTION = HOUR;
 const CACHE_LIFETIME = 10 * MINUTE;

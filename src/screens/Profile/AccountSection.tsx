@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { User } from '../../../core/contract/account';
+import { PROVIDER_NAMES } from '../../../core/contract/identity';
 import { Card } from '../../component/ui/Card';
 import { ListRow } from '../../component/ui/ListRow';
 import { SectionHeading } from '../../component/ui/SectionHeading';
@@ -9,6 +11,7 @@ import { showToast } from '../../store/toasts';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function AccountSection({ user }: { user: User }): ReactElement {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [renaming, setRenaming] = useState(false);
 
@@ -28,6 +31,17 @@ export function AccountSection({ user }: { user: User }): ReactElement {
           onPress={() => setRenaming(true)}
         />
         {!!user.email && <ListRow icon="mail-outline" title="E-mail" detail={user.email} />}
+        {!!user.provider && (
+          <ListRow
+            icon={`logo-${user.provider}`}
+            title={`Signed in with ${PROVIDER_NAMES[user.provider]}`}
+          />
+        )}
+        <ListRow
+          icon="ban-outline"
+          title="Blocked people"
+          onPress={() => navigation.navigate('Blocked')}
+        />
         <ListRow last icon="log-out-outline" title="Sign out" trailing={null} onPress={leave} />
       </Card>
       {renaming && (

@@ -1,12 +1,17 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useGetMeQuery } from '../../api/me';
+import { Banner } from '../../component/ui/Banner';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useUser } from '../../store/session';
+import { DeleteAccountButton } from '../shared/DeleteAccountButton';
 import { AccountSection } from './AccountSection';
+import { ActivityLinks } from './ActivityLinks';
 import { Counts } from './Counts';
+import { HelpSection } from './HelpSection';
+import { NotificationsSection } from './NotificationsSection';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
@@ -14,23 +19,37 @@ export function ProfileScreen(): ReactElement {
   // Asks again each time the tab is opened, since the counts change on other screens.
   useGetMeQuery(undefined, { skip: !useIsFocused() || !user });
 
-  return (
-    <Screen
-      inTabs
-      header={<SignBand title="Profile" subtitle={user?.displayName ?? 'Browsing as a guest'} />}
-    >
-      {user ? (
-        <>
-          <Counts counts={user.counts} />
-          <AccountSection user={user} />
-        </>
-      ) : (
+  if (!user) {
+    return (
+      <Screen
+        key="guest"
+        inTabs
+        header={<SignBand title="Profile" subtitle="Browsing as a guest" />}
+      >
         <EmptyState
           message="Join the line"
-          detail="Anyone can read the map. Sign in to report waits and add lines."
+          detail="Anyone can read the map. Sign in to report waits, save lines and chat."
           action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
         />
+        <HelpSection />
+      </Screen>
+    );
+  }
+  return (
+    <Screen key={user.id} inTabs header={<SignBand title="Profile" subtitle={user.displayName} />}>
+      {user.suspended && (
+        <Banner
+          tone="danger"
+          message="A moderator has suspended this account"
+          detail="You can still read everything, sign out or delete the account. You can't post, save or change settings."
+        />
       )}
+      <Counts counts={user.counts} />
+      <ActivityLinks isModerator={user.role === 'moderator' && !user.suspended} />
+      <NotificationsSection user={user} />
+      <AccountSection user={user} />
+      <HelpSection />
+      <DeleteAccountButton user={user} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { RootStackParams } from '../../types/navigation';
 import { BlockedScreen } from '../Blocked/BlockedScreen';
 import { ChatScreen } from '../Chat/ChatScreen';
+import { DataKeptScreen } from '../DataKept/DataKeptScreen';
 import { EventDetailScreen } from '../EventDetail/EventDetailScreen';
 import { EventFormScreen } from '../EventForm/EventFormScreen';
 import { InboxScreen } from '../Inbox/InboxScreen';
@@ -54,6 +55,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="EventForm" component={EventFormScreen} />
       <Stack.Screen name="ItineraryDetail" component={ItineraryDetailScreen} />
+      <Stack.Screen name="DataKept" component={DataKeptScreen} />
       <Stack.Screen name="NewLine" component={NewLineScreen} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="ReportWait" component={ReportWaitScreen} options={asSheet} />

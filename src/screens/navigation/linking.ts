@@ -21,6 +21,7 @@ const screens = {
   Chat: 'line/:lineId/chat',
   Moderation: 'moderation',
   Blocked: 'blocked',
+  DataKept: 'privacy',
 };
 
 /** Params come from the path alone: a query string from outside could hold anything. */

@@ -6,7 +6,7 @@ import { useDebounced } from '../../utils/useDebounced';
 const TYPING_PAUSE_MS = 200;
 
 /** About 100 m: enough to rank by, without asking again at each step or telling the exact spot. */
-const coarse = (degrees: number): number => Number(degrees.toFixed(3));
+export const coarse = (degrees: number): number => Number(degrees.toFixed(3));
 
 /** The query for what is being typed, once the typing pauses. */
 export function useSearch(text: string, near: Point | null): Search {
