@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import {
   type LayoutChangeEvent,
   Platform,
@@ -12,11 +12,20 @@ import { space } from '../theme/tokens';
 /** Leaves room for the error under a field. */
 const MARGIN = space.xxl;
 
+interface Props extends ScrollViewProps {
+  /** The content returns to its top whenever this changes. */
+  topKey?: unknown;
+}
+
 /** A scroller that keeps the field being typed in visible when the keyboard squeezes it. */
-export function FormScroll({ children, ...props }: ScrollViewProps): ReactElement {
+export function FormScroll({ topKey, children, ...props }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
+
+  useEffect(() => {
+    if (topKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [topKey]);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (!content.current) return;

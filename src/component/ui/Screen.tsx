@@ -10,6 +10,8 @@ import { FormScroll } from './FormScroll';
 interface Props {
   /** A SignBand, and any banner that should stay under it. */
   header?: ReactNode;
+  /** Continues the header from edge to edge, but scrolls away with the content. */
+  subheader?: ReactNode;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
   /** False when the child is a list that scrolls and pads itself. */
@@ -18,17 +20,21 @@ interface Props {
   inTabs?: boolean;
   onRefresh?: () => void;
   refreshing?: boolean;
+  /** The content returns to its top whenever this changes. */
+  topKey?: unknown;
   children: ReactNode;
   testID?: string;
 }
 
 export function Screen({
   header,
+  subheader,
   footer,
   scroll = true,
   inTabs = false,
   onRefresh,
   refreshing = false,
+  topKey,
   children,
   testID,
 }: Props): ReactElement {
@@ -49,6 +55,7 @@ export function Screen({
         {scroll ? (
           <FormScroll
             tabIndex={0}
+            topKey={topKey}
             contentContainerStyle={[styles.grow, sides, !footer && { paddingBottom: homeBar }]}
             refreshControl={
               onRefresh && (
@@ -60,6 +67,7 @@ export function Screen({
               )
             }
           >
+            {subheader}
             <View style={styles.content}>{children}</View>
           </FormScroll>
         ) : (
