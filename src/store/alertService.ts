@@ -7,16 +7,23 @@ import { secureToken } from '../utils/platform/secureToken';
 import { alertShown } from './alerts';
 import { selectClockOffset } from './clock';
 import { yieldToReminder } from './eventReminders';
-import type { AppThunk, Service } from './store';
+import type { AppThunk, RootState, Service } from './store';
 import { whileSignedIn } from './whileSignedIn';
 
 const { getLatestNotifications } = notificationsApi.endpoints;
 
-/** Shows a notification if it is unread, still true and new to this device. */
+/** Every saved line ends overnight, so a morning could bring dozens. The inbox has the rest. */
+const MISSED_SHOWN_MAX = 3;
+
+/** Unread, still true and new to this device. */
+function isDue({ id, read, current }: AppNotification, state: RootState): boolean {
+  return !read && current && !state.alerts.shownIds.includes(id);
+}
+
 function raise(notification: AppNotification): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { id, kind, targetId, read, current } = notification;
-    if (read || !current || getState().alerts.shownIds.includes(id)) return;
+    const { id, kind, targetId } = notification;
+    if (!isDue(notification, getState())) return;
     dispatch(alertShown(id));
     if (kind === 'event_live' && (await dispatch(yieldToReminder(targetId)))) return;
     await push.show(toAlertMessage(notification, Date.now() + selectClockOffset(getState())));
@@ -32,7 +39,9 @@ export const raiseAlerts: Service = whileSignedIn(({ dispatch, getState, subscri
     const notifications = getState().alerts.latest?.notifications;
     if (!notifications || notifications === seen) return;
     seen = notifications;
-    for (const notification of [...notifications].reverse()) void dispatch(raise(notification));
+    const missed = notifications.filter((notification) => isDue(notification, getState()));
+    for (const { id } of missed.slice(MISSED_SHOWN_MAX)) dispatch(alertShown(id));
+    for (const notification of missed.reverse()) void dispatch(raise(notification));
   }
 
   const stops = [

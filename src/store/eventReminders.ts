@@ -26,7 +26,8 @@ const selectWantedEvents = createSelector(
 const scheduleReminders = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const state = getState();
   const offsetMs = selectClockOffset(state);
-  const isAhead = ({ startAt }: CityEvent): boolean => Date.parse(startAt) > Date.now() + offsetMs;
+  const isAhead = ({ status, startAt }: CityEvent): boolean =>
+    status === 'upcoming' && Date.parse(startAt) > Date.now() + offsetMs;
   const events = selectWantedEvents(state);
   const ahead = events
     .filter(isAhead)

@@ -73,7 +73,12 @@ export function LineRow({
       <Text variant="meta" color="muted">
         {formatEvidence(line, now)}
       </Text>
-      <Fact icon="thumbs-up-outline" text={verdict} />
+      <Fact
+        icon={
+          2 * line.worthItCount < line.ratingCount ? 'thumbs-down-outline' : 'thumbs-up-outline'
+        }
+        text={verdict}
+      />
       {extra}
     </ListRow>
   );

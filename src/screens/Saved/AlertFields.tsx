@@ -1,26 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SavedItem } from '../../../core/contract/saved';
 import { ALERT_CHANGE_MIN } from '../../../core/rules/savedAlerts';
+import { space } from '../../component/theme/tokens';
 import { Banner } from '../../component/ui/Banner';
-import { type ChipOption, ChipRow } from '../../component/ui/ChipRow';
+import { Segments } from '../../component/ui/Segments';
 import { Text } from '../../component/ui/Text';
 import { ToggleRow } from '../../component/ui/ToggleRow';
 import { useUser } from '../../store/session';
 
-const UNDER_LABEL = 'Tell me when it is under';
-const PRESETS_MIN = [5, 10, 15, 20, 30, 45, 60];
-
-/** Another client may have set a limit that is no preset. */
-function limitOptions(current: number | null): ChipOption<number | null>[] {
-  const limits = [...new Set([...PRESETS_MIN, ...(current ? [current] : [])])].sort(
-    (a, b) => a - b,
-  );
-  return [
-    { value: null, label: 'Off' },
-    ...limits.map((value) => ({ value, label: `${value} min` })),
-  ];
-}
+const UNDER = 'Tell me when it is under';
+const limitOptions = [
+  { value: 0, label: 'Off' },
+  ...[5, 10, 15, 30, 45, 60].map((value) => ({ value, label: `${value}`, spoken: `${value} min` })),
+];
 
 type Alerts = Pick<SavedItem, 'muted' | 'alertUnderMin'>;
 
@@ -30,33 +23,37 @@ interface Props {
 }
 
 export function AlertFields({ item, onChange }: Props): ReactElement {
-  const isLine = item.targetType === 'line';
-  const usualAlerts = isLine
-    ? `You also hear when it changes by ${ALERT_CHANGE_MIN} min or ends`
-    : 'You hear when it starts';
+  const { targetType, alertUnderMin, muted } = item;
+  const isOffInProfile = useUser()?.notifySaved === false;
   return (
-    <View>
-      {useUser()?.notifySaved === false && (
-        <Banner tone="info" message="Alerts for saved lines are off in Profile" />
-      )}
-      {isLine && (
+    <View style={styles.fields}>
+      {isOffInProfile && <Banner tone="info" message="Alerts for saved lines are off in Profile" />}
+      {targetType === 'line' && (
         <>
-          <Text variant="heading">{UNDER_LABEL}</Text>
-          <ChipRow
-            wrap
-            label={UNDER_LABEL}
-            options={limitOptions(item.alertUnderMin)}
-            value={item.alertUnderMin}
-            onChange={(limit) => onChange({ alertUnderMin: limit, ...(limit && { muted: false }) })}
+          <Text variant="heading">
+            {alertUnderMin ? `${UNDER} ${alertUnderMin} min` : `${UNDER}…`}
+          </Text>
+          <Segments
+            label={UNDER}
+            options={limitOptions}
+            value={alertUnderMin ?? 0}
+            onChange={(limit) =>
+              onChange(limit ? { alertUnderMin: limit, muted: false } : { alertUnderMin: null })
+            }
           />
+          <Text variant="meta" color="muted">
+            {`You also hear of a ${ALERT_CHANGE_MIN} min change and of its end.`}
+          </Text>
         </>
       )}
       <ToggleRow
         label="Mute"
-        detail={item.muted ? `No alerts for this ${item.targetType}` : usualAlerts}
-        value={item.muted}
-        onChange={(muted) => onChange({ muted })}
+        detail={`Stops all alerts for this ${targetType}`}
+        value={muted}
+        onChange={(on) => onChange({ muted: on })}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: 6, marginBottom: -space.sm } });

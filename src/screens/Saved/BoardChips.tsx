@@ -52,7 +52,7 @@ export function BoardChips({ board, onPlan }: { board: Board; onPlan: () => void
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  chips: { paddingTop: space.sm },
+  chips: { paddingTop: space.xs, borderBottomWidth: 1, borderBottomColor: colors.hairline },
   wide: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -125,6 +125,6 @@ export function BoardList({ board, now, onSort, onOptions }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: space.lg, paddingBottom: 2 * size.target },
+  content: { paddingTop: space.xs, paddingHorizontal: space.lg, paddingBottom: 2 * size.target },
   heading: { minHeight: size.target, justifyContent: 'center', marginBottom: -space.xs },
 });

@@ -5,10 +5,13 @@ import { Icon } from '../../component/ui/Icon';
 import { Rise } from '../../component/ui/Rise';
 import { Text } from '../../component/ui/Text';
 import { Touchable } from '../../component/ui/Touchable';
+import { useToast } from '../../store/toasts';
 
 /** Floats over the board, so that its coming moves no row either. */
-export function ReorderPill({ onPress }: { onPress: () => void }): ReactElement {
+export function ReorderPill({ onPress }: { onPress: () => void }): ReactElement | null {
   const styles = useStyles();
+  // A toast takes the same spot.
+  if (useToast()) return null;
   return (
     <Rise style={styles.dock}>
       <Touchable aria-label="Update the order" onPress={onPress} style={styles.pill}>

@@ -44,7 +44,7 @@ export const SavedRow = memo(function SavedRow({
       {item.awaitsReview && props.usual === undefined && (
         <Button
           variant="link"
-          icon="thumbs-up-outline"
+          icon="star-outline"
           label="Was it worth it?"
           style={styles.question}
           onPress={() => navigation.navigate('Review', { lineId: targetId })}
@@ -124,9 +124,8 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  // The glyphs, not their targets, line up with the gutter.
-  controls: { flexDirection: 'row', marginRight: -space.md, marginLeft: -space.sm },
-  options: { width: 44, marginRight: -space.xs },
+  controls: { flexDirection: 'row', alignSelf: 'flex-start', marginLeft: -space.sm },
+  options: { width: 44, marginTop: space.md, marginRight: -space.xs },
   question: { alignSelf: 'flex-start', marginLeft: size.target + space.md, marginTop: -space.lg },
   gone: { width: size.target, alignItems: 'center' },
 }));

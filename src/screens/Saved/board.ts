@@ -3,6 +3,7 @@ import { CATEGORIES, type Category } from '../../../core/contract/lines';
 import type { SavedItem } from '../../../core/contract/saved';
 import type { Point } from '../../../core/rules/geo';
 import { agePin } from '../../../core/rules/pinAge';
+import { foldText } from '../../../core/rules/text';
 import { ageEvent } from '../../utils/eventTime';
 import { formatFacts } from '../../utils/formatFacts';
 import { compareByVerdict } from '../../utils/formatVerdict';
@@ -48,20 +49,14 @@ export function usefulFilters(items: SavedItem[]): Filter[] {
   return narrowing.length > 0 ? ['all', ...narrowing] : [];
 }
 
-const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\p{M}'’]/gu, '')
-    .toLowerCase();
-
 /** Every word of the search must be in the title, the place's name or the note. */
 export function narrow(items: SavedItem[], filter: Filter, search: string): SavedItem[] {
-  const words = plain(search).match(/\S+/g) ?? [];
+  const words = foldText(search).match(/\S+/g) ?? [];
   return items.filter((item) => {
     if (!passes(item, filter)) return false;
     if (words.length === 0) return true;
     const { line, event, note } = item;
-    const text = plain(
+    const text = foldText(
       [line?.title, line?.placeName, event?.title, event?.place.name, note].join(' '),
     );
     return words.every((word) => text.includes(word));

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ShownDestination } from '../../../core/contract/targets';
+import { space } from '../../component/theme/tokens';
 import { ActionButton } from '../../component/ui/ActionButton';
 import { IconButton } from '../../component/ui/IconButton';
 import { useAppDispatch } from '../../store/hooks';
@@ -27,7 +29,13 @@ export function SaveButton({ target, variant }: Props): ReactElement {
       icon={icon}
       color="accent"
       label={isSaved ? `Remove ${title} from Saved` : `Save ${title}`}
+      style={styles.atRowEnd}
       onPress={toggle}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Level with the row's bullet. The glyph, not its target, lines up with the gutter.
+  atRowEnd: { alignSelf: 'flex-start', marginTop: space.md, marginRight: -space.md },
+});
