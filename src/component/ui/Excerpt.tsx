@@ -15,5 +15,10 @@ export function Excerpt({ text, lines }: { text: string; lines?: number }): Reac
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  quote: { paddingLeft: space.md, borderLeftWidth: 3, borderLeftColor: colors.hairline },
+  quote: {
+    marginTop: space.xs,
+    paddingLeft: space.md,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.hairline,
+  },
 }));

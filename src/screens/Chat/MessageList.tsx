@@ -26,6 +26,8 @@ export function MessageList({ lineId, now, ref }: Props): ReactElement {
   const { entries, isLoaded, hasEarlier, refusal, loadEarlier, refetch } = useChat(lineId);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const chosen = entries.find(({ id }) => id === chosenId);
+  // Otherwise the sheet would come back with a message that is restored.
+  if (chosenId && isLoaded && !chosen) setChosenId(null);
 
   function top(): ReactElement | null {
     if (!isLoaded && refusal) return <LoadFailed message={refusal.message} onRetry={refetch} />;

@@ -19,7 +19,7 @@ interface Props {
   onOptions: (id: string) => void;
 }
 
-const footnote = ({ createdAt, editedAt, hidden }: Message): string =>
+const facts = ({ createdAt, editedAt, hidden }: Message): string =>
   formatFacts(formatClock(createdAt), !!editedAt && 'edited', hidden && 'Hidden by a moderator');
 
 export const MessageRow = memo(function MessageRow({ entry, day, onOptions }: Props): ReactElement {
@@ -43,18 +43,19 @@ export const MessageRow = memo(function MessageRow({ entry, day, onOptions }: Pr
           onLongPress={showOptions}
           style={[styles.bubble, isOwn ? styles.own : styles.others, failed && styles.failed]}
         >
-          {isSent(entry) && !isOwn && <Text variant="label">{entry.authorName}</Text>}
-          <Text>{entry.text}</Text>
-          {isSent(entry) ? (
-            <Text variant="caption" color="muted">
-              {footnote(entry)}
-            </Text>
-          ) : (
-            <UnsentStatus message={entry} />
+          {isSent(entry) && (
+            <View style={styles.byline}>
+              <Text variant="label">{entry.mine ? 'You' : entry.authorName}</Text>
+              <Text variant="caption" color="muted">
+                {facts(entry)}
+              </Text>
+            </View>
           )}
+          <Text>{entry.text}</Text>
+          {!isSent(entry) && <UnsentStatus message={entry} />}
         </Touchable>
         <IconButton
-          icon="ellipsis-horizontal"
+          icon="ellipsis-vertical"
           color="outline"
           label={`Options for ${isSent(entry) && !isOwn ? `${entry.authorName}'s` : 'your'} message`}
           onPress={showOptions}
@@ -78,6 +79,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
     cursor: 'auto',
   },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   others: {
     borderBottomLeftRadius: space.xs,
     borderColor: colors.hairline,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FlaggedItem } from '../../../core/contract/moderation';
 import { makeStyles } from '../../component/theme/makeStyles';
-import { radius, size } from '../../component/theme/tokens';
+import { radius, size, space } from '../../component/theme/tokens';
 import { ListRow } from '../../component/ui/ListRow';
 import { Text } from '../../component/ui/Text';
 import { describeItem, describeReasons } from './describeCase';
@@ -38,6 +38,7 @@ const useStyles = makeStyles(({ colors }) => ({
   plate: {
     minWidth: size.target,
     minHeight: size.target,
+    paddingVertical: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.plate,

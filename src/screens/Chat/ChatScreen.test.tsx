@@ -1,0 +1,165 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { MINUTE } from '../../../core/time/durations';
+import { named, say, storedTexts } from '../../../e2e/support/chat';
+import { north, type Person } from '../../../e2e/support/City';
+import { device } from '../../utils/testing/nativeModules/device';
+import { choose, fill, press, restartApp, setUpApp } from '../testing/renderApp';
+
+const { server, city, spot, openApp, signIn } = setUpApp();
+
+const FAILED = 'Failed, tap to retry';
+
+const open = (path: string, as?: Person) => openApp({ as, link: `nyclinetracker://${path}` });
+const openChat = ({ id }: { id: string }, as?: Person) => open(`line/${id}/chat`, as);
+const see = async (text: string | RegExp) =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+const seeNo = (text: string | RegExp) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+
+async function send(text: string) {
+  await fill('Message', text);
+  await press('Send');
+}
+
+afterEach(() => jest.mocked(Date.now).mockRestore?.());
+
+test('check 6: a guest reads live, and signs in to send one message', async () => {
+  const line = await city.createLine(spot);
+  const ana = await named(city, 'Ana');
+  await openChat(line);
+  await see('No messages yet');
+  await say(city, ana, line, 'Moving fast now');
+  await see('Moving fast now');
+
+  await send('x'.repeat(501));
+  await see('Use at most 500 characters');
+  await send('On my way');
+  await signIn();
+  await see('On my way');
+  await seeNo('Sending…');
+  expect(await storedTexts(city, line)).toEqual(['Moving fast now', 'On my way']);
+
+  await userEvent.longPress(screen.getByText('On my way'));
+  await press('Delete');
+  await see('Delete this message?');
+  await press('Delete');
+  await seeNo('On my way');
+
+  await city.call('DELETE /me?messages=keep', ana);
+  await see('Former user');
+});
+
+test('an unsent message outlasts a restart, fails after a minute and is sent once', async () => {
+  const line = await city.createLine(spot);
+  await openChat(line, await city.person());
+  await see('No messages yet');
+  act(() => device.setOnline(false));
+  await send('Sent offline');
+  await see('Sending…');
+  await restartApp();
+  await see('Sending…');
+
+  const realNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + MINUTE);
+  await press(new RegExp(FAILED));
+  await see('Sending…');
+  act(() => device.setOnline(true));
+  await seeNo('Sending…');
+  await waitFor(() => expect(screen.getAllByTestId('message')).toHaveLength(1));
+  expect(await storedTexts(city, line)).toEqual(['Sent offline']);
+});
+
+test('a refused message keeps its text and reason, until the user signs out', async () => {
+  const line = await city.createLine(spot);
+  const me = await city.person();
+  await openChat(line, me);
+  await see('No messages yet');
+  await say(city, me, line, ...Array.from({ length: 10 }, (_, n) => `Update ${n}`));
+  await send('One too many');
+  await see('You can send 10 messages a minute. Wait a moment');
+
+  await server.advance(MINUTE);
+  await press(new RegExp(FAILED));
+  await seeNo(/Sending…|Failed/);
+  expect((await storedTexts(city, line)).slice(9)).toEqual(['Update 9', 'One too many']);
+
+  act(() => device.setOnline(false));
+  await send('Private');
+  await see('Sending…');
+  await press('Back');
+  await press('Skip');
+  await press(/Profile/);
+  await press('Sign out');
+  await see('Browsing as a guest');
+  await act(async () => screen.unmount());
+  await openChat(line);
+  await see('No connection');
+  expect(screen.queryByText('Private')).toBeNull();
+});
+
+test('a flagged author can be blocked and unblocked', async () => {
+  const line = await city.createLine(spot);
+  await say(city, await named(city, 'Pest'), line, 'Hey you');
+  const me = await city.person();
+  await openChat(line, me);
+  await userEvent.longPress(await screen.findByText('Hey you'));
+  await press('Send flag');
+  await see('Choose a reason');
+  await choose('Offensive');
+  await press('Send flag');
+  await see(/^Flagged/);
+
+  await press("Options for Pest's message");
+  await press('Block Pest');
+  await press('Block');
+  await see('No messages yet');
+
+  await act(async () => screen.unmount());
+  await open('blocked', me);
+  await press('Unblock Pest');
+  await see('Nobody is blocked');
+});
+
+test('a moderator suspends, reinstates, ends and merges from the queue', async () => {
+  const owner = await named(city, 'Ben');
+  const over = await city.createLine(spot, { title: 'Sample sale' }, owner);
+  const copy = await city.createLine(north(spot, 100), { title: 'Bagel window' });
+  const original = await city.createLine(north(spot, 2000), { title: 'Sunday bagels' });
+  for (const [{ id }, reason] of [
+    [over, 'wrong'],
+    [over, 'wrong'],
+    [over, 'spam'],
+    [copy, 'duplicate'],
+  ] as const) {
+    await city.call('POST /flags', await city.person(), {
+      targetType: 'line',
+      targetId: id,
+      reason,
+    });
+  }
+  await open('moderation', await city.moderator());
+  await see('Wrong (2) · Spam (1)');
+
+  await press(/Sample sale/);
+  await press('Suspend Ben');
+  await press('Suspend');
+  await see('Line by Ben · Suspended');
+  await expect(say(city, owner, over, 'Hello')).rejects.toThrow('This account is suspended');
+  await press(/Sample sale/);
+  await press('Reinstate Ben');
+  await seeNo(/Suspended/);
+
+  await press(/Sample sale/);
+  await press('End line');
+  await press('End');
+  await seeNo(/Sample sale/);
+  expect(await city.line(over.id)).toMatchObject({ status: 'ended' });
+
+  await press(/Bagel window/);
+  await press('Merge into another line');
+  await see('No other line is nearby');
+  await fill('Search lines', 'bagels');
+  await press(/^Sunday bagels/);
+  await press('Merge');
+  await seeNo(/Bagel window/);
+  expect(await city.line(copy.id)).toMatchObject({ id: original.id });
+});
