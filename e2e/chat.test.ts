@@ -22,8 +22,7 @@ test('check 6: a message, its edit and its author leaving reach another browser'
 }) => {
   const line = await city.createLine(spot);
   const ana = await named(city, 'Ana');
-  const a = await openApp({ as: ana, path: `line/${line.id}` });
-  await a.press('Chat');
+  const a = await openApp({ as: ana, path: chatOf(line) });
   const b = await openApp({ path: chatOf(line) });
   await expect(b.text('No messages yet')).toBeVisible();
   await send(a, 'Anyone here?');
