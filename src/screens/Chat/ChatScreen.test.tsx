@@ -13,7 +13,9 @@ const open = (path: string, as?: Person) => openApp({ as, link: `nyclinetracker:
 const openChat = ({ id }: { id: string }, as?: Person) => open(`line/${id}/chat`, as);
 const see = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
-const seeNo = (text: string | RegExp) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+// A count, because each failed try would otherwise spend seconds printing the element.
+const seeNo = (text: string | RegExp) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 async function send(text: string) {
   await fill('Message', text);
@@ -64,7 +66,7 @@ test('an unsent message outlasts a restart, fails after a minute and is sent onc
   await see('Sending…');
   act(() => device.setOnline(true));
   await seeNo('Sending…');
-  await waitFor(() => expect(screen.getAllByTestId('message')).toHaveLength(1));
+  await waitFor(() => expect(screen.getAllByTestId('message').length).toBe(1));
   expect(await storedTexts(city, line)).toEqual(['Sent offline']);
 });
 
@@ -87,7 +89,7 @@ test('a refused message keeps its text and reason, until the user signs out', as
   await see('Sending…');
   await press('Back');
   await press('Skip');
-  await press(/Profile/);
+  await userEvent.press(await screen.findByText('Profile'));
   await press('Sign out');
   await see('Browsing as a guest');
   await act(async () => screen.unmount());
