@@ -71,6 +71,8 @@ for (const group of GROUPS) {
   }
 }
 
+export const SYNONYMS: readonly string[] = [...synonyms.keys()];
+
 /** Every spelling of a word, itself included. */
 export function spellingsOf(word: string): readonly string[] {
   return synonyms.get(word) ?? [word];

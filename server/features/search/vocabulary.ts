@@ -1,6 +1,7 @@
 import { IntList } from './intList';
-import { spellingsOf, spellingsOfBeginning } from './synonyms';
-import { FILLER_WORDS, isNumber, oneSlipFrom, singular } from './words';
+import { LetterTree } from './letterTree';
+import { spellingsOf, spellingsOfBeginning, SYNONYMS } from './synonyms';
+import { FILLER_WORDS, isNumber, singular } from './words';
 
 export const MAX_TERMS = 10;
 
@@ -22,6 +23,8 @@ export class Vocabulary {
   private readonly ids = new Map<string, number>();
   private readonly alphabetical: string[] = [];
   private alphabeticalIds: number[] = [];
+  /** With the synonyms, so that "avnue" finds "ave". */
+  private readonly letters = new LetterTree(SYNONYMS);
   private readonly markList = new IntList();
   private marked: number[][] = [];
 
@@ -37,6 +40,7 @@ export class Vocabulary {
       id = this.ids.size;
       this.ids.set(word, id);
       this.alphabetical.push(word);
+      this.letters.add(word);
       this.markList.push(FILLER_WORDS.has(word) ? FILLER_BIT : 0);
     }
     return id;
@@ -90,7 +94,7 @@ export class Vocabulary {
 
     if (forgiveSlips && term.length >= MIN_SLIP_LENGTH && term.length <= MAX_SLIP_LENGTH) {
       const mayBeUnfinished = found.length === 0 && term.length >= MIN_BEGUN_SLIP_LENGTH;
-      for (const spelling of oneSlipFrom(term)) {
+      for (const spelling of this.letters.oneSlipFrom(term)) {
         for (const word of spellingsOf(spelling)) mark(ids.get(word), SLIPPED);
         if (mayBeUnfinished) markBeginning(spelling, SLIPPED);
       }

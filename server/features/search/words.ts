@@ -35,22 +35,3 @@ export function singular(word: string): string {
 export function isNumber(word: string): boolean {
   return /^\d+$/.test(word);
 }
-
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
-
-/** Every spelling one slip away: a letter dropped, added, replaced or swapped with the next. */
-export function oneSlipFrom(word: string): string[] {
-  const spellings: string[] = [];
-  for (let at = 0; at <= word.length; at++) {
-    const before = word.slice(0, at);
-    const rest = word.slice(at);
-    const after = rest.slice(1);
-    if (rest) spellings.push(before + after);
-    if (after) spellings.push(before + after.charAt(0) + rest.charAt(0) + after.slice(1));
-    for (const letter of ALPHABET) {
-      spellings.push(before + letter + rest);
-      if (rest) spellings.push(before + letter + after);
-    }
-  }
-  return spellings;
-}
