@@ -12,10 +12,12 @@ const DEPARTED_MEMORY = MINUTE;
 
 export interface BoardEntry extends Point {
   readonly line: LineRow;
+  /** The line's own, at hand so that a viewport reads nothing but entries. */
+  readonly lastReportAt: number;
   pin: Pin;
   isOnMap: boolean;
   /** A comma and the pin's JSON, made at the first read after each change. */
-  json: Buffer | null;
+  json: Uint8Array | null;
   computedAt: number;
   expiresAt: number;
 }
@@ -62,7 +64,8 @@ export class LineBoard {
     if (previous) this.drop(previous);
 
     const { id: placeId, lat, lon } = line.place;
-    const entry: BoardEntry = { line, lat, lon, ...snapshot(line, this.clock.now()) };
+    const { lastReportAt } = line;
+    const entry: BoardEntry = { line, lat, lon, lastReportAt, ...snapshot(line, this.clock.now()) };
     this.entries.set(line.id, entry);
     this.grid.add(entry);
     this.byPlace.set(placeId, (this.byPlace.get(placeId) ?? new Set<BoardEntry>()).add(entry));
@@ -77,8 +80,8 @@ export class LineBoard {
       .filter(
         (entry) => (!category || entry.line.category === category) && this.isOnMapAt(entry, now),
       );
-    const pins = freshest(found).map(
-      (entry) => (entry.json ??= Buffer.from(`,${JSON.stringify(entry.pin)}`)),
+    const pins = freshest(found, now).map(
+      (entry) => (entry.json ??= utf8.encode(`,${JSON.stringify(entry.pin)}`)),
     );
     if (pins[0]) pins[0] = pins[0].subarray(1);
     const truncated = found.length > pins.length;
@@ -117,24 +120,29 @@ export class LineBoard {
   }
 }
 
+// A small Buffer that is kept would hold on to the whole pooled block that it was cut from.
+const utf8 = new TextEncoder();
 const OPENING = Buffer.from('{"lines":[');
 
-function snapshot(line: LineRow, now: number): Omit<BoardEntry, 'line' | 'lat' | 'lon'> {
+function snapshot(
+  line: LineRow,
+  now: number,
+): Omit<BoardEntry, 'line' | 'lastReportAt' | keyof Point> {
   const pin = toPin(line, now);
   const isOnMap = isListed(line) && isLive(pin.status);
   const expiresAt = isOnMap && pin.validUntil ? Date.parse(pin.validUntil) : Infinity;
   return { pin, isOnMap, json: null, computedAt: now, expiresAt };
 }
 
-function freshest(entries: BoardEntry[]): BoardEntry[] {
-  let kept = entries;
-  if (entries.length > LIMITS.pinsPerViewport) {
-    // Sorting bare numbers to find the cut is far cheaper than sorting a whole city of entries.
-    const times = new Float64Array(entries.map(({ line }) => line.lastReportAt)).sort();
-    const cut = times[times.length - LIMITS.pinsPerViewport] ?? 0;
-    kept = entries.filter(({ line }) => line.lastReportAt >= cut);
-  }
-  return kept
-    .sort((a, b) => b.line.lastReportAt - a.line.lastReportAt)
-    .slice(0, LIMITS.pinsPerViewport);
+/** Each entry's age and index are packed into one number, as bare numbers sort several times faster. */
+function freshest(entries: BoardEntry[], now: number): BoardEntry[] {
+  const count = entries.length;
+  const keys = new Float64Array(count);
+  entries.forEach(
+    ({ lastReportAt }, index) => (keys[index] = (now - lastReportAt) * count + index),
+  );
+  const kept: BoardEntry[] = [];
+  for (const key of keys.sort().subarray(0, LIMITS.pinsPerViewport))
+    kept.push(entries[key - Math.floor(key / count) * count] as BoardEntry);
+  return kept;
 }

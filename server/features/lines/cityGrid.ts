@@ -10,17 +10,19 @@ const clampedCell = (degrees: number, cells: number): number =>
   Math.max(0, Math.min(cells - 1, Math.floor(degrees / CELL_DEGREES)));
 const columnOf = (lon: number): number => clampedCell(lon - WEST, COLUMNS);
 const rowOf = (lat: number): number => clampedCell(lat - SOUTH, ROWS);
+const cellOf = ({ lat, lon }: Point): number => rowOf(lat) * COLUMNS + columnOf(lon);
 
 /** Finds the things in a box. A thing must not move while it is in the grid. */
 export class CityGrid<T extends Point> {
-  private readonly cells = new Array<Set<T> | undefined>(COLUMNS * ROWS).fill(undefined);
+  private readonly cells = new Array<T[] | undefined>(COLUMNS * ROWS).fill(undefined);
 
   add(item: T): void {
-    (this.cells[rowOf(item.lat) * COLUMNS + columnOf(item.lon)] ??= new Set()).add(item);
+    (this.cells[cellOf(item)] ??= []).push(item);
   }
 
   delete(item: T): void {
-    this.cells[rowOf(item.lat) * COLUMNS + columnOf(item.lon)]?.delete(item);
+    const cell = cellOf(item);
+    this.cells[cell] = this.cells[cell]?.filter((other) => other !== item);
   }
 
   within(box: Bbox): T[] {
