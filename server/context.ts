@@ -62,7 +62,10 @@ export async function createContext(
     board: new LineBoard(clock),
     places: new PlaceDirectory(),
     reportLogs: new ReportLogs(),
-    reportQueue: new GroupCommit((submissions) => fileReports(context, submissions)),
+    reportQueue: new GroupCommit(
+      (submissions) => fileReports(context, submissions),
+      database.embedded ? 1 : 2,
+    ),
     alerts: new AlertQueue((lineId) => alertSavers(context, lineId), log),
   };
   return context;

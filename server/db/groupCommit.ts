@@ -9,6 +9,8 @@ interface Waiting<In, Out> {
 }
 
 const GROUP_SIZE = 200;
+/** Fewer writes than this are not worth a transaction of their own while another is open. */
+const MIN_EXTRA_GROUP = 8;
 const MAX_WAITING = 10_000;
 /** PostgreSQL's classes for bad values and broken constraints: one item's fault, not the server's. */
 const DATA_ERROR = /^2[23]/;
@@ -16,27 +18,39 @@ const DATA_ERROR = /^2[23]/;
 /** Shares one transaction, and so one disk sync, among the writes that arrive while another commits. */
 export class GroupCommit<In, Out> {
   private readonly waiting: Waiting<In, Out>[] = [];
-  private isDraining = false;
+  private busyLanes = 0;
 
-  /** `commit` answers each item in order, with its result or its refusal. */
-  constructor(private readonly commit: (items: In[]) => Promise<(Out | Refusal)[]>) {}
+  /**
+   * `commit` answers each item in order, with its result or its refusal. With two lanes, this
+   * process prepares one group while the database writes the other.
+   */
+  constructor(
+    private readonly commit: (items: In[]) => Promise<(Out | Refusal)[]>,
+    private readonly lanes = 1,
+  ) {}
 
   submit(item: In): Promise<Out> {
     if (this.waiting.length >= MAX_WAITING) return Promise.reject(new Refusal('UNAVAILABLE'));
     return new Promise((resolve, reject) => {
       this.waiting.push({ item, resolve, reject });
-      if (!this.isDraining) void this.drain();
+      if (this.needsLane()) void this.drain();
     });
   }
 
+  private needsLane(): boolean {
+    if (this.busyLanes === 0) return this.waiting.length > 0;
+    return this.busyLanes < this.lanes && this.waiting.length >= MIN_EXTRA_GROUP;
+  }
+
   private async drain(): Promise<void> {
-    this.isDraining = true;
-    while (this.waiting.length > 0) {
+    do {
+      this.busyLanes += 1;
       // Lets more requests arrive, and keeps the embedded database from starving the event loop.
       await nextTurn();
-      await this.settle(this.waiting.splice(0, GROUP_SIZE));
-    }
-    this.isDraining = false;
+      const group = this.waiting.splice(0, GROUP_SIZE);
+      if (group.length > 0) await this.settle(group);
+      this.busyLanes -= 1;
+    } while (this.needsLane());
   }
 
   private async settle(group: Waiting<In, Out>[]): Promise<void> {
