@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '../../core/contract/errors';
 import { LIMITS } from '../../core/contract/limits';
 import { lineRoomSchema, watchSchema } from '../../core/contract/socket';
@@ -7,7 +8,10 @@ import type { BoardEntry } from '../features/lines/board';
 import { findLine } from '../features/lines/lineStore';
 import { isListed } from '../features/lines/pin';
 import { answer } from './answer';
-import { rooms, type Io } from './types';
+import { rooms, socketsIn, type Io } from './types';
+
+/** About ten milliseconds of sending, after which waiting requests get their turn. */
+const SOCKETS_PER_TURN = 400;
 
 interface Update {
   entry: BoardEntry;
@@ -19,6 +23,7 @@ interface Update {
 export function feedLines(io: Io, context: AppContext): void {
   const boxes = new Map<string, Bbox>();
   const updates = new Map<string, Update>();
+  let isFlushing = false;
 
   io.on('connection', (socket) => {
     const { joinedLineIds } = socket.data;
@@ -50,28 +55,49 @@ export function feedLines(io: Io, context: AppContext): void {
 
   context.board.onChange((entry, previous) => {
     if (io.sockets.sockets.size === 0) return;
-    // Sent on the next turn, so that the reporter's answer does not wait for the crowd.
-    if (updates.size === 0) setImmediate(flush);
     const { id } = entry.line;
     updates.set(id, { entry, from: updates.get(id)?.from ?? previous ?? entry });
+    if (!isFlushing) void flush();
   });
 
-  function flush(): void {
-    for (const [id, { entry, from }] of updates) {
-      const audience = [rooms.line(id), rooms.savers(id)];
-      boxes.forEach((box, socketId) => {
-        if (bboxContains(box, entry) || bboxContains(box, from)) audience.push(socketId);
-      });
-      const { mergedInto } = entry.line;
+  /** A line that changes again before its turn is sent once, as it then stands. */
+  async function flush(): Promise<void> {
+    isFlushing = true;
+    // The reporter's answer does not wait for the crowd.
+    await nextTurn();
+    let sentThisTurn = 0;
+    for (const [id, update] of updates) {
+      updates.delete(id);
+      const { mergedInto } = update.entry.line;
       if (mergedInto) io.in(rooms.savers(id)).socketsJoin(rooms.savers(mergedInto));
-      if (isListed(entry.line)) io.to(audience).emit('line', entry.pin);
-      else
-        io.to(audience).emit('removed', {
-          targetType: 'line',
-          targetId: id,
-          intoId: mergedInto ?? undefined,
-        });
+      const audience = audienceOf(update);
+      while (audience.length > 0) {
+        const socketIds = audience.splice(0, SOCKETS_PER_TURN);
+        tell(socketIds, update.entry);
+        sentThisTurn += socketIds.length;
+        if (sentThisTurn < SOCKETS_PER_TURN) continue;
+        sentThisTurn = 0;
+        await nextTurn();
+      }
     }
-    updates.clear();
+    isFlushing = false;
+  }
+
+  function audienceOf({ entry, from }: Update): string[] {
+    const { id, mergedInto } = entry.line;
+    // After a merge, the target's chat has gained this line's messages.
+    const followed = [rooms.line(id), rooms.savers(id), rooms.line(mergedInto ?? id)];
+    const followers = followed.flatMap((room) => socketsIn(io, room));
+    const socketIds = new Set(followers.map((socket) => socket.id));
+    boxes.forEach((box, socketId) => {
+      if (bboxContains(box, entry) || bboxContains(box, from)) socketIds.add(socketId);
+    });
+    return [...socketIds];
+  }
+
+  function tell(socketIds: string[], { line, pin }: BoardEntry): void {
+    const intoId = line.mergedInto ?? undefined;
+    if (isListed(line)) io.to(socketIds).emit('line', pin);
+    else io.to(socketIds).emit('removed', { targetType: 'line', targetId: line.id, intoId });
   }
 }
