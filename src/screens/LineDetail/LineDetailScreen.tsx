@@ -13,6 +13,7 @@ import { CorrectionNotice } from './CorrectionNotice';
 import { LineHeader } from './LineHeader';
 import { MainButtons } from './MainButtons';
 import { OwnerSection } from './OwnerSection';
+import { PlaceStrip } from './PlaceStrip';
 import { ReportsSection } from './ReportsSection';
 import { ReviewsSection } from './ReviewsSection';
 import { StatusNotices } from './StatusNotices';
@@ -42,7 +43,10 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
   return (
     <Screen
       testID="line-detail"
-      header={<LineHeader pin={pin} line={line} onBack={navigation.goBack} />}
+      header={<LineHeader pin={pin} onBack={navigation.goBack} />}
+      subheader={pin && <PlaceStrip name={pin.placeName} address={line?.place.address} />}
+      // The user's new report brings the estimate back into view.
+      topKey={line?.reports.find(({ mine }) => mine)?.id}
       footer={isPublic && <MainButtons pin={pin} line={line} now={now} />}
       refreshing={refreshing}
       onRefresh={refresh}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Forecast } from '../../../core/contract/forecast';
 import type { Line } from '../../../core/contract/lines';
 import { ForecastNote } from '../../component/line/ForecastNote';
 import { outlookPoints } from '../../component/line/outlook';
@@ -10,6 +9,7 @@ import { UsualWaits } from '../../component/line/UsualWaits';
 import { space } from '../../component/theme/tokens';
 import { Card } from '../../component/ui/Card';
 import { SectionHeading } from '../../component/ui/SectionHeading';
+import { Text } from '../../component/ui/Text';
 import { useForecast } from '../../store/useForecast';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatRange } from '../../utils/formatUsual';
@@ -18,12 +18,22 @@ import { zoneNote } from '../../utils/wallTime';
 /** The waits reported today, those to come, and those of a usual week. */
 export function TrendSection({ line, now }: { line: Line; now: number }): ReactElement {
   const forecast = useForecast(line);
+  const advice = forecast?.advice;
+  const outlook = outlookPoints(forecast);
+  const [, , inAnHour] = outlook;
   return (
     <>
+      {advice && Date.parse(advice.at) > now && (
+        <ForecastNote text={advice.text} detail={formatFacts('Forecast', zoneNote(now))} />
+      )}
       <Card style={styles.trend}>
         <SectionHeading title={`Last ${TREND_HOURS} hours`} />
-        <TrendChart reports={line.reports} outlook={outlookPoints(forecast)} now={now} />
-        {forecast && <Outlook forecast={forecast} now={now} />}
+        <TrendChart reports={line.reports} outlook={outlook} now={now} />
+        {inAnHour && (
+          <Text variant="meta" color="muted">
+            Forecast for an hour from now: {formatRange(inAnHour)}
+          </Text>
+        )}
       </Card>
       {!!forecast?.usual.length && (
         <Card testID="usual-waits" style={styles.usual}>
@@ -33,17 +43,6 @@ export function TrendSection({ line, now }: { line: Line; now: number }): ReactE
       )}
     </>
   );
-}
-
-/** Advice when waiting would clearly change things, and otherwise the band in words. */
-function Outlook({ forecast, now }: { forecast: Forecast; now: number }): ReactElement | null {
-  const { advice } = forecast;
-  if (advice && Date.parse(advice.at) > now) {
-    return <ForecastNote text={advice.text} detail={formatFacts('Forecast', zoneNote(now))} />;
-  }
-  const [, , inAnHour] = outlookPoints(forecast);
-  if (!inAnHour) return null;
-  return <ForecastNote text={`Likely ${formatRange(inAnHour)} in an hour`} detail="Forecast" />;
 }
 
 const styles = StyleSheet.create({ trend: { gap: space.xs }, usual: { gap: space.md } });

@@ -15,7 +15,7 @@ export function NotEligibleNotice(): ReactElement {
       tone="info"
       icon="lock-closed"
       message={ERRORS.NOT_ELIGIBLE[1]}
-      detail="Every review comes from someone who was there."
+      detail="Reviews come from people who waited."
     />
   );
 }
