@@ -15,6 +15,8 @@ const shippedUntranspiled = [
   'robust-predicates',
 ];
 
+const BABEL = '<rootDir>/scripts/jestBabel.js';
+
 const project = (platform) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
@@ -22,7 +24,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/src'],
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   resolver: 'react-native-reanimated/jest/resolver.js',
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '^.+\\.(js|ts|tsx)$': BABEL, '\\.mjs$': BABEL },
   transformIgnorePatterns: [`node_modules/(?!${shippedUntranspiled.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/src/utils/testing/nativeModules/setup.ts'],
@@ -30,6 +32,7 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/scripts/jestSetUp.js',
   // The first test of a file also pays for transpiling React Native.
   testTimeout: 60_000,
 };

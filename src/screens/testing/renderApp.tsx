@@ -15,6 +15,8 @@ import { secureToken } from '../../utils/platform/secureToken';
 import { device } from '../../utils/testing/nativeModules/device';
 
 configure({ asyncUtilTimeout: 15_000 });
+// In development React captures a stack for each element, and Jest asks for 100 frames of it.
+Error.stackTraceLimit = 12;
 
 interface Launch {
   /** A guest if left out. */
