@@ -1,21 +1,34 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { storage } from '../utils/platform/storage';
 
+type Stored = Record<string, unknown>;
+
 interface Options<State> {
-  /** Raise it when stored values change their meaning. Older state is then dropped. */
+  /** Raise it, and add an upgrade, when stored values change their shape or meaning. */
   version: number;
-  /** Only these keys are stored. State that fails the schema is dropped, never loaded. */
+  /** By version: turns what the version before it stored into what this one stores. */
+  upgrades?: Record<number, (older: Stored) => Stored>;
+  /** Only these keys are stored. One that is missing or damaged starts afresh, and the rest load. */
   schema: z.ZodObject & z.ZodType<Partial<State>>;
   /** For state that changes often: the least time between writes. */
   throttleMs?: number;
 }
 
-/** Makes part of a slice outlive a restart. */
+function soundKeys(stored: Stored, { shape }: z.ZodObject): Stored {
+  return Object.fromEntries(
+    Object.entries(shape).flatMap(([key, schema]) => {
+      const { data } = z.safeParse(schema, stored[key]);
+      return data === undefined ? [] : [[key, data]];
+    }),
+  );
+}
+
+/** Makes part of a slice outlive a restart, and every later release. */
 export function persisted<State>(
   slice: { name: string; reducer: Reducer<State> },
-  { version, schema, throttleMs }: Options<State>,
+  { version, upgrades = {}, schema, throttleMs }: Options<State>,
 ): Reducer<State> {
   const reducer = persistReducer(
     {
@@ -27,9 +40,11 @@ export function persisted<State>(
       // By default a slow read gives up after 5 s and the empty state overwrites the stored one.
       timeout: 0,
       async migrate(stored) {
-        if (stored?._persist?.version !== version) return undefined;
-        const { data } = schema.safeParse(stored);
-        return data && { ...data, _persist: stored._persist };
+        if (!stored?._persist) return undefined;
+        const upgraded = Object.entries(upgrades)
+          .filter(([to]) => Number(to) > stored._persist.version)
+          .reduce<Stored>((older, [, upgrade]) => upgrade(older), stored);
+        return { ...soundKeys(upgraded, schema), _persist: stored._persist };
       },
     },
     slice.reducer,
