@@ -1,3 +1,5 @@
+// First, because zod decides as each schema is made.
+import './withoutEval';
 import { AppRegistry, type RootTag } from 'react-native';
 import { registerSW } from 'virtual:pwa-register';
 import { App } from '../App';

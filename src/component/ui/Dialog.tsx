@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '../theme/tokens';
 import { ButtonPair } from './ButtonPair';
 import { Card } from './Card';
@@ -34,14 +35,17 @@ export function Dialog({
   onConfirm,
   onCancel,
 }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay visible={visible} label={title} onClose={onCancel}>
-      <View style={styles.stage}>
+      <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
         <Card style={styles.dialog}>
-          <Text role="heading" aria-level={2} variant="subtitle">
-            {title}
-          </Text>
-          {!!message && <Text color="muted">{message}</Text>}
+          <ScrollView style={styles.scroller} contentContainerStyle={styles.words}>
+            <Text role="heading" aria-level={2} variant="subtitle">
+              {title}
+            </Text>
+            {!!message && <Text color="muted">{message}</Text>}
+          </ScrollView>
           <FieldError message={error} />
           <View style={styles.buttons}>
             <ButtonPair
@@ -69,6 +73,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   dialog: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: size.sidePanel,
     paddingHorizontal: space.xl,
@@ -76,5 +81,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     borderRadius: radius.sheet,
   },
+  scroller: { flexGrow: 0 },
+  words: { gap: space.sm },
   buttons: { marginTop: space.md },
 });

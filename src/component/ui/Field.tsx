@@ -122,6 +122,9 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   // A phone's input grows by itself; a browser's has to be told.
-  growing: { maxHeight: 132, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+  growing: {
+    maxHeight: 132,
+    ...Platform.select({ web: { fieldSizing: 'content', lineHeight: typography.body.lineHeight } }),
+  },
   code: { fontFamily: fonts.extrabold, fontSize: 32, letterSpacing: 10, textAlign: 'center' },
 }));

@@ -1,7 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { takeBackButton } from '../../utils/platform/backButton';
 import { makeStyles } from '../theme/makeStyles';
+import { AboveKeyboard } from './AboveKeyboard';
+import { OverModals } from './OverModals';
 
 interface Props {
   visible: boolean;
@@ -19,33 +21,34 @@ export function Overlay({
   onClose,
   asScreen = false,
   children,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const styles = useStyles();
-  // The native stack has made the route modal already, and iOS can't present Sign-in over a second one.
-  const needsNoModal = asScreen && Platform.OS !== 'web';
-  useEffect(() => {
-    if (!needsNoModal || !visible) return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [needsNoModal, visible, onClose]);
+  // The native stack has made a route modal already.
+  const isPresented = asScreen && Platform.OS !== 'web';
+  useEffect(
+    () => (isPresented && visible ? takeBackButton(onClose) : undefined),
+    [isPresented, visible, onClose],
+  );
+  useLayoutEffect(() => {
+    // Otherwise the keyboard of a field underneath would stay up.
+    if (visible && Platform.OS === 'ios') Keyboard.dismiss();
+  }, [visible]);
 
   const content = (
-    <View style={styles.fill} onAccessibilityEscape={onClose}>
+    <View collapsable={false} style={styles.fill} onAccessibilityEscape={onClose}>
       <View
         testID="scrim"
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-        {children}
-      </KeyboardAvoidingView>
+      <AboveKeyboard style={styles.passThrough}>{children}</AboveKeyboard>
     </View>
   );
-  if (needsNoModal) return content;
+  if (isPresented) return content;
+  // A Modal is a view controller there, and iOS presents none while another is leaving. One sheet could
+  // not lead to the next, or to Sign-in.
+  if (Platform.OS === 'ios') return visible ? <OverModals holdsFocus>{content}</OverModals> : null;
   return (
     <Modal
       transparent

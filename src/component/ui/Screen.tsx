@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
-import { useTheme } from '../theme/ThemeProvider';
 import { column, space } from '../theme/tokens';
+import { AboveKeyboard } from './AboveKeyboard';
 import { FormScroll } from './FormScroll';
+import { PullToRefresh } from './PullToRefresh';
 
 interface Props {
   /** A SignBand, and any banner that should stay under it. */
@@ -18,7 +18,8 @@ interface Props {
   scroll?: boolean;
   /** True above the tab bar, which already clears the home bar. */
   inTabs?: boolean;
-  onRefresh?: () => void;
+  /** Pull to refresh, which spins until the promise returned has settled. */
+  onRefresh?: () => unknown;
   refreshing?: boolean;
   /** The content returns to its top whenever this changes. */
   topKey?: unknown;
@@ -33,39 +34,24 @@ export function Screen({
   scroll = true,
   inTabs = false,
   onRefresh,
-  refreshing = false,
   topKey,
   children,
   testID,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const homeBar = inTabs ? 0 : insets.bottom;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View testID={testID} style={styles.screen}>
-      {/* The keyboard covers the home bar, so that much of the footer's padding may hide behind it. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-homeBar}
-        style={styles.fill}
-      >
+      <AboveKeyboard slack={homeBar} style={styles.fill}>
         {header}
         {scroll ? (
           <FormScroll
             tabIndex={0}
             topKey={topKey}
             contentContainerStyle={[styles.grow, sides, !footer && { paddingBottom: homeBar }]}
-            refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={refreshing}
-                  onRefresh={onRefresh}
-                  tintColor={colors.muted}
-                />
-              )
-            }
+            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           >
             {subheader}
             <View style={styles.content}>{children}</View>
@@ -78,7 +64,7 @@ export function Screen({
             <View style={styles.footerContent}>{footer}</View>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

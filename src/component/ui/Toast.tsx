@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space } from '../theme/tokens';
 import { Banner } from './Banner';
 import type { Action } from './Button';
+import { OverModals } from './OverModals';
 import { Rise } from './Rise';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -37,13 +38,20 @@ export function Toast({ message, action, onDismiss }: Props): ReactElement {
     },
   };
   return (
-    <View
-      style={[styles.dock, action ? styles.tappable : styles.inert, { bottom: bottom + CLEARANCE }]}
-    >
-      <Rise style={column}>
-        <Banner floating message={message} action={actAndDismiss} />
-      </Rise>
-    </View>
+    <OverModals>
+      <View
+        collapsable={false}
+        style={[
+          styles.dock,
+          action ? styles.tappable : styles.inert,
+          { bottom: bottom + CLEARANCE },
+        ]}
+      >
+        <Rise style={column}>
+          <Banner floating message={message} action={actAndDismiss} />
+        </Rise>
+      </View>
+    </OverModals>
   );
 }
 

@@ -32,18 +32,21 @@ interface Props {
 export function IntroCard({ card: { Picture, title, text }, width, current }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView aria-hidden={!current} style={{ width }} contentContainerStyle={styles.card}>
-      <View aria-hidden style={styles.picture}>
-        <Streets />
-        <Picture />
-      </View>
-      <Text role="heading" aria-level={2} variant="title">
-        {title}
-      </Text>
-      <Text color="muted" style={styles.text}>
-        {text}
-      </Text>
-    </ScrollView>
+    // A phone's ScrollView ignores `aria-hidden`.
+    <View aria-hidden={!current} style={{ width }}>
+      <ScrollView contentContainerStyle={styles.card}>
+        <View aria-hidden style={styles.picture}>
+          <Streets />
+          <Picture />
+        </View>
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
+        <Text color="muted" style={styles.text}>
+          {text}
+        </Text>
+      </ScrollView>
+    </View>
   );
 }
 

@@ -5,24 +5,8 @@ import {
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import type { RootStackParams } from '../../types/navigation';
-import { BlockedScreen } from '../Blocked/BlockedScreen';
-import { ChatScreen } from '../Chat/ChatScreen';
-import { DataKeptScreen } from '../DataKept/DataKeptScreen';
-import { EventDetailScreen } from '../EventDetail/EventDetailScreen';
-import { EventFormScreen } from '../EventForm/EventFormScreen';
-import { InboxScreen } from '../Inbox/InboxScreen';
-import { ItineraryDetailScreen } from '../ItineraryDetail/ItineraryDetailScreen';
-import { LineDetailScreen } from '../LineDetail/LineDetailScreen';
-import { ModerationScreen } from '../Moderation/ModerationScreen';
-import { MyReviewsScreen } from '../MyReviews/MyReviewsScreen';
-import { NewLineScreen } from '../NewLine/NewLineScreen';
 import { OnboardingScreen } from '../Onboarding/OnboardingScreen';
-import { ReportWaitScreen } from '../ReportWait/ReportWaitScreen';
-import { ReviewScreen } from '../Review/ReviewScreen';
-import { ReviewsScreen } from '../Reviews/ReviewsScreen';
-import { SearchScreen } from '../Search/SearchScreen';
-import { SignInScreen } from '../SignIn/SignInScreen';
-import { WaitedLinesScreen } from '../WaitedLines/WaitedLinesScreen';
+import { deferred, getItineraryScreen } from './deferred';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -43,25 +27,29 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Home} />
-      <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
-      <Stack.Screen name="LineDetail" component={LineDetailScreen} />
-      <Stack.Screen name="Review" component={ReviewScreen} />
-      <Stack.Screen name="Reviews" component={ReviewsScreen} />
-      <Stack.Screen name="WaitedLines" component={WaitedLinesScreen} />
-      <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
-      <Stack.Screen name="Chat" component={ChatScreen} />
-      <Stack.Screen name="Moderation" component={ModerationScreen} />
-      <Stack.Screen name="Blocked" component={BlockedScreen} />
-      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
-      <Stack.Screen name="EventForm" component={EventFormScreen} />
-      <Stack.Screen name="ItineraryDetail" component={ItineraryDetailScreen} />
-      <Stack.Screen name="DataKept" component={DataKeptScreen} />
-      <Stack.Screen name="NewLine" component={NewLineScreen} />
-      <Stack.Screen name="Inbox" component={InboxScreen} />
-      <Stack.Screen name="ReportWait" component={ReportWaitScreen} options={asSheet} />
+      <Stack.Screen
+        name="Search"
+        getComponent={deferred('Search')}
+        options={{ animation: 'fade' }}
+      />
+      <Stack.Screen name="LineDetail" getComponent={deferred('LineDetail')} />
+      <Stack.Screen name="Review" getComponent={deferred('Review')} />
+      <Stack.Screen name="Reviews" getComponent={deferred('Reviews')} />
+      <Stack.Screen name="WaitedLines" getComponent={deferred('WaitedLines')} />
+      <Stack.Screen name="MyReviews" getComponent={deferred('MyReviews')} />
+      <Stack.Screen name="Chat" getComponent={deferred('Chat')} />
+      <Stack.Screen name="Moderation" getComponent={deferred('Moderation')} />
+      <Stack.Screen name="Blocked" getComponent={deferred('Blocked')} />
+      <Stack.Screen name="DataKept" getComponent={deferred('DataKept')} />
+      <Stack.Screen name="EventDetail" getComponent={deferred('EventDetail')} />
+      <Stack.Screen name="EventForm" getComponent={deferred('EventForm')} />
+      <Stack.Screen name="ItineraryDetail" getComponent={getItineraryScreen} />
+      <Stack.Screen name="NewLine" getComponent={deferred('NewLine')} />
+      <Stack.Screen name="Inbox" getComponent={deferred('Inbox')} />
+      <Stack.Screen name="ReportWait" getComponent={deferred('ReportWait')} options={asSheet} />
       <Stack.Screen
         name="SignIn"
-        component={SignInScreen}
+        getComponent={deferred('SignIn')}
         options={{ presentation: 'fullScreenModal' }}
       />
     </Stack.Navigator>

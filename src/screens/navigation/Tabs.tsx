@@ -3,23 +3,35 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../component/theme/ThemeProvider';
-import { size, typography } from '../../component/theme/tokens';
+import { typography } from '../../component/theme/tokens';
 import { Icon, type IconName } from '../../component/ui/Icon';
+import { Text } from '../../component/ui/Text';
 import type { TabParams } from '../../types/navigation';
-import { CalendarScreen } from '../Calendar/CalendarScreen';
-import { ItinerariesScreen } from '../Itineraries/ItinerariesScreen';
 import { MapScreen } from '../Map/MapScreen';
-import { ProfileScreen } from '../Profile/ProfileScreen';
-import { SavedScreen } from '../Saved/SavedScreen';
+import { deferred } from './deferred';
 
 const Tab = createBottomTabNavigator<TabParams>();
+
+const ICON_ROOM = 42;
+/** Any larger, and five labels no longer fit side by side. */
+const LABEL_MAX_SCALE = 1.3;
 
 function tab(label: string, icon: IconName, idleIcon: IconName): BottomTabNavigationOptions {
   return {
     title: label,
     tabBarAccessibilityLabel: label,
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant="caption"
+        color={focused ? 'accent' : 'muted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={LABEL_MAX_SCALE}
+      >
+        {label}
+      </Text>
+    ),
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? icon : idleIcon} color={focused ? 'accent' : 'muted'} />
     ),
@@ -27,36 +39,35 @@ function tab(label: string, icon: IconName, idleIcon: IconName): BottomTabNaviga
 }
 
 export function Tabs(): ReactElement {
-  const { colors } = useTheme();
+  const labelScale = Math.min(useWindowDimensions().fontScale, LABEL_MAX_SCALE);
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: { ...typography.caption, fontWeight: 'normal' },
-        tabBarStyle: { height: size.mainButton + 2 + bottom },
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: ICON_ROOM + typography.caption.lineHeight * labelScale + bottom },
       }}
     >
       <Tab.Screen name="Map" component={MapScreen} options={tab('Map', 'map', 'map-outline')} />
       <Tab.Screen
         name="Saved"
-        component={SavedScreen}
+        getComponent={deferred('Saved')}
         options={tab('Saved', 'bookmark', 'bookmark-outline')}
       />
       <Tab.Screen
         name="Calendar"
-        component={CalendarScreen}
+        getComponent={deferred('Calendar')}
         options={tab('Calendar', 'calendar', 'calendar-outline')}
       />
       <Tab.Screen
         name="Itinerary"
-        component={ItinerariesScreen}
+        getComponent={deferred('Itinerary')}
         options={tab('Itinerary', 'list', 'list-outline')}
       />
       <Tab.Screen
         name="Profile"
-        component={ProfileScreen}
+        getComponent={deferred('Profile')}
         options={tab('Profile', 'person-circle', 'person-circle-outline')}
       />
     </Tab.Navigator>

@@ -1,0 +1,46 @@
+import { BlockedScreen } from '../Blocked/BlockedScreen';
+import { CalendarScreen } from '../Calendar/CalendarScreen';
+import { ChatScreen } from '../Chat/ChatScreen';
+import { DataKeptScreen } from '../DataKept/DataKeptScreen';
+import { EventDetailScreen } from '../EventDetail/EventDetailScreen';
+import { EventFormScreen } from '../EventForm/EventFormScreen';
+import { InboxScreen } from '../Inbox/InboxScreen';
+import { ItinerariesScreen } from '../Itineraries/ItinerariesScreen';
+import { LineDetailScreen } from '../LineDetail/LineDetailScreen';
+import { ModerationScreen } from '../Moderation/ModerationScreen';
+import { MyReviewsScreen } from '../MyReviews/MyReviewsScreen';
+import { NewLineScreen } from '../NewLine/NewLineScreen';
+import { ProfileScreen } from '../Profile/ProfileScreen';
+import { ReportWaitScreen } from '../ReportWait/ReportWaitScreen';
+import { ReviewScreen } from '../Review/ReviewScreen';
+import { ReviewsScreen } from '../Reviews/ReviewsScreen';
+import { SavedScreen } from '../Saved/SavedScreen';
+import { SearchScreen } from '../Search/SearchScreen';
+import { SignInScreen } from '../SignIn/SignInScreen';
+import { WaitedLinesScreen } from '../WaitedLines/WaitedLinesScreen';
+
+/** The screens that a launch does without, by route. Reach them through `deferred`. */
+export const laterScreens = {
+  Saved: SavedScreen,
+  Calendar: CalendarScreen,
+  Itinerary: ItinerariesScreen,
+  Profile: ProfileScreen,
+  Search: SearchScreen,
+  LineDetail: LineDetailScreen,
+  Review: ReviewScreen,
+  Reviews: ReviewsScreen,
+  WaitedLines: WaitedLinesScreen,
+  MyReviews: MyReviewsScreen,
+  Chat: ChatScreen,
+  Moderation: ModerationScreen,
+  Blocked: BlockedScreen,
+  EventDetail: EventDetailScreen,
+  EventForm: EventFormScreen,
+  NewLine: NewLineScreen,
+  Inbox: InboxScreen,
+  ReportWait: ReportWaitScreen,
+  SignIn: SignInScreen,
+  DataKept: DataKeptScreen,
+};
+
+export type LaterScreens = typeof laterScreens;
