@@ -29,7 +29,7 @@ export async function loadDestinations(
     return {
       targetType,
       targetId,
-      line: line && isListed(line) ? toPin(line, now) : undefined,
+      line: line && isListed(line) ? (context.board.pin(line.id) ?? toPin(line, now)) : undefined,
       event: event && !event.hidden ? toEvent(event, now) : undefined,
     };
   };
