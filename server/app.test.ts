@@ -1,0 +1,114 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { LIMITS } from '../core/contract/limits';
+import { createLogger } from './log';
+import { ok } from './testing/client';
+import { useCity } from './testing/testCity';
+
+const city = useCity({
+  METRICS_PORT: '0',
+  MAP_STYLE_URL: 'http://tiles.test:81/style.json',
+  IP_REQUESTS_PER_MINUTE: '1',
+});
+const get = (path: string, init?: RequestInit) => fetch(city.server.url + path, init);
+
+describe('the browser app', () => {
+  beforeAll(() => {
+    const root = join(city.database.settings.DATA_DIR, 'web');
+    mkdirSync(join(root, 'assets'), { recursive: true });
+    writeFileSync(join(root, 'index.html'), 'the app');
+    writeFileSync(join(root, 'assets/main-1a2b.js'), '');
+  });
+
+  it.each(['/', '/app/', '/app/line/123'])(
+    'opens at %s, under a content security policy',
+    async (path) => {
+      const page = await get(path);
+      expect([await page.text(), page.headers.get('cache-control')]).toEqual([
+        'the app',
+        'no-cache',
+      ]);
+      expect(page.headers.get('content-security-policy')!.split(';')).toEqual(
+        expect.arrayContaining([
+          "default-src 'self'",
+          "frame-ancestors 'none'",
+          "connect-src 'self' http://tiles.test:81 https:",
+        ]),
+      );
+    },
+  );
+
+  it('caches hashed files for good, and serves nothing outside its folder', async () => {
+    expect((await get('/app/assets/main-1a2b.js')).headers.get('cache-control')).toContain(
+      'immutable',
+    );
+    for (const path of ['/app/assets/gone.js', '/app/..%2fdatabase/postgresql.conf'])
+      expect((await get(path)).ok).toBe(false);
+  });
+});
+
+describe('the API', () => {
+  it('is never cached or sniffed', async () => {
+    const { headers } = await city.guest.get('/me');
+    expect([headers.get('cache-control'), headers.get('x-content-type-options')]).toEqual([
+      'no-store',
+      'nosniff',
+    ]);
+  });
+
+  it('refuses a body that is too large', async () => {
+    const { body } = await city.guest.post('/auth/code', { email: 'x'.repeat(LIMITS.bodyBytes) });
+    expect(body.code).toBe('TOO_LARGE');
+  });
+
+  it('takes a JSON content type with no body', async () => {
+    const headers = {
+      authorization: `Bearer ${(await city.person()).token}`,
+      'content-type': 'application/json',
+    };
+    expect((await get('/auth/logout', { method: 'POST', headers })).status).toBe(204);
+  });
+
+  it('describes itself from the contract', async () => {
+    const document = await ok(city.guest.get('/openapi.json'));
+    const { post } = document.paths['/lines/{id}/reports'];
+    expect(post.requestBody.content['application/json'].schema).toMatchObject({
+      required: ['lat', 'lon'],
+      properties: { lat: { minimum: -90 } },
+    });
+    expect([Object.keys(post.responses), post.security]).toEqual([
+      ['200', '201', 'default'],
+      [{ session: [] }],
+    ]);
+    expect(document['x-socket-events'].message.properties.text.maxLength).toBe(LIMITS.message.max);
+    expect(Object.keys(document.paths).filter((path) => /^\/(app|docs|$)/.test(path))).toEqual([]);
+    expect(await (await get('/docs')).text()).toContain('<title>Nyc Line Tracker API</title>');
+  });
+});
+
+it('serves metrics by route pattern, on their own port only', async () => {
+  const line = await city.line();
+  await city.read(line);
+  const metrics = await (await fetch(city.server.metricsUrl!)).text();
+  expect(metrics).toContain(
+    'nlt_request_seconds_count{method="GET",route="/lines/:id",status="200"} 1',
+  );
+  expect(metrics).toContain('nlt_in_step 1');
+  expect(metrics).not.toContain(line.id);
+  expect((await get('/metrics')).status).toBe(404);
+});
+
+it("logs a database error without the row's values", async () => {
+  const { email, id } = await city.person();
+  const lines: string[] = [];
+  const log = createLogger('error', { write: (line) => lines.push(line) });
+  for (const statement of [
+    sql`select ${email}::int`,
+    sql`update users set role = null where id = ${id}`,
+  ])
+    await statement.execute(city.context.db).catch((err) => log.error({ err }, 'Failed'));
+  expect(lines.map((line) => JSON.parse(line).err.code)).toEqual(['22P02', '23502']);
+  expect(lines.join()).not.toContain(email);
+});
