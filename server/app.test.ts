@@ -71,6 +71,13 @@ describe('the API', () => {
     expect((await get('/auth/logout', { method: 'POST', headers })).status).toBe(204);
   });
 
+  it('reads a body only as JSON', async () => {
+    const answer = await get('/auth/code', { method: 'POST', body: '{"email":"a@example.com"}' });
+    expect(await answer.json()).toMatchObject({
+      message: 'Send a valid request, with any body as JSON',
+    });
+  });
+
   it('describes itself from the contract', async () => {
     const document = await ok(city.guest.get('/openapi.json'));
     const { post } = document.paths['/lines/{id}/reports'];

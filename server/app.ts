@@ -32,6 +32,7 @@ export async function buildApp(context: AppContext, options: AppOptions): Promis
     frameworkErrors: (error, _, reply) => sendRefusal(reply, toRefusal(error, context.log)),
   }).withTypeProvider<ZodTypeProvider>();
 
+  app.removeContentTypeParser('text/plain');
   acceptEmptyJson(app);
   app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input);

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { connect, createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { version } from '../package.json';
 import { freePort } from '../scripts/postgres';
 import { Client, ok } from './testing/client';
@@ -10,6 +10,9 @@ import { CliProcess, runCli } from './testing/cliProcess';
 import { openRawSocket } from './testing/rawSocket';
 import { scratchFolder } from './testing/scratchFolder';
 import { createTestDatabase, POSTGRES_URL } from './testing/testDatabase';
+
+// A test here may start three processes, each of which compiles the server.
+vi.setConfig({ testTimeout: 180_000 });
 
 async function newDatabase() {
   const database = await createTestDatabase();

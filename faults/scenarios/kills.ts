@@ -32,11 +32,12 @@ export const kills =
       const before = performance.now();
       await server.start();
       startMs = performance.now() - before;
+      if (round % 10 === 9) console.log(`      ${round + 1} kills on ${engine}`);
     }
 
     // Taken under load. A restore checks every key and reference, so it also shows any corruption.
     const file = join(lab.folder, `${engine}.backup`);
-    const copy = await lab.emptyStore('PostgreSQL');
+    const copy = await lab.emptyPostgres();
     for (const [store, name] of [
       [city.store, 'backup'],
       [copy, 'restore'],

@@ -10,6 +10,7 @@ import type { Db } from '../../server/db/tables';
 import { findOrCreateUser } from '../../server/features/account/users';
 import { startSession } from '../../server/features/auth/sessions';
 import { createLogger } from '../../server/log';
+import { createEmptyDataDir } from '../../server/testing/emptyDataDir';
 import { Instance } from './instance';
 
 export type Engine = 'embedded' | 'PostgreSQL';
@@ -38,9 +39,8 @@ export class Lab {
     return new Lab(await mkdtemp(join(tmpdir(), 'nlt-faults-')), await startPostgres(), userCount);
   }
 
-  async emptyStore(engine: Engine): Promise<Store> {
+  async emptyPostgres(): Promise<Store> {
     const name = `city_${randomUUID().slice(0, 8)}`;
-    if (engine === 'embedded') return { DATA_DIR: join(this.folder, name) };
     await withDatabase({ DATABASE_URL: this.postgres.url }, (db) =>
       sql`create database ${sql.id(name)}`.execute(db),
     );
@@ -49,13 +49,13 @@ export class Lab {
 
   async city(engine: Engine): Promise<City> {
     if (engine === 'embedded') return this.embeddedCity();
-    const store = await this.emptyStore(engine);
+    const store = await this.emptyPostgres();
     return { store, tokens: await this.signUp(store) };
   }
 
-  /** Copied from the first one made, as a new embedded database takes seconds. */
+  /** Copied from the first one made, so that the users are signed up only once. */
   async embeddedCity(parent = this.folder): Promise<City & { store: { DATA_DIR: string } }> {
-    const folder = join(this.folder, 'template');
+    const folder = this.embeddedTemplate?.folder ?? createEmptyDataDir();
     this.embeddedTemplate ??= { folder, tokens: await this.signUp({ DATA_DIR: folder }) };
     const DATA_DIR = join(parent, randomUUID());
     await cp(folder, DATA_DIR, { recursive: true });
@@ -81,7 +81,8 @@ export class Lab {
   async close(): Promise<void> {
     await this.killServers();
     await this.postgres.remove();
-    await rm(this.folder, { recursive: true, force: true });
+    for (const folder of [this.folder, this.embeddedTemplate?.folder])
+      if (folder) await rm(folder, { recursive: true, force: true });
   }
 
   // Straight into the database: a sign-in code's slow hash would take minutes for this many.

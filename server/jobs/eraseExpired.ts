@@ -1,12 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { DAY, HOUR } from '../../core/time/durations';
+import { KEPT_FOR } from '../../core/rules/retention';
+import { HOUR } from '../../core/time/durations';
 import type { AppContext } from '../context';
 import { CODE_MEMORY } from '../features/auth/emailCodes';
 import { SESSION_LIFETIME } from '../features/auth/sessions';
 
-const POSITION_LIFETIME = DAY;
-const NOTIFICATION_LIFETIME = 30 * DAY;
-const RECEIPT_LIFETIME = 30 * DAY;
 const BATCH_SIZE = 500;
 
 /** Forgets what is no longer needed, above all where reporters stood. */
@@ -18,7 +16,7 @@ export async function eraseExpired({ db, clock }: AppContext): Promise<void> {
     .execute();
   await db
     .deleteFrom('codeRequests')
-    .where('hourStart', '<=', now - HOUR)
+    .where('hourStart', '<=', now - KEPT_FOR.networkAddress)
     .execute();
   // The hour covers instances whose clocks differ.
   await db
@@ -31,18 +29,18 @@ export async function eraseExpired({ db, clock }: AppContext): Promise<void> {
     .execute();
   await db
     .deleteFrom('notifications')
-    .where('createdAt', '<', now - NOTIFICATION_LIFETIME)
+    .where('createdAt', '<', now - KEPT_FOR.notification)
     .execute();
   await db
     .deleteFrom('receipts')
-    .where('createdAt', '<', now - RECEIPT_LIFETIME)
+    .where('createdAt', '<', now - KEPT_FOR.receipt)
     .execute();
 
   const overdue = db
     .selectFrom('reports')
     .select('id')
     .where('lat', 'is not', null)
-    .where('createdAt', '<', now - POSITION_LIFETIME)
+    .where('createdAt', '<', now - KEPT_FOR.reportPosition)
     .limit(BATCH_SIZE)
     .forNoKeyUpdate()
     .skipLocked();

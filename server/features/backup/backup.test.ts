@@ -56,7 +56,7 @@ const caughtUp = () =>
     .toHaveLength(1);
 
 beforeAll(async () => {
-  acceptTasks(source.context, backupTasks);
+  for (const { context } of [source, target]) acceptTasks(context, backupTasks);
   await fillCity(source);
   const path = join(source.database.settings.DATA_DIR, 'good.backup');
   await backUp(source.context, path);
@@ -69,13 +69,7 @@ beforeEach(async () => {
   await sql`truncate ${sql.join((await listTables(db)).map((name) => sql.id(name)))} restart identity`.execute(
     db,
   );
-  acceptTasks(target.context, backupTasks);
 });
-
-async function restartTarget() {
-  await target.restart();
-  acceptTasks(target.context, backupTasks);
-}
 
 it('carries every row of every table to a server that is running', async () => {
   const before = await contents(source);
@@ -91,7 +85,9 @@ it('carries every row of every table to a server that is running', async () => {
 });
 
 it('opens the fixture, and goes on from where it left off', async () => {
-  await restartTarget();
+  // Its memory still holds the last test's city.
+  await target.restart();
+  acceptTasks(target.context, backupTasks);
   await run('restore', FIXTURE, target);
   await caughtUp();
   const line = await target.read({ id: LINE_ID });
