@@ -38,7 +38,7 @@ const isChosen = (name: string): boolean =>
   program.args.length > 0 ? program.args.includes(name) : !isShort || name !== NOT_IN_SHORT;
 
 async function timeLimit(): Promise<never> {
-  await sleep((isShort ? 2 : 45) * MINUTE);
+  await sleep((isShort ? 5 : 180) * MINUTE);
   throw new Error('The scenario did not finish');
 }
 

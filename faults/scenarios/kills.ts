@@ -20,7 +20,7 @@ export const kills =
 
     let startMs = 1000;
     for (let round = 0; round < size.kills; round += 1) {
-      await crowd.progress(random.between(20, 150));
+      await crowd.progress(random.between(10, 60));
       // Without this, a kill would always come just after a commit.
       await sleep(random.between(0, 40));
       await server.kill();

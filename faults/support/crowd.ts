@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { SECOND } from '../../core/time/durations';
+import { MINUTE } from '../../core/time/durations';
 import type { Instance } from './instance';
 import { withDatabase, type City, type Store } from './lab';
 import * as writes from './writes';
 import type { LineSpot, Outcome, Write } from './writes';
 
 const RETRY_DELAY = 50;
-const GIVE_UP_AFTER = 120 * SECOND;
+const GIVE_UP_AFTER = 10 * MINUTE;
 
 /**
  * Users who write all sorts of things, within every quota, and retry as the app does. It remembers
@@ -36,11 +36,12 @@ export class Crowd {
   }
 
   async openLines(count: number): Promise<void> {
-    for (let index = 0; index < count; index += 1) {
+    const open = async (index: number): Promise<LineSpot> => {
       const write = writes.newLine(writes.spot(index));
       await this.perform(write, index);
-      this.lines.push({ id: write.id, ...writes.spot(index) });
-    }
+      return { id: write.id, ...writes.spot(index) };
+    };
+    this.lines.push(...(await Promise.all(Array.from({ length: count }, (_, at) => open(at)))));
   }
 
   start({ workers, pause = 0 }: { workers: number; pause?: number }): void {

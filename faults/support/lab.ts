@@ -7,8 +7,8 @@ import { startPostgres, type Postgres } from '../../scripts/postgres';
 import { parseConfig } from '../../server/config';
 import { openDatabase } from '../../server/db/database';
 import type { Db } from '../../server/db/tables';
-import { findOrCreateUser } from '../../server/features/account/users';
-import { startSession } from '../../server/features/auth/sessions';
+import { generateDisplayName, nameColumns } from '../../server/features/account/users';
+import { hashToken } from '../../server/features/auth/sessions';
 import { createLogger } from '../../server/log';
 import { createEmptyDataDir } from '../../server/testing/emptyDataDir';
 import { Instance } from './instance';
@@ -86,18 +86,28 @@ export class Lab {
   }
 
   // Straight into the database: a sign-in code's slow hash would take minutes for this many.
-  private signUp(store: Store): Promise<string[]> {
-    return withDatabase(store, (outer) =>
-      outer.transaction().execute(async (db) => {
-        const tokens: string[] = [];
-        for (let index = 0; index < this.userCount; index += 1) {
-          const id = await findOrCreateUser(db, `user${index}@example.com`, Date.now());
-          if (index === 0) await db.updateTable('users').set({ role: 'moderator' }).execute();
-          tokens.push(await startSession(db, id, Date.now()));
-        }
-        return tokens;
-      }),
-    );
+  private async signUp(store: Store): Promise<string[]> {
+    const now = Date.now();
+    const people = Array.from({ length: this.userCount }, () => ({
+      id: randomUUID(),
+      token: randomUUID(),
+    }));
+    const users = people.map(({ id }, index) => ({
+      id,
+      ...nameColumns(generateDisplayName()),
+      role: index === 0 ? ('moderator' as const) : ('user' as const),
+      createdAt: now,
+    }));
+    const sessions = people.map(({ id, token }) => ({
+      userId: id,
+      tokenHash: hashToken(token),
+      lastUsedAt: now,
+    }));
+    await withDatabase(store, async (db) => {
+      await db.insertInto('users').values(users).execute();
+      await db.insertInto('sessions').values(sessions).execute();
+    });
+    return people.map(({ token }) => token);
   }
 }
 
