@@ -40,7 +40,7 @@ export const soak: Scenario = async ({ lab, size }) => {
       await Promise.all([line && visit(server, line), sleep(150)]);
     }
   };
-  await Promise.all([measure(), browse()]);
+  await Promise.all([measure(), browse(), crowd.until(() => samples.length === SAMPLES)]);
   await crowd.stop();
   const cluster = clusterIn(city.store.DATA_DIR);
   const [tables, log] = await Promise.all([sizeOf(cluster, 'base'), sizeOf(cluster, 'pg_wal')]);

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { ERRORS, type RefusalBody } from '../../core/contract/errors';
 import type { Point } from '../../core/rules/geo';
-import { DAY, HOUR, SECOND, toIso } from '../../core/time/durations';
+import { DAY, HOUR, toIso } from '../../core/time/durations';
 import type { Answer, Client } from '../../server/testing/client';
-
-const HANDSHAKE_PATIENCE = 2 * SECOND;
 
 /** The column in which each kind of write leaves its marker. */
 export const MARKER_COLUMNS = {
@@ -95,9 +92,7 @@ export function message(line: LineSpot): Write {
     table: 'messages',
     id,
     async send(client) {
-      // A connection that is cut halfway through its handshake never settles.
-      const listener = await Promise.race([client.listen(), sleep(HANDSHAKE_PATIENCE)]);
-      if (!listener) throw new Error('The socket did not connect');
+      const listener = await client.listen();
       const body = await listener
         .send('message', { id, lineId: line.id, text: id })
         .finally(() => listener.socket.close());
