@@ -1,20 +1,13 @@
-import { configureStore, type Store } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
+import { configureStore } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { persisted } from './persisted';
-
-/** Loads what the device holds, and writes it back as the app would. */
-async function open<Opened extends Store>(store: Opened) {
-  const persistor = await new Promise<ReturnType<typeof persistStore>>((resolve) => {
-    const started = persistStore(store, null, () => resolve(started));
-  });
-  await persistor.flush();
-  return store.getState() as ReturnType<Opened['getState']>;
-}
+import { openStore } from './testing/openStore';
 
 function release<State>(initial: State, options: Parameters<typeof persisted<State>>[1]) {
   const reducer = persisted({ name: 'trip', reducer: (state = initial) => state }, options);
-  return open(configureStore({ reducer, middleware: (all) => all({ serializableCheck: false }) }));
+  return openStore(
+    configureStore({ reducer, middleware: (all) => all({ serializableCheck: false }) }),
+  );
 }
 
 const first = { version: 1, schema: z.object({ hours: z.number(), name: z.string() }) };

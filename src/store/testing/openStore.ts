@@ -1,0 +1,11 @@
+import type { Store } from '@reduxjs/toolkit';
+import { type Persistor, persistStore } from 'redux-persist';
+
+/** Loads what the device holds into a new store, and writes it back as the app would. */
+export async function openStore<State>(store: Store<State>): Promise<State> {
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const started = persistStore(store, null, () => resolve(started));
+  });
+  await persistor.flush();
+  return store.getState();
+}
