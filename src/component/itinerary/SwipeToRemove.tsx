@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { cancelPress } from '../../utils/platform/cancelPress';
 import { makeStyles } from '../theme/makeStyles';
 import { radius, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
@@ -24,6 +25,7 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
       dragOffsetFromRightEdge={20}
       overshootRight={false}
       containerStyle={styles.card}
+      onSwipeableOpenStartDrag={cancelPress}
       onSwipeableOpen={onRemove}
       renderRightActions={(_progress, shift) => <Underside shift={shift} />}
     >
