@@ -2,6 +2,9 @@ import { expectAccessible } from './support/accessibility';
 import { newEmail } from './support/City';
 import { expect, test } from './support/fixtures';
 
+// Each journey runs axe eight times or more.
+test.slow();
+
 test('the intro, the map, search and a guest profile are accessible', async ({
   city,
   spot,

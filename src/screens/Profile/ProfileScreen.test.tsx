@@ -63,8 +63,9 @@ test('nearby events ask for a home area, which is kept only roughly', async () =
 });
 
 test('refused notifications are shown as off, with a way to Settings', async () => {
-  device.permissions.notifications = 'blocked';
+  device.answers.notifications = 'blocked';
   await openProfile(await city.person());
+  await press(/New events nearby/, 'switch');
   expect(await screen.findAllByText('Off in system settings')).toHaveLength(3);
   await press('Turn on');
   await waitFor(() => expect(device.settingsOpened).toBe(1));

@@ -17,7 +17,7 @@ export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
   // Asks again each time the tab is opened, since the counts change on other screens.
-  useGetMeQuery(undefined, { skip: !useIsFocused() || !user });
+  const { refetch } = useGetMeQuery(undefined, { skip: !useIsFocused() || !user });
 
   if (!user) {
     return (
@@ -36,7 +36,12 @@ export function ProfileScreen(): ReactElement {
     );
   }
   return (
-    <Screen key={user.id} inTabs header={<SignBand title="Profile" subtitle={user.displayName} />}>
+    <Screen
+      key={user.id}
+      inTabs
+      onRefresh={refetch}
+      header={<SignBand title="Profile" subtitle={user.displayName} />}
+    >
       {user.suspended && (
         <Banner
           tone="danger"
