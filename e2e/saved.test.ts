@@ -130,7 +130,7 @@ test('Undo keeps the note, a failure rolls back, and quick taps end as last aske
   await expect.poll(() => savesOf(city, me)).toEqual([]);
   await expect(app.button('Saved')).toBeVisible();
   await release(true);
-  await expect.poll(() => savesOf(city, me)).toHaveLength(1);
+  await expect.poll(() => savesOf(city, me)).toEqual([kept]);
 });
 
 test('offline, saves are readable and an old wait is never shown as live', async ({

@@ -33,9 +33,16 @@ interface SavedState {
   wishes: Record<string, Wish>;
   /** Targets written since the list was asked for, of which its answer may not know. */
   writtenIds: string[];
+  /** Kept so that a stray second tap on a bookmark costs no note. */
+  lastRemoved: SavedItem | null;
 }
 
-const initialState: SavedState = { list: { byId: {}, loadedAt: null }, wishes: {}, writtenIds: [] };
+const initialState: SavedState = {
+  list: { byId: {}, loadedAt: null },
+  wishes: {},
+  writtenIds: [],
+  lastRemoved: null,
+};
 
 function put(byId: Record<string, SavedItem>, id: string, item?: SavedItem | null): void {
   if (item) byId[id] = item;
@@ -65,6 +72,7 @@ const slice = createSlice({
   initialState,
   reducers: {
     wishMade(state, { payload: wish }: PayloadAction<Wish>) {
+      if (!wish.item) state.lastRemoved = state.list.byId[wish.targetId] ?? state.lastRemoved;
       state.wishes[wish.targetId] = wish;
     },
     wishSettled(state, { payload: targetId }: PayloadAction<string>) {

@@ -39,11 +39,14 @@ function wishFor(item: SavedItem | null, request: Save): SavedWrite {
   };
 }
 
-/** Names no settings, so a save that is already on the server keeps its own. */
+/** A new save names no settings, so one that is already on the server keeps its own. */
 export function addSave(target: ShownDestination): SavedWrite {
   return (dispatch, getState) => {
     const { targetType, targetId } = target;
-    const item = getState().saved.list.byId[targetId] ?? {
+    const { lastRemoved } = getState().saved;
+    if (lastRemoved?.targetId === targetId)
+      return dispatch(restoreSave({ ...lastRemoved, ...target }));
+    const item = {
       ...target,
       createdAt: toIso(Date.now() + selectClockOffset(getState())),
       note: null,

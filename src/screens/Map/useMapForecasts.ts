@@ -9,9 +9,9 @@ import type { MapFilter } from './mapFilter';
 /** The events drawn as dashed pins. They have no category, so a category's chip hides them. */
 export function useMapForecasts(bbox: Bbox | null, filter: MapFilter): CityEvent[] {
   const events = useLiveForecasts(bbox);
-  const saves = useAppSelector(selectSavesById);
+  const saves = useAppSelector((state) => (filter === 'saved' ? selectSavesById(state) : null));
   return useMemo(
-    () => events.filter(({ id }) => filter === null || (filter === 'saved' && id in saves)),
+    () => events.filter(({ id }) => filter === null || saves?.[id]),
     [events, filter, saves],
   );
 }

@@ -71,7 +71,7 @@ export function BoardHeader({ board, onPlan }: Props): ReactElement {
             />
           </View>
         )}
-        {hasSaves && <BoardChips board={board} onPlan={onPlan} />}
+        {board.hasLines && <BoardChips board={board} onPlan={onPlan} />}
       </View>
     </>
   );

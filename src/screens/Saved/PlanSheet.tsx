@@ -14,7 +14,7 @@ const HOUR_ROWS = [0, 4, 8, 12, 16, 20].map((first) => [0, 1, 2, 3].map((step) =
 interface Props {
   value: Plan | null;
   now: number;
-  onChange: (plan: Plan) => void;
+  onChange: (plan: Plan | null) => void;
   onClose: () => void;
 }
 
@@ -29,7 +29,14 @@ export function PlanSheet({ value, now, onChange, onClose }: Props): ReactElemen
       title="When are you going?"
       subtitle="See each line's usual wait, New York time"
       onClose={onClose}
-      footer={<Button label={`Rank for ${formatPlan(plan)}`} onPress={() => onChange(plan)} />}
+      footer={
+        <>
+          <Button label={`Rank for ${formatPlan(plan)}`} onPress={() => onChange(plan)} />
+          {value && (
+            <Button variant="link" label="Show live waits" onPress={() => onChange(null)} />
+          )}
+        </>
+      }
     >
       <Segments
         label="Day"

@@ -44,6 +44,9 @@ function SavedBoard(): ReactElement {
     >
       {board.isLoaded && board.sections.length > 0 ? (
         <BoardList
+          // Another filter or time starts from the top.
+          key={JSON.stringify([board.view.filter, board.view.plan])}
+
           board={board}
           now={now}
           onSort={() => setSheet('sort')}

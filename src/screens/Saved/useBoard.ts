@@ -38,6 +38,7 @@ export interface Board extends Refresh {
   filters: Filter[];
   summary: string | undefined;
   hasSaves: boolean;
+  hasLines: boolean;
   sections: Section[];
   isOutOfOrder: boolean;
   usual: UsualByLine | undefined;
@@ -59,7 +60,9 @@ export function useBoard(now: number): Board {
   const distanceTo = useDistanceTo();
   const isLocated = usePosition() !== null;
 
-  const { sort, search, plan } = chosen;
+  const { sort, search } = chosen;
+  const hasLines = saves.some(({ line }) => line);
+  const plan = hasLines ? chosen.plan : null;
   const filters = useMemo(
     () => usefulFilters(plan === null ? saves : saves.filter(({ line }) => line)),
     [saves, plan],
@@ -90,11 +93,12 @@ export function useBoard(now: number): Board {
   return {
     ...refreshing,
     ...useSteadySections(wanted, occasion),
-    view: { ...chosen, filter },
+    view: { ...chosen, filter, plan },
     changeView: (change) => setChosen({ ...chosen, ...change }),
     filters,
     summary: summarize(aged),
     hasSaves: saves.length > 0,
+    hasLines,
     usual,
     isLoaded: plan === null ? hasLoaded || saves.length > 0 : usual !== undefined,
     ...(plan !== null &&
