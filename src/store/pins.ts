@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, current } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import * as z from 'zod';
 import { LIMITS } from '../../core/contract/limits';
@@ -81,7 +81,13 @@ const slice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(viewportLoaded, applyViewport)
+      .addCase(viewportLoaded, (draft, action) => {
+        // On a plain copy, because a draft would wrap each of a thousand pins in a proxy.
+        const { cache, heardAt } = current(draft);
+        const state = { cache: { ...cache, byId: { ...cache.byId } }, heardAt: { ...heardAt } };
+        applyViewport(state, action);
+        return state;
+      })
       .addCase(pinReceived, (state, { payload: { pin, heardAt } }) => {
         const known = state.cache.byId[pin.id];
         if (known && isOlderPin(pin, known)) return;

@@ -1,33 +1,42 @@
 import {
   type ReactElement,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
+import { flushSync } from 'react-dom';
 import type { BrowserMap, BrowserMapEvents } from '../../../web/basemap/BrowserMap';
+import { StillMap } from '../../../web/basemap/StillMap';
 import type { MapCanvasProps, MapHandle, MapUnavailableReason, MapViewport } from '../../types/map';
 import { useTheme } from '../theme/ThemeProvider';
 import { NEIGHBORHOOD_ZOOM, NO_INSETS } from './camera';
 import { PlacedMarker } from './PlacedMarker.web';
 import { useMarkers } from './useMarkers';
 
+/** Only for the first render, before there is an element to measure. */
+const NO_CAMERA: MapHandle = { moveTo() {}, zoomBy() {} };
+
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { initialCenter, initialZoom = NEIGHBORHOOD_ZOOM, insets = NO_INSETS, styleUrl } = props;
   const { scheme, colors } = useTheme();
   const container = useRef<HTMLDivElement>(null);
-  const [map, setMap] = useState<BrowserMap | null>(null);
+  const [still, setStill] = useState<StillMap | null>(null);
+  const [map, setMap] = useState<BrowserMap>();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 
-  // Moves asked for while MapLibre is still loading decide where it opens.
-  const opening = useRef({ center: initialCenter, zoom: initialZoom });
-  const camera: MapHandle = map ?? {
-    moveTo: (center, zoom = opening.current.zoom) => void (opening.current = { center, zoom }),
-    zoomBy: (levels) => void (opening.current.zoom += levels),
-  };
+  const surface = map ?? still;
+  const camera = surface ?? NO_CAMERA;
   useImperativeHandle(props.ref, () => camera);
-  const { markers, selected, pressMarker } = useMarkers(props, viewport, camera);
+  // Deferred, so that React draws a screenful of new pins in slices, between the frames of a drag.
+  const { markers, selected, pressMarker } = useMarkers(
+    { ...props, lines: useDeferredValue(props.lines) },
+    useDeferredValue(viewport),
+    camera,
+  );
 
   const onRest = useEffectEvent<BrowserMapEvents['onRest']>((settled) => {
     setViewport(settled);
@@ -39,35 +48,44 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   );
   const onUnavailable = useEffectEvent((why: MapUnavailableReason) => props.onUnavailable?.(why));
 
+  const [opening] = useState({ center: initialCenter, zoom: initialZoom });
+  useLayoutEffect(() => {
+    if (container.current) setStill(new StillMap(container.current, opening, onRest));
+  }, [opening]);
+
+  // Set once the first pins are drawn, so that MapLibre does not hold them up.
+  const drawn = useDeferredValue(still);
   useEffect(() => {
+    if (!drawn) return undefined;
     let created: BrowserMap | undefined;
     let isMounted = true;
     import('../../../web/basemap/BrowserMap').then(
-      ({ BrowserMap }) => {
-        if (!isMounted || !container.current) return;
-        try {
-          created = new BrowserMap(container.current, opening.current, {
-            onRest,
-            onPress,
-            onLongPress,
-          });
-          setMap(created);
-        } catch {
-          onUnavailable('no-webgl');
-        }
-      },
+      ({ BrowserMap }) =>
+        drawn.handOver(() => {
+          if (!isMounted || !container.current) return;
+          try {
+            created = new BrowserMap(container.current, drawn.view, {
+              onRest,
+              onPress,
+              onLongPress,
+            });
+            flushSync(() => setMap(created));
+          } catch {
+            onUnavailable('no-webgl');
+          }
+        }),
       () => onUnavailable('load-failed'),
     );
     return () => {
       isMounted = false;
       created?.remove();
     };
-  }, []);
+  }, [drawn]);
 
   useEffect(() => map?.setLook(scheme, styleUrl), [map, scheme, styleUrl]);
   useEffect(
-    () => map?.setInsets({ top: insets.top, bottom: insets.bottom }),
-    [map, insets.top, insets.bottom],
+    () => surface?.setInsets({ top: insets.top, bottom: insets.bottom }),
+    [surface, insets.top, insets.bottom],
   );
   const revealSelected = useEffectEvent(() => selected && map?.reveal(selected));
   useEffect(() => void revealSelected(), [map, selected?.id, insets.bottom]);
@@ -76,11 +94,17 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     <div
       ref={container}
       data-testid="map"
-      style={{ flex: 1, isolation: 'isolate', background: colors.sunken }}
+      style={{
+        flex: 1,
+        position: 'relative',
+        overflow: 'hidden',
+        isolation: 'isolate',
+        background: colors.sunken,
+      }}
     >
-      {map &&
+      {surface &&
         markers.map((marker) => (
-          <PlacedMarker key={marker.id} {...marker} map={map} onPress={pressMarker} />
+          <PlacedMarker key={marker.id} {...marker} map={surface} onPress={pressMarker} />
         ))}
     </div>
   );

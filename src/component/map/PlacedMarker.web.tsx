@@ -10,7 +10,7 @@ export const PlacedMarker = memo(function PlacedMarker({
   map,
   onPress,
   ...marker
-}: MarkerProps & { map: BrowserMap }): ReactElement {
+}: MarkerProps & { map: Pick<BrowserMap, 'place'> }): ReactElement {
   const [element] = useState(() => document.createElement('div'));
   const { id, lat, lon, label, testID, selected } = marker;
   const layer = markerLayer(marker);

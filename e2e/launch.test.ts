@@ -1,0 +1,45 @@
+import { north } from './support/City';
+import { expect, test } from './support/fixtures';
+
+test('pins show before MapLibre, and keep their place and a press when it arrives', async ({
+  city,
+  spot,
+  openApp,
+}) => {
+  const line = await city.createLine(north({ ...spot, lon: spot.lon + 0.004 }, 500));
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const app = await openApp({
+    serviceWorkers: 'block',
+    prepare: (context) =>
+      context.route(/BrowserMap.*\.js/, (route) => released.then(() => route.continue())),
+  });
+  await app.pin(line).hover();
+  const early = (await app.pin(line).boundingBox())!;
+
+  await app.page.mouse.down();
+  const arrived = app.page.waitForEvent('requestfinished', (sent) =>
+    /BrowserMap.*\.js/.test(sent.url()),
+  );
+  release();
+  await arrived;
+  await app.page.mouse.up();
+  await expect(app.button('Details')).toBeVisible();
+
+  await app.page.locator('[data-idle]').waitFor();
+  await expect(app.pin(line)).toBeFocused();
+  const late = (await app.pin(line).boundingBox())!;
+  expect(late.x + late.width / 2).toBeCloseTo(early.x + early.width / 2, -0.5);
+  expect(late.y + late.height / 2).toBeCloseTo(early.y + early.height / 2, -0.5);
+});
+
+test('a screen whose script cannot be fetched says so, and loads on a retry', async ({
+  openApp,
+}) => {
+  const app = await openApp({ serviceWorkers: 'block' });
+  await app.page.route(/laterScreens.*\.js/, (route) => route.abort(), { times: 1 });
+  await app.openTab('Profile');
+  await expect(app.text('This screen could not be loaded')).toBeVisible();
+  await app.press('Try again');
+  await expect(app.text('Browsing as a guest')).toBeVisible();
+});
