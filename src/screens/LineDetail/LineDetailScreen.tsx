@@ -46,7 +46,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
       header={<LineHeader pin={pin} onBack={navigation.goBack} />}
       subheader={pin && <PlaceStrip name={pin.placeName} address={line?.place.address} />}
       // The user's new report brings the estimate back into view.
-      topKey={line?.reports.find(({ mine }) => mine)?.id}
+      topKey={line?.nextReportAt ?? undefined}
       footer={isPublic && <MainButtons pin={pin} line={line} now={now} />}
       refreshing={refreshing}
       onRefresh={refresh}

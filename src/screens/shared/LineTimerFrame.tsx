@@ -24,7 +24,7 @@ export function LineTimerFrame({ children }: { children: ReactNode }): ReactElem
           onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
         >
           <View style={column}>
-            <RunningTimer timer={timer} />
+            <RunningTimer key={timer.startedAt} timer={timer} />
           </View>
         </View>
       )}

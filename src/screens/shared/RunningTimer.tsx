@@ -18,12 +18,12 @@ export function RunningTimer({ timer }: { timer: LineTimer }): ReactElement {
   const { line } = useLine(lineId);
   const forgotten = isForgotten(timer, now);
 
-  // Each report earns one offer of the next, so the offer is known by the report before it.
-  const lastReportId = line?.reports.find(({ mine }) => mine)?.id;
-  const [declinedAfter, setDeclinedAfter] = useState<string>();
   const mayReport =
     line && isLive(line.status) && (!line.nextReportAt || Date.parse(line.nextReportAt) <= now);
-  const offersReport = mayReport && !forgotten && lastReportId !== declinedAfter;
+  // "Not now" holds until the user's next report, which earns a new offer.
+  const [declined, setDeclined] = useState(false);
+  if (declined && line && !mayReport) setDeclined(false);
+  const offersReport = mayReport && !forgotten && !declined;
 
   function finish(): void {
     const waitedMin = measuredWait(timer, now);
@@ -39,7 +39,7 @@ export function RunningTimer({ timer }: { timer: LineTimer }): ReactElement {
 
   const offer = {
     onAccept: () => navigationRef.navigate('ReportWait', { lineId, thenGoBack: true }),
-    onDecline: () => setDeclinedAfter(lastReportId),
+    onDecline: () => setDeclined(true),
   };
   return (
     <TimerBar
