@@ -1,0 +1,181 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { HOUR, MINUTE } from '../../../core/time/durations';
+import type { Person } from '../../../e2e/support/City';
+import { addReview, storedReviews } from '../../../e2e/support/reviews';
+import { saturdayLine } from '../../../e2e/support/saturdayLine';
+import { device } from '../../utils/testing/nativeModules/device';
+import { choose, fill, press, restartApp, setUpApp } from '../testing/renderApp';
+
+const { server, city, spot, openApp, signIn } = setUpApp();
+
+const WAIT = 'Minutes you waited';
+const TEXT = 'Anything to add? (optional)';
+const open = ({ id }: { id: string }, as?: Person) =>
+  openApp({ as, link: `nyclinetracker://line/${id}` });
+const expectText = async (text: string | RegExp) =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+const expectContent = (testId: string, content: RegExp) =>
+  waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(content));
+
+async function joinLine() {
+  const me = await city.person();
+  const line = await city.createLine(spot, {}, me);
+  await open(line, me);
+  await press("I'm in this line");
+  await expectText(/^0:\d\d in line$/);
+  return line;
+}
+
+async function comeBackAfter(durationMs: number) {
+  await server.advance(durationMs);
+  await restartApp();
+}
+
+test('check 10: the form is disabled, with the explanation, until a wait is reported', async () => {
+  await open(await city.createLine(spot));
+  await press('Review');
+  await press('Sign in to review');
+  await signIn();
+
+  await screen.findByRole('button', { name: 'Add to itinerary' });
+  await expectText('Report a wait here, or check in on an itinerary, to review this line');
+  for (const choice of screen.getAllByRole('radio')) expect(choice).toBeDisabled();
+  expect(screen.getByLabelText(TEXT)).toBeDisabled();
+  expect(screen.queryByText('Post review')).toBeNull();
+
+  await press('Report wait');
+  await press('Report 30 min');
+  await screen.findByText('Post review');
+  expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
+  expect(screen.getByLabelText(WAIT)).toHaveDisplayValue('');
+});
+
+test('the draft outlasts bad values, a failure, a restart and a sign-in', async () => {
+  const me = await city.person('drafter@example.com');
+  const line = await city.createLine(spot, {}, me);
+  await open(line, me);
+  await press('Review');
+  await choose('Not worth it');
+  await fill(WAIT, '601');
+  await fill(TEXT, 'a'.repeat(1001));
+  await press('Post review');
+  await expectText('Choose 1 to 5 stars');
+  await expectText('Enter a whole number from 0 to 600');
+  await expectText('Use at most 1000 characters');
+
+  await choose('2 stars, Poor');
+  await fill(WAIT, '0');
+  await fill(TEXT, 'Sold out');
+  act(() => device.setOnline(false));
+  await press('Post review');
+  await expectText('No connection');
+
+  act(() => device.setOnline(true));
+  await comeBackAfter(2 * MINUTE);
+  await press('Review');
+  await expectText('Your draft, not yet posted');
+  await city.call('POST /auth/logout', me);
+  await press('Post review');
+  await signIn('drafter@example.com');
+  await expectText('Thanks. Your review is in');
+  expect(await storedReviews(city, line)).toMatchObject([
+    { worthIt: false, stars: 2, actualWaitMin: 0, text: 'Sold out' },
+  ]);
+});
+
+test('the timer survives a restart, offers a fresh report and fills in the review', async () => {
+  await joinLine();
+  expect(screen.queryByText('Report again')).toBeNull();
+  await comeBackAfter(25 * MINUTE);
+  await expectText(/^2[56]:\d\d in line$/);
+  await press('Report again');
+  await press('Report 30 min');
+  await waitFor(() => expect(screen.queryByText('Report again')).toBeNull());
+
+  await press('I left');
+  expect(screen.queryByTestId('line-timer')).toBeNull();
+  await press('Undo');
+  await press("I'm through");
+  expect(await screen.findByLabelText(WAIT)).toHaveDisplayValue(/^2[5-7]$/);
+  await choose('Worth it');
+  await choose('5 stars, Great');
+  await press('Post review');
+  await expectContent('verdict-tile', /1 of 1says yes/);
+
+  await press('Edit your review');
+  await choose('3 stars, Okay');
+  await press('Save changes');
+  await expectContent('verdict-tile', /3\.0 average/);
+  await press('Reviewed');
+  await press('Delete review');
+  await press('Delete');
+  await expectContent('verdict-tile', /No reviews yet/);
+});
+
+test('a timer left on overnight measures nothing, and the line can be found again', async () => {
+  await joinLine();
+  await comeBackAfter(9 * HOUR);
+  await expectText('Timer left on');
+  await press("I'm through");
+  expect(await screen.findByLabelText(WAIT)).toHaveDisplayValue('');
+  await choose('Worth it');
+  await choose('4 stars, Good');
+  await press('Back');
+  await press('Back');
+
+  await press('Skip');
+  await press('Profile');
+  await press(/Lines you waited in/);
+  await press(/Finish your review/);
+  await choose('45 min');
+  await press('Post review');
+  await expectText('Reviewed');
+  await press('Back');
+  await press(/My reviews/);
+  await expectContent('review', /Croissant drop.*Worth it · waited 45 min/);
+});
+
+test('signing out takes the timer with it', async () => {
+  await joinLine();
+  await press('Back');
+  await press('Skip');
+  await press('Profile');
+  expect(screen.getByTestId('line-timer')).toBeOnTheScreen();
+  await press(/Sign out/);
+  await waitFor(() => expect(screen.queryByTestId('line-timer')).toBeNull());
+});
+
+test("the list leads with one's own review, and follows other people's", async () => {
+  const me = await city.person();
+  const line = await city.createLine(spot);
+  await addReview(city, line, { stars: 3, actualWaitMin: 10, text: 'Mine' }, me);
+  await addReview(city, line, { stars: 5, text: 'Best' });
+  await open(line, me);
+  await press('Read 2 reviews');
+  await expectText('2 of 2 say worth it');
+
+  await addReview(city, line, { worthIt: false, stars: 1, actualWaitMin: 50, text: 'Worst' });
+  await expectText('67% say worth it');
+  await expectText('1 of 2 who waited 30 min or more say worth it');
+  const expectOrder = (...texts: string[]) =>
+    waitFor(() =>
+      expect(screen.getAllByText(/^(Mine|Best|Worst)$/).map(({ props }) => props.children)).toEqual(
+        texts,
+      ),
+    );
+  await expectOrder('Mine', 'Worst', 'Best');
+  await choose('Highest');
+  await expectOrder('Mine', 'Best', 'Worst');
+  await choose('Not worth it');
+  await expectOrder('Worst');
+});
+
+test('a line with a history says when to come back', async () => {
+  await open(await saturdayLine(city, spot));
+  await expectText(/^Usually shorter after 12/);
+  expect(screen.getByTestId('forecast-band', { includeHiddenElements: true })).toBeTruthy();
+  await expectContent('wait-tile', /60 min/);
+  await press('Later');
+  await press('Later');
+  await expectContent('usual-reading', /Usually about 10 minSaturdays at 12 pm · 8 reports/);
+});
