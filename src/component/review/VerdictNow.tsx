@@ -4,7 +4,6 @@ import type { LineDetail } from '../../../core/contract/lines';
 import { formatVerdictNow } from '../../utils/formatVerdict';
 import { makeStyles } from '../theme/makeStyles';
 import { radius, space } from '../theme/tokens';
-import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** What the people who waited at least as long as the wait is now made of it. */
@@ -14,8 +13,7 @@ export function VerdictNow({ line }: { line: LineDetail }): ReactElement | null 
   if (!sentence) return null;
   return (
     <View style={styles.strip}>
-      <Icon name="people" size={18} />
-      <Text variant="label" style={styles.sentence}>
+      <Text variant="label" center>
         {sentence}
       </Text>
     </View>
@@ -24,12 +22,9 @@ export function VerdictNow({ line }: { line: LineDetail }): ReactElement | null 
 
 const useStyles = makeStyles(({ colors }) => ({
   strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    padding: space.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
     borderRadius: radius.control,
     backgroundColor: colors.sunken,
   },
-  sentence: { flex: 1 },
 }));

@@ -8,7 +8,6 @@ import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useAppDispatch } from '../../store/hooks';
 import { reviewDraftDropped, reviewDrafted, useReviewDraft } from '../../store/reviewDrafts';
-import { formatFacts } from '../../utils/formatFacts';
 import { DeleteReview } from '../shared/DeleteReview';
 import { draftFor, errorsOf } from './draft';
 import { NotEligibleNotice, WaysToQualify } from './NotEligible';
@@ -46,7 +45,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
   const header = (
     <SignBand
       title={own ? 'Your review' : 'Review'}
-      subtitle={formatFacts(pin.title, pin.placeName)}
+      subtitle={pin.title}
       onBack={onLeave}
       actions={
         own && (

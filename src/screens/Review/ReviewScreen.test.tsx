@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HOUR, MINUTE } from '../../../core/time/durations';
 import type { Person } from '../../../e2e/support/City';
 import { addReview, storedReviews } from '../../../e2e/support/reviews';
@@ -16,6 +16,7 @@ const expectText = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 const expectContent = (testId: string, content: RegExp) =>
   waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(content));
+const openProfile = async () => userEvent.press(await screen.findByText('Profile'));
 
 async function joinLine() {
   const me = await city.person();
@@ -124,7 +125,7 @@ test('a timer left on overnight measures nothing, and the line can be found agai
   await press('Back');
 
   await press('Skip');
-  await press('Profile');
+  await openProfile();
   await press(/Lines you waited in/);
   await press(/Finish your review/);
   await choose('45 min');
@@ -139,7 +140,7 @@ test('signing out takes the timer with it', async () => {
   await joinLine();
   await press('Back');
   await press('Skip');
-  await press('Profile');
+  await openProfile();
   expect(screen.getByTestId('line-timer')).toBeOnTheScreen();
   await press(/Sign out/);
   await waitFor(() => expect(screen.queryByTestId('line-timer')).toBeNull());
