@@ -32,6 +32,7 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
   return (
     <Screen
       testID="event-detail"
+      onRefresh={refetch}
       header={
         <SignBand
           overline={formatFacts(
