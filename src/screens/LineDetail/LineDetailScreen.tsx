@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VerdictNow } from '../../component/review/VerdictNow';
 import { space } from '../../component/theme/tokens';
@@ -25,7 +25,6 @@ import { WaitTile } from './WaitTile';
 export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'>): ReactElement {
   const { lineId } = route.params;
   const { line, pin, refusal, refetch, now } = useLine(lineId);
-  const [refreshing, setRefreshing] = useState(false);
 
   const mergedIntoId = line && line.id !== lineId ? line.id : null;
   useEffect(() => {
@@ -33,11 +32,6 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
     navigation.setParams({ lineId: mergedIntoId });
     showToast('That line was merged into this one');
   }, [mergedIntoId, navigation]);
-
-  function refresh(): void {
-    setRefreshing(true);
-    void refetch().finally(() => setRefreshing(false));
-  }
 
   const isPublic = pin && pin.status !== 'hidden';
   return (
@@ -48,10 +42,9 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
       // The user's new report brings the estimate back into view.
       topKey={line?.nextReportAt ?? undefined}
       footer={isPublic && <MainButtons pin={pin} line={line} now={now} />}
-      refreshing={refreshing}
-      onRefresh={refresh}
+      onRefresh={refetch}
     >
-      {line && <StatusNotices line={line} refusal={refusal} onRetry={refresh} />}
+      {line && <StatusNotices line={line} refusal={refusal} onRetry={refetch} />}
       {pin && (
         <View style={styles.answers}>
           <TileRow>
@@ -75,7 +68,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
         <LinePlaceholder
           refusal={refusal}
           heights={pin ? [240, 64] : [176, 240, 64]}
-          onRetry={refresh}
+          onRetry={refetch}
         />
       )}
     </Screen>

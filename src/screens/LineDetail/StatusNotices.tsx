@@ -22,7 +22,7 @@ export function StatusNotices({ line, refusal, onRetry }: Props): ReactElement {
         <Banner
           icon="cloud-offline-outline"
           message={`${offline ? 'Offline' : "Couldn't refresh"} – data from ${formatClock(line.now)}`}
-          action={{ label: 'Retry', onPress: onRetry }}
+          action={{ label: 'Retry', onPress: () => onRetry() }}
         />
       )}
       {line.status === 'hidden' && (

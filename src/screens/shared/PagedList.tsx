@@ -6,6 +6,7 @@ import { space } from '../../component/theme/tokens';
 import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
 import { LoadFailed } from '../../component/ui/LoadFailed';
+import { PullToRefresh } from '../../component/ui/PullToRefresh';
 import { Skeleton } from '../../component/ui/Skeleton';
 import type { Paged } from '../../types/paging';
 
@@ -59,6 +60,8 @@ export function PagedList<Page, Item>({
   return (
     <FlatList
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<PullToRefresh onRefresh={refetch} />}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) =>
