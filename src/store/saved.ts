@@ -106,7 +106,8 @@ const slice = createSlice({
 export const savedReducer = persisted(slice, {
   version: 1,
   schema: z.object({ list: listSchema }),
-  throttleMs: 500,
+  // A full list is over half a megabyte. It is also written when the app leaves the foreground.
+  throttleMs: 3000,
 });
 export const { wishMade, wishSettled } = slice.actions;
 

@@ -1,5 +1,8 @@
 import type { Pin } from '../../core/contract/lines';
 
+/** The server writes every time in UTC, so they sort as text, far faster than parsed. */
+export const compareTimes = (a: string, b: string): number => Number(a > b) - Number(a < b);
+
 /** A stale line shows no number, so it has none to be ranked by. */
 const shownWait = ({ status, estimateMin }: Pin): number =>
   (status === 'active' ? estimateMin : null) ?? Number.MAX_SAFE_INTEGER;
@@ -8,5 +11,5 @@ const shownWait = ({ status, estimateMin }: Pin): number =>
 export function compareByWait(a: Pin, b: Pin): number {
   const gap = shownWait(a) - shownWait(b);
   if (gap !== 0 || shownWait(a) !== Number.MAX_SAFE_INTEGER) return gap;
-  return Date.parse(b.lastReportAt) - Date.parse(a.lastReportAt);
+  return compareTimes(b.lastReportAt, a.lastReportAt);
 }

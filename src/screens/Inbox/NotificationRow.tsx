@@ -38,7 +38,13 @@ export function NotificationRow({ notification, now, isNew, ...row }: Props): Re
     </View>
   );
   return (
-    <ListRow title={title} label={spoken.filter(Boolean).join(', ')} leading={mark} {...row}>
+    <ListRow
+      title={title}
+      label={spoken.filter(Boolean).join(', ')}
+      leading={mark}
+      trailing={null}
+      {...row}
+    >
       <Text color={caveat ? 'muted' : 'text'} numberOfLines={3}>
         {text}
       </Text>

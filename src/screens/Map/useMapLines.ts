@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
 import type { Pin } from '../../../core/contract/lines';
@@ -35,7 +36,9 @@ export function useMapLines(bbox: Bbox | null, filter: MapFilter, now: number): 
     if (bbox) watchBox(bbox);
   }, [bbox]);
 
-  const byId = useAppSelector(selectPinsById);
+  // Under another screen the map would redraw its markers for every report, with nobody to see it.
+  const focused = useIsFocused();
+  const byId = useAppSelector(selectPinsById, (shown, heard) => !focused || shown === heard);
   // Saves carry their own pins, so they all show even where the box holds too many lines.
   const saves = useAppSelector((state) => (filter === 'saved' ? selectSaves(state) : null));
   const { all, inView } = useMemo(() => {

@@ -31,7 +31,7 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
       {targetType === 'line' && (
         <>
           <Text variant="heading">
-            {alertUnderMin ? `${UNDER} ${alertUnderMin} min` : `${UNDER}…`}
+            {alertUnderMin ? `${UNDER} ${alertUnderMin} min` : `${UNDER}… (min)`}
           </Text>
           <Segments
             label={UNDER}
@@ -42,7 +42,7 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
             }
           />
           <Text variant="meta" color="muted">
-            {`You also hear of a ${ALERT_CHANGE_MIN} min change and of its end.`}
+            {`You also hear if it shifts ${ALERT_CHANGE_MIN} min or ends.`}
           </Text>
         </>
       )}

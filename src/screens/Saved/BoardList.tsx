@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../component/theme/ThemeProvider';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { size, space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
+import { PullToRefresh } from '../../component/ui/PullToRefresh';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import type { Section, SectionKey } from './board';
 import { formatPlan } from './plan';
@@ -31,7 +31,6 @@ interface Props {
 }
 
 export function BoardList({ board, now, onSort, onOptions }: Props): ReactElement {
-  const { colors } = useTheme();
   const { sections, view, usual } = board;
   const [isUnfolded, setIsUnfolded] = useState(false);
   const endedCount = sections.find(({ key }) => key === 'ended')?.data.length ?? 0;
@@ -110,13 +109,7 @@ export function BoardList({ board, now, onSort, onOptions }: Props): ReactElemen
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         onScroll={board.holdStill}
-        refreshControl={
-          <RefreshControl
-            refreshing={board.isPulling}
-            onRefresh={board.pull}
-            tintColor={colors.muted}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={board.refresh} />}
       />
       {board.isOutOfOrder && <ReorderPill onPress={board.refresh} />}
     </View>

@@ -7,7 +7,7 @@ import { foldText } from '../../../core/rules/text';
 import { ageEvent } from '../../utils/eventTime';
 import { formatFacts } from '../../utils/formatFacts';
 import { compareByVerdict } from '../../utils/formatVerdict';
-import { compareByWait } from '../../utils/sortLines';
+import { compareByWait, compareTimes } from '../../utils/sortLines';
 
 export type Sort = 'wait' | 'distance' | 'verdict' | 'saved';
 export type Filter = 'all' | 'line' | 'event' | Category;
@@ -63,14 +63,14 @@ export function narrow(items: SavedItem[], filter: Filter, search: string): Save
   });
 }
 
-const latestSavedFirst: Compare = (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt);
+const latestSavedFirst: Compare = (a, b) => compareTimes(b.createdAt, a.createdAt);
 const goneLast: Compare = (a, b) => Number(!(a.line ?? a.event)) - Number(!(b.line ?? b.event));
 
 /** Lines go by `compare` and come before events, which go soonest first. */
 function linesFirst(compare: typeof compareByWait): Compare {
   return (a, b) => {
     if (a.line && b.line) return compare(a.line, b.line);
-    if (a.event && b.event) return Date.parse(a.event.startAt) - Date.parse(b.event.startAt);
+    if (a.event && b.event) return compareTimes(a.event.startAt, b.event.startAt);
     return Number(!a.line) - Number(!b.line);
   };
 }

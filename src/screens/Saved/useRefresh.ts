@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useReducer, useRef, useState } from 'react';
+import { useEffect, useReducer, useRef } from 'react';
 import { MINUTE } from '../../../core/time/durations';
 import { type ApiRefusal, toRefusal } from '../../api/refusal';
 import { useGetSavedQuery } from '../../api/saved';
@@ -14,10 +14,8 @@ export interface Refresh {
   /** Rises each time the rows may take a new order. */
   round: number;
   refusal: ApiRefusal | null;
-  isPulling: boolean;
   /** Sorts what is known at once, and again when the server has answered. */
   refresh: () => Promise<void>;
-  pull: () => void;
   /** A thumb is on the list, so an answer that is still to come must not move it. */
   holdStill: () => void;
 }
@@ -26,7 +24,6 @@ export interface Refresh {
 export function useRefresh(): Refresh {
   const { error, refetch } = useGetSavedQuery();
   const [round, nextRound] = useReducer((count: number) => count + 1, 0);
-  const [isPulling, setIsPulling] = useState(false);
   const isTouched = useRef(false);
 
   const refresh = useLatestCallback(async () => {
@@ -48,12 +45,7 @@ export function useRefresh(): Refresh {
   return {
     round,
     refusal: error ? toRefusal(error) : null,
-    isPulling,
     refresh,
-    pull() {
-      setIsPulling(true);
-      void refresh().then(() => setIsPulling(false));
-    },
     holdStill() {
       isTouched.current = true;
     },
