@@ -1,5 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { LIMITS } from '../core/contract/limits';
@@ -19,7 +20,8 @@ describe('the browser app', () => {
     const root = join(city.database.settings.DATA_DIR, 'web');
     mkdirSync(join(root, 'assets'), { recursive: true });
     writeFileSync(join(root, 'index.html'), 'the app');
-    writeFileSync(join(root, 'assets/main-1a2b.js'), '');
+    writeFileSync(join(root, 'assets/main-1a2b.js'), 'plain');
+    writeFileSync(join(root, 'assets/main-1a2b.js.gz'), gzipSync('packed ahead'));
   });
 
   it.each(['/', '/app/', '/app/line/123'])(
@@ -39,6 +41,20 @@ describe('the browser app', () => {
       );
     },
   );
+
+  it.each([
+    ['gzip', 'packed ahead'],
+    ['identity', 'plain'],
+  ])('gives a client that accepts %s the file made for it', async (encoding, text) => {
+    const file = await get('/app/assets/main-1a2b.js', {
+      headers: { 'accept-encoding': encoding },
+    });
+    expect([await file.text(), file.headers.get('vary')]).toEqual([
+      text,
+      expect.stringMatching(/accept-encoding/i),
+    ]);
+    expect(file.headers.get('content-type')).toContain('javascript');
+  });
 
   it('caches hashed files for good, and serves nothing outside its folder', async () => {
     expect((await get('/app/assets/main-1a2b.js')).headers.get('cache-control')).toContain(

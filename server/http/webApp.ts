@@ -15,6 +15,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
         root,
         suppressWarning: true,
         cacheControl: false,
+        preCompressed: true,
         setHeaders(reply, file) {
           // Files under assets/ carry their content's hash in their name.
           const isHashed = file.startsWith(join(root, 'assets') + sep);
