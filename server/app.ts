@@ -49,6 +49,8 @@ export async function buildApp(context: AppContext, options: AppOptions): Promis
     encodings: ['gzip'],
     zlibOptions: { level: 2 },
     globalDecompression: false,
+    // Streamed, an answer takes several turns, and the embedded database may hold any of them.
+    syncThreshold: 64 * 1024,
   });
   await app.register(async (pages) => {
     await securePages(pages, context.config);
