@@ -43,15 +43,16 @@ async function timeLimit(): Promise<never> {
 }
 
 const lab = await Lab.open(size.users);
+let closing: Promise<void> | undefined;
 const leave = async (code: number): Promise<never> => {
-  await lab.close();
+  await (closing ??= lab.close());
   process.exit(code);
 };
 process.once('SIGINT', () => leave(130)).once('SIGTERM', () => leave(143));
 
 let failures = 0;
 for (const [name, scenario] of Object.entries(SCENARIOS)) {
-  if (!isChosen(name)) continue;
+  if (closing || !isChosen(name)) continue;
   const started = performance.now();
   try {
     const run = { lab, size, isShort, random: new Random(`${seed} ${name}`) };

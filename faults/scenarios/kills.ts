@@ -13,7 +13,7 @@ export const kills =
   (engine: Engine): Scenario =>
   async ({ lab, size, random }) => {
     const city = await lab.city(engine);
-    const server = await lab.serve(city.store, { FAULTS_MINUTE_MS: '150' });
+    const server = await lab.serve(city.store, { FAULTS_SHORT_LIVED: '1' });
     const crowd = new Crowd(city, [server]);
     await crowd.openLines(size.lines);
     crowd.start({ workers: 16 });
