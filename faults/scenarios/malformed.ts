@@ -80,7 +80,8 @@ export const malformed: Scenario = async ({ lab, size, random }) => {
       failures.push(`${answer.code} for ${event} ${JSON.stringify(body).slice(0, 600)}`);
   }
 
-  for (let sent = 0; sent < size.malformed; sent += 1)
+  // Some changes leave the input valid, and those do not count.
+  for (let sent = 0; sent - accepted < size.malformed; sent += 1)
     await (sent % SOCKET_SHARE === 0 ? sendEvent() : sendRequest());
   listener?.socket.close();
 
@@ -89,7 +90,7 @@ export const malformed: Scenario = async ({ lab, size, random }) => {
   await ok(server.guest.get('/health'));
   const peak = megabytes((await server.memory()).peakRss);
   assert(peak <= RESIDENT_CAP_MB, `The server grew to ${peak} MB`);
-  return `${size.malformed} sent to ${operations.length} routes and ${events.length} events, ${accepted} still valid; no 5xx; peak ${peak} MB resident with the heap capped at ${HEAP_CAP_MB} MB`;
+  return `${size.malformed} malformed and ${accepted} odd but valid, sent to ${operations.length} routes and ${events.length} events; no 5xx; peak ${peak} MB resident with the heap capped at ${HEAP_CAP_MB} MB`;
 };
 
 function storedIds(store: Store): Promise<Record<string, string[]>> {

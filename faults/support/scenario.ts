@@ -4,7 +4,7 @@ import type { Random } from './random';
 
 export const SIZES = {
   full: { users: 2000, lines: 200, kills: 100, outages: 5, malformed: 10_000, soak: 20 * MINUTE },
-  short: { users: 200, lines: 40, kills: 2, outages: 1, malformed: 1500, soak: 4 * SECOND },
+  short: { users: 200, lines: 40, kills: 2, outages: 1, malformed: 1000, soak: 4 * SECOND },
 };
 
 export interface Run {
