@@ -20,7 +20,6 @@ interface Props {
   inTabs?: boolean;
   /** Pull to refresh, which spins until the promise returned has settled. */
   onRefresh?: () => unknown;
-  refreshing?: boolean;
   /** The content returns to its top whenever this changes. */
   topKey?: unknown;
   children: ReactNode;
