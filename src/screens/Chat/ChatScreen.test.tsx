@@ -4,6 +4,7 @@ import { named, say, storedTexts } from '../../../e2e/support/chat';
 import { north, type Person } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
 import { choose, fill, press, restartApp, setUpApp } from '../testing/renderApp';
+import { waitForGone } from '../testing/waitForGone';
 
 const { server, city, spot, openApp, signIn } = setUpApp();
 
@@ -14,8 +15,7 @@ const openChat = ({ id }: { id: string }, as?: Person) => open(`line/${id}/chat`
 const see = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 // A count, because each failed try would otherwise spend seconds printing the element.
-const seeNo = (text: string | RegExp) =>
-  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+const seeNo = (text: string | RegExp) => waitForGone(() => screen.queryAllByText(text));
 
 async function send(text: string) {
   await fill('Message', text);

@@ -5,6 +5,7 @@ import { addReview, storedReviews } from '../../../e2e/support/reviews';
 import { saturdayLine } from '../../../e2e/support/saturdayLine';
 import { device } from '../../utils/testing/nativeModules/device';
 import { choose, fill, press, restartApp, setUpApp } from '../testing/renderApp';
+import { waitForGone } from '../testing/waitForGone';
 
 const { server, city, spot, openApp, signIn } = setUpApp();
 
@@ -91,7 +92,7 @@ test('the timer survives a restart, offers a fresh report and fills in the revie
   await expectText(/^2[56]:\d\d in line$/);
   await press('Report again');
   await press('Report 30 min');
-  await waitFor(() => expect(screen.queryByText('Report again')).toBeNull());
+  await waitForGone(() => screen.queryAllByText('Report again'));
 
   await press('I left');
   expect(screen.queryByTestId('line-timer')).toBeNull();
@@ -143,7 +144,7 @@ test('signing out takes the timer with it', async () => {
   await openProfile();
   expect(screen.getByTestId('line-timer')).toBeOnTheScreen();
   await press(/Sign out/);
-  await waitFor(() => expect(screen.queryByTestId('line-timer')).toBeNull());
+  await waitForGone(() => screen.queryAllByTestId('line-timer'));
 });
 
 test("the list leads with one's own review, and follows other people's", async () => {
