@@ -26,3 +26,10 @@ export function toRefusal(error: unknown): ApiRefusal {
   if (error instanceof ZodError) return invalidFields(fieldErrors(error)).body;
   return isRefusal(error) ? error : UNEXPECTED;
 }
+
+/** Why a query's last fetch failed, if it did. */
+export const refusalOf = (error: unknown): ApiRefusal | null => (error ? toRefusal(error) : null);
+
+/** What was asked for does not exist. VALIDATION means a link whose id was cut short or mistyped. */
+export const isGone = (refusal: ApiRefusal | null): boolean =>
+  refusal?.code === 'NOT_FOUND' || refusal?.code === 'VALIDATION';

@@ -1,6 +1,6 @@
 import type { EventDetail } from '../../core/contract/events';
 import { useGetEventQuery } from '../api/events';
-import { type ApiRefusal, toRefusal } from '../api/refusal';
+import { type ApiRefusal, isGone, refusalOf } from '../api/refusal';
 import { ageEvent } from '../utils/eventTime';
 import { useNow } from './clock';
 
@@ -17,7 +17,7 @@ interface LiveEvent {
 export function useEvent(eventId: string): LiveEvent {
   const { currentData, error, refetch } = useGetEventQuery(eventId);
   const now = useNow();
-  const refusal = error ? toRefusal(error) : null;
-  const event = refusal?.code === 'NOT_FOUND' ? undefined : currentData;
+  const refusal = refusalOf(error);
+  const event = isGone(refusal) ? undefined : currentData;
   return { event: event && ageEvent(event, now), refusal, refetch, now };
 }

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import type { Itinerary, Stop } from '../../core/contract/itineraries';
 import { agePin } from '../../core/rules/pinAge';
 import { useGetItineraryQuery } from '../api/itineraries';
-import { type ApiRefusal, toRefusal } from '../api/refusal';
+import { type ApiRefusal, isGone, refusalOf } from '../api/refusal';
 import { joinLine } from '../api/socket';
 import { ageEvent } from '../utils/eventTime';
 import { applyEdit } from '../utils/itineraryEdit';
@@ -30,8 +30,8 @@ export function useItinerary(id: string): LiveItinerary {
   const { currentData, error, refetch } = useGetItineraryQuery(id);
   const pending = useAppSelector(({ itineraryEdits }) => itineraryEdits.pending);
   const now = useNow();
-  const refusal = error ? toRefusal(error) : null;
-  const saved = refusal?.code === 'NOT_FOUND' ? undefined : currentData;
+  const refusal = refusalOf(error);
+  const saved = isGone(refusal) ? undefined : currentData;
 
   const lines = saved?.stops.flatMap(({ line }) => line ?? []) ?? [];
   const lineIds = lines.map((line) => line.id).sort();

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import type { LineDetail, Pin } from '../../core/contract/lines';
 import { agePin } from '../../core/rules/pinAge';
 import { useGetLineQuery } from '../api/lines';
-import { type ApiRefusal, toRefusal } from '../api/refusal';
+import { type ApiRefusal, isGone, refusalOf } from '../api/refusal';
 import { joinLine } from '../api/socket';
 import { useNow } from './clock';
 import { useAppSelector } from './hooks';
@@ -31,8 +31,8 @@ export function useLine(lineId: string): LiveLine {
   useRefetchAt(currentData?.validUntil, refetch);
 
   const shown = useMemo(() => {
-    const refusal = error ? toRefusal(error) : null;
-    if (refusal?.code === 'NOT_FOUND') return { line: undefined, pin: undefined, refusal };
+    const refusal = refusalOf(error);
+    if (isGone(refusal)) return { line: undefined, pin: undefined, refusal };
     const line = currentData && agePin(currentData, now);
     return { line, pin: line ?? (cached && agePin(cached, now)), refusal };
   }, [currentData, cached, error, now]);

@@ -1,4 +1,5 @@
 import { type ReactElement, useRef } from 'react';
+import { isGone } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
@@ -15,7 +16,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   const lineId = pin?.id ?? route.params.lineId;
   const list = useRef<MessageListHandle>(null);
   const offline = useOffline();
-  const isGone = refusal?.code === 'NOT_FOUND' || refusal?.code === 'VALIDATION';
+
   return (
     <Screen
       testID="chat"
@@ -29,7 +30,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
         />
       }
       footer={
-        !isGone && (
+        !isGone(refusal) && (
           <>
             {offline && (
               <Banner icon="cloud-offline-outline" message="Offline – this chat may be behind" />
@@ -42,7 +43,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
         )
       }
     >
-      {isGone ? (
+      {isGone(refusal) ? (
         <LinePlaceholder refusal={refusal} heights={[]} onRetry={refetch} />
       ) : (
         <MessageList key={lineId} ref={list} lineId={lineId} now={now} />

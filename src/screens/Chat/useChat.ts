@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { newestFirst, refetchChat, useGetMessagesInfiniteQuery } from '../../api/messages';
-import { type ApiRefusal, toRefusal } from '../../api/refusal';
+import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { joinLine } from '../../api/socket';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUnsent } from '../../store/outbox';
@@ -37,7 +37,7 @@ export function useChat(lineId: string): Chat {
     entries,
     isLoaded: currentData !== undefined,
     hasEarlier: hasNextPage,
-    refusal: error && !isFetching ? toRefusal(error) : null,
+    refusal: isFetching ? null : refusalOf(error),
     loadEarlier: () => void (hasNextPage && fetchNextPage()),
     refetch: () => void refetch(),
   };

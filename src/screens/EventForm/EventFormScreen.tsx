@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useGetEventQuery } from '../../api/events';
-import { toRefusal } from '../../api/refusal';
+import { refusalOf } from '../../api/refusal';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useNow } from '../../store/clock';
@@ -29,7 +29,7 @@ export function EventFormScreen({ route, navigation }: ScreenProps<'EventForm'>)
     <Screen header={<SignBand title="Edit event" onClose={navigation.goBack} />}>
       <LinePlaceholder
         noun="event"
-        refusal={error ? toRefusal(error) : null}
+        refusal={refusalOf(error)}
         heights={[76, 76, 76]}
         onRetry={refetch}
       />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ApiRefusal } from '../../api/refusal';
+import { type ApiRefusal, isGone } from '../../api/refusal';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { LoadFailed } from '../../component/ui/LoadFailed';
 import { Skeleton } from '../../component/ui/Skeleton';
@@ -16,8 +16,7 @@ interface Props {
 /** Stands in for a line that is loading, failed to load, or is gone. */
 export function LinePlaceholder({ noun = 'line', refusal, heights, onRetry }: Props): ReactElement {
   if (!refusal) return <Skeleton heights={heights} />;
-  // VALIDATION means a link whose id was cut short or mistyped.
-  if (refusal.code === 'NOT_FOUND' || refusal.code === 'VALIDATION') {
+  if (isGone(refusal)) {
     return (
       <EmptyState
         message="No longer available"
