@@ -27,3 +27,18 @@ export const catchUp = (): ApiThunk<Promise<void>> => async (dispatch) => {
 export function answerOf<Data>(request: Promise<{ data: Data }>): Promise<{ data: Data } | null> {
   return request.catch(() => null);
 }
+
+interface Lifecycle<Data> {
+  dispatch: (thunk: ApiThunk<unknown>) => void;
+  queryFulfilled: Promise<{ data: Data }>;
+}
+
+/** An `onQueryStarted` that dispatches what follows from a successful answer. */
+export function afterAnswer<Data, Request>(
+  followUp: (answer: Data, request: Request) => ApiThunk<unknown>,
+): (request: Request, lifecycle: Lifecycle<Data>) => Promise<void> {
+  return async (request, { dispatch, queryFulfilled }) => {
+    const answer = await answerOf(queryFulfilled);
+    if (answer) dispatch(followUp(answer.data, request));
+  };
+}

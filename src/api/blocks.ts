@@ -5,20 +5,10 @@ import {
   blockSchema,
 } from '../../core/contract/moderation';
 import type { Target } from '../../core/contract/targets';
-import { answerOf, api, type ApiThunk, catchUp } from './api';
+import { afterAnswer, api, catchUp } from './api';
 
 /** For a write that can hide or reveal things on any open screen. */
-export const changesWhatIsVisible = {
-  async onQueryStarted(
-    _request: unknown,
-    lifecycle: {
-      dispatch: (thunk: ApiThunk<unknown>) => void;
-      queryFulfilled: Promise<{ data: unknown }>;
-    },
-  ): Promise<void> {
-    if (await answerOf(lifecycle.queryFulfilled)) lifecycle.dispatch(catchUp());
-  },
-};
+export const changesWhatIsVisible = { onQueryStarted: afterAnswer(catchUp) };
 
 const blocksApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -12,7 +12,7 @@ import {
 } from '../../core/contract/events';
 import type { Bbox } from '../../core/rules/geo';
 import { isOnDay } from '../utils/eventTime';
-import { answerOf, api, type ApiThunk } from './api';
+import { afterAnswer, api, type ApiThunk } from './api';
 import { byCursor, type Cursor } from './paging';
 
 /** Provide it for each event shown, to be fetched again when that event changes or goes. */
@@ -25,16 +25,7 @@ const tagsOfList = (list?: EventList): ReturnType<typeof eventTag>[] =>
 
 const answersWithEvent = {
   responseSchema: eventDetailSchema,
-  async onQueryStarted(
-    _request: unknown,
-    lifecycle: {
-      dispatch: (thunk: ApiThunk) => void;
-      queryFulfilled: Promise<{ data: EventDetail }>;
-    },
-  ): Promise<void> {
-    const answer = await answerOf(lifecycle.queryFulfilled);
-    if (answer) lifecycle.dispatch(eventChanged(answer.data));
-  },
+  onQueryStarted: afterAnswer(eventChanged),
 };
 
 export const eventsApi = api

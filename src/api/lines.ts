@@ -15,7 +15,7 @@ import {
 } from '../../core/contract/lines';
 import type { Bbox } from '../../core/rules/geo';
 import { isOlderPin } from '../../core/rules/pinAge';
-import { answerOf, api, type ApiThunk } from './api';
+import { afterAnswer, answerOf, api, type ApiThunk } from './api';
 import type { Search } from './places';
 import { lineRemoved, pinReceived, viewportLoaded } from './signals';
 
@@ -27,13 +27,7 @@ const tagsOfList = (list?: PinList): ReturnType<typeof lineTag>[] =>
 /** For an endpoint that answers with a line: the map and Line detail show the answer at once. */
 export const answersWithLine = {
   responseSchema: lineSchema,
-  async onQueryStarted(
-    _request: unknown,
-    lifecycle: { dispatch: (thunk: ApiThunk) => void; queryFulfilled: Promise<{ data: Line }> },
-  ): Promise<void> {
-    const answer = await answerOf(lifecycle.queryFulfilled);
-    if (answer) lifecycle.dispatch(lineChanged(answer.data));
-  },
+  onQueryStarted: afterAnswer(lineChanged),
 };
 
 export const linesApi = api.enhanceEndpoints({ addTagTypes: ['Line'] }).injectEndpoints({
@@ -86,9 +80,7 @@ export const linesApi = api.enhanceEndpoints({ addTagTypes: ['Line'] }).injectEn
     }),
     deleteLine: build.mutation<void, string>({
       query: (id) => ({ url: `/lines/${id}`, method: 'DELETE' }),
-      async onQueryStarted(id, { dispatch, queryFulfilled }) {
-        if (await answerOf(queryFulfilled)) dispatch(lineGone(id));
-      },
+      onQueryStarted: afterAnswer((_answer, id) => lineGone(id)),
     }),
   }),
 });

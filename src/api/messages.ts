@@ -5,10 +5,11 @@ import {
   messagePageSchema,
   messageSchema,
 } from '../../core/contract/chat';
-import { answerOf, api, type ApiThunk } from './api';
+import { afterAnswer, api, type ApiThunk } from './api';
+import type { Cursor } from './paging';
 
 /** The latest page comes first. Each later one is fetched `before` the oldest message so far. */
-type History = InfiniteData<MessagePage, string | null>;
+type History = InfiniteData<MessagePage, Cursor>;
 
 const chatTag = (id: string): { type: 'Chat'; id: string } => ({ type: 'Chat', id });
 
@@ -18,7 +19,7 @@ export const newestFirst = (pages: readonly MessagePage[]): Message[] =>
 export const messagesApi = api.enhanceEndpoints({ addTagTypes: ['Chat'] }).injectEndpoints({
   endpoints: (build) => ({
     /** A refetch reads every loaded page again, which brings in missed edits and removals. */
-    getMessages: build.infiniteQuery<MessagePage, string, string | null>({
+    getMessages: build.infiniteQuery<MessagePage, string, Cursor>({
       query: ({ queryArg: lineId, pageParam: before }) => ({
         url: `/lines/${encodeURIComponent(lineId)}/messages`,
         params: { before },
@@ -34,16 +35,11 @@ export const messagesApi = api.enhanceEndpoints({ addTagTypes: ['Chat'] }).injec
     editMessage: build.mutation<Message, Pick<Message, 'id' | 'text'>>({
       query: ({ id, ...body }) => ({ url: `/messages/${id}`, method: 'PATCH', body }),
       responseSchema: messageSchema,
-      async onQueryStarted(_edit, { dispatch, queryFulfilled }) {
-        const answer = await answerOf(queryFulfilled);
-        if (answer) dispatch(messageArrived(answer.data));
-      },
+      onQueryStarted: afterAnswer(messageArrived),
     }),
     deleteMessage: build.mutation<void, string>({
       query: (id) => ({ url: `/messages/${id}`, method: 'DELETE' }),
-      async onQueryStarted(id, { dispatch, queryFulfilled }) {
-        if (await answerOf(queryFulfilled)) dispatch(messageGone(id));
-      },
+      onQueryStarted: afterAnswer((_answer, id) => messageGone(id)),
     }),
   }),
 });
@@ -69,8 +65,9 @@ function place({ pages }: History, message: Message): void {
 }
 
 /** A message that is new, edited or restored, or whose author has left. */
-export const messageArrived = (message: Message): ApiThunk =>
-  amendChat(message.lineId, (history) => place(history, message));
+export function messageArrived(message: Message): ApiThunk {
+  return amendChat(message.lineId, (history) => place(history, message));
+}
 
 export const refetchChat =
   (lineId: string): ApiThunk =>
