@@ -5,16 +5,15 @@ import { Refusal } from '../../../core/contract/errors';
 import { isInsideCity } from '../../../core/rules/cityLimit';
 import type { Point } from '../../../core/rules/geo';
 import { useUpdateMeMutation } from '../../api/me';
-import { useSearchPlacesQuery } from '../../api/places';
-import { toRefusal } from '../../api/refusal';
 import { ListRow } from '../../component/ui/ListRow';
 import { Sheet } from '../../component/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
-import { locateUser, usePosition } from '../../store/position';
+import { locateUser } from '../../store/position';
 import { showToast } from '../../store/toasts';
 import { PlaceRow } from '../shared/PlaceRow';
 import { SearchField } from '../shared/SearchField';
-import { coarse, useSearch } from '../shared/useSearch';
+import { usePlaceSearch } from '../shared/usePlaceSearch';
+import { coarse } from '../shared/useSearch';
 import { useWrite } from '../shared/useWrite';
 
 const MATCHES_SHOWN = 3;
@@ -28,9 +27,7 @@ interface Props {
 export function HomeAreaSheet({ isSet, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const [text, setText] = useState('');
-  const search = useSearch(text, usePosition());
-  const found = useSearchPlacesQuery(search, { skip: !search.q });
-  const places = search.q && !found.error ? (found.data?.places.slice(0, MATCHES_SHOWN) ?? []) : [];
+  const { places, nothingFound, problem } = usePlaceSearch(text);
   const [updateMe] = useUpdateMeMutation();
 
   async function roughlyHere(): Promise<Point> {
@@ -47,7 +44,6 @@ export function HomeAreaSheet({ isSet, onClose }: Props): ReactElement {
     onClose();
   });
 
-  const nothingFound = search.q !== '' && found.currentData?.places.length === 0;
   return (
     <Sheet visible={useIsFocused()} title="Home area" subtitle="Only you see it" onClose={onClose}>
       <SearchField
@@ -55,14 +51,14 @@ export function HomeAreaSheet({ isSet, onClose }: Props): ReactElement {
         placeholder="Astoria, Union Square…"
         value={text}
         hint={busy ? 'Saving…' : nothingFound ? 'No place by that name' : undefined}
-        error={(refusal ?? (found.error && toRefusal(found.error)))?.message}
+        error={refusal?.message ?? problem}
         onChangeText={(typed) => {
           clearRefusal();
           setText(typed);
         }}
       />
       <View style={styles.choices}>
-        {places.map((place) => (
+        {places.slice(0, MATCHES_SHOWN).map((place) => (
           <PlaceRow key={place.id} place={place} onPress={({ lat, lon }) => run({ lat, lon })} />
         ))}
         <ListRow

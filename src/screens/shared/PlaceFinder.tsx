@@ -2,8 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../core/contract/places';
 import { isNearEnoughToReport, MIDTOWN } from '../../../core/rules/geo';
-import { useSearchPlacesQuery } from '../../api/places';
-import { toRefusal } from '../../api/refusal';
 import { space } from '../../component/theme/tokens';
 import { Card } from '../../component/ui/Card';
 import { ListRow } from '../../component/ui/ListRow';
@@ -11,7 +9,7 @@ import { usePosition } from '../../store/position';
 import type { PlaceChoice } from './placeChoice';
 import { PlaceRow } from './PlaceRow';
 import { SearchField } from './SearchField';
-import { useSearch } from './useSearch';
+import { usePlaceSearch } from './usePlaceSearch';
 
 const MATCHES_SHOWN = 5;
 const NEARBY_SHOWN = 3;
@@ -25,17 +23,17 @@ interface Props {
 export function PlaceFinder({ onChoose, error }: Props): ReactElement {
   const [text, setText] = useState('');
   const position = usePosition();
-  const search = useSearch(text, position);
-  const found = useSearchPlacesQuery(search, { skip: !search.q && !position });
-  const answered = found.isUninitialized || found.error ? [] : (found.data?.places ?? []);
+  const {
+    places: found,
+    isTyped,
+    nothingFound,
+    problem,
+  } = usePlaceSearch(text, { orNearby: true });
   const isAtHand = (place: Place): boolean =>
     place.kind !== 'neighborhood' && !!position && isNearEnoughToReport(position, place);
-  const places = search.q
-    ? answered.slice(0, MATCHES_SHOWN)
-    : answered.filter(isAtHand).slice(0, NEARBY_SHOWN);
-
-  const nothingFound = search.q !== '' && found.currentData?.places.length === 0;
-  const problem = found.error ? toRefusal(found.error).message : undefined;
+  const places = isTyped
+    ? found.slice(0, MATCHES_SHOWN)
+    : found.filter(isAtHand).slice(0, NEARBY_SHOWN);
   return (
     <View style={styles.finder}>
       <SearchField
