@@ -1,11 +1,13 @@
 import { useEffect, useMemo } from 'react';
 import type { Itinerary, Stop } from '../../core/contract/itineraries';
 import { agePin } from '../../core/rules/pinAge';
+import { SECOND } from '../../core/time/durations';
 import { useGetItineraryQuery } from '../api/itineraries';
 import { type ApiRefusal, isGone, refusalOf } from '../api/refusal';
 import { joinLine } from '../api/socket';
 import { ageEvent } from '../utils/eventTime';
 import { applyEdit } from '../utils/itineraryEdit';
+import { nextExpiry } from '../utils/nextExpiry';
 import { useNow } from './clock';
 import { useAppSelector } from './hooks';
 import { useRefetchAt } from './useRefetchAt';
@@ -43,7 +45,7 @@ export function useItinerary(id: string): LiveItinerary {
       .map((lineId) => joinLine(lineId));
     return () => leaves.forEach((leave) => leave());
   }, [joinKey]);
-  useRefetchAt(lines.flatMap(({ validUntil }) => validUntil ?? []).sort()[0], refetch);
+  useRefetchAt(nextExpiry(lines, SECOND), refetch);
 
   const itinerary = useMemo(() => {
     if (!saved) return undefined;
