@@ -4,7 +4,7 @@ import type { IdentityCredential } from '../types/platformIdentity';
 import { api } from './api';
 import { send } from './http';
 
-export const authApi = api.injectEndpoints({
+const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation<void, { email: string }>({
       query: (body) => ({ url: '/auth/code', method: 'POST', body }),

@@ -1,7 +1,7 @@
 import { type Forecast, forecastSchema } from '../../core/contract/forecast';
 import { api } from './api';
 
-export const forecastApi = api.injectEndpoints({
+const forecastApi = api.injectEndpoints({
   endpoints: (build) => ({
     getForecast: build.query<Forecast, string>({
       query: (lineId) => `/lines/${lineId}/forecast`,

@@ -5,7 +5,7 @@ import { api } from './api';
 /** Matches nearer to the point come first. */
 export type Search = { q: string } & Partial<Point>;
 
-export const placesApi = api.injectEndpoints({
+const placesApi = api.injectEndpoints({
   endpoints: (build) => ({
     searchPlaces: build.query<PlaceList, Search>({
       query: (params) => ({ url: '/places', params }),

@@ -27,7 +27,7 @@ function changedByReview(_answer: unknown, _error: unknown, review: { lineId: st
   return [lineTag(review.lineId), ...TAGS];
 }
 
-export const reviewsApi = linesApi.enhanceEndpoints({ addTagTypes: TAGS }).injectEndpoints({
+const reviewsApi = linesApi.enhanceEndpoints({ addTagTypes: TAGS }).injectEndpoints({
   endpoints: (build) => ({
     getReviews: build.infiniteQuery<ReviewPage, ReviewFilter & { lineId: string }, Cursor>({
       query: ({ queryArg: { lineId, ...filter }, pageParam: cursor }) => ({

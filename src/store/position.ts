@@ -56,8 +56,7 @@ function selectStandIn(state: RootState): Fix | null {
   return state.serverConfig.config?.demo ? state.position.standingAt : null;
 }
 
-export const selectPosition = (state: RootState): Fix | null =>
-  selectStandIn(state) ?? state.position.fix;
+const selectPosition = (state: RootState): Fix | null => selectStandIn(state) ?? state.position.fix;
 
 export function selectLocationOff(state: RootState): boolean {
   const { failure } = state.position;

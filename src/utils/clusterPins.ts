@@ -16,7 +16,7 @@ export interface PinCluster<Item> extends Point {
   splitsAt: number | null;
 }
 
-export type PinsInView<Item> = (
+type PinsInView<Item> = (
   bbox: Bbox,
   zoom: number,
 ) => { singles: Item[]; clusters: PinCluster<Item>[] };

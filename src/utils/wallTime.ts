@@ -8,7 +8,7 @@ export interface WallTime {
   clock: string;
 }
 
-export const CLOCK_FORMAT = 'HH:mm';
+const CLOCK_FORMAT = 'HH:mm';
 export const SKIPPED_TIME = "New York's clocks skip that time on this day";
 
 export function toWallTime(time: number | string): WallTime {

@@ -7,7 +7,7 @@ import { formatFacts } from '../../utils/formatFacts';
 import { DatePlate } from '../time/DatePlate';
 import { ListRow } from '../ui/ListRow';
 
-export type ListedItinerary = ItineraryPage['itineraries'][number];
+type ListedItinerary = ItineraryPage['itineraries'][number];
 
 interface Props {
   itinerary: ListedItinerary;

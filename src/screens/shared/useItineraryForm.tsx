@@ -10,7 +10,7 @@ import { plannableDays } from '../../utils/days';
 import { formatCounter } from '../../utils/formatCounter';
 import { useWrite } from './useWrite';
 
-export type Heading = Pick<Itinerary, 'name' | 'date'>;
+type Heading = Pick<Itinerary, 'name' | 'date'>;
 
 const headingSchema = itineraryInputSchema.pick({ name: true, date: true });
 
