@@ -50,12 +50,19 @@ const forgetUser = (): AppThunk => (dispatch) => {
   dispatch(api.util.resetApiState());
 };
 
-export function startSession({ token, user }: Session): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    await secureToken.set(token);
+/** Whatever another account left on this device goes first. */
+function becomeUser(user: User): AppThunk {
+  return (dispatch, getState) => {
     const { ownerId } = getState().session;
     if (ownerId && ownerId !== user.id) dispatch(forgetUser());
     dispatch(signedIn(user));
+  };
+}
+
+export function startSession({ token, user }: Session): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await secureToken.set(token);
+    dispatch(becomeUser(user));
   };
 }
 
@@ -67,13 +74,13 @@ export const signOut = (): AppThunk<Promise<void>> => async (dispatch) => {
   if (token) void revokeSession(token);
 };
 
-/** The token and the user are stored apart, and either can be lost without the other. */
-const reconcileWithToken = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+/** The token and the user are stored apart, and either can be lost or replaced without the other. */
+const reconcileWithToken = (): AppThunk<Promise<void>> => async (dispatch) => {
   const token = await secureToken.get();
   if (!token) return void dispatch(sessionExpired());
-  if (getState().session.user) return;
   const { data } = await dispatch(meApi.endpoints.getMe.initiate(undefined, { subscribe: false }));
-  if (data) dispatch(signedIn(data));
+  // The user may have signed out or in while the server was asked.
+  if (data && token === (await secureToken.get())) dispatch(becomeUser(data));
 };
 
 export const followSession: Service = ({ dispatch }) => {
