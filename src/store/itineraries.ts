@@ -6,9 +6,10 @@ import {
   itinerariesApi,
   itinerarySaved,
 } from '../api/itineraries';
+import { lineTag } from '../api/lines';
 import { toRefusal } from '../api/refusal';
 import { onServerEvent } from '../api/socket';
-import { applyEdit, findStop, type ItineraryEdit } from '../utils/itineraryEdit';
+import { applyEdit, changedCheckIns, findStop, type ItineraryEdit } from '../utils/itineraryEdit';
 import { editAnswered, editMade, type PendingEdit } from './itineraryEdits';
 import type { AppThunk, Service } from './store';
 import { showToast } from './toasts';
@@ -30,7 +31,10 @@ function saveInTurn({ key, itineraryId, edit }: PendingEdit): AppThunk<Promise<v
       try {
         const base =
           dispatch(cachedItinerary(itineraryId)) ?? (await dispatch(fetchItinerary(itineraryId)));
-        dispatch(itinerarySaved(await dispatch(putEdited(base, edit, CONFLICT_RETRIES))));
+        const saved = await dispatch(putEdited(base, edit, CONFLICT_RETRIES));
+        dispatch(itinerarySaved(saved));
+        // A check-in allows a review, which the line's own answer tells.
+        dispatch(util.invalidateTags(changedCheckIns(base, saved).map(lineTag)));
       } finally {
         dispatch(editAnswered(key));
       }

@@ -22,6 +22,15 @@ export function findStop({ stops }: Itinerary, targetId: string): Stop | undefin
   return stops.find((stop) => stop.targetId === targetId);
 }
 
+/** The ids of the lines that are checked in on one of the two copies and not on the other. */
+export function changedCheckIns(before: Itinerary, after: Itinerary): string[] {
+  const isCheckedIn = (copy: Itinerary, id: string): boolean => !!findStop(copy, id)?.checkedIn;
+  return [...before.stops, ...after.stops]
+    .filter(({ targetType, checkedIn }) => targetType === 'line' && checkedIn)
+    .map(({ targetId }) => targetId)
+    .filter((id) => isCheckedIn(before, id) !== isCheckedIn(after, id));
+}
+
 /** Applying an edit twice in a row is the same as applying it once. */
 export function applyEdit(itinerary: Itinerary, edit: ItineraryEdit): Itinerary {
   const { name = itinerary.name, date = itinerary.date } = edit.kind === 'rename' ? edit : {};

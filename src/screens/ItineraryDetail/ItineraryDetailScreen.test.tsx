@@ -137,3 +137,19 @@ test('an itinerary is created, given an event once, renamed and deleted', async 
   await screen.findByText('Itinerary deleted');
   expect(await listed()).toEqual([]);
 });
+
+test('a check-in unlocks the review form that was left open for it', async () => {
+  const me = await city.person();
+  await plans.createItinerary(me, []);
+  const line = await city.createLine(spot, { title: A });
+  await openApp({ as: me, link: `nyclinetracker://line/${line.id}` });
+  await press('Review');
+  await screen.findByText(/^Report a wait here, or check in/);
+  await press('Add to itinerary');
+  await press(/^Day out, Today/);
+  await press('View');
+  await press(`Check in at ${A}`, 'checkbox');
+  await screen.findByRole('button', { name: `Review ${A}` });
+  await press('Back');
+  expect(await screen.findByRole('button', { name: 'Post review' })).toBeOnTheScreen();
+});
