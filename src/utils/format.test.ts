@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, toIso } from '../../core/time/durations';
 import { formatCounter } from './formatCounter';
 import { formatDistance } from './formatDistance';
-import { formatAge, formatClock, formatDuration, formatSpokenAge } from './formatTime';
+import { formatAge, formatClock, formatDuration, formatSince, formatSpokenAge } from './formatTime';
 import { formatEvidence, formatSpokenLine } from './formatWait';
 
 const now = Date.parse('2027-01-16T02:05:00Z');
@@ -71,4 +71,10 @@ describe('a line in words', () => {
     expect(formatSpokenLine({ ...line, ...change }, now)).toBe(`Croissant drop, ${spoken}`);
     expect(formatEvidence({ ...line, ...change }, now)).toBe(evidence);
   });
+});
+
+test('a copy from an earlier New York day carries its date', () => {
+  const fetchedAt = '2027-01-16T04:05:00.000Z';
+  expect(formatSince(fetchedAt, Date.parse('2027-01-16T04:59:00Z'))).toBe('11:05 pm');
+  expect(formatSince(fetchedAt, Date.parse('2027-01-16T05:00:00Z'))).toBe('Jan 15, 11:05 pm');
 });

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { inNewYork } from '../../core/time/newYork';
+import { inNewYork, newYorkDay } from '../../core/time/newYork';
 import { formatCount } from './formatCount';
 
 function elapsed(
@@ -39,4 +39,10 @@ export function formatDuration(totalMinutes: number): string {
 /** "9:05 pm", on New York's clocks. */
 export function formatClock(time: string | number): string {
   return inNewYork(time).format('h:mm a');
+}
+
+/** "9:05 pm", or "Jan 15, 9:05 pm": a time alone would pass last week's copy off as today's. */
+export function formatSince(time: string, now: number): string {
+  const isEarlierDay = newYorkDay(Date.parse(time)) < newYorkDay(now);
+  return isEarlierDay ? inNewYork(time).format('MMM D, h:mm a') : formatClock(time);
 }

@@ -44,7 +44,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
       footer={isPublic && <MainButtons pin={pin} line={line} now={now} />}
       onRefresh={refetch}
     >
-      {line && <StatusNotices line={line} refusal={refusal} onRetry={refetch} />}
+      {line && <StatusNotices line={line} now={now} refusal={refusal} onRetry={refetch} />}
       {pin && (
         <View style={styles.answers}>
           <TileRow>

@@ -2,29 +2,23 @@ import type { ReactElement } from 'react';
 import type { Line } from '../../../core/contract/lines';
 import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
-import { useOffline } from '../../store/connection';
 import { formatCount } from '../../utils/formatCount';
-import { formatClock } from '../../utils/formatTime';
+import { formatSince } from '../../utils/formatTime';
+import { RefreshNotice } from '../shared/RefreshNotice';
 
 interface Props {
   line: Line;
+  now: number;
   /** Why the last refresh failed. */
   refusal: ApiRefusal | null;
   onRetry: () => void;
 }
 
 /** Anything that should make the reader doubt the wait below. */
-export function StatusNotices({ line, refusal, onRetry }: Props): ReactElement {
-  const offline = useOffline();
+export function StatusNotices({ line, now, refusal, onRetry }: Props): ReactElement {
   return (
     <>
-      {(offline || refusal) && (
-        <Banner
-          icon="cloud-offline-outline"
-          message={`${offline ? 'Offline' : "Couldn't refresh"} – data from ${formatClock(line.now)}`}
-          action={{ label: 'Retry', onPress: () => onRetry() }}
-        />
-      )}
+      <RefreshNotice refusal={refusal} since={formatSince(line.now, now)} onRetry={onRetry} />
       {line.status === 'hidden' && (
         <Banner
           tone="danger"

@@ -6,17 +6,20 @@ import { useOffline } from '../../store/connection';
 interface Props {
   /** Why the last refresh failed. */
   refusal: ApiRefusal | null;
+  /** When what is on screen was fetched, as `formatSince` gives it. */
+  since?: string;
   onRetry: () => unknown;
 }
 
 /** Says so when what is on screen may have changed without the app hearing of it. */
-export function RefreshNotice({ refusal, onRetry }: Props): ReactElement | null {
+export function RefreshNotice({ refusal, since, onRetry }: Props): ReactElement | null {
   const offline = useOffline();
   if (!offline && !refusal) return null;
+  const doubt = since ? `data from ${since}` : 'this may be out of date';
   return (
     <Banner
       icon="cloud-offline-outline"
-      message={`${offline ? 'Offline' : "Couldn't refresh"} – this may be out of date`}
+      message={`${offline ? 'Offline' : "Couldn't refresh"} – ${doubt}`}
       action={{ label: 'Retry', onPress: () => onRetry() }}
     />
   );
