@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useGetBlocksQuery } from '../../api/blocks';
-import { toRefusal } from '../../api/refusal';
+import { refusalOf } from '../../api/refusal';
 import { Card } from '../../component/ui/Card';
 import { EmptyState } from '../../component/ui/EmptyState';
-import { LoadFailed } from '../../component/ui/LoadFailed';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
-import { Skeleton } from '../../component/ui/Skeleton';
 import { Text } from '../../component/ui/Text';
 import type { ScreenProps } from '../../types/navigation';
+import { Placeholder } from '../shared/Placeholder';
 import { BlockedRow } from './BlockedRow';
 
 export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>): ReactElement {
@@ -24,8 +23,9 @@ export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>): ReactElem
 
 function BlockedPeople(): ReactElement {
   const { data, error, refetch } = useGetBlocksQuery();
-  if (error) return <LoadFailed message={toRefusal(error).message} onRetry={() => refetch()} />;
-  if (!data) return <Skeleton heights={[56, 56]} />;
+  if (error || !data) {
+    return <Placeholder refusal={refusalOf(error)} heights={[56, 56]} onRetry={refetch} />;
+  }
   const { blocks } = data;
   if (blocks.length === 0) {
     return (

@@ -6,7 +6,7 @@ import { SignBand } from '../../component/ui/SignBand';
 import { useOffline } from '../../store/connection';
 import { useLine } from '../../store/useLine';
 import type { ScreenProps } from '../../types/navigation';
-import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { Placeholder } from '../shared/Placeholder';
 import { Composer } from './Composer';
 import { MessageList, type MessageListHandle } from './MessageList';
 
@@ -44,7 +44,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
       }
     >
       {isGone(refusal) ? (
-        <LinePlaceholder refusal={refusal} heights={[]} onRetry={refetch} />
+        <Placeholder noun="line" refusal={refusal} heights={[]} onRetry={refetch} />
       ) : (
         <MessageList key={lineId} ref={list} lineId={lineId} now={now} />
       )}

@@ -11,7 +11,7 @@ import { useEvent } from '../../store/useEvent';
 import type { ScreenProps } from '../../types/navigation';
 import { eventStatusLabels } from '../../utils/formatEvent';
 import { formatFacts } from '../../utils/formatFacts';
-import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { Placeholder } from '../shared/Placeholder';
 import { PlaceRow } from '../shared/PlaceRow';
 import { RefreshNotice } from '../shared/RefreshNotice';
 import { EventActions } from './EventActions';
@@ -23,7 +23,7 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
   if (!event) {
     return (
       <Screen header={<SignBand title="Event" onBack={navigation.goBack} />}>
-        <LinePlaceholder noun="event" refusal={refusal} heights={[140, 56]} onRetry={refetch} />
+        <Placeholder noun="event" refusal={refusal} heights={[140, 56]} onRetry={refetch} />
       </Screen>
     );
   }

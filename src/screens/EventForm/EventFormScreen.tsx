@@ -6,7 +6,7 @@ import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useNow } from '../../store/clock';
 import type { ScreenProps } from '../../types/navigation';
-import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { Placeholder } from '../shared/Placeholder';
 import { draftOf, newDraft } from './draft';
 import { EventForm } from './EventForm';
 
@@ -27,7 +27,7 @@ export function EventFormScreen({ route, navigation }: ScreenProps<'EventForm'>)
     return <EventForm initial={draftOf(event)} now={now} onSaved={() => navigation.goBack()} />;
   return (
     <Screen header={<SignBand title="Edit event" onClose={navigation.goBack} />}>
-      <LinePlaceholder
+      <Placeholder
         noun="event"
         refusal={refusalOf(error)}
         heights={[76, 76, 76]}

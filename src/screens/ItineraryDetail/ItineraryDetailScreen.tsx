@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteItineraryMutation } from '../../api/itineraries';
 import { space } from '../../component/theme/tokens';
-import { EmptyState } from '../../component/ui/EmptyState';
 import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
@@ -13,7 +12,7 @@ import { formatDay } from '../../utils/days';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { ConfirmWrite } from '../shared/ConfirmWrite';
-import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { Placeholder } from '../shared/Placeholder';
 import { RefreshNotice } from '../shared/RefreshNotice';
 import { NoStops } from './NoStops';
 import { RenameSheet } from './RenameSheet';
@@ -32,19 +31,12 @@ export function ItineraryDetailScreen({
   if (!itinerary || !saved) {
     return (
       <Screen header={<SignBand title="Itinerary" onBack={navigation.goBack} />}>
-        {refusal?.code === 'UNAUTHENTICATED' ? (
-          <EmptyState
-            message="Sign in to see this itinerary"
-            action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
-          />
-        ) : (
-          <LinePlaceholder
-            noun="itinerary"
-            refusal={refusal}
-            heights={[140, 140, 140]}
-            onRetry={refetch}
-          />
-        )}
+        <Placeholder
+          noun="itinerary"
+          refusal={refusal}
+          heights={[140, 140, 140]}
+          onRetry={refetch}
+        />
       </Screen>
     );
   }

@@ -7,7 +7,7 @@ import { Text } from '../../component/ui/Text';
 import { showToast } from '../../store/toasts';
 import { useLine } from '../../store/useLine';
 import type { ScreenProps } from '../../types/navigation';
-import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { Placeholder } from '../shared/Placeholder';
 import { ActionRow } from './ActionRow';
 import { CorrectionNotice } from './CorrectionNotice';
 import { LineHeader } from './LineHeader';
@@ -65,7 +65,8 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
           {line.viewer?.isOwner && <OwnerSection line={line} onDeleted={navigation.goBack} />}
         </>
       ) : (
-        <LinePlaceholder
+        <Placeholder
+          noun="line"
           refusal={refusal}
           heights={pin ? [240, 64] : [176, 240, 64]}
           onRetry={refetch}

@@ -6,7 +6,7 @@ import { locateUser, useFollowPosition } from '../../store/position';
 import { showToast } from '../../store/toasts';
 import { useLine } from '../../store/useLine';
 import type { ScreenProps } from '../../types/navigation';
-import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { Placeholder } from '../shared/Placeholder';
 import { ReportSheet } from './ReportSheet';
 
 export function ReportWaitScreen({ route, navigation }: ScreenProps<'ReportWait'>): ReactElement {
@@ -30,7 +30,7 @@ export function ReportWaitScreen({ route, navigation }: ScreenProps<'ReportWait'
     <ReportSheet pin={pin} line={line} now={now} onSent={onSent} {...sheet} />
   ) : (
     <Sheet asScreen title="Report wait" {...sheet}>
-      <LinePlaceholder refusal={refusal} heights={[48, 80, 112, 56]} onRetry={refetch} />
+      <Placeholder noun="line" refusal={refusal} heights={[48, 80, 112, 56]} onRetry={refetch} />
     </Sheet>
   );
 }

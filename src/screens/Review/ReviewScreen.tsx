@@ -4,7 +4,7 @@ import { SignBand } from '../../component/ui/SignBand';
 import { useReviewDraft } from '../../store/reviewDrafts';
 import { useLine } from '../../store/useLine';
 import type { ScreenProps } from '../../types/navigation';
-import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { Placeholder } from '../shared/Placeholder';
 import { ReviewForm } from './ReviewForm';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactElement {
@@ -26,7 +26,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
   }
   return (
     <Screen header={<SignBand title="Review" subtitle={pin?.title} onBack={navigation.goBack} />}>
-      <LinePlaceholder refusal={refusal} heights={[96, 80, 136, 112]} onRetry={refetch} />
+      <Placeholder noun="line" refusal={refusal} heights={[96, 80, 136, 112]} onRetry={refetch} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useLine } from '../../store/useLine';
 import type { ScreenProps } from '../../types/navigation';
-import { LinePlaceholder } from '../shared/LinePlaceholder';
+import { Placeholder } from '../shared/Placeholder';
 import { ReviewList } from './ReviewList';
 
 export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): ReactElement {
@@ -14,7 +14,7 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): Re
   if (!line) {
     return (
       <Screen header={header}>
-        <LinePlaceholder refusal={refusal} heights={[220, 96, 96]} onRetry={refetch} />
+        <Placeholder noun="line" refusal={refusal} heights={[220, 96, 96]} onRetry={refetch} />
       </Screen>
     );
   }

@@ -8,13 +8,11 @@ import type { Destination } from '../../../core/contract/targets';
 import { newYorkDay } from '../../../core/time/newYork';
 import { useGetEventQuery } from '../../api/events';
 import { fetchItinerary, useGetItinerariesInfiniteQuery } from '../../api/itineraries';
-import { toRefusal } from '../../api/refusal';
+import { refusalOf } from '../../api/refusal';
 import { ItineraryRow } from '../../component/itinerary/ItineraryRow';
 import { Button } from '../../component/ui/Button';
 import { FieldError } from '../../component/ui/FieldError';
-import { LoadFailed } from '../../component/ui/LoadFailed';
 import { Sheet } from '../../component/ui/Sheet';
-import { Skeleton } from '../../component/ui/Skeleton';
 import { useNow } from '../../store/clock';
 import { useAppDispatch } from '../../store/hooks';
 import { editItinerary } from '../../store/itineraries';
@@ -23,6 +21,7 @@ import { showToast } from '../../store/toasts';
 import { findStop } from '../../utils/itineraryEdit';
 import { haptics } from '../../utils/platform/haptics';
 import { useLatestCallback } from '../../utils/useLatestCallback';
+import { Placeholder } from './Placeholder';
 import { visitSignIn } from './signInGate';
 import { useCreateItinerary } from './useCreateItinerary';
 import { useItineraryForm } from './useItineraryForm';
@@ -107,9 +106,8 @@ function Chooser({ target: { targetType, targetId }, title, onClose }: Props): R
   );
   return (
     <Sheet title="Add to itinerary" footer={footer} {...sheet}>
-      {!itineraries && !list.error && <Skeleton heights={[56, 56]} />}
-      {!itineraries && list.error && (
-        <LoadFailed message={toRefusal(list.error).message} onRetry={() => list.refetch()} />
+      {!itineraries && (
+        <Placeholder refusal={refusalOf(list.error)} heights={[56, 56]} onRetry={list.refetch} />
       )}
       <View>
         {itineraries?.map((itinerary) => (

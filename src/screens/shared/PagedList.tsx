@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toRefusal } from '../../api/refusal';
+import { refusalOf } from '../../api/refusal';
 import { space } from '../../component/theme/tokens';
 import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
-import { LoadFailed } from '../../component/ui/LoadFailed';
 import { PullToRefresh } from '../../component/ui/PullToRefresh';
-import { Skeleton } from '../../component/ui/Skeleton';
 import type { Paged } from '../../types/paging';
+import { Placeholder } from './Placeholder';
 
 interface Props<Page, Item> {
   query: Paged<Page>;
@@ -29,22 +28,22 @@ export function PagedList<Page, Item>({
   empty,
 }: Props<Page, Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  const refusal = refusalOf(error);
+  // A private list is not shown once its session has ended.
+  const pages = refusal?.code === 'UNAUTHENTICATED' ? undefined : query.currentData?.pages;
   // A row edited between two requests can move, and so arrive in both pages.
-  const loaded = currentData?.pages.flatMap(itemsOf) ?? [];
+  const loaded = pages?.flatMap(itemsOf) ?? [];
   const items = [...new Map(loaded.map((item) => [keyOf(item), item])).values()];
-  const failure = error && !isFetching ? toRefusal(error).message : null;
+  const failure = isFetching ? null : refusal;
 
   function renderEnd(): ReactElement {
-    if (!currentData) {
-      if (failure) return <LoadFailed message={failure} onRetry={() => refetch()} />;
-      return <Skeleton heights={[96, 96, 96]} />;
-    }
+    if (!pages) return <Placeholder refusal={failure} heights={[96, 96, 96]} onRetry={refetch} />;
     if (items.length === 0 && !hasNextPage && !failure) return empty;
     const retry = { label: 'Retry', onPress: () => refetch() };
     return (
       <>
-        {failure && <Banner tone="danger" message={failure} action={retry} />}
+        {failure && <Banner tone="danger" message={failure.message} action={retry} />}
         {hasNextPage && (
           <Button
             variant="link"

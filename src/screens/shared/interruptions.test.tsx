@@ -1,11 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
+import { MINUTE } from '../../../core/time/durations';
+import { newEmail } from '../../../e2e/support/City';
 import { secureToken } from '../../utils/platform/secureToken';
 import { device } from '../../utils/testing/nativeModules/device';
 import { fill, press, restartApp, setUpApp } from '../testing/renderApp';
 import { waitForGone } from '../testing/waitForGone';
 
-const { city, spot, openApp } = setUpApp();
+const { server, city, spot, openApp, signIn } = setUpApp();
 afterEach(() => jest.restoreAllMocks());
 const stored = () => [...device.storage.values()].join();
 
@@ -41,4 +43,22 @@ test('a request lost while the socket stays up is made again', async () => {
   outage.mockRestore();
   await screen.findByText('90 min');
   await waitForGone(() => screen.queryAllByText(/^Offline/));
+});
+
+test('a list whose session has ended offers Sign-in, and is back afterwards', async () => {
+  const email = newEmail();
+  const ana = await city.person(email);
+  await city.createLine(spot, {}, ana);
+  await server.advance(MINUTE);
+  await openApp({ as: ana, link: 'nyclinetracker://profile' });
+  await press('Skip');
+  await press('Lines you waited in');
+  await screen.findByText('Croissant drop');
+
+  await city.call('POST /auth/logout', ana);
+  await screen.findByText('Sign in to see this');
+  expect(screen.queryAllByText('Croissant drop').length).toBe(0);
+  await press('Sign in');
+  await signIn(email);
+  expect(await screen.findByText('Croissant drop')).toBeOnTheScreen();
 });

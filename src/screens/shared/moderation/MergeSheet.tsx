@@ -4,7 +4,7 @@ import type { Pin } from '../../../../core/contract/lines';
 import { Sheet } from '../../../component/ui/Sheet';
 import { useLine } from '../../../store/useLine';
 import { ConfirmWrite } from '../ConfirmWrite';
-import { LinePlaceholder } from '../LinePlaceholder';
+import { Placeholder } from '../Placeholder';
 import { SearchField } from '../SearchField';
 import { MergeTargets } from './MergeTargets';
 
@@ -49,7 +49,7 @@ export function MergeSheet({ lineId, merge, onClose }: Props): ReactElement {
       {pin ? (
         <MergeTargets source={pin} text={text} now={now} onChoose={setTarget} />
       ) : (
-        <LinePlaceholder refusal={refusal} heights={[64, 64]} onRetry={refetch} />
+        <Placeholder noun="line" refusal={refusal} heights={[64, 64]} onRetry={refetch} />
       )}
     </Sheet>
   );

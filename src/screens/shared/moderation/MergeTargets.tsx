@@ -5,11 +5,10 @@ import { bboxAround, distanceMeters } from '../../../../core/rules/geo';
 import { agePin } from '../../../../core/rules/pinAge';
 import { useSearchLinesQuery } from '../../../api/lines';
 import { useGetMergeTargetsQuery } from '../../../api/moderation';
-import { toRefusal } from '../../../api/refusal';
+import { refusalOf } from '../../../api/refusal';
 import { LineRow } from '../../../component/line/LineRow';
 import { EmptyState } from '../../../component/ui/EmptyState';
-import { LoadFailed } from '../../../component/ui/LoadFailed';
-import { Skeleton } from '../../../component/ui/Skeleton';
+import { Placeholder } from '../Placeholder';
 import { useSearch } from '../useSearch';
 
 const NEARBY_M = 800;
@@ -30,8 +29,9 @@ export function MergeTargets({ source, text, now, onChoose }: Props): ReactEleme
   const found = useSearchLinesQuery(search, { skip: !search.q });
   const { data, error, refetch } = search.q ? found : nearby;
 
-  if (error) return <LoadFailed message={toRefusal(error).message} onRetry={() => refetch()} />;
-  if (!data) return <Skeleton heights={[64, 64]} />;
+  if (error || !data) {
+    return <Placeholder refusal={refusalOf(error)} heights={[64, 64]} onRetry={refetch} />;
+  }
   const targets = data.lines
     .filter(({ id }) => id !== source.id)
     .map((line) => ({ line, meters: distanceMeters(source, line) }))

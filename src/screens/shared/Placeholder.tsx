@@ -3,9 +3,10 @@ import { type ApiRefusal, isGone } from '../../api/refusal';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { LoadFailed } from '../../component/ui/LoadFailed';
 import { Skeleton } from '../../component/ui/Skeleton';
+import { visitSignIn } from './signInGate';
 
 interface Props {
-  /** What is awaited, if not a line. */
+  /** What is awaited, if it is one thing that can be removed, such as "line". */
   noun?: string;
   refusal: ApiRefusal | null;
   /** The skeleton's blocks. */
@@ -13,10 +14,18 @@ interface Props {
   onRetry: () => void;
 }
 
-/** Stands in for a line that is loading, failed to load, or is gone. */
-export function LinePlaceholder({ noun = 'line', refusal, heights, onRetry }: Props): ReactElement {
+/** Stands in for what is loading, failed to load, needs an account, or is gone. */
+export function Placeholder({ noun, refusal, heights, onRetry }: Props): ReactElement {
   if (!refusal) return <Skeleton heights={heights} />;
-  if (isGone(refusal)) {
+  if (refusal.code === 'UNAUTHENTICATED') {
+    return (
+      <EmptyState
+        message={noun ? `Sign in to see this ${noun}` : 'Sign in to see this'}
+        action={{ label: 'Sign in', onPress: () => void visitSignIn() }}
+      />
+    );
+  }
+  if (noun && isGone(refusal)) {
     return (
       <EmptyState
         message="No longer available"
