@@ -65,7 +65,9 @@ export class LineBoard {
 
     const { id: placeId, lat, lon } = line.place;
     const { lastReportAt } = line;
-    const entry: BoardEntry = { line, lat, lon, lastReportAt, ...snapshot(line, this.clock.now()) };
+    const { pin, isOnMap, json, computedAt, expiresAt } = snapshot(line, this.clock.now());
+    // Spelled out, because fields added by a spread are stored apart and are slower to read.
+    const entry = { line, lat, lon, lastReportAt, pin, isOnMap, json, computedAt, expiresAt };
     this.entries.set(line.id, entry);
     this.grid.add(entry);
     this.byPlace.set(placeId, (this.byPlace.get(placeId) ?? new Set<BoardEntry>()).add(entry));

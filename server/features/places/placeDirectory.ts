@@ -8,8 +8,6 @@ import { withId } from './placeId';
 
 export interface PlaceSearch {
   readonly near?: Point | undefined;
-  /** Asked only about places passed to `noteLineAt`. */
-  readonly hasLiveLine?: (placeId: string) => boolean;
 }
 
 interface Listing {
@@ -53,7 +51,7 @@ export class PlaceDirectory {
         address: place.address.replace(NEAR, ''),
       });
       this.listings.set(place.id, listing);
-      if (this.idsWithLines.has(place.id)) this.index.watch(listing.entry);
+      if (this.idsWithLines.has(place.id)) this.index.setLeading(listing.entry, true);
     }
   }
 
@@ -65,11 +63,13 @@ export class PlaceDirectory {
     return addressNear(point);
   }
 
-  /** Says that a place has, or has had, a line. */
-  noteLineAt(placeId: string): void {
-    this.idsWithLines.add(placeId);
+  /** Places with a live line rank ahead of their equals. */
+  setHasLiveLine(placeId: string, hasOne: boolean): void {
+    if (hasOne === this.idsWithLines.has(placeId)) return;
+    if (hasOne) this.idsWithLines.add(placeId);
+    else this.idsWithLines.delete(placeId);
     const listing = this.listings.get(placeId);
-    if (listing) this.index.watch(listing.entry);
+    if (listing) this.index.setLeading(listing.entry, hasOne);
   }
 
   search(query: string, options: PlaceSearch = {}): Place[] {
@@ -81,9 +81,8 @@ export class PlaceDirectory {
     return `[${this.find(query, options).map(jsonOf).join()}]`;
   }
 
-  private find(query: string, { near, hasLiveLine }: PlaceSearch): Listing[] {
-    const leads = hasLiveLine && (({ place }: Listing) => hasLiveLine(place.id));
-    return this.index.search(query, { limit: RESULT_LIMIT, near, leads });
+  private find(query: string, { near }: PlaceSearch): Listing[] {
+    return this.index.search(query, { limit: RESULT_LIMIT, near });
   }
 }
 

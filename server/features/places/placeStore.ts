@@ -22,7 +22,10 @@ export function followPlaces({ board, changes, db, places }: AppContext): void {
   };
   changes.onResync(load);
   changes.on('places', load);
-  board.onChange(({ line }) => places.noteLineAt(line.place.id));
+  board.onChange((entry, previous = entry) => {
+    for (const { id } of [entry.line.place, previous.line.place])
+      places.setHasLiveLine(id, board.hasLiveLineAt(id));
+  });
 }
 
 /**

@@ -3,9 +3,7 @@ import type { AppContext } from '../../context';
 import { sendJsonText, type Api } from '../../http/api';
 import { positionOf } from '../search/searchQuery';
 
-export function placeRoutes(api: Api, { board, places }: AppContext): void {
-  const hasLiveLine = (placeId: string): boolean => board.hasLiveLineAt(placeId);
-
+export function placeRoutes(api: Api, { places }: AppContext): void {
   api.get(
     '/places',
     {
@@ -16,7 +14,7 @@ export function placeRoutes(api: Api, { board, places }: AppContext): void {
       },
     },
     ({ query }, reply) => {
-      const found = places.searchAsJson(query.q, { near: positionOf(query), hasLiveLine });
+      const found = places.searchAsJson(query.q, { near: positionOf(query) });
       sendJsonText(reply, `{"places":${found}}`);
     },
   );

@@ -8,7 +8,8 @@ import { IntList } from './intList';
 export const Field = {
   north: 0,
   east: 1,
-  watched: 2,
+  /** 1 if the entry goes ahead of others that fit about as well. */
+  leads: 2,
   /** How many words of the name are not filler. */
   weight: 3,
   number: 4,

@@ -8,7 +8,6 @@ export interface Ranking {
   readonly shortlist: Shortlist;
   readonly near: FlatPoint | undefined;
   readonly accepts: ((entry: number) => boolean) | undefined;
-  readonly leads: ((entry: number) => boolean) | undefined;
 }
 
 const LEADING_EXACT_FIT = leadingFit(Fit.exactName);
@@ -24,7 +23,7 @@ export function scan(
   bestFit: number,
   ranking: Ranking,
 ): void {
-  const { query, shortlist, near, leads } = ranking;
+  const { query, shortlist, near } = ranking;
   const { table, termCount } = query;
   const bestLeadingFit = leadingFit(bestFit);
 
@@ -35,20 +34,19 @@ export function scan(
       const entry = entries[at] as number;
       const weight = table[entry + Field.weight] as number;
       const tieBreak = near ? squaredDistance(table, entry, near) : weight;
-      const mayLead = leads !== undefined && table[entry + Field.watched] === 1;
-      let hope = mayLead ? bestLeadingFit : bestFit;
-      if (weight <= termCount) hope = mayLead ? LEADING_EXACT_FIT : Fit.exactName;
-      if (shortlist.admits(hope, tieBreak)) judge(entry, tieBreak, mayLead, ranking);
+      const leads = table[entry + Field.leads] === 1;
+      let hope = leads ? bestLeadingFit : bestFit;
+      if (weight <= termCount) hope = leads ? LEADING_EXACT_FIT : Fit.exactName;
+      if (shortlist.admits(hope, tieBreak)) judge(entry, tieBreak, leads, ranking);
     }
   }
 }
 
-function judge(entry: number, tieBreak: number, mayLead: boolean, ranking: Ranking): void {
-  const { query, penalty, shortlist, accepts, leads } = ranking;
+function judge(entry: number, tieBreak: number, leads: boolean, ranking: Ranking): void {
+  const { query, penalty, shortlist, accepts } = ranking;
   let fit = fitOf(entry, query) + penalty;
   if (fit === Fit.none) return;
-  if (mayLead && shortlist.admits(leadingFit(fit), tieBreak) && leads?.(entry))
-    fit = leadingFit(fit);
+  if (leads) fit = leadingFit(fit);
   if (shortlist.admits(fit, tieBreak) && (!accepts || accepts(entry))) {
     shortlist.offer(entry, fit, tieBreak);
   }

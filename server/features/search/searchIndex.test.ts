@@ -6,12 +6,12 @@ import { type Searchable, SearchIndex, type SearchOptions } from './searchIndex'
 const HERE = { lat: 40.7, lon: -74 };
 
 /** Each place lies farther from HERE than the one before. */
-function indexOf(rows: string[]) {
+function indexOf(rows: string[], leads = (_: Searchable) => false) {
   const index = new SearchIndex<Searchable>();
   const places = rows.map((row, at) => {
     const [name = '', address = '', kind = ''] = row.split('|');
     const place = { name, address, kind, lat: HERE.lat + at / 1000, lon: HERE.lon };
-    index.watch(index.add(place, place));
+    index.setLeading(index.add(place, place), leads(place));
     return place;
   });
   return (query: string, options: Partial<SearchOptions<Searchable>> = {}) =>
@@ -120,7 +120,7 @@ describe('order', () => {
       'Old Bond Bar|live',
       'Pie|1 Bond St live',
     ];
-    const found = indexOf(rows)('bond', { leads: ({ address }) => address.endsWith('live') });
+    const found = indexOf(rows, ({ address }) => address.endsWith('live'))('bond');
     expect(found).toEqual([rows[2], rows[1], rows[3], rows[0], rows[4]]);
   });
 
@@ -159,11 +159,10 @@ describe('order', () => {
       .map((parts) => parts.join('|'));
     fc.assert(
       fc.property(fc.array(row, { minLength: 20, maxLength: 40 }), text(1), (rows, query) => {
-        const search = indexOf(rows);
-        const leads = ({ lat }: Searchable) => Math.round(lat * 1000) % 7 === 0;
+        const search = indexOf(rows, ({ lat }) => Math.round(lat * 1000) % 7 === 0);
         const near = { lat: 40.7152, lon: -74 };
-        const all = search(query, { limit: 100, leads, near });
-        expect(search(query, { limit: 3, leads, near })).toEqual(all.slice(0, 3));
+        const all = search(query, { limit: 100, near });
+        expect(search(query, { limit: 3, near })).toEqual(all.slice(0, 3));
       }),
       { seed: 1, numRuns: 500 },
     );

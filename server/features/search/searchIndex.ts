@@ -20,8 +20,6 @@ export interface SearchOptions<Item> {
   /** Among equal matches the nearest comes first; without a position, the shortest name. */
   readonly near?: Point | undefined;
   readonly accepts?: (item: Item) => boolean;
-  /** Asked about the entries passed to `watch`. */
-  readonly leads?: ((item: Item) => boolean) | undefined;
 }
 
 /** One way to read a query. */
@@ -51,7 +49,7 @@ export class SearchIndex<Item> {
     return this.items.length;
   }
 
-  /** Returns the new entry, for `watch`. */
+  /** Returns the new entry, for `setLeading`. */
   add(item: Item, text: Searchable): number {
     const name = this.idsOf(text.name);
     const kind = this.kinds.get(text.kind) ?? this.addKind(text.kind);
@@ -73,9 +71,9 @@ export class SearchIndex<Item> {
     return entry;
   }
 
-  /** Says that an entry may lead. Asking only about these keeps short queries quick. */
-  watch(entry: number): void {
-    this.table.values[entry + Field.watched] = 1;
+  /** An entry that leads goes ahead of others that fit about as well. */
+  setLeading(entry: number, leads: boolean): void {
+    this.table.values[entry + Field.leads] = Number(leads);
   }
 
   /** Best first. A blank query with a position gives the nearest entries. */
@@ -143,14 +141,13 @@ export class SearchIndex<Item> {
       namesKind: spellingsOf(terms.join(' ')).some((each) => this.kindPhrases.has(singular(each))),
       mayBeAddress: terms.length > 1 && isNumber(terms[0] as string),
     };
-    const { near, accepts, leads } = options;
+    const { near, accepts } = options;
     const ranking: Ranking = {
       query,
       penalty,
       shortlist,
       near: near && flatten(near),
       accepts: accepts && ((entry) => accepts(this.itemOf(entry))),
-      leads: leads && ((entry) => leads(this.itemOf(entry))),
     };
 
     const bestInName = query.namesKind ? Fit.kind : Fit.startOfName;
