@@ -18,7 +18,11 @@ const BATCH_SIZE = 1000;
 /** Keeps the directory in step with imports, whichever process makes them, and with the map. */
 export function followPlaces({ board, changes, db, places }: AppContext): void {
   const load = async (): Promise<void> => {
-    for await (const batch of importedPlaces(db)) places.add(batch);
+    const added = await groupedByBeginning(importedPlaces(db), ({ id }) => !places.get(id));
+    for (let start = 0; start < added.length; start += BATCH_SIZE) {
+      places.add(added.slice(start, start + BATCH_SIZE));
+      await nextTurn();
+    }
   };
   changes.onResync(load);
   changes.on('places', load);
@@ -26,6 +30,26 @@ export function followPlaces({ board, changes, db, places }: AppContext): void {
     for (const { id } of [entry.line.place, previous.line.place])
       places.setHasLiveLine(id, board.hasLiveLineAt(id));
   });
+}
+
+/**
+ * Names that begin alike then lie side by side in the index, where one search reads them all.
+ * Sorting would do the same, but not without holding the event loop.
+ */
+async function groupedByBeginning(
+  batches: AsyncIterable<Place[]>,
+  isWanted: (place: Place) => boolean,
+): Promise<Place[]> {
+  const groups = new Map<string, Place[]>();
+  for await (const batch of batches) {
+    for (const place of batch.filter(isWanted)) {
+      const beginning = place.name.slice(0, 3).toLowerCase();
+      const group = groups.get(beginning) ?? [];
+      group.push(place);
+      groups.set(beginning, group);
+    }
+  }
+  return [...groups.keys()].sort().flatMap((beginning) => groups.get(beginning) ?? []);
 }
 
 /**
