@@ -48,7 +48,7 @@ describe('GET /places', () => {
     expect(await branches()).toEqual([far, near]);
     await city.restart();
     expect(await branches()).toEqual([far, near]);
-    city.clock.advance(9 * HOUR);
+    await city.pass(9 * HOUR);
     expect(await branches()).toEqual([near, far]);
   });
 
