@@ -5,6 +5,7 @@ import { HOUR, MINUTE } from '../../../core/time/durations';
 import { north } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
 import { choose, fill, findPin, press, pressPin, restartApp, setUpApp } from '../testing/renderApp';
+import { waitForGone } from '../testing/waitForGone';
 
 const { server, city, spot, openApp } = setUpApp();
 
@@ -38,7 +39,7 @@ test('a pin goes green, amber and red with the map open, and leaves when the lin
 
   await city.report(line, { ended: true });
   await city.report(line, { ended: true });
-  await waitFor(() => expect(screen.queryByTestId(`pin-${line.id}`)).toBeNull());
+  await waitForGone(() => screen.queryAllByTestId(`pin-${line.id}`));
 });
 
 test("check 3: a pin's card leads to the median of its reports", async () => {
