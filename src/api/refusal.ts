@@ -27,7 +27,7 @@ export function toRefusal(error: unknown): ApiRefusal {
   return isRefusal(error) ? error : UNEXPECTED;
 }
 
-/** Why a query's last fetch failed, if it did. */
+/** Why a request failed, if it did. */
 export const refusalOf = (error: unknown): ApiRefusal | null => (error ? toRefusal(error) : null);
 
 /** What was asked for does not exist. VALIDATION means a link whose id was cut short or mistyped. */

@@ -2,7 +2,7 @@ import { LIMITS } from '../../core/contract/limits';
 import type { Save, SavedItem } from '../../core/contract/saved';
 import type { Destination, ShownDestination } from '../../core/contract/targets';
 import { toIso } from '../../core/time/durations';
-import { type ApiRefusal, toRefusal } from '../api/refusal';
+import { type ApiRefusal, refusalOf } from '../api/refusal';
 import { savedApi } from '../api/saved';
 import { selectClockOffset } from './clock';
 import { type Wish, wishMade, wishSettled } from './saved';
@@ -29,7 +29,7 @@ function wishFor(item: SavedItem | null, request: Save): SavedWrite {
       if (!isLatest()) return null;
       queues.delete(targetId);
       dispatch(wishSettled(targetId));
-      return error ? toRefusal(error) : null;
+      return refusalOf(error);
     }
 
     dispatch(wishMade(wish));

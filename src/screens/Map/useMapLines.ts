@@ -6,7 +6,7 @@ import { type Bbox, bboxContains } from '../../../core/rules/geo';
 import { isLive } from '../../../core/rules/lineStatus';
 import { agePin } from '../../../core/rules/pinAge';
 import { useGetPinsQuery } from '../../api/lines';
-import { type ApiRefusal, toRefusal } from '../../api/refusal';
+import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { watchBox } from '../../api/socket';
 import { useAppSelector } from '../../store/hooks';
 import { selectPinsById } from '../../store/pins';
@@ -56,7 +56,7 @@ export function useMapLines(bbox: Bbox | null, filter: MapFilter, now: number): 
     inView,
     loaded: currentData !== undefined && !error,
     truncated: !saves && currentData?.truncated === true,
-    refusal: error ? toRefusal(error) : null,
+    refusal: refusalOf(error),
     refetch,
   };
 }

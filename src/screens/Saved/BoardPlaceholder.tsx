@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../component/theme/tokens';
 import { EmptyState } from '../../component/ui/EmptyState';
-import { LoadFailed } from '../../component/ui/LoadFailed';
-import { Skeleton } from '../../component/ui/Skeleton';
+import { Placeholder } from '../shared/Placeholder';
 import { visitSignIn } from '../shared/signInGate';
 import type { Board } from './useBoard';
 
@@ -25,8 +24,9 @@ export function NothingSaved({ isGuest = false }: { isGuest?: boolean }): ReactE
 
 function Reason({ board }: { board: Board }): ReactElement {
   if (!board.isLoaded) {
-    if (!board.refusal) return <Skeleton heights={[28, 76, 76, 76]} />;
-    return <LoadFailed message={board.refusal.message} onRetry={board.refresh} />;
+    return (
+      <Placeholder refusal={board.refusal} heights={[28, 76, 76, 76]} onRetry={board.refresh} />
+    );
   }
   if (!board.hasSaves) return <NothingSaved />;
   const showAll = (): void => board.changeView({ search: null, filter: 'all', plan: null });

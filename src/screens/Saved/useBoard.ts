@@ -23,7 +23,7 @@ import { type Refresh, useRefresh } from './useRefresh';
 import { useSteadySections } from './useSteadySections';
 
 /** How the user has chosen to look at their saves. */
-export interface BoardView {
+interface BoardView {
   sort: Sort;
   filter: Filter;
   /** Null while the search box is closed. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useRef } from 'react';
 import { MINUTE } from '../../../core/time/durations';
-import { type ApiRefusal, toRefusal } from '../../api/refusal';
+import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { useGetSavedQuery } from '../../api/saved';
 import { useAppSelector } from '../../store/hooks';
 import { selectSaves } from '../../store/saved';
@@ -44,7 +44,7 @@ export function useRefresh(): Refresh {
 
   return {
     round,
-    refusal: error ? toRefusal(error) : null,
+    refusal: refusalOf(error),
     refresh,
     holdStill() {
       isTouched.current = true;

@@ -5,13 +5,12 @@ import type { Pin } from '../../../core/contract/lines';
 import type { Place } from '../../../core/contract/places';
 import { useSearchLinesQuery } from '../../api/lines';
 import { type Search, useSearchPlacesQuery } from '../../api/places';
-import { toRefusal } from '../../api/refusal';
+import { refusalOf } from '../../api/refusal';
 import { EmptyState } from '../../component/ui/EmptyState';
-import { LoadFailed } from '../../component/ui/LoadFailed';
 import { SectionHeading } from '../../component/ui/SectionHeading';
-import { Skeleton } from '../../component/ui/Skeleton';
 import { useNow } from '../../store/clock';
 import { LiveLineRow } from '../shared/LiveLineRow';
+import { Placeholder } from '../shared/Placeholder';
 import { PlaceRow } from '../shared/PlaceRow';
 
 /** More would push the places out of sight. */
@@ -29,12 +28,11 @@ export function SearchResults({ search, onLinePress, onPlacePress }: Props): Rea
   const foundLines = useSearchLinesQuery(search);
   const foundPlaces = useSearchPlacesQuery(search);
 
-  const error = foundLines.error ?? foundPlaces.error;
-  if (error) {
+  const refusal = refusalOf(foundLines.error ?? foundPlaces.error);
+  if (refusal || !foundLines.data || !foundPlaces.data) {
     const retry = (): void => [foundLines, foundPlaces].forEach(({ refetch }) => refetch());
-    return <LoadFailed message={toRefusal(error).message} onRetry={retry} />;
+    return <Placeholder refusal={refusal} heights={[64, 64, 64]} onRetry={retry} />;
   }
-  if (!foundLines.data || !foundPlaces.data) return <Skeleton heights={[64, 64, 64]} />;
 
   const lines = foundLines.data.lines.slice(0, LINES_SHOWN);
   const { places } = foundPlaces.data;
