@@ -1,24 +1,19 @@
-import { useStore } from 'react-redux';
 import { type ApiRefusal, toRefusal } from '../../api/refusal';
 import { useAppDispatch } from '../../store/hooks';
 import { editItinerary } from '../../store/itineraries';
-import type { RootState } from '../../store/store';
 import { showToast } from '../../store/toasts';
 import type { ItineraryEdit } from '../../utils/itineraryEdit';
 import { haptics } from '../../utils/platform/haptics';
-import { visitSignIn } from '../shared/signInGate';
+import { signInFirst } from '../shared/signInGate';
 
 export type Edit = (edit: ItineraryEdit) => void;
 
 /** Edits show at once and never wait for each other. One that fails is taken back, with a retry. */
 export function useEdit(itineraryId: string): Edit {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
 
   async function recover(change: ItineraryEdit, { code, message }: ApiRefusal): Promise<void> {
-    if (code === 'UNAUTHENTICATED' && (await visitSignIn()) && store.getState().session.user) {
-      return edit(change);
-    }
+    if (code === 'UNAUTHENTICATED' && (await dispatch(signInFirst()))) return edit(change);
     haptics.warning();
     showToast(`Not saved. ${message}`, { label: 'Try again', onPress: () => edit(change) });
   }

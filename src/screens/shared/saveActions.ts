@@ -5,21 +5,20 @@ import { addSave, removeSave, restoreSave, type SavedWrite } from '../../store/s
 import type { AppThunk } from '../../store/store';
 import { dismissToast, showToast } from '../../store/toasts';
 import { haptics } from '../../utils/platform/haptics';
-import { visitSignIn } from './signInGate';
+import { isSignedIn, signInFirst } from './signInGate';
 
 /**
  * Resolves true unless the write was dropped or rolled back. It does not go through `useWrite`,
  * which would ignore a second tap while the first is under way.
  */
 function writeSignedIn(write: SavedWrite, failure: string): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    const isSignedIn = (): boolean => getState().session.user !== null;
-    if (!isSignedIn() && !((await visitSignIn('Sign in to save this')) && isSignedIn())) {
-      return false;
-    }
+  return async (dispatch) => {
+    const mayWrite =
+      dispatch(isSignedIn()) || (await dispatch(signInFirst('Sign in to save this')));
+    if (!mayWrite) return false;
     const refusal = await dispatch(write);
     if (!refusal) return true;
-    if (!isSignedIn()) return dispatch(writeSignedIn(write, failure));
+    if (!dispatch(isSignedIn())) return dispatch(writeSignedIn(write, failure));
     haptics.warning();
     showToast(`${failure}. ${refusal.message}`);
     return false;

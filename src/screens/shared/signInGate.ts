@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import type { AppThunk } from '../../store/store';
 import { navigationRef } from './navigationRef';
 
 const isOpen = (): boolean =>
@@ -24,4 +25,12 @@ export function visitSignIn(reason?: string): Promise<boolean> {
     });
     if (!seen) navigationRef.dispatch(StackActions.push('SignIn', { reason }));
   });
+}
+
+export const isSignedIn = (): AppThunk<boolean> => (_dispatch, getState) =>
+  getState().session.user !== null;
+
+/** Visits Sign-in, and resolves true if the action that waits for it should now go on. */
+export function signInFirst(reason?: string): AppThunk<Promise<boolean>> {
+  return async (dispatch) => (await visitSignIn(reason)) && dispatch(isSignedIn());
 }

@@ -1,8 +1,7 @@
-import { useStore } from 'react-redux';
 import { type ApiRefusal, toRefusal } from '../../api/refusal';
-import type { RootState } from '../../store/store';
+import { useAppDispatch } from '../../store/hooks';
 import { useLatestCallback } from '../../utils/useLatestCallback';
-import { visitSignIn } from './signInGate';
+import { isSignedIn, signInFirst } from './signInGate';
 import { useAttempt } from './useAttempt';
 
 interface Options<Args extends unknown[]> {
@@ -32,19 +31,18 @@ export function useWrite<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   { reason, check, onRefused }: Options<Args> = {},
 ): Write<Args> {
-  const store = useStore<RootState>();
+  const dispatch = useAppDispatch();
   const { attempt, ...state } = useAttempt();
-  const isSignedIn = (): boolean => store.getState().session.user !== null;
 
   async function runSignedIn(args: Args): Promise<void> {
-    if (isSignedIn()) {
+    if (dispatch(isSignedIn())) {
       try {
         return void (await action(...args));
       } catch (error) {
         if (toRefusal(error).code !== 'UNAUTHENTICATED') throw error;
       }
     }
-    if ((await visitSignIn(reason)) && isSignedIn()) await action(...args);
+    if (await dispatch(signInFirst(reason))) await action(...args);
   }
 
   const run = useLatestCallback((...args: Args) =>
