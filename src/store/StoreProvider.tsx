@@ -1,10 +1,26 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { persistStore } from 'redux-persist';
+import { type Persistor, persistStore } from 'redux-persist';
 import { api } from '../api/api';
 import { onForegroundChange } from '../utils/foreground';
 import { services } from './services';
 import { type AppStore, createStore } from './store';
+
+/** Some state is written only every few seconds. These two moments cannot wait for that. */
+function flushWhenDue(store: AppStore, persistor: Persistor): () => void {
+  let { ownerId } = store.getState().session;
+  const stops = [
+    // An app in the background can be killed without notice.
+    onForegroundChange((foreground) => foreground || persistor.flush()),
+    // An account's private data leaves the device with the account.
+    store.subscribe(() => {
+      const previous = ownerId;
+      ({ ownerId } = store.getState().session);
+      if (previous && previous !== ownerId) void persistor.flush();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
 
 /** Loads the stored state and starts the services, then shows the app. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactElement | null {
@@ -19,8 +35,7 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactEleme
       stops = services.map((start) => start(created));
       setStore(created);
     });
-    // An app in the background can be killed without notice.
-    const stopFlushing = onForegroundChange((foreground) => foreground || persistor.flush());
+    const stopFlushing = flushWhenDue(created, persistor);
     return () => {
       stopped = true;
       stopFlushing();

@@ -158,8 +158,9 @@ test('of many missed alerts three are shown, silently at night, and sign-out rem
   await waitFor(() => expect(device.storage.get('persist:saved')).toContain('Bagels'));
   await openTab('Profile');
   await press('Sign out');
+  await screen.findByText('Browsing as a guest');
+  expect(storage()).not.toContain('alertUnderMin');
   await waitFor(() => expect(device.notifications).toEqual([]));
-  await waitFor(() => expect(storage()).not.toContain('alertUnderMin'));
 });
 
 test("a saved event's start is scheduled on the phone and announced once", async () => {
