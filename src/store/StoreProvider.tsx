@@ -3,13 +3,14 @@ import { Provider } from 'react-redux';
 import { type Persistor, persistStore } from 'redux-persist';
 import { api } from '../api/api';
 import { onForegroundChange } from '../utils/foreground';
+import { stopAll } from '../utils/stopAll';
 import { services } from './services';
 import { type AppStore, createStore } from './store';
 
 /** Some state is written only every few seconds. These two moments cannot wait for that. */
 function flushWhenDue(store: AppStore, persistor: Persistor): () => void {
   let { ownerId } = store.getState().session;
-  const stops = [
+  return stopAll([
     // An app in the background can be killed without notice.
     onForegroundChange((foreground) => foreground || persistor.flush()),
     // An account's private data leaves the device with the account.
@@ -18,8 +19,7 @@ function flushWhenDue(store: AppStore, persistor: Persistor): () => void {
       ({ ownerId } = store.getState().session);
       if (previous && previous !== ownerId) void persistor.flush();
     }),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }
 
 /** Loads the stored state and starts the services, then shows the app. */
@@ -29,17 +29,17 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     const created = createStore();
     let stopped = false;
-    let stops: (() => void)[] = [];
+    let stopServices: (() => void) | undefined;
     const persistor = persistStore(created, null, () => {
       if (stopped) return;
-      stops = services.map((start) => start(created));
+      stopServices = stopAll(services.map((start) => start(created)));
       setStore(created);
     });
     const stopFlushing = flushWhenDue(created, persistor);
     return () => {
       stopped = true;
       stopFlushing();
-      stops.forEach((stop) => stop());
+      stopServices?.();
       // Clears the cache's timers.
       created.dispatch(api.util.resetApiState());
       persistor.pause();

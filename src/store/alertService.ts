@@ -4,6 +4,7 @@ import { onServerEvent } from '../api/socket';
 import { toAlertMessage } from '../utils/alertMessage';
 import { push } from '../utils/platform/push';
 import { secureToken } from '../utils/platform/secureToken';
+import { stopAll } from '../utils/stopAll';
 import { alertShown } from './alerts';
 import { selectClockOffset } from './clock';
 import { yieldToReminder } from './eventReminders';
@@ -44,7 +45,7 @@ export const raiseAlerts: Service = whileSignedIn(({ dispatch, getState, subscri
     for (const notification of missed.reverse()) void dispatch(raise(notification));
   }
 
-  const stops = [
+  return stopAll([
     dispatch(getLatestNotifications.initiate()).unsubscribe,
     subscribe(raiseMissed),
     onServerEvent('changed', (resource) => resource === 'notifications' && refetch()),
@@ -52,8 +53,7 @@ export const raiseAlerts: Service = whileSignedIn(({ dispatch, getState, subscri
       void dispatch(raise(notification));
       refetch();
     }),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 });
 
 /** Sign-out also takes the account's shown and scheduled messages off the device. */

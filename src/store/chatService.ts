@@ -4,6 +4,7 @@ import { messageArrived, messageGone, refetchChat } from '../api/messages';
 import { isRefusal } from '../api/refusal';
 import { onServerEvent } from '../api/socket';
 import { askSocket } from '../api/socketRequest';
+import { stopAll } from '../utils/stopAll';
 import { messageFailed, messageSettled, selectUnsent, type UnsentMessage } from './outbox';
 import type { AppThunk, Service } from './store';
 
@@ -19,14 +20,13 @@ const receive =
 
 /** Keeps open chats current. */
 export const followChats: Service = ({ dispatch }) => {
-  const stops = [
+  return stopAll([
     onServerEvent('message', (message) => dispatch(receive(message))),
     onServerEvent('removed', ({ targetType, targetId, intoId }) => {
       if (targetType === 'message') dispatch(messageGone(targetId));
       if (intoId) dispatch(refetchChat(intoId));
     }),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 };
 
 /** Sends the outbox one message at a time, so that the order holds, whatever screen is open. */

@@ -3,6 +3,7 @@ import { catchUp } from '../api/api';
 import { connectedSocket, openSocket } from '../api/socket';
 import { isForeground, onForegroundChange } from '../utils/foreground';
 import { network } from '../utils/platform/network';
+import { stopAll } from '../utils/stopAll';
 import { networkChanged } from './connection';
 import type { Service } from './store';
 
@@ -35,14 +36,12 @@ export const stayConnected: Service = (store) => {
     open = identity ? { identity, close: connect(store) } : undefined;
   }
 
-  const stops = [
+  const stop = stopAll([
     network.subscribe((online) => store.dispatch(networkChanged(online))),
     store.subscribe(reconcile),
     onForegroundChange(reconcile),
-  ];
+    () => open?.close(),
+  ]);
   reconcile();
-  return () => {
-    stops.forEach((stop) => stop());
-    open?.close();
-  };
+  return stop;
 };

@@ -7,6 +7,7 @@ import { isOlderPin } from '../../core/rules/pinAge';
 import { savedApi } from '../api/saved';
 import { pinReceived } from '../api/signals';
 import { onServerEvent } from '../api/socket';
+import { stopAll } from '../utils/stopAll';
 import { useAppSelector } from './hooks';
 import { persisted } from './persisted';
 import { signedOut } from './session';
@@ -134,13 +135,12 @@ export const useIsSaved = (targetId: string): boolean =>
 export const followSaves: Service = whileSignedIn(({ dispatch, getState }) => {
   const isSaved = (id: string): boolean => id in getState().saved.list.byId;
   const refetch = (): unknown => dispatch(savedApi.util.invalidateTags(['Saved']));
-  const stops = [
+  return stopAll([
     dispatch(getSaved.initiate()).unsubscribe,
     onServerEvent('changed', (resource) => resource === 'saved' && refetch()),
     onServerEvent('removed', ({ targetId }) => isSaved(targetId) && refetch()),
     onServerEvent('event', (event) => {
       if (isSaved(event.id)) dispatch(slice.actions.eventReceived(event));
     }),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 });

@@ -8,6 +8,7 @@ import { joinLine } from '../api/socket';
 import { ageEvent } from '../utils/eventTime';
 import { applyEdit } from '../utils/itineraryEdit';
 import { nextExpiry } from '../utils/nextExpiry';
+import { stopAll } from '../utils/stopAll';
 import { useNow } from './clock';
 import { useAppSelector } from './hooks';
 import { useRefetchAt } from './useRefetchAt';
@@ -39,11 +40,8 @@ export function useItinerary(id: string): LiveItinerary {
   const lineIds = lines.map((line) => line.id).sort();
   const joinKey = lineIds.join();
   useEffect(() => {
-    const leaves = joinKey
-      .split(',')
-      .filter(Boolean)
-      .map((lineId) => joinLine(lineId));
-    return () => leaves.forEach((leave) => leave());
+    const joinedIds = joinKey.split(',').filter(Boolean);
+    return stopAll(joinedIds.map((lineId) => joinLine(lineId)));
   }, [joinKey]);
   useRefetchAt(nextExpiry(lines, SECOND), refetch);
 
