@@ -4,6 +4,8 @@ export interface Paged<Page> {
   error?: unknown;
   isFetching: boolean;
   hasNextPage: boolean;
+  /** The error is that of a further page, not of a refresh. */
+  isFetchNextPageError: boolean;
   fetchNextPage: () => unknown;
   refetch: () => unknown;
 }

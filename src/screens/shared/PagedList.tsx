@@ -8,6 +8,7 @@ import { Button } from '../../component/ui/Button';
 import { PullToRefresh } from '../../component/ui/PullToRefresh';
 import type { Paged } from '../../types/paging';
 import { Placeholder } from './Placeholder';
+import { RefreshNotice } from './RefreshNotice';
 
 interface Props<Page, Item> {
   query: Paged<Page>;
@@ -36,14 +37,27 @@ export function PagedList<Page, Item>({
   const loaded = pages?.flatMap(itemsOf) ?? [];
   const items = [...new Map(loaded.map((item) => [keyOf(item), item])).values()];
   const failure = isFetching ? null : refusal;
+  const pageFailure = query.isFetchNextPageError ? failure : null;
+
+  const top = (
+    <>
+      {pages && (
+        <RefreshNotice
+          refusal={pageFailure ? null : failure}
+          onRetry={refetch}
+          style={styles.notice}
+        />
+      )}
+      {header}
+    </>
+  );
 
   function renderEnd(): ReactElement {
     if (!pages) return <Placeholder refusal={failure} heights={[96, 96, 96]} onRetry={refetch} />;
-    if (items.length === 0 && !hasNextPage && !failure) return empty;
-    const retry = { label: 'Retry', onPress: () => refetch() };
+    if (items.length === 0 && !hasNextPage) return empty;
     return (
       <>
-        {failure && <Banner tone="danger" message={failure.message} action={retry} />}
+        {pageFailure && <Banner tone="danger" message={pageFailure.message} />}
         {hasNextPage && (
           <Button
             variant="link"
@@ -67,7 +81,7 @@ export function PagedList<Page, Item>({
         renderRow(item, { previous: items[index - 1], next: items[index + 1] })
       }
       onEndReached={() => hasNextPage && !isFetching && !failure && fetchNextPage()}
-      ListHeaderComponent={header}
+      ListHeaderComponent={top}
       ListFooterComponent={<View style={styles.end}>{renderEnd()}</View>}
       ListFooterComponentStyle={styles.grow}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
@@ -77,6 +91,7 @@ export function PagedList<Page, Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: space.lg },
+  notice: { marginTop: space.sm },
   grow: { flexGrow: 1 },
   end: { flexGrow: 1, paddingTop: space.lg },
 });

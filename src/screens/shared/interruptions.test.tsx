@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { MINUTE } from '../../../core/time/durations';
 import { newEmail } from '../../../e2e/support/City';
+import { Plans } from '../../../e2e/support/Plans';
 import { secureToken } from '../../utils/platform/secureToken';
 import { device } from '../../utils/testing/nativeModules/device';
 import { fill, press, restartApp, setUpApp } from '../testing/renderApp';
@@ -61,4 +62,17 @@ test('a list whose session has ended offers Sign-in, and is back afterwards', as
   await press('Sign in');
   await signIn(email);
   expect(await screen.findByText('Croissant drop')).toBeOnTheScreen();
+});
+
+test('a list that is kept offline says that it may be out of date', async () => {
+  await new Plans(city).createEvent(spot);
+  await openApp({ link: 'nyclinetracker://calendar' });
+  await press('Skip');
+  await screen.findByText('Night market');
+
+  act(() => device.setOnline(false));
+  await screen.findByText('Offline – this may be out of date');
+  expect(screen.getByText('Night market')).toBeOnTheScreen();
+  act(() => device.setOnline(true));
+  await waitForGone(() => screen.queryAllByText(/this may be out of date$/));
 });
