@@ -1,4 +1,4 @@
-const tests = '\\.test\\.|/testing/';
+const tests = '\\.test\\.|/testing/|^e2e/';
 
 const forbid = (name, from, to) => ({
   name,

@@ -67,7 +67,8 @@ export class Client {
     const listener = new Listener(socket);
     return new Promise((resolve, reject) => {
       socket.on('connect', () => resolve(listener)).on('connect_error', reject);
-      socket.io.on('close', (reason) => reject(new Error(reason)));
+      // A refused socket closes its own transport just before it reports the refusal.
+      socket.io.on('close', (reason) => reason !== 'forced close' && reject(new Error(reason)));
     });
   }
 }
