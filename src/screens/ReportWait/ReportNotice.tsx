@@ -1,25 +1,44 @@
 import type { ReactElement } from 'react';
 import { ERRORS } from '../../../core/contract/errors';
 import type { Line } from '../../../core/contract/lines';
+import type { Report } from '../../../core/contract/reports';
 import { cooldownMessage } from '../../../core/rules/reporting';
 import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
+import { correctableReport } from '../shared/CorrectionSheet';
 
 interface Props {
   line: Line | undefined;
   refusal: ApiRefusal | null;
   now: number;
+  onCorrect: (report: Report) => void;
+}
+
+export function isCoolingDown(
+  line: Line | undefined,
+  now: number,
+): line is Line & { nextReportAt: string } {
+  return !!line?.nextReportAt && Date.parse(line.nextReportAt) > now;
 }
 
 /** Why the last try was refused, or else what is worth knowing before the first. */
-export function ReportNotice({ line, refusal, now }: Props): ReactElement | null {
-  if (line?.nextReportAt && Date.parse(line.nextReportAt) > now) {
+export function ReportNotice({ line, refusal, now, onCorrect }: Props): ReactElement | null {
+  if (isCoolingDown(line, now)) {
     // The ticking clock can trail a fresh answer, which would add a minute.
     const message = cooldownMessage(
       Date.parse(line.nextReportAt),
       Math.max(now, Date.parse(line.now)),
     );
-    return <Banner tone={refusal ? 'danger' : 'info'} icon="time-outline" message={message} />;
+    const own = correctableReport(line, now);
+    return (
+      <Banner
+        tone={refusal ? 'danger' : 'info'}
+        icon="time-outline"
+        message={message}
+        detail={own && `Your last report was ${own.waitMin} min.`}
+        action={own && { label: 'Change it', onPress: () => onCorrect(own) }}
+      />
+    );
   }
   // A faulty field and a distant user are each explained in their own place.
   if (refusal && !refusal.fields && refusal.code !== 'TOO_FAR') {

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { Line, Pin } from '../../../core/contract/lines';
+import type { Report } from '../../../core/contract/reports';
 import { distanceMeters } from '../../../core/rules/geo';
 import { WaitPicker } from '../../component/line/WaitPicker';
 import { Button } from '../../component/ui/Button';
@@ -8,10 +9,11 @@ import { usePosition } from '../../store/position';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatFacts } from '../../utils/formatFacts';
 import { haptics } from '../../utils/platform/haptics';
+import { CorrectionSheet } from '../shared/CorrectionSheet';
 import { NotNear } from '../shared/NotNear';
 import { draftFor, type ReportDraft } from './draft';
 import { ReportExtras } from './ReportExtras';
-import { ReportNotice } from './ReportNotice';
+import { isCoolingDown, ReportNotice } from './ReportNotice';
 import { useSendReport } from './useSendReport';
 
 interface Props {
@@ -26,6 +28,7 @@ interface Props {
 
 export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props): ReactElement {
   const [draft, setDraft] = useState(() => draftFor(pin));
+  const [correcting, setCorrecting] = useState<Report | null>(null);
   const { run, busy, refusal, clearRefusal } = useSendReport(pin, onSent);
   const position = usePosition();
   const restart = !!line?.needsRestart || refusal?.code === 'LINE_CLOSED';
@@ -41,6 +44,17 @@ export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props)
     change({ waitMin, ended: false });
   }
 
+  if (correcting) {
+    return (
+      <CorrectionSheet
+        asScreen
+        report={correcting}
+        onCorrected={onClose}
+        onClose={() => setCorrecting(null)}
+      />
+    );
+  }
+
   const distance = position && `${formatDistance(distanceMeters(position, pin))} away`;
   return (
     <Sheet
@@ -53,8 +67,11 @@ export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props)
       footer={
         <>
           <NotNear target={pin} />
-          {!busy && <ReportNotice line={line} refusal={refusal} now={now} />}
+          {!busy && (
+            <ReportNotice line={line} refusal={refusal} now={now} onCorrect={setCorrecting} />
+          )}
           <Button
+            variant={!busy && isCoolingDown(line, now) ? 'secondary' : 'primary'}
             label={submitLabel(draft, restart)}
             busy={busy}
             onPress={() => run(draft, restart)}

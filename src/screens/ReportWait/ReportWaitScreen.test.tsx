@@ -69,6 +69,18 @@ test('says how long the cooldown has left', async () => {
   expect(await screen.findByText('You can report again in 6 min')).toBeOnTheScreen();
 });
 
+test('during the cooldown, a fresh report can be changed from the sheet', async () => {
+  const ana = await city.person();
+  const line = await city.createLine(spot, {}, ana);
+  await openSheet(line, { as: ana });
+  await screen.findByText('Your last report was 30 min.');
+  await press('Change it');
+  await choose('60 min');
+  await press('Change to 60 min');
+  await screen.findByText('You reported 60 min');
+  expect((await city.line(line.id)).reports).toMatchObject([{ waitMin: 60 }]);
+});
+
 test('offline, the draft is kept and can be sent afterwards', async () => {
   const line = await city.createLine(spot);
   await openSheet(line, { as: await city.person() });
