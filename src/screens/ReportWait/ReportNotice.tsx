@@ -5,6 +5,7 @@ import type { Report } from '../../../core/contract/reports';
 import { cooldownMessage } from '../../../core/rules/reporting';
 import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
+import { useOffline } from '../../store/connection';
 import { correctableReport } from '../shared/CorrectionSheet';
 
 interface Props {
@@ -23,6 +24,7 @@ export function isCoolingDown(
 
 /** Why the last try was refused, or else what is worth knowing before the first. */
 export function ReportNotice({ line, refusal, now, onCorrect }: Props): ReactElement | null {
+  const offline = useOffline();
   if (isCoolingDown(line, now)) {
     // The ticking clock can trail a fresh answer, which would add a minute.
     const message = cooldownMessage(
@@ -38,6 +40,17 @@ export function ReportNotice({ line, refusal, now, onCorrect }: Props): ReactEle
         detail={own && `Your last report was ${own.waitMin} min.`}
         action={own && { label: 'Change it', onPress: () => onCorrect(own) }}
       />
+    );
+  }
+  if (refusal?.code === 'NO_CONNECTION') {
+    return offline ? (
+      <Banner
+        tone="danger"
+        message={refusal.message}
+        detail="Try again when you're online. Reports are not sent later."
+      />
+    ) : (
+      <Banner tone="info" icon="refresh" message="Back online. Send your report again" />
     );
   }
   // A faulty field and a distant user are each explained in their own place.

@@ -90,6 +90,7 @@ test('offline, the draft is kept and can be sent afterwards', async () => {
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
 
   act(() => device.setOnline(true));
+  await screen.findByText('Back online. Send your report again');
   await press('Report line ended');
   expect(await screen.findByText('1 person says this has ended')).toBeOnTheScreen();
 });
