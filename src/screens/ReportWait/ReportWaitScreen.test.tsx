@@ -42,6 +42,7 @@ test("a guest's draft is checked first, survives sign-in and is sent once", asyn
   await press('Report 60 min');
   await signIn();
   await screen.findByText('You reported 60 min');
+  expect(screen.getByText('45 min is the middle of 2 reports.')).toBeOnTheScreen();
   expect((await city.line(line.id)).reports).toMatchObject([
     { waitMin: 60, peopleCount: 40, note: 'Cash only' },
     { waitMin: 30 },
