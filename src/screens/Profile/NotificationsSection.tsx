@@ -8,31 +8,23 @@ import { Banner } from '../../component/ui/Banner';
 import { Card } from '../../component/ui/Card';
 import { ListRow } from '../../component/ui/ListRow';
 import { SectionHeading } from '../../component/ui/SectionHeading';
-import { useNotificationPermission } from '../../store/alerts';
 import { formatDistance } from '../../utils/formatDistance';
 import { AlertToggle } from '../shared/AlertToggle';
+import { NotificationsOffNotice } from '../shared/NotificationsOffNotice';
 import { SavedAlertsToggle } from '../shared/SavedAlertsToggle';
 import { TestAlertRow } from '../shared/TestAlertRow';
 import { HomeAreaSheet } from './HomeAreaSheet';
 
 export function NotificationsSection({ user }: { user: User }): ReactElement {
   const styles = useStyles();
-  const { isOff, enable } = useNotificationPermission();
+
   const [choosingHome, setChoosingHome] = useState(false);
   const chooseHome = (): void => setChoosingHome(true);
   const home = useHomeName(user.homeArea);
   return (
     <>
       <SectionHeading title="Notifications" />
-      {isOff && (
-        <Banner
-          tone="info"
-          icon="notifications-off-outline"
-          message="Notifications are off on this device"
-          detail={enable ? undefined : "Allow them in this site's settings."}
-          action={enable ? { label: 'Turn on', onPress: enable } : undefined}
-        />
-      )}
+      <NotificationsOffNotice />
       <Card rows>
         <SavedAlertsToggle />
         <View style={styles.rule} />

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SavedItem } from '../../../core/contract/saved';
+import { agePin } from '../../../core/rules/pinAge';
 import { ALERT_CHANGE_MIN } from '../../../core/rules/savedAlerts';
 import { space } from '../../component/theme/tokens';
 import { Banner } from '../../component/ui/Banner';
 import { Segments } from '../../component/ui/Segments';
 import { Text } from '../../component/ui/Text';
 import { ToggleRow } from '../../component/ui/ToggleRow';
+import { useNow } from '../../store/clock';
 import { useUser } from '../../store/session';
+import { NotificationsOffNotice } from '../shared/NotificationsOffNotice';
 
 const UNDER = 'Tell me when it is under';
 const limitOptions = [
@@ -18,16 +21,21 @@ const limitOptions = [
 type Alerts = Pick<SavedItem, 'muted' | 'alertUnderMin'>;
 
 interface Props {
-  item: Alerts & Pick<SavedItem, 'targetType'>;
+  item: Alerts & Pick<SavedItem, 'targetType' | 'line'>;
   onChange: (change: Partial<Alerts>) => void;
 }
 
 export function AlertFields({ item, onChange }: Props): ReactElement {
   const { targetType, alertUnderMin, muted } = item;
+  const now = useNow();
+  const line = item.line && agePin(item.line, now);
+  const waitMin = line?.status === 'active' ? line.estimateMin : null;
+  const isUnderAlready = waitMin !== null && alertUnderMin !== null && waitMin < alertUnderMin;
   const isOffInProfile = useUser()?.notifySaved === false;
   return (
     <View style={styles.fields}>
       {isOffInProfile && <Banner tone="info" message="Alerts for saved lines are off in Profile" />}
+      {!muted && !isOffInProfile && <NotificationsOffNotice />}
       {targetType === 'line' && (
         <>
           <Text variant="heading">
@@ -42,7 +50,8 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
             }
           />
           <Text variant="meta" color="muted">
-            {`You also hear if it shifts ${ALERT_CHANGE_MIN} min or ends.`}
+            {isUnderAlready && `It is ${waitMin} min now, so you hear the next time it drops. `}
+            {`Unless muted, you always hear when the wait changes by ${ALERT_CHANGE_MIN} min or the line ends. Alerts arrive while the app is open.`}
           </Text>
         </>
       )}

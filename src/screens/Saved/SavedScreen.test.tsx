@@ -194,3 +194,20 @@ test("a saved event's start is scheduled on the phone and announced once", async
   await act(async () => device.tapNotification(device.notifications[0]));
   await screen.findByRole('heading', { name: second.title });
 });
+
+test('setting an alert says that notifications are off, and that the wait is under it already', async () => {
+  const line = await city.createLine(spot, { waitMin: 20 });
+  const me = await city.person();
+  await city.call('PUT /saved', me, { targetType: 'line', targetId: line.id, saved: true });
+  device.answers.notifications = 'blocked';
+  await openApp({ as: me });
+  await openTab('Saved');
+  await press(`Options for ${line.title}`);
+  await press('45 min', 'radio');
+  await screen.findByText(/^It is 20 min now, so you hear the next time it drops/);
+  await press('Save changes');
+  await screen.findByText('Alert under 45 min');
+
+  await press(`Options for ${line.title}`);
+  expect(await screen.findByText('Notifications are off on this device')).toBeOnTheScreen();
+});
