@@ -51,7 +51,7 @@ export function EventRow({
       <Text variant="meta" color={isPast ? 'muted' : 'text'}>
         {formatFacts(isPast && status, hours)}
       </Text>
-      <Text variant="meta" color="muted" numberOfLines={1}>
+      <Text variant="meta" color="muted" numberOfLines={2}>
         {formatFacts(...facts)}
       </Text>
       {!isPast && <EventBadges event={event} />}

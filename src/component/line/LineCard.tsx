@@ -5,7 +5,7 @@ import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
 import { LineRow, type LineRowProps } from './LineRow';
 
-interface Props extends Omit<LineRowProps, 'onPress' | 'bulletSize' | 'last'> {
+interface Props extends Omit<LineRowProps, 'onPress' | 'large' | 'last'> {
   onDetails: () => void;
   onReport: () => void;
 }
@@ -14,7 +14,7 @@ interface Props extends Omit<LineRowProps, 'onPress' | 'bulletSize' | 'last'> {
 export function LineCard({ onDetails, onReport, trailing = null, ...row }: Props): ReactElement {
   return (
     <Card floating testID="line-card" style={styles.card}>
-      <LineRow last bulletSize={56} trailing={trailing} onPress={onDetails} {...row} />
+      <LineRow last large trailing={trailing} onPress={onDetails} {...row} />
       <ButtonPair
         secondary={{ label: 'Details', onPress: onDetails }}
         main={{ label: 'Report wait', onPress: onReport }}

@@ -26,7 +26,8 @@ export interface LineRowProps {
   spokenExtra?: string;
   /** For a list of lines that the user knows already. */
   hideCategory?: boolean;
-  bulletSize?: number;
+  /** For a card, which has room for a larger bullet and all of the facts. */
+  large?: boolean;
   last?: boolean;
 }
 
@@ -37,9 +38,10 @@ export function LineRow({
   extra,
   spokenExtra,
   hideCategory = false,
-  bulletSize = 48,
+  large = false,
   ...row
 }: LineRowProps): ReactElement {
+  const bulletSize = large ? 56 : 48;
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
   const trend = line.status === 'active' && line.trend !== 'steady' && line.trend;
   const verdict = formatShortVerdict(line);
@@ -67,8 +69,8 @@ export function LineRow({
   );
   return (
     <ListRow title={line.title} label={spoken.filter(Boolean).join(', ')} leading={bullet} {...row}>
-      <Text variant="meta" color="muted" numberOfLines={1}>
-        {formatFacts(!hideCategory && categories[line.category].label, distance, line.placeName)}
+      <Text variant="meta" color="muted" numberOfLines={large ? 2 : 1}>
+        {formatFacts(distance, line.placeName, !hideCategory && categories[line.category].label)}
       </Text>
       <Text variant="meta" color="muted">
         {formatEvidence(line, now)}

@@ -12,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import type { LineRowProps } from './LineRow';
 
-interface Props extends Omit<LineRowProps, 'now' | 'bulletSize' | 'hideCategory'> {
+interface Props extends Omit<LineRowProps, 'now' | 'large' | 'hideCategory'> {
   usual: UsualHour | null;
 }
 
