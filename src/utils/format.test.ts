@@ -2,6 +2,7 @@ import { HOUR, MINUTE, toIso } from '../../core/time/durations';
 import { formatCounter } from './formatCounter';
 import { formatDistance } from './formatDistance';
 import { formatAge, formatClock, formatDuration, formatSince, formatSpokenAge } from './formatTime';
+import { formatRange } from './formatUsual';
 import { formatEvidence, formatSpokenLine } from './formatWait';
 
 const now = Date.parse('2027-01-16T02:05:00Z');
@@ -77,4 +78,13 @@ test('a copy from an earlier New York day carries its date', () => {
   const fetchedAt = '2027-01-16T04:05:00.000Z';
   expect(formatSince(fetchedAt, Date.parse('2027-01-16T04:59:00Z'))).toBe('11:05 pm');
   expect(formatSince(fetchedAt, Date.parse('2027-01-16T05:00:00Z'))).toBe('Jan 15, 11:05 pm');
+});
+
+test.each([
+  [10, 10, 'about 10 min'],
+  [90, 115, '90 to 115 min'],
+  [110, 135, '1 h 50 min to 2 h 15 min'],
+  [120, 120, 'about 2 h'],
+])('a usual wait of %d to %d minutes reads "%s"', (lowMin, highMin, words) => {
+  expect(formatRange({ waitMin: lowMin, lowMin, highMin })).toBe(words);
 });

@@ -1,9 +1,15 @@
 import moment from 'moment';
 import type { WaitRange } from '../../core/contract/forecast';
+import { formatDuration } from './formatTime';
 
-/** "10 to 20 min", or "about 10 min". */
+const IN_HOURS_FROM_MIN = 120;
+
+/** "10 to 20 min", "about 10 min", or for a long wait "1 h 50 min to 2 h 15 min". */
 export function formatRange({ lowMin, highMin }: WaitRange): string {
-  return lowMin === highMin ? `about ${lowMin} min` : `${lowMin} to ${highMin} min`;
+  const inHours = highMin >= IN_HOURS_FROM_MIN;
+  const high = inHours ? formatDuration(highMin) : `${highMin} min`;
+  if (lowMin === highMin) return `about ${high}`;
+  return `${inHours ? formatDuration(lowMin) : lowMin} to ${high}`;
 }
 
 /** 14 as "2 pm". */

@@ -41,7 +41,11 @@ export function UsualRow({
         edge={usual ? colors.text : colors.outline}
       />
       <View style={styles.face}>
-        <Text allowFontScaling={false} color={usual ? 'text' : 'muted'} style={styles.minutes}>
+        <Text
+          allowFontScaling={false}
+          color={usual ? 'text' : 'muted'}
+          style={[styles.minutes, usual && usual.waitMin >= 100 && styles.threeDigits]}
+        >
           {usual?.waitMin ?? '?'}
         </Text>
         {usual && (
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
   bullet: { alignSelf: 'flex-start', marginTop: 2 },
   face: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   minutes: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 19 },
+  threeDigits: { fontSize: 15 },
   word: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 12 },
 });
