@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Category, Pin } from '../../core/contract/lines';
 import type { Place } from '../../core/contract/places';
 import type { Point } from '../../core/rules/geo';
+import type { WeekHour } from './weekHour';
 
 // React Navigation needs type aliases here: an interface has no implicit index signature.
 export type TabParams = {
@@ -19,7 +20,8 @@ export type RootStackParams = {
   SignIn: { reason?: string } | undefined;
   /** Matches nearer to `near` come first. */
   Search: { near: Point };
-  LineDetail: { lineId: string };
+  /** The usual waits open on `usualAt`, if it is given. */
+  LineDetail: { lineId: string; usualAt?: WeekHour };
   /** A report leads to Line detail, unless `thenGoBack` is set. */
   ReportWait: { lineId: string; thenGoBack?: boolean };
   /** With neither `place` nor `point`, the form offers the places around the user. */

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UsualHour } from '../../../core/contract/forecast';
 import { inNewYork } from '../../../core/time/newYork';
+import type { WeekHour } from '../../types/weekHour';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatHour, formatRange, formatWeekday } from '../../utils/formatUsual';
@@ -18,15 +19,16 @@ const weekdays = [1, 2, 3, 4, 5, 6, 7].map((value) => ({
   spoken: formatWeekday(value),
 }));
 
-/** Any weekday by hour. It opens at this hour today, or else on the next day that is known. */
-export function UsualWaits({
-  week,
-  now,
-}: {
+interface Props {
   week: readonly UsualHour[];
   now: number;
-}): ReactElement {
+  opensAt?: WeekHour;
+}
+
+/** Any weekday by hour. Unless told, it opens at this hour today, or on the next day that is known. */
+export function UsualWaits({ week, now, opensAt }: Props): ReactElement {
   const [{ weekday, hour }, setChoice] = useState(() => {
+    if (opensAt) return opensAt;
     const clock = inNewYork(now);
     const next = week.find((usual) => usual.weekday >= clock.isoWeekday()) ?? week[0];
     return { weekday: next?.weekday ?? clock.isoWeekday(), hour: clock.hour() };

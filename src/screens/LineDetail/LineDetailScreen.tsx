@@ -23,7 +23,7 @@ import { VerdictTile } from './VerdictTile';
 import { WaitTile } from './WaitTile';
 
 export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'>): ReactElement {
-  const { lineId } = route.params;
+  const { lineId, usualAt } = route.params;
   const { line, pin, refusal, refetch, now } = useLine(lineId);
 
   const mergedIntoId = line && line.id !== lineId ? line.id : null;
@@ -59,7 +59,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
         <>
           <CorrectionNotice line={line} now={now} />
           {!!line.description && <Text selectable>{line.description}</Text>}
-          <TrendSection key={line.id} line={line} now={now} />
+          <TrendSection key={line.id} usualAt={usualAt} line={line} now={now} />
           <ReportsSection line={line} now={now} />
           {line.ratingCount > 0 && <ReviewsSection line={line} now={now} />}
           {line.viewer?.isOwner && <OwnerSection line={line} onDeleted={navigation.goBack} />}

@@ -11,12 +11,19 @@ import { Card } from '../../component/ui/Card';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { Text } from '../../component/ui/Text';
 import { useForecast } from '../../store/useForecast';
+import type { WeekHour } from '../../types/weekHour';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatRange } from '../../utils/formatUsual';
 import { zoneNote } from '../../utils/wallTime';
 
+interface Props {
+  line: Line;
+  now: number;
+  usualAt: WeekHour | undefined;
+}
+
 /** The waits reported today, those to come, and those of a usual week. */
-export function TrendSection({ line, now }: { line: Line; now: number }): ReactElement {
+export function TrendSection({ line, now, usualAt }: Props): ReactElement {
   const forecast = useForecast(line);
   const advice = forecast?.advice;
   const outlook = outlookPoints(forecast);
@@ -38,7 +45,7 @@ export function TrendSection({ line, now }: { line: Line; now: number }): ReactE
       {!!forecast?.usual.length && (
         <Card testID="usual-waits" style={styles.usual}>
           <SectionHeading title="Usual waits" />
-          <UsualWaits week={forecast.usual} now={now} />
+          <UsualWaits week={forecast.usual} opensAt={usualAt} now={now} />
         </Card>
       )}
     </>

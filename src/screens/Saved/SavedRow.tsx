@@ -116,7 +116,8 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
     extra,
     spokenExtra: spokenFacts(item),
     distanceMeters: distanceTo(line),
-    onPress: () => navigation.navigate('LineDetail', { lineId: targetId }),
+    onPress: () =>
+      navigation.navigate('LineDetail', { lineId: targetId, usualAt: usual ?? undefined }),
   };
   if (usual !== undefined) return <UsualRow line={line} usual={usual} {...row} />;
   return <LineRow line={agePin(line, now)} now={now} hideCategory {...row} />;

@@ -1,12 +1,10 @@
 import { toIso } from '../../../core/time/durations';
 import { inNewYork } from '../../../core/time/newYork';
+import type { WeekHour } from '../../types/weekHour';
 import { formatHour, formatWeekday } from '../../utils/formatUsual';
 
-/** An hour of New York's week. Monday is 1. */
-export interface Plan {
-  weekday: number;
-  hour: number;
-}
+/** When the user means to go. */
+export type Plan = WeekHour;
 
 const MORNING_HOUR = 10;
 /** Only the weekday and hour of a time are read, and in this week the clocks skip none. */
