@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, toIso } from '../../core/time/durations';
 import { formatCounter } from './formatCounter';
 import { formatDistance } from './formatDistance';
+import { formatProse } from './formatProse';
 import { formatAge, formatClock, formatDuration, formatSince, formatSpokenAge } from './formatTime';
 import { formatRange } from './formatUsual';
 import { formatEvidence, formatSpokenLine } from './formatWait';
@@ -87,4 +88,8 @@ test.each([
   [120, 120, 'about 2 h'],
 ])('a usual wait of %d to %d minutes reads "%s"', (lowMin, highMin, words) => {
   expect(formatRange({ waitMin: lowMin, lowMin, highMin })).toBe(words);
+});
+
+test('a run of blank lines shows as one, and single breaks stay', () => {
+  expect(formatProse('Long\n\n \n\r\n\nbut good\nGo early')).toBe('Long\n\nbut good\nGo early');
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Review } from '../../../core/contract/reviews';
 import { formatFacts } from '../../utils/formatFacts';
+import { formatProse } from '../../utils/formatProse';
 import { formatReviewDate } from '../../utils/formatVerdict';
 import { makeStyles } from '../theme/makeStyles';
 import { space } from '../theme/tokens';
@@ -50,7 +51,7 @@ export function ReviewRow({ review, now, action, heading, maxLines, last }: Prop
       </View>
       {!!text && (
         <Text selectable numberOfLines={maxLines}>
-          {text}
+          {formatProse(text)}
         </Text>
       )}
       <Text variant="meta" color="muted">

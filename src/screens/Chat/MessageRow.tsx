@@ -7,6 +7,7 @@ import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
 import { Touchable } from '../../component/ui/Touchable';
 import { formatFacts } from '../../utils/formatFacts';
+import { formatProse } from '../../utils/formatProse';
 import { formatClock } from '../../utils/formatTime';
 import { type Entry, isSent } from './entries';
 import { UnsentStatus } from './UnsentStatus';
@@ -51,7 +52,7 @@ export const MessageRow = memo(function MessageRow({ entry, day, onOptions }: Pr
               </Text>
             </View>
           )}
-          <Text>{entry.text}</Text>
+          <Text>{formatProse(entry.text)}</Text>
           {!isSent(entry) && <UnsentStatus message={entry} />}
         </Touchable>
         <IconButton

@@ -11,6 +11,7 @@ import { useEvent } from '../../store/useEvent';
 import type { ScreenProps } from '../../types/navigation';
 import { eventStatusLabels } from '../../utils/formatEvent';
 import { formatFacts } from '../../utils/formatFacts';
+import { formatProse } from '../../utils/formatProse';
 import { Placeholder } from '../shared/Placeholder';
 import { PlaceRow } from '../shared/PlaceRow';
 import { RefreshNotice } from '../shared/RefreshNotice';
@@ -67,7 +68,7 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
         />
       </Card>
       <EventActions event={event} />
-      {!!event.description && <Text selectable>{event.description}</Text>}
+      {!!event.description && <Text selectable>{formatProse(event.description)}</Text>}
       {event.isOwner && <OwnerSection eventId={event.id} />}
     </Screen>
   );

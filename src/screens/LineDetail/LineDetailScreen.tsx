@@ -7,6 +7,7 @@ import { Text } from '../../component/ui/Text';
 import { showToast } from '../../store/toasts';
 import { useLine } from '../../store/useLine';
 import type { ScreenProps } from '../../types/navigation';
+import { formatProse } from '../../utils/formatProse';
 import { Placeholder } from '../shared/Placeholder';
 import { ActionRow } from './ActionRow';
 import { CorrectionNotice } from './CorrectionNotice';
@@ -58,7 +59,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
       {line ? (
         <>
           <CorrectionNotice line={line} now={now} />
-          {!!line.description && <Text selectable>{line.description}</Text>}
+          {!!line.description && <Text selectable>{formatProse(line.description)}</Text>}
           <TrendSection key={line.id} usualAt={usualAt} line={line} now={now} />
           <ReportsSection line={line} now={now} />
           {line.ratingCount > 0 && <ReviewsSection line={line} now={now} />}

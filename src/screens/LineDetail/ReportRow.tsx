@@ -6,6 +6,7 @@ import { ListRow } from '../../component/ui/ListRow';
 import { Text } from '../../component/ui/Text';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
+import { formatProse } from '../../utils/formatProse';
 import { formatAge } from '../../utils/formatTime';
 import { FlagButton } from '../shared/FlagButton';
 
@@ -37,7 +38,7 @@ export function ReportRow({ report, now, last }: Props): ReactElement {
       }
       last={last}
     >
-      {!!note && <Text selectable>{note}</Text>}
+      {!!note && <Text selectable>{formatProse(note)}</Text>}
       <Text variant="meta" color="muted">
         {formatFacts(report.mine ? 'You' : report.authorName, formatAge(report.createdAt, now))}
       </Text>
