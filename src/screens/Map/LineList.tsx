@@ -7,7 +7,7 @@ import { Segments } from '../../component/ui/Segments';
 import { compareByVerdict } from '../../utils/formatVerdict';
 import { compareByWait } from '../../utils/sortLines';
 import { LiveLineRow } from '../shared/LiveLineRow';
-import { useNearestFirst } from './nearestFirst';
+import { useNearestFirst } from '../shared/nearestFirst';
 
 const PAGE = 25;
 

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../core/contract/places';
-import { isNearEnoughToReport, MIDTOWN } from '../../../core/rules/geo';
+import { isNearEnoughToReport, MIDTOWN, type Point } from '../../../core/rules/geo';
 import { space } from '../../component/theme/tokens';
 import { Card } from '../../component/ui/Card';
 import { ListRow } from '../../component/ui/ListRow';
 import { usePosition } from '../../store/position';
+import { nearestFirst } from './nearestFirst';
 import type { PlaceChoice } from './placeChoice';
 import { PlaceRow } from './PlaceRow';
 import { SearchField } from './SearchField';
@@ -19,6 +20,14 @@ interface Props {
   error?: string;
 }
 
+/** Sorted here, because the server ranks from a rounded position. */
+function placesAtHand(places: Place[], position: Point | null): Place[] {
+  if (!position) return [];
+  return nearestFirst(places, position)
+    .filter((place) => place.kind !== 'neighborhood' && isNearEnoughToReport(position, place))
+    .slice(0, NEARBY_SHOWN);
+}
+
 /** Offers the places around the user until they type, and a dropped pin for anywhere else. */
 export function PlaceFinder({ onChoose, error }: Props): ReactElement {
   const [text, setText] = useState('');
@@ -29,11 +38,7 @@ export function PlaceFinder({ onChoose, error }: Props): ReactElement {
     nothingFound,
     problem,
   } = usePlaceSearch(text, { orNearby: true });
-  const isAtHand = (place: Place): boolean =>
-    place.kind !== 'neighborhood' && !!position && isNearEnoughToReport(position, place);
-  const places = isTyped
-    ? found.slice(0, MATCHES_SHOWN)
-    : found.filter(isAtHand).slice(0, NEARBY_SHOWN);
+  const places = isTyped ? found.slice(0, MATCHES_SHOWN) : placesAtHand(found, position);
   return (
     <View style={styles.finder}>
       <SearchField
