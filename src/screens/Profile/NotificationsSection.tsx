@@ -42,7 +42,10 @@ export function NotificationsSection({ user }: { user: User }): ReactElement {
             action={{ label: 'Choose', onPress: chooseHome }}
           />
         ) : (
-          <ListRow title="Home area" detail={home} onPress={chooseHome} />
+          <>
+            <View style={styles.rule} />
+            <ListRow title="Home area" detail={home} onPress={chooseHome} />
+          </>
         )}
         <TestAlertRow last />
       </Card>
