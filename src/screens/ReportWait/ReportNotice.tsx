@@ -5,7 +5,6 @@ import type { Report } from '../../../core/contract/reports';
 import { cooldownMessage } from '../../../core/rules/reporting';
 import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
-import { useOffline } from '../../store/connection';
 import { correctableReport } from '../shared/CorrectionSheet';
 
 interface Props {
@@ -24,7 +23,6 @@ export function isCoolingDown(
 
 /** Why the last try was refused, or else what is worth knowing before the first. */
 export function ReportNotice({ line, refusal, now, onCorrect }: Props): ReactElement | null {
-  const offline = useOffline();
   if (isCoolingDown(line, now)) {
     // The ticking clock can trail a fresh answer, which would add a minute.
     const message = cooldownMessage(
@@ -43,15 +41,8 @@ export function ReportNotice({ line, refusal, now, onCorrect }: Props): ReactEle
     );
   }
   if (refusal?.code === 'NO_CONNECTION') {
-    return offline ? (
-      <Banner
-        tone="danger"
-        message={refusal.message}
-        detail="Try again when you're online. Reports are not sent later."
-      />
-    ) : (
-      <Banner tone="info" icon="refresh" message="Back online. Send your report again" />
-    );
+    const detail = "Try again when you're online. Reports are not sent later.";
+    return <Banner tone="danger" message={refusal.message} detail={detail} />;
   }
   // A faulty field and a distant user are each explained in their own place.
   if (refusal && !refusal.fields && refusal.code !== 'TOO_FAR') {

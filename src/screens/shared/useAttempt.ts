@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type ApiRefusal, toRefusal } from '../../api/refusal';
+import { useAppSelector } from '../../store/hooks';
 
 interface Attempt {
   /** Ignored while another is under way. */
@@ -9,11 +10,16 @@ interface Attempt {
   clearRefusal: () => void;
 }
 
-/** Runs one request at a time and keeps the reason it was refused. */
+/** Runs one request at a time and keeps the reason it was refused, for as long as that holds. */
 export function useAttempt(): Attempt {
   const underWay = useRef(false);
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<ApiRefusal | null>(null);
+
+  const deviceOnline = useAppSelector(({ connection }) => connection.deviceOnline);
+  useEffect(() => {
+    if (deviceOnline) setRefusal((shown) => (shown?.code === 'NO_CONNECTION' ? null : shown));
+  }, [deviceOnline]);
 
   async function attempt(action: () => Promise<unknown>): Promise<void> {
     if (underWay.current) return;
