@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Line } from '../../../core/contract/lines';
 import { HOUR, MINUTE } from '../../../core/time/durations';
 import { north } from '../../../e2e/support/City';
@@ -61,6 +61,14 @@ test.each([
   expect(screen.getByText(NOT_NEAR)).toBeOnTheScreen();
   expect(device.haptics).toEqual(['notificationWarning']);
   expect((await city.line(line.id)).reports).toHaveLength(1);
+});
+
+test('a guest who is too far away is not asked to sign in', async () => {
+  await openSheet(await city.createLine(spot), { at: north(spot, 1000) });
+  await screen.findByText(NOT_NEAR);
+  await press('Report 30 min');
+  await waitFor(() => expect(device.haptics).toEqual(['notificationWarning']));
+  expect(screen.queryByLabelText('E-mail')).toBeNull();
 });
 
 test('says how long the cooldown has left', async () => {

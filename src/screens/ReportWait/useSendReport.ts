@@ -3,13 +3,13 @@ import { useReportWaitMutation } from '../../api/reports';
 import { useAppDispatch } from '../../store/hooks';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
-import { locateNear } from '../shared/locateNear';
-import { useWrite } from '../shared/useWrite';
+import { checkGuestIsNear, locateNear } from '../shared/locateNear';
+import { useWrite, type Write } from '../shared/useWrite';
 import { parseDraft, type ReportDraft } from './draft';
 
-type SendReport = ReturnType<typeof useWrite<[draft: ReportDraft, restart: boolean]>>;
+type SendReport = Write<[draft: ReportDraft, restart: boolean]>;
 
-/** Checks the draft before asking a guest to sign in, and the position after. */
+/** Checks the draft and the position before asking a guest to sign in, and the position again after. */
 export function useSendReport(pin: Pin, onSent: () => void): SendReport {
   const dispatch = useAppDispatch();
   const [reportWait] = useReportWaitMutation();
@@ -25,7 +25,10 @@ export function useSendReport(pin: Pin, onSent: () => void): SendReport {
 
   return useWrite(send, {
     reason: 'Sign in to report a wait',
-    check: (draft) => parseDraft(draft, pin),
+    check(draft) {
+      parseDraft(draft, pin);
+      return dispatch(checkGuestIsNear(pin));
+    },
     onRefused: () => haptics.warning(),
   });
 }

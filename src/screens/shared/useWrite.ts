@@ -7,7 +7,7 @@ import { useAttempt } from './useAttempt';
 interface Options<Args extends unknown[]> {
   /** Shown by Sign-in, such as "Sign in to report a wait". */
   reason?: string;
-  /** Throws to refuse a faulty draft before anyone is asked to sign in. */
+  /** Throws or rejects to refuse a faulty draft before anyone is asked to sign in. */
   check?: (...args: Args) => unknown;
   onRefused?: (refusal: ApiRefusal) => void;
 }
@@ -48,7 +48,7 @@ export function useWrite<Args extends unknown[]>(
   const run = useLatestCallback((...args: Args) =>
     attempt(async () => {
       try {
-        check?.(...args);
+        await check?.(...args);
         await runSignedIn(args);
       } catch (error) {
         onRefused?.(toRefusal(error));
