@@ -3,6 +3,7 @@ import type { ItineraryPage } from '../../../core/contract/itineraries';
 import type { LineDetail } from '../../../core/contract/lines';
 import { HOUR } from '../../../core/time/durations';
 import { Plans } from '../../../e2e/support/Plans';
+import { addDays, formatDay } from '../../utils/days';
 import { device } from '../../utils/testing/nativeModules/device';
 import { fill, press, restartApp, setUpApp } from '../testing/renderApp';
 
@@ -152,4 +153,12 @@ test('a check-in unlocks the review form that was left open for it', async () =>
   await screen.findByRole('button', { name: `Review ${A}` });
   await press('Back');
   expect(await screen.findByRole('button', { name: 'Post review' })).toBeOnTheScreen();
+});
+
+test("a stop planned for another day says that its wait is today's", async () => {
+  const { me, itinerary } = await openItinerary([A]);
+  expect(screen.queryByText(/^The wait now/)).toBeNull();
+  const date = addDays(itinerary.date, 3);
+  await city.call(`PUT /itineraries/${itinerary.id}`, me, { ...itinerary, date });
+  await expectStops([`${A}.*The wait now, not on ${formatDay(date, 'ddd, MMM D')}`]);
 });

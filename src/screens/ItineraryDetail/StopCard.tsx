@@ -38,7 +38,7 @@ export function StopCard({ stop, date, now, lifted, ...on }: Props): ReactElemen
   const time = plannedAt ? withZone(formatClock(plannedAt), plannedAt) : 'Set time';
   return (
     <Card rows testID="stop" style={[styles.card, lifted && styles.lifted]}>
-      <StopSummary stop={stop} now={now} trailing={<Grip onGrab={on.onGrab} />} />
+      <StopSummary stop={stop} date={date} now={now} trailing={<Grip onGrab={on.onGrab} />} />
       {!!warning && (
         <View style={styles.warning}>
           <Icon name="warning" size={16} color="danger" />
