@@ -18,3 +18,8 @@ test('a report from the line extends the trust, but not once the timer was forgo
   expect(measuredWait(confirmTimer(start(30), 30, 2 * HOUR), 4 * HOUR)).toBe(240);
   expect(measuredWait(confirmTimer(start(30), 30, 9 * HOUR), 9 * HOUR)).toBeUndefined();
 });
+
+test('a timer stopped within its first minute has measured nothing', () => {
+  expect(measuredWait(start(30), MINUTE - 1)).toBeUndefined();
+  expect(measuredWait(start(30), MINUTE)).toBe(1);
+});

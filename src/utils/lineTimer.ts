@@ -47,7 +47,8 @@ export function elapsedMs({ startedAt }: LineTimer, now: number): number {
   return Math.max(0, now - startedAt);
 }
 
-/** Whole minutes; undefined once the timer is no measure of the wait. */
+/** Whole minutes; undefined if the timer ran too briefly or too long to be a measure of the wait. */
 export function measuredWait(timer: LineTimer, now: number): number | undefined {
-  return isForgotten(timer, now) ? undefined : Math.round(elapsedMs(timer, now) / MINUTE);
+  const elapsed = elapsedMs(timer, now);
+  return elapsed < MINUTE || isForgotten(timer, now) ? undefined : Math.round(elapsed / MINUTE);
 }

@@ -181,3 +181,12 @@ test('a line with a history says when to come back', async () => {
   await press('Later');
   await expectContent('usual-reading', /Usually about 10 minSaturdays at 12 pm · 8 reports/);
 });
+
+test('a mistaken "I\'m through" can be undone', async () => {
+  await joinLine();
+  await press("I'm through");
+  await screen.findByTestId('review-form');
+  await press('Undo');
+  await screen.findByTestId('line-timer');
+  await waitForGone(() => screen.queryAllByTestId('review-form'));
+});

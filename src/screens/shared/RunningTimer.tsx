@@ -25,16 +25,22 @@ export function RunningTimer({ timer }: { timer: LineTimer }): ReactElement {
   if (declined && line && !mayReport) setDeclined(false);
   const offersReport = mayReport && !forgotten && !declined;
 
+  function stop(afterUndo?: () => unknown): void {
+    dispatch(timerStopped());
+    showToast('Timer stopped', {
+      label: 'Undo',
+      onPress() {
+        dispatch(timerStarted(timer));
+        afterUndo?.();
+      },
+    });
+  }
+
   function finish(): void {
     const waitedMin = measuredWait(timer, now);
     if (waitedMin !== undefined) dispatch(reviewDrafted({ lineId, wait: String(waitedMin) }));
-    dispatch(timerStopped());
+    stop(() => navigationRef.getCurrentRoute()?.name === 'Review' && navigationRef.goBack());
     navigationRef.navigate('Review', { lineId, waitedMin });
-  }
-
-  function leave(): void {
-    dispatch(timerStopped());
-    showToast('Timer stopped', { label: 'Undo', onPress: () => dispatch(timerStarted(timer)) });
   }
 
   const offer = {
@@ -48,7 +54,7 @@ export function RunningTimer({ timer }: { timer: LineTimer }): ReactElement {
       reportOffer={offersReport ? offer : undefined}
       onOpen={() => navigationRef.navigate('LineDetail', { lineId })}
       onThrough={finish}
-      onLeft={leave}
+      onLeft={() => stop()}
     />
   );
 }
