@@ -17,6 +17,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSavesById } from '../../store/saved';
 import { SaveButton } from '../shared/SaveButton';
 import { useDistanceTo } from '../shared/useDistanceTo';
+import { useReviewPrompt } from '../shared/useReviewPrompt';
 import { SaveFacts, spokenFacts } from './SaveFacts';
 
 interface Props {
@@ -37,6 +38,7 @@ export const SavedRow = memo(function SavedRow({
   const styles = useStyles();
   const navigation = useNavigation();
   const item = useAppSelector((state) => selectSavesById(state)[targetId]);
+  const reviewPrompt = useReviewPrompt(targetId);
   if (!item) return null;
   return (
     <View testID={`saved-${targetId}`} style={!last && styles.ruled}>
@@ -45,7 +47,7 @@ export const SavedRow = memo(function SavedRow({
         <Button
           variant="link"
           icon="star-outline"
-          label="Was it worth it?"
+          label={reviewPrompt}
           style={styles.question}
           onPress={() => navigation.navigate('Review', { lineId: targetId })}
         />

@@ -4,9 +4,9 @@ import type { WaitedLinePage } from '../../../core/contract/history';
 import { categories } from '../../component/line/categories';
 import { ListRow } from '../../component/ui/ListRow';
 import { Text } from '../../component/ui/Text';
-import { useReviewDraft } from '../../store/reviewDrafts';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatReviewDate } from '../../utils/formatVerdict';
+import { useReviewPrompt } from '../shared/useReviewPrompt';
 
 interface Props {
   visit: WaitedLinePage['items'][number];
@@ -18,7 +18,7 @@ interface Props {
 export function WaitedLineRow({ visit, now, last }: Props): ReactElement {
   const { line, waitedAt, reviewed } = visit;
   const navigation = useNavigation();
-  const hasDraft = useReviewDraft(line.id) !== undefined;
+  const prompt = useReviewPrompt(line.id);
   return (
     <ListRow
       testID="waited-line"
@@ -30,7 +30,7 @@ export function WaitedLineRow({ visit, now, last }: Props): ReactElement {
     >
       {!reviewed && (
         <Text variant="label" color="accent">
-          {hasDraft ? 'Finish your review' : 'Was it worth it?'}
+          {prompt}
         </Text>
       )}
     </ListRow>
