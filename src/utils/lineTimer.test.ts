@@ -5,7 +5,7 @@ const start = (waitMin: number) => startTimer({ id: 'a', title: 'Croissant drop'
 
 test.each([
   [30, 37.4, 37],
-  [30, -1, 0],
+  [30, -1, undefined],
   [30, 150, 150],
   [30, 151, undefined],
   [300, 600, 600],
