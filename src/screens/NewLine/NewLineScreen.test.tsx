@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Viewport } from '../../../core/contract/lines';
 import { CITY_BBOX } from '../../../core/rules/cityLimit';
 import { DAY } from '../../../core/time/durations';
 import { north } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
 import { choose, fill, press, setUpApp } from '../testing/renderApp';
+import { waitForGone } from '../testing/waitForGone';
 
 const { server, city, spot, openApp, signIn } = setUpApp();
 
@@ -124,4 +125,17 @@ test('leaving asks before typed text is lost', async () => {
   await press('Close');
   await press('Discard');
   expect(await screen.findByRole('button', { name: 'Search places' })).toBeOnTheScreen();
+});
+
+test('a guest too far from the place is told before Sign-in, until they come near', async () => {
+  const bakery = await city.place('Magnolia Bakery');
+  await openApp({ at: north(bakery, 1000) });
+  await fillForm(bakery.name);
+  await press('Create line');
+  await waitFor(() => expect(device.haptics).toContain('notificationWarning'));
+  expect(screen.getByText(/^You need to be near/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('E-mail')).toBeNull();
+
+  act(() => device.setPosition({ lat: bakery.lat, lon: bakery.lon }));
+  await waitForGone(() => screen.queryAllByText(/^You need to be near/));
 });

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Pin } from '../../../core/contract/lines';
 import { LineFields } from '../../component/line/LineFields';
 import { WaitPicker } from '../../component/line/WaitPicker';
 import { space } from '../../component/theme/tokens';
@@ -15,13 +16,14 @@ import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { draftErrors, hasTypedText, type LineDraft, startDraft } from './draft';
 import { DuplicateSheet } from './DuplicateSheet';
 import { SubmitNotice } from './SubmitNotice';
-import { useSubmitLine } from './useSubmitLine';
+import { type SameAs, useSubmitLine } from './useSubmitLine';
 
 export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): ReactElement {
   const focused = useIsFocused();
   useFollowPosition(focused);
   const [draft, setDraft] = useState(() => startDraft(route.params));
   const [tried, setTried] = useState(false);
+  const [existing, setExisting] = useState<Pin | null>(null);
   const { leaveDialog, allowLeaving } = useLeaveGuard(hasTypedText(draft), 'Discard this line?');
   const { run, busy, refusal, clearRefusal } = useSubmitLine(({ id }) => {
     allowLeaving();
@@ -32,9 +34,10 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
     setDraft((current) => ({ ...current, ...change }));
     clearRefusal();
   }
-  function submit(): void {
+  function submit(sameAs?: SameAs): void {
     setTried(true);
-    void run(draft);
+    setExisting(typeof sameAs === 'object' ? sameAs : null);
+    void run(draft, sameAs);
   }
 
   // After the first try, each error stays until its own field is mended.
@@ -44,8 +47,8 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
       header={<SignBand title="New line" onClose={navigation.goBack} />}
       footer={
         <>
-          <SubmitNotice where={draft.where} refusal={refusal} />
-          <Button label="Create line" busy={busy} onPress={submit} />
+          <SubmitNotice where={draft.where} existing={existing} refusal={refusal} />
+          <Button label="Create line" busy={busy} onPress={() => submit()} />
         </>
       }
     >
@@ -63,7 +66,7 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
       {refusal?.candidates && focused && (
         <DuplicateSheet
           candidates={refusal.candidates}
-          onAnswer={(sameAs) => run(draft, sameAs)}
+          onAnswer={submit}
           onInspect={({ id }) => navigation.navigate('LineDetail', { lineId: id })}
           onClose={clearRefusal}
         />

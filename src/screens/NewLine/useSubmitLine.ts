@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { showToast } from '../../store/toasts';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
-import { locateNear } from '../shared/locateNear';
+import { checkGuestIsNear, locateNear } from '../shared/locateNear';
 import { useWrite, type Write } from '../shared/useWrite';
 import { type LineDraft, parseDraft } from './draft';
 
@@ -47,6 +47,10 @@ export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, S
       haptics.success();
       onDone(line);
     },
-    { reason: 'Sign in to add your line', check: parseDraft, onRefused: () => haptics.warning() },
+    {
+      reason: 'Sign in to add your line',
+      check: (draft: LineDraft) => dispatch(checkGuestIsNear(parseDraft(draft).at)),
+      onRefused: () => haptics.warning(),
+    },
   );
 }
