@@ -13,7 +13,7 @@ import { useFollowPosition } from '../../store/position';
 import type { ScreenProps } from '../../types/navigation';
 import { PlacePicker } from '../shared/PlacePicker';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { draftErrors, hasTypedText, type LineDraft, startDraft } from './draft';
+import { draftErrors, hasTypedText, type LineDraft, startDraft, withPlace } from './draft';
 import { DuplicateSheet } from './DuplicateSheet';
 import { SubmitNotice } from './SubmitNotice';
 import { type SameAs, useSubmitLine } from './useSubmitLine';
@@ -52,7 +52,11 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
         </>
       }
     >
-      <PlacePicker value={draft.where} errors={errors} onChange={(where) => edit({ where })} />
+      <PlacePicker
+        value={draft.where}
+        errors={errors}
+        onChange={(where) => edit(withPlace(draft, where))}
+      />
       <LineFields value={draft} errors={errors} onChange={edit}>
         <View style={styles.wait}>
           <Text variant="label">How long if you join now?</Text>

@@ -1,5 +1,5 @@
 import { fieldErrors, invalidFields, Refusal } from '../../../core/contract/errors';
-import { type NewLine, newLineSchema } from '../../../core/contract/lines';
+import { type Category, type NewLine, newLineSchema } from '../../../core/contract/lines';
 import { isInsideCity } from '../../../core/rules/cityLimit';
 import type { Point } from '../../../core/rules/geo';
 import type { LineWords } from '../../component/line/LineFields';
@@ -13,9 +13,26 @@ export interface LineDraft extends LineWords {
 
 const contentSchema = newLineSchema.omit({ lat: true, lon: true });
 
+/** The kinds of place that say what a line there is for. */
+const CATEGORY_BY_KIND = new Map<string, Category>([
+  ['food', 'food'],
+  ['bakery', 'food'],
+  ['bagels', 'food'],
+  ['pizza', 'food'],
+  ['restroom', 'restroom'],
+  ['attraction', 'attraction'],
+  ['museum', 'attraction'],
+]);
+
+/** Choosing a place also answers the category, if the place tells it and the user has not. */
+export function withPlace(draft: LineDraft, where: PlaceChoice | null): LineDraft {
+  const suggested = where && 'place' in where ? CATEGORY_BY_KIND.get(where.place.kind) : undefined;
+  return { ...draft, where, category: draft.category ?? suggested };
+}
+
 export function startDraft({ place, point, category }: RootStackParams['NewLine'] = {}): LineDraft {
   const where = (place && { place }) ?? (point && { point, name: '' }) ?? null;
-  return { where, title: '', category, description: '', waitMin: null };
+  return withPlace({ where: null, title: '', category, description: '', waitMin: null }, where);
 }
 
 export function hasTypedText({ title, description, where }: LineDraft): boolean {
