@@ -35,3 +35,12 @@ test('a locked keychain means a guest, until it opens', async () => {
   device.keychainLocked = false;
   expect(await token.get()).toBe('secret');
 });
+
+test('a locked keychain does not stop a sign-out', async () => {
+  const token = startApp();
+  await token.set('secret');
+  device.keychainLocked = true;
+  await token.clear();
+  device.keychainLocked = false;
+  expect(await startApp().get()).toBeNull();
+});

@@ -31,6 +31,7 @@ export const secureToken: SecureToken = {
   async clear() {
     token = Promise.resolve(null);
     await storage.removeItem(SIGNED_IN_MARK);
-    await deleteItem(KEY, OPTIONS);
+    // Without the mark the token is never read, so a locked keystore must not stop a sign-out.
+    await deleteItem(KEY, OPTIONS).catch(() => undefined);
   },
 };

@@ -19,5 +19,8 @@ export const sensitiveInfo = {
     if (options?.accessControl !== 'none') throw new Error('This would ask for a fingerprint');
     device.keychain.set(key, value);
   },
-  deleteItem: async (key: string) => device.keychain.delete(key),
+  async deleteItem(key: string) {
+    if (device.keychainLocked) throw new Error('User interaction is not allowed');
+    return device.keychain.delete(key);
+  },
 };
