@@ -23,7 +23,7 @@ test.each([false, true])('Back closes a sheet (as a route: %s)', async (asScreen
   );
   render(sheet(true));
   goBack();
-  await screen.findByText('Discard what you typed?');
+  await screen.findByText('Discard your changes?');
   expect(onClose).not.toHaveBeenCalled();
 
   screen.rerender(sheet(false));

@@ -18,7 +18,7 @@ interface Props {
   onClose: () => void;
   /** True when the sheet is itself a route; pass the route's focus as `visible`. */
   asScreen?: boolean;
-  /** Something has been typed, so closing asks first. */
+  /** Something has been changed, so closing asks first. */
   dirty?: boolean;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
@@ -65,7 +65,7 @@ export function Sheet({
           </FormScroll>
           {asking && dirty ? (
             <View style={styles.footer}>
-              <Banner tone="danger" message="Discard what you typed?" />
+              <Banner tone="danger" message="Discard your changes?" />
               <ButtonPair
                 secondary={{ label: 'Keep editing', onPress: () => setAsking(false) }}
                 main={{ label: 'Discard', variant: 'danger', onPress: discard }}

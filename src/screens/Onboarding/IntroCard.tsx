@@ -14,7 +14,7 @@ export const intro = [
   {
     Picture: LegendPicture,
     title: 'Know before you go',
-    text: 'Each pin is the wait in minutes, from people who are there. Old reports turn grey.',
+    text: 'Each pin is the wait in minutes, from people who are there. Old reports turn gray.',
   },
   {
     Picture: QueuePicture,
