@@ -32,8 +32,10 @@ export const size = {
   wideScreen: 900,
 } as const;
 
-/** Only what floats over the map casts a shadow. */
-export const floating: ViewStyle = { boxShadow: '0 2px 10px rgba(15, 17, 20, 0.22)' };
+/** Only what floats over the map casts a shadow. On a dark map, its pale rim does that work. */
+export const floating: ViewStyle = {
+  boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.24), 0 2px 10px rgba(15, 17, 20, 0.22)',
+};
 
 /** Centres content and keeps it readable on a wide screen. */
 export const column: ViewStyle = { width: '100%', maxWidth: size.content, alignSelf: 'center' };
