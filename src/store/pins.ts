@@ -9,6 +9,7 @@ import { configApi } from '../api/config';
 import { lineChanged, lineGone } from '../api/lines';
 import { lineRemoved, pinReceived, viewportLoaded } from '../api/signals';
 import { onServerEvent } from '../api/socket';
+import { stopAll } from '../utils/stopAll';
 import { persisted } from './persisted';
 import type { RootState, Service } from './store';
 
@@ -117,11 +118,10 @@ export const selectPinsById = (state: RootState): Record<string, Pin> => state.p
 export const selectPinsLoadedAt = (state: RootState): string | null => state.pins.cache.loadedAt;
 
 export const followPins: Service = ({ dispatch }) => {
-  const stops = [
+  return stopAll([
     onServerEvent('line', (pin) => dispatch(lineChanged(pin))),
     onServerEvent('removed', ({ targetType, targetId }) => {
       if (targetType === 'line') dispatch(lineGone(targetId));
     }),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 };

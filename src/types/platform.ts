@@ -30,7 +30,7 @@ export interface Network {
 /** The server's origin, with no trailing slash. */
 export type ServerUrl = () => string;
 
-export type ShareOutcome = 'shared' | 'copied' | 'dismissed' | 'failed';
+type ShareOutcome = 'shared' | 'copied' | 'dismissed' | 'failed';
 export type ShareLink = (link: { title: string; url: string }) => Promise<ShareOutcome>;
 
 /** `denied` may be asked again; `blocked` can only be changed in the system's settings. */
