@@ -3,7 +3,7 @@ import { startDraft } from './draft';
 const placeOf = (kind: string) => ({ id: '1', name: 'Corner', address: '', lat: 0, lon: 0, kind });
 
 test('a place suggests its category, unless one is chosen or its kind tells none', () => {
-  expect(startDraft({ place: placeOf('bakery') }).category).toBe('food');
-  expect(startDraft({ place: placeOf('bakery'), category: 'popup' }).category).toBe('popup');
+  expect(startDraft({ place: placeOf('food') }).category).toBe('food');
+  expect(startDraft({ place: placeOf('food'), category: 'popup' }).category).toBe('popup');
   expect(startDraft({ place: placeOf('station') }).category).toBeUndefined();
 });

@@ -1,5 +1,11 @@
 import { fieldErrors, invalidFields, Refusal } from '../../../core/contract/errors';
-import { type Category, type NewLine, newLineSchema } from '../../../core/contract/lines';
+import {
+  CATEGORIES,
+  type Category,
+  type NewLine,
+  newLineSchema,
+} from '../../../core/contract/lines';
+import type { Place } from '../../../core/contract/places';
 import { isInsideCity } from '../../../core/rules/cityLimit';
 import type { Point } from '../../../core/rules/geo';
 import type { LineWords } from '../../component/line/LineFields';
@@ -13,20 +19,14 @@ export interface LineDraft extends LineWords {
 
 const contentSchema = newLineSchema.omit({ lat: true, lon: true });
 
-/** The kinds of place that say what a line there is for. */
-const CATEGORY_BY_KIND = new Map<string, Category>([
-  ['food', 'food'],
-  ['bakery', 'food'],
-  ['bagels', 'food'],
-  ['pizza', 'food'],
-  ['restroom', 'restroom'],
-  ['attraction', 'attraction'],
-  ['museum', 'attraction'],
-]);
+/** A kind of place that is also the name of a category, such as "food" or "sample sale". */
+function categoryOf({ kind }: Place): Category | undefined {
+  return CATEGORIES.find((category) => category !== 'other' && category === kind.replace(' ', '_'));
+}
 
 /** Choosing a place also answers the category, if the place tells it and the user has not. */
 export function withPlace(draft: LineDraft, where: PlaceChoice | null): LineDraft {
-  const suggested = where && 'place' in where ? CATEGORY_BY_KIND.get(where.place.kind) : undefined;
+  const suggested = where && 'place' in where ? categoryOf(where.place) : undefined;
   return { ...draft, where, category: draft.category ?? suggested };
 }
 
