@@ -1,4 +1,4 @@
-import type { Category } from '../../../core/contract/lines';
+import { CATEGORIES, type Category } from '../../../core/contract/lines';
 import type { ChipOption } from '../ui/ChipRow';
 import type { IconName } from '../ui/Icon';
 
@@ -14,3 +14,15 @@ export const categories: Record<Category, { label: string; icon: IconName }> = {
 export const categoryOptions: ChipOption<Category>[] = Object.entries(categories).map(
   ([value, look]) => ({ value: value as Category, ...look }),
 );
+
+/** The bundled places have a category as their kind. "Other" tells nothing, so it is none. */
+export function categoryOfKind(kind: string): Category | undefined {
+  return CATEGORIES.find((category) => category === kind && category !== 'other');
+}
+
+/** "sample_sale" as "Sample sale", and "bagels, pretzels" as "Bagels, pretzels". */
+export function formatKind(kind: string): string {
+  const category = categoryOfKind(kind);
+  if (category) return categories[category].label;
+  return kind === 'other' ? '' : kind.charAt(0).toUpperCase() + kind.slice(1);
+}

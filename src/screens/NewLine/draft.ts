@@ -1,13 +1,8 @@
 import { fieldErrors, invalidFields, Refusal } from '../../../core/contract/errors';
-import {
-  CATEGORIES,
-  type Category,
-  type NewLine,
-  newLineSchema,
-} from '../../../core/contract/lines';
-import type { Place } from '../../../core/contract/places';
+import { type NewLine, newLineSchema } from '../../../core/contract/lines';
 import { isInsideCity } from '../../../core/rules/cityLimit';
 import type { Point } from '../../../core/rules/geo';
+import { categoryOfKind } from '../../component/line/categories';
 import type { LineWords } from '../../component/line/LineFields';
 import type { RootStackParams } from '../../types/navigation';
 import { type PlaceChoice, pointOf, toWhere } from '../shared/placeChoice';
@@ -19,14 +14,9 @@ export interface LineDraft extends LineWords {
 
 const contentSchema = newLineSchema.omit({ lat: true, lon: true });
 
-/** A kind of place that is also the name of a category, such as "food" or "sample sale". */
-function categoryOf({ kind }: Place): Category | undefined {
-  return CATEGORIES.find((category) => category !== 'other' && category === kind.replace(' ', '_'));
-}
-
 /** Choosing a place also answers the category, if the place tells it and the user has not. */
 export function withPlace(draft: LineDraft, where: PlaceChoice | null): LineDraft {
-  const suggested = where && 'place' in where ? categoryOf(where.place) : undefined;
+  const suggested = where && 'place' in where ? categoryOfKind(where.place.kind) : undefined;
   return { ...draft, where, category: draft.category ?? suggested };
 }
 

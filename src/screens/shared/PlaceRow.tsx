@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Place } from '../../../core/contract/places';
+import { formatKind } from '../../component/line/categories';
 import { ListRow } from '../../component/ui/ListRow';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatFacts } from '../../utils/formatFacts';
@@ -14,8 +15,8 @@ interface Props {
 
 export function PlaceRow({ place, onPress, ...row }: Props): ReactElement {
   const meters = useDistanceTo()(place);
-  const kind = place.kind.charAt(0).toUpperCase() + place.kind.slice(1);
-  const isKindNamed = place.name.toLowerCase().includes(place.kind);
+  const kind = formatKind(place.kind);
+  const isKindNamed = place.name.toLowerCase().includes(kind.toLowerCase());
   const distance = meters !== null && formatDistance(meters);
   const detail = formatFacts(!isKindNamed && kind, distance, place.address);
   return (
