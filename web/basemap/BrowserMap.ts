@@ -1,10 +1,4 @@
-import {
-  AttributionControl,
-  type LngLat,
-  Map as MapLibre,
-  Marker,
-  setWorkerUrl,
-} from 'maplibre-gl';
+import { AttributionControl, type LngLat, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import type { Point } from '../../core/rules/geo';
 import { MOVE_MS, NO_INSETS } from '../../src/component/map/camera';
@@ -12,6 +6,7 @@ import type { Theme } from '../../src/component/theme/theme';
 import type { MapHandle, MapInsets, MapViewport } from '../../src/types/map';
 import { MAX_ZOOM, MIN_ZOOM } from '../../src/utils/clusterPins';
 import { BASE_MAP_BBOX } from './extent';
+import type { MarkerSheet, View } from './MarkerSheet';
 import { baseMapStyle } from './style';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './map.css';
@@ -44,6 +39,15 @@ function reportPresses(map: MapLibre, events: BrowserMapEvents): void {
   });
 }
 
+function carry(map: MapLibre, sheet: MarkerSheet): void {
+  // Beside the canvas, a drag that starts on a marker moves the map. It must not select text too.
+  map.getCanvasContainer().append(sheet.element);
+  sheet.element.addEventListener('mousedown', (event) => event.preventDefault());
+  const follow = (): void => sheet.show({ center: pointOf(map.getCenter()), zoom: map.getZoom() });
+  map.on('move', follow);
+  follow();
+}
+
 /** Everything that needs MapLibre, so that it loads as a chunk of its own. Throws without WebGL2. */
 export class BrowserMap implements MapHandle {
   private readonly map: MapLibre;
@@ -51,7 +55,8 @@ export class BrowserMap implements MapHandle {
 
   constructor(
     private readonly container: HTMLElement,
-    opening: { center: Point; zoom: number },
+    sheet: MarkerSheet,
+    opening: View,
     events: BrowserMapEvents,
   ) {
     const map = new MapLibre({
@@ -69,6 +74,8 @@ export class BrowserMap implements MapHandle {
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
+
+    carry(map, sheet);
 
     // A screen under another one has no size, and what it would show then means nothing.
     const rest = (): void => void (container.clientWidth > 0 && events.onRest(this.viewport()));
@@ -114,12 +121,6 @@ export class BrowserMap implements MapHandle {
     const across = beyond(x, 0, width);
     const down = beyond(y, this.insets.top, height - this.insets.bottom);
     if (width > 0 && (across || down)) this.map.panBy([across, down], { duration: MOVE_MS });
-  }
-
-  /** Keeps an element centred on a point until the returned function is called. */
-  place(element: HTMLElement, point: Point): () => void {
-    const marker = new Marker({ element }).setLngLat(point).addTo(this.map);
-    return () => void marker.remove();
   }
 
   remove(): void {

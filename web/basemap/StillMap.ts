@@ -2,26 +2,23 @@ import type { Point } from '../../core/rules/geo';
 import { NO_INSETS } from '../../src/component/map/camera';
 import { regionAround, viewportOf } from '../../src/component/map/region';
 import type { MapHandle, MapInsets, MapViewport } from '../../src/types/map';
-
-export interface View {
-  center: Point;
-  zoom: number;
-}
+import type { MarkerSheet, View } from './MarkerSheet';
 
 /** Holds the pins in their places while MapLibre loads, which takes longer than all the rest. */
 export class StillMap implements MapHandle {
   private insets = NO_INSETS;
-  private readonly placed = new Map<HTMLElement, Point>();
   private readonly frame;
 
   constructor(
     private readonly container: HTMLElement,
+    private readonly sheet: MarkerSheet,
     /** Where MapLibre is to open. */
     public view: View,
     private readonly onRest: (viewport: MapViewport) => void,
   ) {
     const { clientWidth: width, clientHeight: height } = container;
     this.frame = { width, height, insets: NO_INSETS };
+    container.append(sheet.element);
     this.show(view);
   }
 
@@ -40,16 +37,6 @@ export class StillMap implements MapHandle {
     this.show({ ...this.view, zoom: this.view.zoom + levels });
   }
 
-  place(element: HTMLElement, point: Point): () => void {
-    this.placed.set(element, point);
-    this.position(element, point);
-    this.container.append(element);
-    return () => {
-      this.placed.delete(element);
-      element.remove();
-    };
-  }
-
   /** Runs what moves the pins to the real map. Moving an element drops its focus and any press on it. */
   async handOver(move: () => void): Promise<void> {
     while (this.container.matches(':active')) await new Promise(requestAnimationFrame);
@@ -60,17 +47,9 @@ export class StillMap implements MapHandle {
 
   private show(view: View): void {
     this.view = view;
-    this.placed.forEach((point, element) => this.position(element, point));
+    this.sheet.show(view);
     // A screen under another one has no size.
     if (this.frame.width === 0) return;
     this.onRest(viewportOf(regionAround(view.center, view.zoom, this.frame), this.frame));
-  }
-
-  private position({ style }: HTMLElement, { lat, lon }: Point): void {
-    const region = regionAround(this.view.center, this.view.zoom, this.frame);
-    const x = this.frame.width * (0.5 + (lon - region.longitude) / region.longitudeDelta);
-    const y = this.frame.height * (0.5 - (lat - region.latitude) / region.latitudeDelta);
-    style.position = 'absolute';
-    style.transform = `translate(-50%, -50%) translate(${Math.round(x)}px, ${Math.round(y)}px)`;
   }
 }

@@ -8,14 +8,15 @@ import {
   useRef,
   useState,
 } from 'react';
-import { flushSync } from 'react-dom';
+import { createPortal } from 'react-dom';
 import type { BrowserMap, BrowserMapEvents } from '../../../web/basemap/BrowserMap';
+import { MarkerSheet } from '../../../web/basemap/MarkerSheet';
 import { StillMap } from '../../../web/basemap/StillMap';
 import type { MapCanvasProps, MapHandle, MapUnavailableReason, MapViewport } from '../../types/map';
 import { useTheme } from '../theme/ThemeProvider';
 import { NEIGHBORHOOD_ZOOM, NO_INSETS } from './camera';
 import { PlacedMarker } from './PlacedMarker.web';
-import { useMarkers } from './useMarkers';
+import { OVERSCAN, useMarkers } from './useMarkers';
 
 /** Only for the first render, before there is an element to measure. */
 const NO_CAMERA: MapHandle = { moveTo() {}, zoomBy() {} };
@@ -24,6 +25,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { initialCenter, initialZoom = NEIGHBORHOOD_ZOOM, insets = NO_INSETS, styleUrl } = props;
   const { scheme, colors } = useTheme();
   const container = useRef<HTMLDivElement>(null);
+  const [sheet] = useState(() => new MarkerSheet());
   const [still, setStill] = useState<StillMap | null>(null);
   const [map, setMap] = useState<BrowserMap>();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -31,11 +33,14 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const surface = map ?? still;
   const camera = surface ?? NO_CAMERA;
   useImperativeHandle(props.ref, () => camera);
-  // Deferred, so that React draws a screenful of new pins in slices, between the frames of a drag.
+  // Set once the first pins are drawn. MapLibre and the pins out of sight wait for that.
+  const drawn = useDeferredValue(still);
+  // Later pins are deferred, so that React draws them in slices, between the frames of a drag.
   const { markers, selected, pressMarker } = useMarkers(
     { ...props, lines: useDeferredValue(props.lines) },
-    useDeferredValue(viewport),
+    useDeferredValue(viewport) ?? viewport,
     camera,
+    drawn ? OVERSCAN.forPanning : OVERSCAN.inSight,
   );
 
   const onRest = useEffectEvent<BrowserMapEvents['onRest']>((settled) => {
@@ -50,11 +55,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 
   const [opening] = useState({ center: initialCenter, zoom: initialZoom });
   useLayoutEffect(() => {
-    if (container.current) setStill(new StillMap(container.current, opening, onRest));
-  }, [opening]);
+    if (container.current) setStill(new StillMap(container.current, sheet, opening, onRest));
+  }, [sheet, opening]);
 
-  // Set once the first pins are drawn, so that MapLibre does not hold them up.
-  const drawn = useDeferredValue(still);
   useEffect(() => {
     if (!drawn) return undefined;
     let created: BrowserMap | undefined;
@@ -64,12 +67,12 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         drawn.handOver(() => {
           if (!isMounted || !container.current) return;
           try {
-            created = new BrowserMap(container.current, drawn.view, {
+            created = new BrowserMap(container.current, sheet, drawn.view, {
               onRest,
               onPress,
               onLongPress,
             });
-            flushSync(() => setMap(created));
+            setMap(created);
           } catch {
             onUnavailable('no-webgl');
           }
@@ -80,7 +83,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       isMounted = false;
       created?.remove();
     };
-  }, [drawn]);
+  }, [sheet, drawn]);
 
   useEffect(() => map?.setLook(scheme, styleUrl), [map, scheme, styleUrl]);
   useEffect(
@@ -102,10 +105,10 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         background: colors.sunken,
       }}
     >
-      {surface &&
-        markers.map((marker) => (
-          <PlacedMarker key={marker.id} {...marker} map={surface} onPress={pressMarker} />
-        ))}
+      {createPortal(
+        markers.map((marker) => <PlacedMarker key={marker.id} {...marker} onPress={pressMarker} />),
+        sheet.element,
+      )}
     </div>
   );
 }

@@ -3,7 +3,7 @@ import type { Point } from '../../../core/rules/geo';
 import type { MapInsets, MapViewport } from '../../types/map';
 
 /** Zoom levels are MapLibre's: at 0 the world is this many points wide. */
-const WORLD_WIDTH = 512;
+export const WORLD_WIDTH = 512;
 
 export interface Frame {
   width: number;

@@ -16,8 +16,13 @@ import type { Marker } from './marker';
 
 type Item = (MapLine & { kind: 'line' }) | (MapForecast & { kind: 'forecast' });
 
-/** Markers are drawn this share of a screen beyond each edge, so a pan finds them in place. */
-const OVERSCAN = 0.3;
+/** How far beyond each edge markers are drawn, as a share of the screen. */
+export const OVERSCAN = {
+  /** Takes in those that straddle an edge. */
+  inSight: 0.1,
+  /** So that a pan finds them in place. */
+  forPanning: 0.3,
+};
 
 interface Markers {
   markers: Marker[];
@@ -31,6 +36,7 @@ export function useMarkers(
   props: MapCanvasProps,
   viewport: MapViewport | null,
   camera: MapHandle,
+  overscan = OVERSCAN.forPanning,
 ): Markers {
   const { lines, forecasts, selectedId, userPosition, droppedPin, now = Date.now() } = props;
 
@@ -47,8 +53,10 @@ export function useMarkers(
 
   const { singles, clusters } = useMemo(
     () =>
-      viewport ? inView(overscanned(viewport.bbox), viewport.zoom) : { singles: [], clusters: [] },
-    [inView, viewport],
+      viewport
+        ? inView(widened(viewport.bbox, overscan), viewport.zoom)
+        : { singles: [], clusters: [] },
+    [inView, viewport, overscan],
   );
   // A fixed order keeps a pin's focus, and its native view, when it is selected.
   const pins = [...singles, ...(selected ? [selected] : [])].sort((a, b) => (a.id < b.id ? -1 : 1));
@@ -73,8 +81,8 @@ export function useMarkers(
 
 const targetOf = ({ kind, id }: Item): MapTarget => ({ kind, id });
 
-function overscanned([west, south, east, north]: Bbox): Bbox {
-  const [lonMargin, latMargin] = [(east - west) * OVERSCAN, (north - south) * OVERSCAN];
+function widened([west, south, east, north]: Bbox, share: number): Bbox {
+  const [lonMargin, latMargin] = [(east - west) * share, (north - south) * share];
   return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
 }
 
