@@ -65,7 +65,8 @@ async function signIn(url: string, server: CliProcess): Promise<string> {
 
 try {
   mkdirSync(home);
-  npm('.', 'pack', '--pack-destination', scratch);
+  // dist/ is already built, and other checks may be using it. The git install below does build.
+  npm('.', 'pack', '--ignore-scripts', '--pack-destination', scratch);
   const packed = install(`file:${join(scratch, `${name}-${version}.tgz`)}`);
   const token = await serving(packed, signIn);
   assert(existsSync(join(home, `.${name}`)), 'The default data folder is not in the home folder');
