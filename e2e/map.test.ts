@@ -59,6 +59,21 @@ test("the browser's Back and reload keep to real addresses", async ({
   );
 });
 
+test("the browser's Back closes a sheet, and only the sheet", async ({ city, spot, openApp }) => {
+  const line = await city.createLine(spot);
+  const app = await openApp();
+  await app.openDetails(line);
+  await app.press('Flag');
+  await expect(app.page.getByRole('dialog')).toBeVisible();
+
+  // Playwright's own goBack would wait for a navigation that never happens.
+  const browser = await app.page.context().newCDPSession(app.page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+  await expect(app.byId('line-detail')).toBeVisible();
+});
+
 test('with location denied the map shows Midtown and says so', async ({ city, openApp }) => {
   const line = await city.createLine(MIDTOWN, { notDuplicate: true });
   const app = await openApp({ at: null });

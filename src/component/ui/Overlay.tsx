@@ -25,10 +25,9 @@ export function Overlay({
   const styles = useStyles();
   // The native stack has made a route modal already.
   const isPresented = asScreen && Platform.OS !== 'web';
-  useEffect(
-    () => (isPresented && visible ? takeBackButton(onClose) : undefined),
-    [isPresented, visible, onClose],
-  );
+  // Android's Modal hears Back by itself, and in a browser a route has its own history entry.
+  const takesBack = visible && (Platform.OS === 'web' ? !asScreen : asScreen);
+  useEffect(() => (takesBack ? takeBackButton(onClose) : undefined), [takesBack, onClose]);
   useLayoutEffect(() => {
     // Otherwise the keyboard of a field underneath would stay up.
     if (visible && Platform.OS === 'ios') Keyboard.dismiss();

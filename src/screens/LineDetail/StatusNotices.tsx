@@ -31,6 +31,7 @@ export function StatusNotices({ line, now, refusal, onRetry }: Props): ReactElem
           tone="info"
           icon="flag-outline"
           message={`${formatCount(line.endedVotes, 'person says', 'people say')} this has ended`}
+          detail="It ends when a second person says so."
         />
       )}
     </>
