@@ -87,6 +87,9 @@ export class PlaceDirectory {
 }
 
 function jsonOf(listing: Listing): string {
-  const { id, name, address, lat, lon, kind } = listing.place;
-  return (listing.json ??= JSON.stringify({ id, name, address, lat, lon, kind }));
+  return (listing.json ??= serialise(listing.place));
+}
+
+function serialise({ id, name, address, lat, lon, kind }: Place): string {
+  return JSON.stringify({ id, name, address, lat, lon, kind });
 }

@@ -1,5 +1,5 @@
 import { Field } from './entryTable';
-import { BEGUN, FILLER_BIT, SLIPPED } from './vocabulary';
+import { BEGUN, FILLER_BIT, SLIPPED } from './marks';
 
 /** How well a query fits an entry. Lower is better. */
 export const Fit = {
@@ -88,6 +88,22 @@ export function fitOf(entry: number, query: MarkedQuery): number {
   if (open) return Fit.none;
   if (!touchesName) return Fit.details + slips * query.slipCost;
   return (isCovered ? Fit.nameAndDetail : Fit.partOfNameAndDetail) + slips * query.slipCost;
+}
+
+/** The best that `fitOf` gives when a term goes to a word of the name, marked in this set. */
+export function bestNameFit(query: MarkedQuery, set: number, mayCoverName: boolean): number {
+  let fit: number = Fit.startOfName;
+  if (mayCoverName && set !== BEGUN) fit = Fit.exactName;
+  else if (query.namesKind) fit = Fit.kind;
+  else if (mayCoverName && query.termCount > 1) fit = Fit.allOfName;
+  return set === SLIPPED ? fit + query.slipCost : fit;
+}
+
+/** The same for a word of the kind or the address. */
+export function bestDetailFit(query: MarkedQuery, set: number): number {
+  if (set === SLIPPED) return Fit.nameAndDetail + query.slipCost;
+  if (query.namesKind) return Fit.kind;
+  return query.mayBeAddress ? Fit.houseAndStreet : Fit.startOfAddress;
 }
 
 /**

@@ -1,9 +1,10 @@
 import { IntList } from './intList';
 
-/** A node is three integers, and is known by where they start. */
+/** A node is three integers, and is known by where they start. Its children lie side by side. */
 const LETTER = 0;
-const FIRST_CHILD = 1;
-const NEXT_SIBLING = 2;
+const CHILDREN_AT = 1;
+const CHILD_COUNT = 2;
+const NODE_SIZE = 3;
 const ROOT = 0;
 const NONE = -1;
 
@@ -12,7 +13,7 @@ export class LetterTree {
   private readonly nodes = new IntList();
 
   constructor(words: Iterable<string>) {
-    this.append(0, NONE);
+    this.reserve(1);
     for (const word of words) this.add(word);
   }
 
@@ -20,12 +21,8 @@ export class LetterTree {
     let node = ROOT;
     for (let at = 0; at < word.length; at++) {
       const letter = word.charCodeAt(at);
-      let child = this.childOf(node, letter);
-      if (child === NONE) {
-        child = this.append(letter, this.read(node, FIRST_CHILD));
-        this.nodes.values[node + FIRST_CHILD] = child;
-      }
-      node = child;
+      const child = this.childOf(node, letter);
+      node = child === NONE ? this.addChild(node, letter) : child;
     }
   }
 
@@ -40,8 +37,8 @@ export class LetterTree {
       if (!isAtEnd && this.continues(node, word, at + 1))
         spellings.push(word.slice(0, at) + word.slice(at + 1));
 
-      let child = this.read(node, FIRST_CHILD);
-      for (; child !== NONE; child = this.read(child, NEXT_SIBLING)) {
+      const end = this.endOfChildren(node);
+      for (let child = this.read(node, CHILDREN_AT); child < end; child += NODE_SIZE) {
         const letter = String.fromCharCode(this.read(child, LETTER));
         if (letter === word[at + 1]) {
           const swapped = word[at] + word.slice(at + 2);
@@ -68,9 +65,27 @@ export class LetterTree {
   }
 
   private childOf(node: number, letter: number): number {
-    let child = this.read(node, FIRST_CHILD);
-    while (child !== NONE && this.read(child, LETTER) !== letter)
-      child = this.read(child, NEXT_SIBLING);
+    const end = this.endOfChildren(node);
+    for (let child = this.read(node, CHILDREN_AT); child < end; child += NODE_SIZE)
+      if (this.read(child, LETTER) === letter) return child;
+    return NONE;
+  }
+
+  private endOfChildren(node: number): number {
+    return this.read(node, CHILDREN_AT) + this.read(node, CHILD_COUNT) * NODE_SIZE;
+  }
+
+  private addChild(node: number, letter: number): number {
+    const count = this.read(node, CHILD_COUNT);
+    // Room comes in powers of two. Children that fill theirs move to twice as much.
+    if ((count & (count - 1)) === 0) {
+      const room = this.reserve(Math.max(1, 2 * count));
+      this.nodes.values.copyWithin(room, this.read(node, CHILDREN_AT), this.endOfChildren(node));
+      this.nodes.values[node + CHILDREN_AT] = room;
+    }
+    const child = this.endOfChildren(node);
+    this.nodes.values[child + LETTER] = letter;
+    this.nodes.values[node + CHILD_COUNT] = count + 1;
     return child;
   }
 
@@ -78,9 +93,10 @@ export class LetterTree {
     return this.nodes.values[node + field] as number;
   }
 
-  private append(letter: number, nextSibling: number): number {
-    const node = this.nodes.length;
-    for (const value of [letter, NONE, nextSibling]) this.nodes.push(value);
-    return node;
+  /** Returns the first of so many blank nodes. */
+  private reserve(count: number): number {
+    const first = this.nodes.length;
+    for (let left = count * NODE_SIZE; left > 0; left--) this.nodes.push(0);
+    return first;
   }
 }

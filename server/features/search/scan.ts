@@ -1,6 +1,8 @@
 import { Field, type FlatPoint, squaredDistance } from './entryTable';
-import { Fit, fitOf, leadingFit, type MarkedQuery } from './fit';
+import { bestDetailFit, bestNameFit, Fit, fitOf, leadingFit, type MarkedQuery } from './fit';
+import type { EntriesByWord, Postings } from './postings';
 import type { Shortlist } from './shortlist';
+import type { TermMatches } from './termMatches';
 
 export interface Ranking {
   readonly query: MarkedQuery;
@@ -10,33 +12,62 @@ export interface Ranking {
   readonly accepts: ((entry: number) => boolean) | undefined;
 }
 
-const LEADING_EXACT_FIT = leadingFit(Fit.exactName);
+/** One pass takes either the entries that lead or the rest. */
+export interface Tier {
+  readonly postings: Postings;
+  readonly leads: boolean;
+}
+
+/** The best fit that a list's entries can reach. A short name has no more words than the query. */
+interface Hope {
+  readonly shortName: number;
+  readonly longName: number;
+}
 
 /**
- * Offers the shortlist the entries listed under some words: the inner loop of search. `bestFit` is
- * the best that an entry can do when its name has more words than the query. Once the shortlist is
- * full, most entries are too far away to enter even with that fit, and their words go unread.
+ * Offers the shortlist the entries listed under the words that one term stands for. The likeliest
+ * go first, because a full shortlist rules out whole lists without reading them.
  */
-export function scan(
-  wordIds: readonly number[],
-  entriesByWord: readonly (readonly number[] | undefined)[],
-  bestFit: number,
+export function scan(matches: TermMatches, tiers: readonly Tier[], ranking: Ranking): void {
+  const { query, penalty } = ranking;
+  const adjusted = (fit: number, leads: boolean): number =>
+    leads ? leadingFit(fit + penalty) : fit + penalty;
+
+  for (const { postings, leads } of tiers) {
+    for (const { set, ids } of matches.groups) {
+      const shortName = adjusted(bestNameFit(query, set, true), leads);
+      const longName = adjusted(bestNameFit(query, set, false), leads);
+      scanWords(ids, postings.inNames, { shortName, longName }, leads, ranking);
+    }
+  }
+  for (const { postings, leads } of tiers) {
+    for (const { set, ids } of matches.groups) {
+      const fit = adjusted(bestDetailFit(query, set), leads);
+      scanWords(ids, postings.inDetails, { shortName: fit, longName: fit }, leads, ranking);
+    }
+  }
+}
+
+/** The inner loop of search. Most entries are too far away to enter, and their words go unread. */
+function scanWords(
+  ids: readonly number[],
+  entriesByWord: EntriesByWord,
+  { shortName, longName }: Hope,
+  leads: boolean,
   ranking: Ranking,
 ): void {
   const { query, shortlist, near } = ranking;
   const { table, termCount } = query;
-  const bestLeadingFit = leadingFit(bestFit);
-
-  for (const id of wordIds) {
+  for (const id of ids) {
+    if (shortName > shortlist.worstFit) return;
     const entries = entriesByWord[id];
     if (!entries) continue;
     for (let at = 0; at < entries.length; at++) {
       const entry = entries[at] as number;
+      if ((table[entry + Field.leads] === 1) !== leads) continue;
       const weight = table[entry + Field.weight] as number;
       const tieBreak = near ? squaredDistance(table, entry, near) : weight;
-      const leads = table[entry + Field.leads] === 1;
-      let hope = leads ? bestLeadingFit : bestFit;
-      if (weight <= termCount) hope = leads ? LEADING_EXACT_FIT : Fit.exactName;
+      const hope = weight <= termCount ? shortName : longName;
       if (shortlist.admits(hope, tieBreak)) judge(entry, tieBreak, leads, ranking);
     }
   }

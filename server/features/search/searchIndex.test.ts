@@ -124,6 +124,29 @@ describe('order', () => {
     expect(found).toEqual([rows[2], rows[1], rows[3], rows[0], rows[4]]);
   });
 
+  it('follows a place that starts to lead, stops and starts again', () => {
+    const index = new SearchIndex<string>();
+    const text = { ...HERE, name: 'Shake Hut', address: '1 Court Sq', kind: '' };
+    index.add('near', text);
+    const far = index.add('far', { ...text, lat: HERE.lat + 0.01 });
+    for (const leads of [true, true, false, false, true]) {
+      index.setLeading(far, leads);
+      for (const query of ['sha', 'court']) {
+        const found = index.search(query, { limit: 10, near: HERE });
+        expect(found).toEqual(leads ? ['far', 'near'] : ['near', 'far']);
+      }
+    }
+  });
+
+  it('finds a new word under a common beginning that was searched for before', () => {
+    const index = new SearchIndex<string>();
+    const text = { lat: HERE.lat + 0.01, lon: HERE.lon, address: '', kind: '' };
+    for (let count = 0; count < 100; count++) index.add('old', { ...text, name: 'Shake Hut' });
+    expect(index.search('sha', { limit: 1, near: HERE })).toEqual(['old']);
+    index.add('new', { ...text, ...HERE, name: 'Shanty Hut' });
+    expect(index.search('sha', { limit: 1, near: HERE })).toEqual(['new']);
+  });
+
   it('prefers the shorter name when there is no position', () => {
     const rows = ['Quill Bar and Grill', 'Quill Bar'];
     expect(indexOf(rows)('qui', { near: undefined })).toEqual([rows[1], rows[0]]);

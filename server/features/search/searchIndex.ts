@@ -1,12 +1,13 @@
 import type { Point } from '../../../core/rules/geo';
 import { EntryTable, Field, flatten, squaredDistance } from './entryTable';
-import { Fit, leadingFit, type MarkedQuery } from './fit';
-import { IntList } from './intList';
+import { Fit, type MarkedQuery } from './fit';
+import { MAX_TERMS } from './marks';
+import { Postings } from './postings';
 import { respacings, withoutPadding } from './rewordings';
-import { type Ranking, scan } from './scan';
+import { type Ranking, scan, type Tier } from './scan';
 import { Shortlist } from './shortlist';
 import { spellingsOf } from './synonyms';
-import { MAX_TERMS, Vocabulary } from './vocabulary';
+import { Vocabulary } from './vocabulary';
 import { isNumber, singular, wordsOf } from './words';
 
 export interface Searchable extends Point {
@@ -38,10 +39,13 @@ export class SearchIndex<Item> {
   private readonly items: Item[] = [];
   private readonly table = new EntryTable();
   private readonly vocabulary = new Vocabulary();
-  /** By word id: the entries with the word in their name, those with it elsewhere, and how many. */
-  private readonly inNames: (number[] | undefined)[] = [];
-  private readonly inDetails: (number[] | undefined)[] = [];
-  private readonly frequencies = new IntList();
+  private readonly everyEntry = new Postings();
+  /** Listed a second time, since a few of them often leave no room for any other. */
+  private readonly leaders = new Postings();
+  private readonly tiers: readonly Tier[] = [
+    { postings: this.leaders, leads: true },
+    { postings: this.everyEntry, leads: false },
+  ];
   private readonly kinds = new Map<string, number[]>();
   private readonly kindPhrases = new Set<string>();
 
@@ -59,21 +63,18 @@ export class SearchIndex<Item> {
     const weight = name.filter((id) => !this.vocabulary.isFiller(id)).length;
     const entry = this.table.append(this.items.length, text, { name, kind, address }, weight);
     this.items.push(item);
-
-    const words = name.concat(kind, address);
-    words.forEach((id, at) => {
-      if (words.indexOf(id) < at) return;
-      const lists = at < name.length ? this.inNames : this.inDetails;
-      if (lists[id]) lists[id].push(entry);
-      else lists[id] = [entry];
-      (this.frequencies.values[id] as number)++;
-    });
+    this.everyEntry.add(this.table.values, entry);
+    for (const ids of [name, kind, address]) this.vocabulary.countUse(ids);
     return entry;
   }
 
   /** An entry that leads goes ahead of others that fit about as well. */
   setLeading(entry: number, leads: boolean): void {
-    this.table.values[entry + Field.leads] = Number(leads);
+    const table = this.table.values;
+    if (table[entry + Field.leads] === Number(leads)) return;
+    table[entry + Field.leads] = Number(leads);
+    if (leads) this.leaders.add(table, entry);
+    else this.leaders.remove(table, entry);
   }
 
   /** Best first. A blank query with a position gives the nearest entries. */
@@ -132,7 +133,8 @@ export class SearchIndex<Item> {
   private collect(reading: Reading, options: SearchOptions<Item>, shortlist: Shortlist): void {
     const { terms, slipCost = 0, penalty = 0 } = reading;
     if (terms.length === 0) return;
-    const rarest = this.rarestOf(this.vocabulary.mark(terms, slipCost > 0));
+    const rarest = this.vocabulary.mark(terms, slipCost > 0);
+    if (!rarest) return;
     const query: MarkedQuery = {
       table: this.table.values,
       marks: this.vocabulary.marks,
@@ -149,20 +151,7 @@ export class SearchIndex<Item> {
       near: near && flatten(near),
       accepts: accepts && ((entry) => accepts(this.itemOf(entry))),
     };
-
-    const bestInName = query.namesKind ? Fit.kind : Fit.startOfName;
-    scan(rarest, this.inNames, bestInName, ranking);
-    const bestInDetails = bestDetailFit(query);
-    if (shortlist.worstFit < leadingFit(bestInDetails)) return;
-    scan(rarest, this.inDetails, bestInDetails, ranking);
-  }
-
-  private rarestOf(idsByTerm: readonly number[][]): number[] {
-    const frequencies = this.frequencies.values;
-    const counts = idsByTerm.map((ids) =>
-      ids.reduce((count, id) => count + (frequencies[id] as number), 0),
-    );
-    return idsByTerm[counts.indexOf(Math.min(...counts))] as number[];
+    scan(rarest, this.tiers, ranking);
   }
 
   private itemOf(entry: number): Item {
@@ -178,19 +167,6 @@ export class SearchIndex<Item> {
   }
 
   private idsOf(text: string): number[] {
-    return wordsOf(text).map((word) => {
-      const id = this.vocabulary.idOf(word);
-      if (id === this.frequencies.length) {
-        this.frequencies.push(0);
-        this.inNames.push(undefined);
-        this.inDetails.push(undefined);
-      }
-      return id;
-    });
+    return wordsOf(text).map((word) => this.vocabulary.idOf(word));
   }
-}
-
-function bestDetailFit({ namesKind, mayBeAddress }: MarkedQuery): number {
-  if (namesKind) return Fit.kind;
-  return mayBeAddress ? Fit.houseAndStreet : Fit.startOfAddress;
 }

@@ -1,32 +1,26 @@
 import { IntList } from './intList';
 import { LetterTree } from './letterTree';
-import { spellingsOf, spellingsOfBeginning, SYNONYMS } from './synonyms';
-import { FILLER_WORDS, isNumber, singular } from './words';
+import { FILLER_BIT, SLIPPED } from './marks';
+import { SYNONYMS } from './synonyms';
+import { type Lexicon, matchTerm, type TermMatches } from './termMatches';
+import { FILLER_WORDS } from './words';
 
-export const MAX_TERMS = 10;
-
-/**
- * A word's mark says which terms of the running query it stands for, so that judging a candidate
- * compares no strings. It holds three sets of terms, at these shifts, and the filler bit.
- */
-export const WHOLE = 0;
-export const BEGUN = MAX_TERMS;
-export const SLIPPED = 2 * MAX_TERMS;
-export const FILLER_BIT = 1 << (3 * MAX_TERMS);
-
-const MIN_SLIP_LENGTH = 3;
-const MIN_BEGUN_SLIP_LENGTH = 5;
-const MAX_SLIP_LENGTH = 24;
+/** A term that this many entries hold is asked for often, and there are few such terms. */
+const COMMON_USES = 32;
 
 /** Numbers the distinct words of an index, and finds those that a typed term may stand for. */
-export class Vocabulary {
+export class Vocabulary implements Lexicon {
   private readonly ids = new Map<string, number>();
   private readonly alphabetical: string[] = [];
   private alphabeticalIds: number[] = [];
   /** With the synonyms, so that "avnue" finds "ave". */
-  private readonly letters = new LetterTree(SYNONYMS);
+  readonly letters = new LetterTree(SYNONYMS);
+  private readonly uses = new IntList();
   private readonly markList = new IntList();
-  private marked: number[][] = [];
+  private marked: readonly TermMatches[] = [];
+  /** What common words and beginnings match, worked out once for as long as no word is added. */
+  private readonly commonMatches = new Map<string, TermMatches>();
+  private readonly commonMatchesWithSlips = new Map<string, TermMatches>();
 
   /** By word id. */
   get marks(): Int32Array {
@@ -41,9 +35,18 @@ export class Vocabulary {
       this.ids.set(word, id);
       this.alphabetical.push(word);
       this.letters.add(word);
+      this.uses.push(0);
       this.markList.push(FILLER_WORDS.has(word) ? FILLER_BIT : 0);
     }
     return id;
+  }
+
+  countUse(ids: readonly number[]): void {
+    for (const id of ids) (this.uses.values[id] as number)++;
+  }
+
+  usesOf(id: number): number {
+    return this.uses.values[id] as number;
   }
 
   isFiller(id: number): boolean {
@@ -54,53 +57,63 @@ export class Vocabulary {
     return this.ids.has(word);
   }
 
-  /** Marks the words that each term may stand for, in place of the last query's, and lists them. */
-  mark(terms: readonly string[], forgiveSlips: boolean): number[][] {
-    if (this.alphabeticalIds.length < this.alphabetical.length) {
-      this.alphabeticalIds = this.alphabetical.sort().map((word) => this.idOf(word));
-    }
+  find(word: string): number | undefined {
+    return this.ids.get(word);
+  }
+
+  findBeginning(beginning: string): number[] {
+    const { alphabetical } = this;
+    const from = firstNotBefore(alphabetical, beginning);
+    let to = from;
+    while (alphabetical[to]?.startsWith(beginning)) to++;
+    return this.alphabeticalIds.slice(from, to);
+  }
+
+  /**
+   * Marks the words that each term may stand for, in place of the last query's. Returns those of
+   * the rarest term, or nothing if a term stands for no word.
+   */
+  mark(terms: readonly string[], forgiveSlips: boolean): TermMatches | undefined {
+    this.takeInNewWords();
+    const matches = terms.map((term) => this.matchesOf(term, forgiveSlips));
+    const rarest = matches.reduce((a, b) => (b.uses < a.uses ? b : a));
+    if (rarest.uses === 0) return undefined;
+
     const { marks } = this;
-    for (const ids of this.marked)
-      for (const id of ids) marks[id] = (marks[id] as number) & FILLER_BIT;
-    this.marked = terms.map((term, index) => this.markTerm(term, 1 << index, forgiveSlips));
-    return this.marked;
-  }
-
-  private markTerm(term: string, bit: number, forgiveSlips: boolean): number[] {
-    const { marks, ids, alphabetical, alphabeticalIds } = this;
-    const inAnySet = (bit << WHOLE) | (bit << BEGUN) | (bit << SLIPPED);
-    const found: number[] = [];
-    const mark = (id: number | undefined, set: number): void => {
-      if (id === undefined || (marks[id] as number) & inAnySet) return;
-      marks[id] = (marks[id] as number) | (bit << set);
-      found.push(id);
-    };
-    const markBeginning = (beginning: string, set: number): void => {
-      const from = firstNotBefore(alphabetical, beginning);
-      if (!alphabetical[from]?.startsWith(beginning)) return;
-      const to = firstNotBefore(alphabetical, `${beginning}\uffff`);
-      for (let at = from; at < to; at++) mark(alphabeticalIds[at], set);
-    };
-
-    for (const word of spellingsOf(term)) mark(ids.get(word), WHOLE);
-    // 14 Street is not 145 Street, so a number counts as unfinished only when slips are forgiven.
-    if (isNumber(term)) {
-      if (forgiveSlips) markBeginning(term, SLIPPED);
-      return found;
+    for (const { groups } of this.marked) {
+      for (const { ids } of groups) for (const id of ids) (marks[id] as number) &= FILLER_BIT;
     }
-    markBeginning(term, BEGUN);
-    for (const word of spellingsOfBeginning(term)) mark(ids.get(word), BEGUN);
-    mark(ids.get(singular(term)), BEGUN);
-
-    if (forgiveSlips && term.length >= MIN_SLIP_LENGTH && term.length <= MAX_SLIP_LENGTH) {
-      const mayBeUnfinished = found.length === 0 && term.length >= MIN_BEGUN_SLIP_LENGTH;
-      for (const spelling of this.letters.oneSlipFrom(term)) {
-        for (const word of spellingsOf(spelling)) mark(ids.get(word), SLIPPED);
-        if (mayBeUnfinished) markBeginning(spelling, SLIPPED);
+    this.marked = matches;
+    matches.forEach(({ groups }, index) => {
+      for (const { set, ids } of groups) {
+        const bit = 1 << (set + index);
+        for (const id of ids) (marks[id] as number) |= bit;
       }
-    }
-    return found;
+    });
+    return rarest;
   }
+
+  private takeInNewWords(): void {
+    if (this.alphabeticalIds.length === this.alphabetical.length) return;
+    this.alphabeticalIds = this.alphabetical.sort().map((word) => this.idOf(word));
+    this.commonMatches.clear();
+    this.commonMatchesWithSlips.clear();
+  }
+
+  private matchesOf(term: string, forgiveSlips: boolean): TermMatches {
+    const common = forgiveSlips ? this.commonMatchesWithSlips : this.commonMatches;
+    let matches = common.get(term);
+    if (!matches) {
+      matches = matchTerm(term, forgiveSlips, this);
+      if (isCommon(matches)) common.set(term, matches);
+    }
+    return matches;
+  }
+}
+
+/** Slips do not count: there is no end to the ways of mistyping a common word. */
+function isCommon({ groups }: TermMatches): boolean {
+  return groups.some(({ set, uses }) => set !== SLIPPED && uses >= COMMON_USES);
 }
 
 function firstNotBefore(sorted: readonly string[], word: string): number {
