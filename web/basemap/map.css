@@ -5,13 +5,9 @@
 
 .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
   margin: 0 0 2px 16px;
-  padding: 0;
-  background: none;
-  text-shadow:
-    0 0 2px var(--page),
-    0 0 2px var(--page),
-    0 0 3px var(--page),
-    0 0 4px var(--page);
+  padding: 0 4px;
+  border-radius: 4px;
+  background: var(--page);
   color: #565b64;
   font:
     10px/16px PublicSans-Regular,
