@@ -33,7 +33,7 @@ export function IntroCard({ card: { Picture, title, text }, width, current }: Pr
   const styles = useStyles();
   return (
     // A phone's ScrollView ignores `aria-hidden`.
-    <View aria-hidden={!current} style={{ width }}>
+    <View aria-hidden={!current} style={[styles.page, { width }]}>
       <ScrollView contentContainerStyle={styles.card}>
         <View aria-hidden style={styles.picture}>
           <Streets />
@@ -51,6 +51,8 @@ export function IntroCard({ card: { Picture, title, text }, width, current }: Pr
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  // A browser's pager wraps each page in a box of its own, which the page has to fill.
+  page: { flexGrow: 1, maxHeight: '100%' },
   card: { flexGrow: 1, padding: space.lg, paddingBottom: 0, gap: space.sm },
   picture: {
     flexGrow: 1,
