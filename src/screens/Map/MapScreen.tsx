@@ -114,7 +114,7 @@ export function MapScreen(): ReactElement {
           header={hasPanel ? null : header}
           dock={
             <>
-              {buttons}
+              {(hasPanel || !selection) && buttons}
               {!hasPanel && card}
             </>
           }

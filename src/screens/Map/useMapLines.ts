@@ -41,14 +41,14 @@ export function useMapLines(bbox: Bbox | null, filter: MapFilter, now: number): 
   const byId = useAppSelector(selectPinsById, (shown, heard) => !focused || shown === heard);
   // Saves carry their own pins, so they all show even where the box holds too many lines.
   const saves = useAppSelector((state) => (filter === 'saved' ? selectSaves(state) : null));
-  const { all, inView } = useMemo(() => {
+  const all = useMemo(() => {
     const pins = saves?.flatMap(({ line }) => line ?? []) ?? Object.values(byId);
-    const live = pins
+    return pins
       .filter((pin) => !category || pin.category === category)
       .map((pin) => agePin(pin, now))
       .filter(({ status }) => isLive(status));
-    return { all: live, inView: live.filter((pin) => bbox && bboxContains(bbox, pin)) };
-  }, [byId, saves, bbox, category, now]);
+  }, [byId, saves, category, now]);
+  const inView = useMemo(() => all.filter((pin) => bbox && bboxContains(bbox, pin)), [all, bbox]);
   useRefetchAt(nextExpiry(inView, EXPIRY_STEP_MS), refetch);
 
   return {
