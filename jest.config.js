@@ -32,6 +32,8 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), project('android')],
+  // Test files spend much of their time waiting for their server.
+  maxWorkers: '100%',
   globalSetup: '<rootDir>/scripts/jestSetUp.js',
   // The first test of a file also pays for transpiling React Native.
   testTimeout: 60_000,
