@@ -59,9 +59,7 @@ export function toVerdict(tally: ReviewTally, currentWaitMin: number | null): Ve
   const peers = currentWaitMin === null ? null : countFrom(tally, currentWaitMin);
   return {
     starCounts: tally.starCounts,
-    medianWaitMin: median(
-      tally.byWait.flatMap(([waitMin, count]) => Array<number>(count).fill(waitMin)),
-    ),
+    medianWaitMin: medianWait(tally),
     atCurrentWait: peers?.count ? peers : null,
   };
 }
@@ -74,6 +72,15 @@ export function worthItShare({
   return ratingCount < MIN_REVIEWS_FOR_SHARE
     ? null
     : Math.round((100 * worthItCount) / ratingCount);
+}
+
+function medianWait(tally: ReviewTally): number | null {
+  const { count: total } = countFrom(tally, 0);
+  const waitAt = (rank: number): number[] => {
+    let passed = 0;
+    return tally.byWait.find(([, count]) => (passed += count) > rank)?.slice(0, 1) ?? [];
+  };
+  return median([...waitAt((total - 1) >> 1), ...waitAt(total >> 1)]);
 }
 
 function countFrom(tally: ReviewTally, minWaitMin: number): NonNullable<Verdict['atCurrentWait']> {

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Bbox } from '../../core/rules/geo';
 import type { Db, Row, Tables } from './tables';
 
@@ -13,6 +13,14 @@ export function rowsOf<Table extends keyof Tables>(
   rows: readonly Partial<Row<Table>>[],
 ): RawBuilder<Row<Table>> {
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+}
+
+/** A query's rows, fetched as one JSON value: far cheaper to decode, on the embedded database most. */
+export async function fetchInBulk<T>(db: Db, query: Expression<T>): Promise<T[]> {
+  const { rows } = await sql<{
+    all: T[] | null;
+  }>`select json_agg(found) as all from ${query} found`.execute(db);
+  return rows[0]?.all ?? [];
 }
 
 /** Whether a JSON column with `lat` and `lon` lies in a box, spelled as the indexes spell it. */

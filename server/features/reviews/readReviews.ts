@@ -5,7 +5,7 @@ import { idSchema } from '../../../core/contract/fields';
 import type { Review, ReviewPage, ReviewQuery, ReviewSort } from '../../../core/contract/reviews';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
-import { anyOf } from '../../db/sql';
+import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
 import { authorName } from '../account/users';
 import { isAuthor, type Viewer } from '../auth/viewer';
@@ -45,11 +45,13 @@ export async function listReviews(
   const after = readCursor(query.cursor, cursorSchema);
   const leftOut = viewer ? [viewer.id, ...viewer.blockedIds] : [];
   const [others, own] = await Promise.all([
-    selectReviews(db)
-      .where((eb) => eb.and({ lineId, hidden: false, worthIt: query.worthIt }))
-      .where((eb) => eb.not(eb('userId', '=', anyOf(leftOut))))
-      .$call(orderByKey(columns, 'desc', after))
-      .execute(),
+    fetchInBulk(
+      db,
+      selectReviews(db)
+        .where((eb) => eb.and({ lineId, hidden: false, worthIt: query.worthIt }))
+        .where((eb) => eb.not(eb('userId', '=', anyOf(leftOut))))
+        .$call(orderByKey(columns, 'desc', after)),
+    ),
     viewer && !after ? findOwnReview(db, viewer, lineId) : null,
   ]);
   const leading = own && (query.worthIt ?? own.worthIt) === own.worthIt ? [own] : [];

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { estimateWait, ROUGH_WINDOW } from '../../../core/rules/estimate';
 import { lineStatus } from '../../../core/rules/lineStatus';
 import { decideAlert, type LineReading } from '../../../core/rules/savedAlerts';
@@ -11,23 +12,31 @@ import { storeNotifications, type NewNotification } from '../notifications/store
 
 type AlertState = Row<'lineAlerts'>;
 
-export function followSavedLines({ board, changes, alerts, db }: AppContext): void {
-  board.onChange(({ line }) => line.wasSaved && alerts.add(line.id));
-  // A line that ended while no server was running never reaches the board.
+export function followSavedLines({ board, changes, alerts, db, clock }: AppContext): void {
+  board.onChange(({ line }) => line.wasSaved && changes.isInStep && alerts.add(line.id));
+  // After a start or a gap, one read finds the few lines that are behind. They include those that
+  // ended meanwhile, which never reach the board.
   changes.onResync(async () => {
-    const open = await db
+    const states = await db
       .selectFrom('lineAlerts')
-      .select('lineId')
-      .where('ended', '=', false)
+      .selectAll()
+      .where((eb) => eb('ended', '=', false).or('lineId', '=', anyOf(board.ids())))
       .execute();
-    for (const { lineId } of open) alerts.add(lineId);
+    for (const alerted of states) {
+      const line = board.line(alerted.lineId);
+      const isBehind = !line || !isDeepStrictEqual(alerted, alertStateOf(line, clock.now()).state);
+      if (isBehind) alerts.add(alerted.lineId);
+    }
   });
 }
 
 /** Starts alerts for a locked line, from how it stands now. */
 export async function trackLine(context: AppContext, tx: Tx, line: LineRow): Promise<void> {
   if (line.wasSaved) return;
-  await tx.db.insertInto('lineAlerts').values(readLine(line, context.clock.now()).state).execute();
+  await tx.db
+    .insertInto('lineAlerts')
+    .values(alertStateOf(line, context.clock.now()).state)
+    .execute();
   await updateLine(context, tx, line.id, { wasSaved: true });
 }
 
@@ -43,7 +52,7 @@ export function alertSavers(context: AppContext, lineId: string): Promise<void> 
     const [line] = await readLines(tx.db, [lineId]);
     if (!alerted || !line || !isListed(line)) return;
     const now = context.clock.now();
-    const { state, isRough } = readLine(line, now);
+    const { state, isRough } = alertStateOf(line, now);
     // A rough estimate is old news, and nobody should set out on the strength of it.
     if (isRough) return;
 
@@ -66,7 +75,7 @@ export function alertSavers(context: AppContext, lineId: string): Promise<void> 
   });
 }
 
-function readLine(line: LineRow, now: number): { state: AlertState; isRough: boolean } {
+export function alertStateOf(line: LineRow, now: number): { state: AlertState; isRough: boolean } {
   const ended = lineStatus(line, now) === 'ended';
   const estimate = ended ? null : estimateWait(line.recentWaits, now);
   return {

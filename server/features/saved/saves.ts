@@ -5,6 +5,7 @@ import type { Save, SavedItem, SavedList, SaveResult } from '../../../core/contr
 import type { Destination } from '../../../core/contract/targets';
 import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
+import { fetchInBulk } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { loadDestinations } from '../destinations/destinations';
@@ -15,13 +16,26 @@ import { lockUser } from '../receipts/receipts';
 import { linesAwaitingReview } from '../reviews/eligibility';
 import { trackLine } from './alerts';
 
+const SHOWN_COLUMNS = [
+  'targetType',
+  'targetId',
+  'createdAt',
+  'note',
+  'muted',
+  'alertUnderMin',
+] as const;
+type ShownSave = Pick<Row<'saves'>, (typeof SHOWN_COLUMNS)[number]>;
+
 export async function listSaved(context: AppContext, userId: string): Promise<SavedList> {
-  const saves = await context.db
-    .selectFrom('saves')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('createdAt', 'desc')
-    .execute();
+  const { db } = context;
+  const saves = await fetchInBulk(
+    db,
+    db
+      .selectFrom('saves')
+      .select(SHOWN_COLUMNS)
+      .where('userId', '=', userId)
+      .orderBy('createdAt', 'desc'),
+  );
   return { items: await toSavedItems(context, userId, saves), now: toIso(context.clock.now()) };
 }
 
@@ -121,7 +135,7 @@ async function removeSave(
 async function toSavedItems(
   context: AppContext,
   userId: string,
-  saves: Row<'saves'>[],
+  saves: ShownSave[],
 ): Promise<SavedItem[]> {
   const [show, awaitingReview] = await Promise.all([
     loadDestinations(context, context.db, saves),
