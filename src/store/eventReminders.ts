@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { Platform } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { CityEvent } from '../../core/contract/events';
+import type { PushMessage } from '../types/platformPush';
 import { reminderId, toReminderMessage } from '../utils/alertMessage';
 import { push } from '../utils/platform/push';
 import { remindersSet } from './alerts';
@@ -22,34 +23,47 @@ const selectWantedEvents = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-/** Makes the device's schedule match the saved events. */
-const scheduleReminders = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const state = getState();
-  const offsetMs = selectClockOffset(state);
-  const isAhead = ({ status, startAt }: CityEvent): boolean =>
-    status === 'upcoming' && Date.parse(startAt) > Date.now() + offsetMs;
-  const events = selectWantedEvents(state);
-  const ahead = events
-    .filter(isAhead)
-    .sort((a, b) => a.startAt.localeCompare(b.startAt))
-    .slice(0, SCHEDULED_MAX);
-  // A start that has been announced stays on record, for when the server's alert follows.
-  const begun = events.filter(
-    (event) => !isAhead(event) && state.alerts.reminders[event.id] === event.startAt,
-  );
-  const reminders = Object.fromEntries(
-    [...ahead, ...begun].map(({ id, startAt }) => [id, startAt]),
-  );
-  dispatch(remindersSet(reminders));
+/** What this run of the app has handed to the device, by event. */
+type HandedOver = Map<string, PushMessage & { at: number }>;
 
-  const dropped = Object.keys(state.alerts.reminders).filter((id) => !(id in reminders));
-  await Promise.allSettled([
-    ...dropped.map((id) => push.cancel(reminderId(id))),
-    ...ahead.map((event) =>
-      push.schedule(toReminderMessage(event), Date.parse(event.startAt) - offsetMs),
-    ),
-  ]);
-};
+/** A reminder is handed over once, so one that has fired or been withdrawn does not come back. */
+async function handOver(event: CityEvent, offsetMs: number, handed: HandedOver): Promise<void> {
+  const message = toReminderMessage(event);
+  const reminder = { ...message, at: Date.parse(event.startAt) - offsetMs };
+  if (shallowEqual(reminder, handed.get(event.id))) return;
+  await push.schedule(message, reminder.at);
+  handed.set(event.id, reminder);
+}
+
+/** Makes the device's schedule match the saved events. */
+const scheduleReminders =
+  (handed: HandedOver): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const offsetMs = selectClockOffset(state);
+    const isAhead = ({ status, startAt }: CityEvent): boolean =>
+      status === 'upcoming' && Date.parse(startAt) > Date.now() + offsetMs;
+    const events = selectWantedEvents(state);
+    const ahead = events
+      .filter(isAhead)
+      .sort((a, b) => a.startAt.localeCompare(b.startAt))
+      .slice(0, SCHEDULED_MAX);
+    // A start that has been announced stays on record, for when the server's alert follows.
+    const begun = events.filter(
+      (event) => !isAhead(event) && state.alerts.reminders[event.id] === event.startAt,
+    );
+    const reminders = Object.fromEntries(
+      [...ahead, ...begun].map(({ id, startAt }) => [id, startAt]),
+    );
+    dispatch(remindersSet(reminders));
+
+    const dropped = Object.keys(state.alerts.reminders).filter((id) => !(id in reminders));
+    for (const id of dropped) handed.delete(id);
+    await Promise.allSettled([
+      ...dropped.map((id) => push.cancel(reminderId(id))),
+      ...ahead.map((event) => handOver(event, offsetMs, handed)),
+    ]);
+  };
 
 /**
  * For the server's alert that an event has started. True if the device has said so already.
@@ -68,6 +82,7 @@ export function yieldToReminder(eventId: string): AppThunk<Promise<boolean>> {
 export const remindOfEvents: Service = whileSignedIn(({ dispatch, getState, subscribe }) => {
   let scheduled: { events: CityEvent[]; offsetMs: number } | undefined;
   let work = Promise.resolve();
+  const handed: HandedOver = new Map();
   // A browser forgets its schedule with the page.
   if (Platform.OS === 'web') dispatch(remindersSet({}));
 
@@ -76,6 +91,6 @@ export const remindOfEvents: Service = whileSignedIn(({ dispatch, getState, subs
     const wanted = { events: selectWantedEvents(state), offsetMs: selectClockOffset(state) };
     if (!state.alerts.permissions || shallowEqual(wanted, scheduled)) return;
     scheduled = wanted;
-    work = work.then(() => dispatch(scheduleReminders()));
+    work = work.then(() => dispatch(scheduleReminders(handed)));
   });
 });

@@ -177,13 +177,16 @@ test("a saved event's start is scheduled on the phone and announced once", async
   await expectBoard(/Coming up.*Book signing/);
   await waitFor(() => expect(device.scheduled).toHaveLength(3));
   expect(Math.abs(device.scheduled[0].at - (Date.now() + HOUR))).toBeLessThan(MINUTE);
-  await save(city, me, muted, { muted: true });
-  await waitFor(() => expect(device.scheduled).toHaveLength(2));
 
-  // The phone fires the first on time. The second is still waiting when the server speaks.
+  // The phone fires the first on time, and a change to another save must not bring it back.
+  const scheduledTitles = () => device.scheduled.map(({ notification }) => notification.title);
   device.scheduled = device.scheduled.filter(
-    ({ notification }) => notification.title === second.title,
+    ({ notification }) => notification.title !== first.title,
   );
+  await save(city, me, muted, { muted: true });
+  await waitFor(() => expect(scheduledTitles()).toEqual([second.title]));
+
+  // The second is still waiting when the server speaks.
   await server.advance(HOUR + MINUTE);
   await screen.findByRole('button', { name: 'Inbox, 2 unread' });
   await waitFor(() =>
