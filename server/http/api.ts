@@ -11,6 +11,8 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
 /** The response schema of a call that answers 204. */
 export const NO_CONTENT = { 204: z.undefined().describe('Done') };
 
@@ -32,11 +34,6 @@ export function answerCreated<T>(
 ): T {
   reply.statusCode = isNew ? 201 : 200;
   return value;
-}
-
-/** Sends JSON that was put together ahead of time. */
-export function sendJsonText(reply: FastifyReply, json: Buffer | string): void {
-  reply.type('application/json; charset=utf-8').send(json);
 }
 
 export async function noContent(

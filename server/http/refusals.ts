@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { fieldErrors, invalidFields, Refusal } from '../../core/contract/errors';
 import { ZodError } from 'zod';
 import { errorCode } from '../operatorError';
+import { JSON_TYPE } from './api';
 
 /** PostgreSQL's unique and foreign key violations: another write got there first. */
 const LOST_RACE = /^2350[35]$/;
@@ -37,5 +38,5 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
 
 export function sendRefusal(reply: FastifyReply, { status, body }: Refusal): void {
   if (body.retryAfterSec !== undefined) reply.header('retry-after', body.retryAfterSec);
-  reply.code(status).type('application/json; charset=utf-8').send(JSON.stringify(body));
+  reply.code(status).type(JSON_TYPE).send(JSON.stringify(body));
 }

@@ -1,32 +1,36 @@
-import { LIMITS } from '../../../core/contract/limits';
 import type { Category, Pin } from '../../../core/contract/lines';
 import type { Bbox, Point } from '../../../core/rules/geo';
 import { isLive } from '../../../core/rules/lineStatus';
-import { MINUTE, toIso } from '../../../core/time/durations';
+import { MINUTE } from '../../../core/time/durations';
 import type { Clock } from '../../adapters/clock';
 import { CityGrid } from './cityGrid';
 import { isListed, toPin, type LineRow } from './pin';
+import { encodePin, PinPack, viewportParts } from './viewport';
 
 /** A line that has left the map is remembered this long, so a slow read cannot bring it back. */
 const DEPARTED_MEMORY = MINUTE;
 
 export interface BoardEntry extends Point {
   readonly line: LineRow;
-  /** The line's own, at hand so that a viewport reads nothing but entries. */
-  readonly lastReportAt: number;
   pin: Pin;
   isOnMap: boolean;
-  /** A comma and the pin's JSON, made at the first read after each change. */
-  json: Uint8Array | null;
+  /** Made at the first read after each change. */
+  encodedPin: Uint8Array | null;
   computedAt: number;
   expiresAt: number;
+}
+
+interface Cell {
+  readonly entries: Set<BoardEntry>;
+  /** Made at the first read after any of the entries has changed. */
+  pack: PinPack | null;
 }
 
 /** Every line on the map, in memory. Map reads never reach the database. */
 export class LineBoard {
   private readonly entries = new Map<string, BoardEntry>();
   private readonly byPlace = new Map<string, Set<BoardEntry>>();
-  private readonly grid = new CityGrid<BoardEntry>();
+  private readonly grid = new CityGrid<Cell>(() => ({ entries: new Set(), pack: null }));
   private readonly listeners: ((entry: BoardEntry, previous?: BoardEntry) => void)[] = [];
 
   constructor(private readonly clock: Clock) {}
@@ -64,34 +68,18 @@ export class LineBoard {
     if (previous) this.drop(previous);
 
     const { id: placeId, lat, lon } = line.place;
-    const { lastReportAt } = line;
-    const { pin, isOnMap, json, computedAt, expiresAt } = snapshot(line, this.clock.now());
-    // Spelled out, because fields added by a spread are stored apart and are slower to read.
-    const entry = { line, lat, lon, lastReportAt, pin, isOnMap, json, computedAt, expiresAt };
+    const entry = { line, lat, lon, ...snapshot(line, this.clock.now()) };
     this.entries.set(line.id, entry);
-    this.grid.add(entry);
+    this.outdateCell(entry).entries.add(entry);
     this.byPlace.set(placeId, (this.byPlace.get(placeId) ?? new Set<BoardEntry>()).add(entry));
     for (const listener of this.listeners) listener(entry, previous);
   }
 
-  /** The body of `GET /lines`, joined from each pin's ready-made bytes. */
-  viewportJson(box: Bbox, category: Category | undefined): Buffer {
+  /** The body of `GET /lines`, as each pin's ready-made bytes. */
+  viewport(box: Bbox, category: Category | undefined): Uint8Array[] {
     const now = this.clock.now();
-    const found = this.grid
-      .within(box)
-      .filter(
-        (entry) => (!category || entry.line.category === category) && this.isOnMapAt(entry, now),
-      );
-    const pins = freshest(found, now).map(
-      (entry) => (entry.json ??= utf8.encode(`,${JSON.stringify(entry.pin)}`)),
-    );
-    if (pins[0]) pins[0] = pins[0].subarray(1);
-    const truncated = found.length > pins.length;
-    return Buffer.concat([
-      OPENING,
-      ...pins,
-      Buffer.from(`],"truncated":${truncated},"now":"${toIso(now)}"}`),
-    ]);
+    const packs = this.grid.cellsTouching(box).map((cell) => this.packOf(cell, now));
+    return viewportParts(packs, box, category, now);
   }
 
   /** Tells listeners what the clock has changed. Reads are right without it. */
@@ -106,45 +94,43 @@ export class LineBoard {
     if (now >= entry.expiresAt || now < entry.computedAt) {
       const { validUntil } = entry.pin;
       Object.assign(entry, snapshot(entry.line, now));
+      this.outdateCell(entry);
       if (entry.pin.validUntil !== validUntil)
         for (const listener of this.listeners) listener(entry);
     }
     return entry.isOnMap;
   }
 
+  private packOf(cell: Cell, now: number): PinPack {
+    if (cell.pack?.holdsAt(now)) return cell.pack;
+    const pack = new PinPack(now);
+    for (const entry of cell.entries) {
+      if (!this.isOnMapAt(entry, now)) continue;
+      entry.encodedPin ??= encodePin(entry.pin);
+      pack.add(entry.pin, entry.encodedPin, entry.line.lastReportAt, entry.expiresAt);
+    }
+    return (cell.pack = pack);
+  }
+
+  private outdateCell(point: Point): Cell {
+    const cell = this.grid.cellAt(point);
+    cell.pack = null;
+    return cell;
+  }
+
   private drop(entry: BoardEntry): void {
     const { id, place } = entry.line;
     this.entries.delete(id);
-    this.grid.delete(entry);
+    this.outdateCell(entry).entries.delete(entry);
     const atPlace = this.byPlace.get(place.id);
     atPlace?.delete(entry);
     if (atPlace?.size === 0) this.byPlace.delete(place.id);
   }
 }
 
-// A small Buffer that is kept would hold on to the whole pooled block that it was cut from.
-const utf8 = new TextEncoder();
-const OPENING = Buffer.from('{"lines":[');
-
-function snapshot(
-  line: LineRow,
-  now: number,
-): Omit<BoardEntry, 'line' | 'lastReportAt' | keyof Point> {
+function snapshot(line: LineRow, now: number): Omit<BoardEntry, 'line' | keyof Point> {
   const pin = toPin(line, now);
   const isOnMap = isListed(line) && isLive(pin.status);
   const expiresAt = isOnMap && pin.validUntil ? Date.parse(pin.validUntil) : Infinity;
-  return { pin, isOnMap, json: null, computedAt: now, expiresAt };
-}
-
-/** Each entry's age and index are packed into one number, as bare numbers sort several times faster. */
-function freshest(entries: BoardEntry[], now: number): BoardEntry[] {
-  const count = entries.length;
-  const keys = new Float64Array(count);
-  entries.forEach(
-    ({ lastReportAt }, index) => (keys[index] = (now - lastReportAt) * count + index),
-  );
-  const kept: BoardEntry[] = [];
-  for (const key of keys.sort().subarray(0, LIMITS.pinsPerViewport))
-    kept.push(entries[key - Math.floor(key / count) * count] as BoardEntry);
-  return kept;
+  return { pin, isOnMap, encodedPin: null, computedAt: now, expiresAt };
 }

@@ -10,45 +10,24 @@ const clampedCell = (degrees: number, cells: number): number =>
   Math.max(0, Math.min(cells - 1, Math.floor(degrees / CELL_DEGREES)));
 const columnOf = (lon: number): number => clampedCell(lon - WEST, COLUMNS);
 const rowOf = (lat: number): number => clampedCell(lat - SOUTH, ROWS);
-const cellOf = ({ lat, lon }: Point): number => rowOf(lat) * COLUMNS + columnOf(lon);
 
-interface Cell<T> {
-  items: T[];
-  /** Each item's latitude and longitude, side by side, so that a search reads no item it rejects. */
-  degrees: number[];
-}
+/** The city in cells of a few blocks. A cell is made when it is first needed. */
+export class CityGrid<Cell> {
+  private readonly cells = new Array<Cell | undefined>(COLUMNS * ROWS).fill(undefined);
 
-/** Finds the things in a box. A thing must not move while it is in the grid. */
-export class CityGrid<T extends Point> {
-  private readonly cells = new Array<Cell<T> | undefined>(COLUMNS * ROWS).fill(undefined);
+  constructor(private readonly createCell: () => Cell) {}
 
-  add(item: T): void {
-    const cell = (this.cells[cellOf(item)] ??= { items: [], degrees: [] });
-    cell.items.push(item);
-    cell.degrees.push(item.lat, item.lon);
+  cellAt({ lat, lon }: Point): Cell {
+    return (this.cells[rowOf(lat) * COLUMNS + columnOf(lon)] ??= this.createCell());
   }
 
-  delete(item: T): void {
-    const cell = this.cells[cellOf(item)];
-    const at = cell?.items.indexOf(item) ?? -1;
-    if (!cell || at < 0) return;
-    cell.items.splice(at, 1);
-    cell.degrees.splice(2 * at, 2);
-  }
-
-  within([west, south, east, north]: Bbox): T[] {
-    const found: T[] = [];
+  cellsTouching([west, south, east, north]: Bbox): Cell[] {
+    const found: Cell[] = [];
     const [firstColumn, lastColumn, lastRow] = [columnOf(west), columnOf(east), rowOf(north)];
     for (let row = rowOf(south); row <= lastRow; row += 1) {
       for (let column = firstColumn; column <= lastColumn; column += 1) {
         const cell = this.cells[row * COLUMNS + column];
-        if (!cell) continue;
-        for (let at = 0; at < cell.items.length; at += 1) {
-          const lat = cell.degrees[2 * at] as number;
-          const lon = cell.degrees[2 * at + 1] as number;
-          if (lat >= south && lat <= north && lon >= west && lon <= east)
-            found.push(cell.items[at] as T);
-        }
+        if (cell) found.push(cell);
       }
     }
     return found;

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { lineDetailSchema, viewportSchema } from '../../../core/contract/lines';
 import { DAY, HOUR, MINUTE } from '../../../core/time/durations';
@@ -181,6 +183,18 @@ describe('the map', () => {
       true,
       [line, ...copies.slice(0, 499)].map(({ id }) => id),
     ]);
+  });
+
+  it('keeps apart the answers that are waiting to be sent', async () => {
+    const lines = [await city.line(), await city.line(), await city.line(), await city.line()];
+    const requests = lines.map(
+      ({ lat, lon }) => `GET /lines?bbox=${[lon, lat, lon, lat]} HTTP/1.1\r\nHost: city\r\n`,
+    );
+    // On one connection, each answer waits for the one before it.
+    const connection = connect(Number(new URL(city.server.url).port), '127.0.0.1');
+    connection.write(`${requests.join('\r\n')}Connection: close\r\n\r\n`);
+    const ids = (await text(connection)).match(/(?<="id":")[^"]+/g);
+    expect(ids).toEqual(lines.map(({ id }) => id));
   });
 
   it.each([

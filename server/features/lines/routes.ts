@@ -10,14 +10,8 @@ import {
 } from '../../../core/contract/lines';
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
-import {
-  answerCreated,
-  createdResponse,
-  NO_CONTENT,
-  noContent,
-  sendJsonText,
-  type Api,
-} from '../../http/api';
+import { answerCreated, createdResponse, NO_CONTENT, noContent, type Api } from '../../http/api';
+import { gatherRequests, sendJsonParts } from '../../http/hotPath';
 import { createLine } from './createLine';
 import { loadLineDetail } from './lineDetail';
 import { findLinesAtPlace } from './nearbyLines';
@@ -29,14 +23,14 @@ export function lineRoutes(api: Api, context: AppContext): void {
   api.get(
     '/lines',
     {
+      preHandler: gatherRequests,
       schema: {
         summary: 'Active and stale lines in a box, freshest first',
         querystring: viewportQuerySchema,
         response: { 200: viewportSchema },
       },
     },
-    ({ query }, reply) =>
-      sendJsonText(reply, context.board.viewportJson(query.bbox, query.category)),
+    ({ query }, reply) => sendJsonParts(reply, context.board.viewport(query.bbox, query.category)),
   );
 
   api.get(

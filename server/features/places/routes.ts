@@ -1,6 +1,7 @@
-import { placeListSchema, searchQuerySchema } from '../../../core/contract/places';
+import { placeListSchema, searchQuerySchema, type PlaceList } from '../../../core/contract/places';
 import type { AppContext } from '../../context';
-import { sendJsonText, type Api } from '../../http/api';
+import type { Api } from '../../http/api';
+import { asJson, gatherRequests } from '../../http/hotPath';
 import { positionOf } from '../search/searchQuery';
 
 export function placeRoutes(api: Api, { places }: AppContext): void {
@@ -13,9 +14,10 @@ export function placeRoutes(api: Api, { places }: AppContext): void {
         response: { 200: placeListSchema },
       },
     },
-    ({ query }, reply) => {
+    async ({ query }, reply) => {
+      await gatherRequests();
       const found = places.searchAsJson(query.q, { near: positionOf(query) });
-      sendJsonText(reply, `{"places":${found}}`);
+      return asJson<PlaceList>(reply, `{"places":${found}}`);
     },
   );
 }
