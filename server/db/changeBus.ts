@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { OwnResource } from '../../core/contract/socket';
 import type { Target } from '../../core/contract/targets';
 import { SECOND } from '../../core/time/durations';
 import { CONNECT_TIMEOUT } from './database';
-import type { Db } from './tables';
 
 /** Names what a commit changed. Whoever cares reads the rows again, so order does not matter. */
 export type Change =
@@ -78,17 +77,15 @@ export class ChangeBus {
     await this.listener?.end();
   }
 
-  /** Call inside the transaction: PostgreSQL delivers the changes only if it commits. */
-  async notifyOthers(db: Db, changes: readonly Change[]): Promise<void> {
-    if (!this.databaseUrl || changes.length === 0) return;
+  /** The query that tells other instances, if any must be told. They hear only if it commits. */
+  notice(changes: readonly Change[]): RawBuilder<unknown> | undefined {
+    if (!this.databaseUrl || changes.length === 0) return undefined;
     const payloads: string[] = [];
     for (let start = 0; start < changes.length; start += CHANGES_PER_PAYLOAD) {
       const part = changes.slice(start, start + CHANGES_PER_PAYLOAD);
       payloads.push(this.instanceId + JSON.stringify(part));
     }
-    await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(
-      db,
-    );
+    return sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`;
   }
 
   /** Never rejects: the changes are committed, so a handler's failure only calls for a resync. */

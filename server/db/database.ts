@@ -6,6 +6,7 @@ import type { Config } from '../config';
 import { OperatorError, reasonOf } from '../operatorError';
 import { openEmbedded, type Embedded } from './embedded';
 import { migrate } from './migrate';
+import { namingPrepared } from './prepared';
 import type { Db, Tables } from './tables';
 
 export interface Database {
@@ -49,7 +50,7 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
     .on('remove', (client) => clients.delete(client));
 
   const database: Database = {
-    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: namingPrepared(pool) }) }),
     pool,
     embedded,
     dropConnections() {

@@ -23,19 +23,19 @@ it('opens a second transaction only for a sizeable group, and never a third', as
   await submit(1);
   await submit(3);
   expect(sizes()).toEqual([1]);
-  await submit(7);
+  await submit(15);
   await submit(20);
-  expect(sizes()).toEqual([1, 10]);
+  expect(sizes()).toEqual([1, 18]);
 
   open[1]!.commit();
   await submit(0);
   await submit(2);
-  expect(sizes()).toEqual([1, 10, 20]);
+  expect(sizes()).toEqual([1, 18, 20]);
 
   open[0]!.commit();
   open[2]!.commit();
   await submit(0);
-  expect(sizes()).toEqual([1, 10, 20, 2]);
+  expect(sizes()).toEqual([1, 18, 20, 2]);
   open[3]!.commit();
   expect(await Promise.all(answers)).toEqual(answers.map((_, n) => n));
 });

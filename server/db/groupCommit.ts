@@ -10,7 +10,7 @@ interface Waiting<In, Out> {
 
 const GROUP_SIZE = 200;
 /** Fewer writes than this are not worth a transaction of their own while another is open. */
-const MIN_EXTRA_GROUP = 8;
+const MIN_EXTRA_GROUP = 16;
 const MAX_WAITING = 10_000;
 /** PostgreSQL's classes for bad values and broken constraints: one item's fault, not the server's. */
 const DATA_ERROR = /^2[23]/;

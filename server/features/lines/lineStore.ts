@@ -2,6 +2,7 @@ import { sql, type Updateable } from 'kysely';
 import { Refusal } from '../../../core/contract/errors';
 import { ENDS_AFTER } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
+import { prepared } from '../../db/prepared';
 import { anyOf, rowsOf } from '../../db/sql';
 import type { Db, Tables } from '../../db/tables';
 import type { Tx } from '../../db/transact';
@@ -70,13 +71,9 @@ export async function lockLines(
   tx: Tx,
   ids: readonly string[],
 ): Promise<Map<string, LineRow>> {
-  const locked = await tx.db
-    .selectFrom('lines')
-    .select(['id', 'version'])
-    .where('id', '=', anyOf(ids))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  const { rows: locked } = await prepared(sql<Pick<LineRow, 'id' | 'version'>>`
+    select id, version from lines where id = ${anyOf(ids)} order by id for no key update
+  `).execute(tx.db);
 
   const lines = new Map<string, LineRow>();
   const unknown: string[] = [];
@@ -123,12 +120,8 @@ export async function updateLine(
   return line;
 }
 
-/** Writes what reports change, for many locked lines in one statement. */
-export async function storeReportedLines(
-  context: AppContext,
-  tx: Tx,
-  lines: readonly LineRow[],
-): Promise<void> {
+/** Writes what reports change, for many locked lines, as the transaction ends. */
+export function storeReportedLines(context: AppContext, tx: Tx, lines: readonly LineRow[]): void {
   const changes = lines.map(({ id, lastReportAt, endedAt, recentWaits, changedBy, version }) => ({
     id,
     lastReportAt,
@@ -137,13 +130,13 @@ export async function storeReportedLines(
     changedBy,
     version,
   }));
-  await sql`
+  tx.writeLast(sql`
     update lines
     set ("lastReportAt", "endedAt", "recentWaits", "changedBy", version)
       = (given."lastReportAt", given."endedAt", given."recentWaits", given."changedBy", given.version)
     from ${rowsOf('lines', changes)} given
     where lines.id = given.id and lines.id = ${anyOf(lines.map(({ id }) => id))}
-  `.execute(tx.db);
+  `);
   for (const line of lines) publishLine(context, tx, line);
 }
 

@@ -6,7 +6,6 @@ import { pruneWaits } from '../../../core/rules/estimate';
 import { judgeReport } from '../../../core/rules/reporting';
 import type { AppContext } from '../../context';
 import type { GroupCommit } from '../../db/groupCommit';
-import { anyOf } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
@@ -16,7 +15,7 @@ import { isListed, type LineRow } from '../lines/pin';
 import { toLine } from '../lines/presentLine';
 import { lockUser, recordWrite, reusedId } from '../receipts/receipts';
 import { LOG_WINDOW, toLoggedReport, type ReportLog } from './reportLog';
-import { insertReports, toReportRow, type ReportRow } from './reportRows';
+import { insertionOf, readReports, toReportRow, type ReportRow } from './reportRows';
 
 export interface Submission {
   viewer: Viewer;
@@ -81,8 +80,8 @@ export function fileReports(
 
     if (group.accepted.length > 0) {
       const changed = [...group.changed];
-      await insertReports(tx.db, group.accepted);
-      await storeReportedLines(
+      tx.writeLast(insertionOf(group.accepted));
+      storeReportedLines(
         context,
         tx,
         changed.map(({ line }) => line),
@@ -159,7 +158,5 @@ function isRepeat({ known }: Group, { line }: Draft, { viewer, report }: Submiss
 
 async function findRepeated(db: Db, submissions: Submission[]): Promise<Map<string, ReportRow>> {
   const ids = submissions.flatMap(({ report }) => report.id ?? []);
-  if (ids.length === 0) return new Map();
-  const reports = await db.selectFrom('reports').selectAll().where('id', '=', anyOf(ids)).execute();
-  return new Map(reports.map((report) => [report.id, report]));
+  return new Map((await readReports(db, ids)).map((report) => [report.id, report]));
 }

@@ -24,7 +24,7 @@ export function presentReports(log: ReportLog, viewer: Viewer | null, now: numbe
       peopleCount: report.peopleCount,
       ended: report.ended,
       note: hasBlocked(viewer, report.userId) ? null : report.note,
-      createdAt: toIso(report.createdAt),
+      createdAt: (report.createdAtIso ??= toIso(report.createdAt)),
       mine: isAuthor(viewer, report.userId),
     });
   }

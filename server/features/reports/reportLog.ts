@@ -7,11 +7,13 @@ import type { LineRow } from '../lines/pin';
 import type { ReportRow } from './reportRows';
 
 export const LOG_WINDOW = 6 * HOUR;
-const MAX_REPORTS_IN_MEMORY = 300_000;
+const MAX_REPORTS_IN_MEMORY = 200_000;
 
 export interface LoggedReport extends Omit<ReportRow, 'lineId' | 'lat' | 'lon'> {
   /** Null once the account is deleted. */
   authorName: string | null;
+  /** Kept from the first answer that shows the report, as formatting is slow. */
+  createdAtIso?: string;
 }
 
 /** A line's reports of the last six hours, oldest first. It may also hold older ones. */
@@ -22,7 +24,19 @@ export function toLoggedReport(
   authorName: string | null,
 ): LoggedReport {
   const { id, userId, waitMin, peopleCount, ended, reopened, note, hidden, createdAt } = report;
-  return { id, userId, waitMin, peopleCount, ended, reopened, note, hidden, createdAt, authorName };
+  return {
+    id,
+    userId,
+    waitMin,
+    peopleCount,
+    ended,
+    reopened,
+    note,
+    hidden,
+    createdAt,
+    authorName,
+    createdAtIso: undefined,
+  };
 }
 
 /** Remembers each busy line's log for one version of the line, so that any write outdates it. */

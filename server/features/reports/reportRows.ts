@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { NewReport } from '../../../core/contract/reports';
-import { rowsOf } from '../../db/sql';
+import { prepared } from '../../db/prepared';
+import { anyOf, rowsOf } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
 
 export type ReportRow = Omit<Row<'reports'>, 'seq'>;
@@ -25,11 +26,18 @@ export function toReportRow(
 
 const COLUMNS = sql`id, "lineId", "userId", "waitMin", "peopleCount", ended, reopened, note, lat, lon, "createdAt"`;
 
+export function insertionOf(reports: readonly ReportRow[]): RawBuilder<unknown> {
+  return sql`insert into reports (${COLUMNS}) select ${COLUMNS} from ${rowsOf('reports', reports)}`;
+}
+
 export async function insertReports(db: Db, reports: readonly ReportRow[]): Promise<void> {
-  await sql`
-    insert into reports (${COLUMNS})
-    select ${COLUMNS} from ${rowsOf('reports', reports)}
-  `.execute(db);
+  await insertionOf(reports).execute(db);
+}
+
+export async function readReports(db: Db, ids: readonly string[]): Promise<ReportRow[]> {
+  if (ids.length === 0) return [];
+  const query = sql<ReportRow>`select ${COLUMNS}, hidden from reports where id = ${anyOf(ids)}`;
+  return (await prepared(query).execute(db)).rows;
 }
 
 export async function hasOtherReporters(db: Db, lineId: string, userId: string): Promise<boolean> {
