@@ -14,8 +14,7 @@ export interface BoardEntry extends Point {
   readonly line: LineRow;
   pin: Pin;
   isOnMap: boolean;
-  /** Made at the first read after each change. */
-  encodedPin: Uint8Array | null;
+  encodedPin: Uint8Array;
   computedAt: number;
   expiresAt: number;
 }
@@ -106,7 +105,6 @@ export class LineBoard {
     const pack = new PinPack(now);
     for (const entry of cell.entries) {
       if (!this.isOnMapAt(entry, now)) continue;
-      entry.encodedPin ??= encodePin(entry.pin);
       pack.add(entry.pin, entry.encodedPin, entry.line.lastReportAt, entry.expiresAt);
     }
     return (cell.pack = pack);
@@ -132,5 +130,5 @@ function snapshot(line: LineRow, now: number): Omit<BoardEntry, 'line' | keyof P
   const pin = toPin(line, now);
   const isOnMap = isListed(line) && isLive(pin.status);
   const expiresAt = isOnMap && pin.validUntil ? Date.parse(pin.validUntil) : Infinity;
-  return { pin, isOnMap, encodedPin: null, computedAt: now, expiresAt };
+  return { pin, isOnMap, encodedPin: encodePin(pin), computedAt: now, expiresAt };
 }

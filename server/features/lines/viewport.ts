@@ -2,6 +2,7 @@ import { LIMITS } from '../../../core/contract/limits';
 import { CATEGORIES, type Category, type Pin } from '../../../core/contract/lines';
 import type { Bbox } from '../../../core/rules/geo';
 import { toIso } from '../../../core/time/durations';
+import { Freshest } from './freshest';
 
 /** Where each of a pin's numbers lies, among those of its pack. */
 const LAT = 0;
@@ -46,8 +47,7 @@ export function viewportParts(
   now: number,
 ): Uint8Array[] {
   const wanted = category && CATEGORIES.indexOf(category);
-  const found: Uint8Array[] = [];
-  const ages: number[] = [];
+  const found = new Freshest<Uint8Array>(LIMITS.pinsPerViewport);
   for (const { numbers, encodedPins } of packs) {
     for (let index = 0; index < encodedPins.length; index += 1) {
       const at = index * NUMBERS_PER_PIN;
@@ -55,29 +55,12 @@ export function viewportParts(
       const lon = numbers[at + LON] as number;
       if (lat < south || lat > north || lon < west || lon > east) continue;
       if (category && numbers[at + CATEGORY] !== wanted) continue;
-      found.push(encodedPins[index] as Uint8Array);
-      ages.push(now - (numbers[at + LAST_REPORT_AT] as number));
+      found.offer(encodedPins[index] as Uint8Array, now - (numbers[at + LAST_REPORT_AT] as number));
     }
   }
 
-  const pins = youngest(found, ages, LIMITS.pinsPerViewport);
+  const pins = found.take();
   if (pins[0]) pins[0] = pins[0].subarray(1);
-  const closing = `],"truncated":${found.length > pins.length},"now":"${toIso(now)}"}`;
+  const closing = `],"truncated":${found.offered > pins.length},"now":"${toIso(now)}"}`;
   return [OPENING, ...pins, Buffer.from(closing)];
-}
-
-/** Each age and its index are made one number, as bare numbers sort several times faster. */
-function youngest<T>(items: readonly T[], ages: readonly number[], limit: number): T[] {
-  const count = items.length;
-  const keys = new Float64Array(count);
-  for (let index = 0; index < count; index += 1)
-    keys[index] = (ages[index] as number) * count + index;
-  keys.sort();
-
-  const kept: T[] = [];
-  for (let rank = 0; rank < Math.min(count, limit); rank += 1) {
-    const key = keys[rank] as number;
-    kept.push(items[key - Math.floor(key / count) * count] as T);
-  }
-  return kept;
 }
