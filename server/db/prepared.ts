@@ -24,7 +24,8 @@ export function namingPrepared(pool: pg.Pool): PostgresPool {
           values,
           name: text.startsWith(MARK) ? hash('sha1', text) : undefined,
         });
-      return { query, release: (destroy) => client.release(destroy) } as PostgresPoolClient;
+      // The type also takes a cursor, which Kysely passes only if it is given one to use.
+      return { query: query as unknown as PostgresPoolClient['query'], release: client.release };
     },
   };
 }

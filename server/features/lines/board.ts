@@ -34,8 +34,9 @@ export class LineBoard {
 
   constructor(private readonly clock: Clock) {}
 
-  /** Hears of every change to a pin, by a write or by the clock, in the middle of that change. */
+  /** Hears of each pin that is here now, then of every change by a write or by the clock, as it happens. */
   onChange(listener: (entry: BoardEntry, previous?: BoardEntry) => void): void {
+    for (const entry of this.entries.values()) listener(entry);
     this.listeners.push(listener);
   }
 

@@ -3,39 +3,42 @@ import { Refusal } from '../../../core/contract/errors';
 import { ENDS_AFTER } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
 import { prepared } from '../../db/prepared';
-import { anyOf, rowsOf } from '../../db/sql';
+import { anyOf, fetchInBulk, rowsOf } from '../../db/sql';
 import type { Db, Tables } from '../../db/tables';
 import type { Tx } from '../../db/transact';
+import { inBatches } from '../../inBatches';
 import { seesHidden, type Viewer } from '../auth/viewer';
 import { isListed, type LineRow } from './pin';
 
 // Every read and write of a line's row goes through here, which keeps the board equal to the table.
 
+type LineVersion = Pick<LineRow, 'id' | 'version'>;
+
+const LINES_PER_TURN = 500;
+
 export function followLines({ changes, board, db, clock }: AppContext): void {
-  changes.on('line', async (changed) => {
-    const unseen = changed.filter(({ id, version }) => (board.line(id)?.version ?? 0) < version);
-    for (const line of await readLines(
-      db,
-      unseen.map(({ id }) => id),
-    ))
-      board.put(line);
-  });
+  const catchUp = (lines: readonly LineVersion[]): Promise<void> =>
+    inBatches(lines, LINES_PER_TURN, async (batch) => {
+      const unseen = batch.filter(({ id, version }) => (board.line(id)?.version ?? 0) < version);
+      const ids = unseen.map(({ id }) => id);
+      for (const line of await readLines(db, ids)) board.put(line);
+    });
+
+  changes.on('line', catchUp);
   changes.onResync(async () => {
-    const lines = await db
+    const wanted = db
       .selectFrom('lines')
-      .selectAll()
+      .select(['id', 'version'])
       .where((eb) =>
         eb('lastReportAt', '>', clock.now() - ENDS_AFTER).or('id', '=', anyOf(board.ids())),
-      )
-      .execute();
-    for (const line of lines) board.put(line);
+      );
+    await catchUp(await fetchInBulk(db, wanted));
   });
 }
 
 export async function readLines(db: Db, ids: readonly string[]): Promise<LineRow[]> {
-  return ids.length === 0
-    ? []
-    : db.selectFrom('lines').selectAll().where('id', '=', anyOf(ids)).execute();
+  if (ids.length === 0) return [];
+  return fetchInBulk(db, db.selectFrom('lines').selectAll().where('id', '=', anyOf(ids)));
 }
 
 /** Rows by id, from memory where they are live. Inside a transaction, pass its `db`. */
@@ -71,7 +74,7 @@ export async function lockLines(
   tx: Tx,
   ids: readonly string[],
 ): Promise<Map<string, LineRow>> {
-  const { rows: locked } = await prepared(sql<Pick<LineRow, 'id' | 'version'>>`
+  const { rows: locked } = await prepared(sql<LineVersion>`
     select id, version from lines where id = ${anyOf(ids)} order by id for no key update
   `).execute(tx.db);
 

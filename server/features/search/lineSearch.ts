@@ -16,7 +16,6 @@ export class LineSearch {
   private readonly current = new Map<string, Listing>();
   private index = new SearchIndex<Listing>();
 
-  /** Must be made before the board is filled. */
   constructor(private readonly board: LineBoard) {
     board.onChange((entry) => this.follow(entry));
   }

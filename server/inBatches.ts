@@ -1,0 +1,16 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+/**
+ * Works through a long list a part at a time, and lets the server answer others in between. The
+ * embedded database runs on the event loop, so awaiting its queries alone gives nobody a turn.
+ */
+export async function inBatches<Item>(
+  items: readonly Item[],
+  size: number,
+  work: (batch: Item[]) => unknown,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += size) {
+    if (start > 0) await nextTurn();
+    await work(items.slice(start, start + size));
+  }
+}
