@@ -1,6 +1,9 @@
 const VISIBLE = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\u2800]/u;
 // Control characters other than tabs and line breaks, and halves of a broken surrogate pair.
 const UNSTORABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
+const APOSTROPHES = /['`‘’ʼ´＇]/g;
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd' };
 
 /** The form in which users' text is stored and measured. */
 export function cleanText(text: string): string {
@@ -18,8 +21,11 @@ export function isReadable(text: string): boolean {
 
 /** Without case, accents or apostrophes: the form in which text is compared. */
 export function foldText(text: string): string {
-  return text
-    .normalize('NFD')
+  const bare = text.replace(APOSTROPHES, '');
+  if (!/[^ -~]/.test(bare)) return bare.toLowerCase();
+  return bare
+    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '');
+    .replace(/\p{M}/gu, '')
+    .replace(/[ßæœøłđ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }

@@ -1,5 +1,4 @@
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd' };
+import { foldText } from '../../../core/rules/text';
 
 /** Words that people add or leave out without meaning another place. */
 export const FILLER_WORDS: ReadonlySet<string> = new Set(['the', 'and', 'of', 'at', 'on', 'in']);
@@ -9,20 +8,9 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set(['the', 'and', 'of', 'a
  * "42nd" as "42", and a Queens house number ("136-21") as one word.
  */
 export function wordsOf(text: string): string[] {
-  let plain = text.toLowerCase();
-  if (/[^ -~]/.test(plain)) {
-    plain = plain
-      .replace(/[‘’ʼ´]/g, '')
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(/\p{M}/gu, '')
-      .replace(/[ßæœøłđ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
-  }
+  let plain = foldText(text);
   if (/[^a-z ]/.test(plain)) {
-    plain = plain
-      .replace(/['`]/g, '')
-      .replace(/[&+]/g, ' and ')
-      .replace(/(\d)(?:-(?=\d)|(?:st|nd|rd|th)\b)/g, '$1');
+    plain = plain.replace(/[&+]/g, ' and ').replace(/(\d)(?:-(?=\d)|(?:st|nd|rd|th)\b)/g, '$1');
   }
   return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
