@@ -38,7 +38,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   server: [
     async ({ command }, use) => {
-      const server = new ServerProcess({ program: 'built', command });
+      const server = new ServerProcess({ command });
       await server.start();
       await use(server);
       await server.stop();

@@ -29,7 +29,7 @@ interface Launch {
 
 /** Call it once at the top of a test file: it runs a real server for that file. */
 export function setUpApp(settings?: Record<string, string>) {
-  const server = new ServerProcess({ program: 'built', settings });
+  const server = new ServerProcess({ settings });
   const city = new City(server);
   /** Moved before each test to a place that the test has to itself. */
   const spot: Point = { lat: 0, lon: 0 };
