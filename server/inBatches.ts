@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql, type RawBuilder } from 'kysely';
 
 /**
  * Works through a long list a part at a time, and lets the server answer others in between. The
@@ -13,4 +14,12 @@ export async function inBatches<Item>(
     if (start > 0) await nextTurn();
     await work(items.slice(start, start + size));
   }
+}
+
+/**
+ * The limit of a query that takes the next batch along an index. A planner that sees the number, and
+ * takes a busy line for an average one, reads and sorts all the remaining rows for every batch.
+ */
+export function batchLimit(size: number): RawBuilder<number> {
+  return sql`(select ${sql.lit(size)})`;
 }

@@ -5,7 +5,7 @@ import type { AppContext } from '../context';
 import { CODE_MEMORY } from '../features/auth/emailCodes';
 import { SESSION_LIFETIME } from '../features/auth/sessions';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 50;
 
 /** Forgets what is no longer needed, above all where reporters stood. */
 export async function eraseExpired({ db, clock }: AppContext): Promise<void> {
@@ -28,19 +28,26 @@ export async function eraseExpired({ db, clock }: AppContext): Promise<void> {
     .where('lastUsedAt', '<', now - SESSION_LIFETIME)
     .execute();
   await db
-    .deleteFrom('notifications')
-    .where('createdAt', '<', now - KEPT_FOR.notification)
-    .execute();
-  await db
     .deleteFrom('receipts')
     .where('createdAt', '<', now - KEPT_FOR.receipt)
     .execute();
+
+  // One alert to a line's savers can leave thousands that expire in the same minute.
+  const expired = db
+    .selectFrom('notifications')
+    .select('id')
+    .where('createdAt', '<', now - KEPT_FOR.notification)
+    .orderBy('createdAt')
+    .limit(BATCH_SIZE);
+  const deleteBatch = db.deleteFrom('notifications').where('id', 'in', expired);
+  while ((await deleteBatch.executeTakeFirstOrThrow()).numDeletedRows > 0) await nextTurn();
 
   const overdue = db
     .selectFrom('reports')
     .select('id')
     .where('lat', 'is not', null)
     .where('createdAt', '<', now - KEPT_FOR.reportPosition)
+    .orderBy('createdAt')
     .limit(BATCH_SIZE)
     .forNoKeyUpdate()
     .skipLocked();

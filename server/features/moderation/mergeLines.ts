@@ -1,7 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { invalidFields } from '../../../core/contract/errors';
 import { lineEndsAt } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
+import { anyOf } from '../../db/sql';
+import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
+import { batchLimit } from '../../inBatches';
 import { moveStops } from '../itineraries/writeItineraries';
 import { lineNotFound, lockLines, updateLine } from '../lines/lineStore';
 import { isListed } from '../lines/pin';
@@ -10,6 +14,8 @@ import { recountReviews } from '../reviews/tallies';
 import { moveReviews } from '../reviews/writeReviews';
 import { trackLine } from '../saved/alerts';
 import { moveSaves } from '../saved/saves';
+
+const ROWS_PER_MOVE = 200;
 
 /** Moves all that belongs to one line onto another, and leaves the first as a redirect. */
 export async function mergeLines(
@@ -24,9 +30,8 @@ export async function mergeLines(
   if (source?.id !== fromId || !target || !isListed(target)) throw lineNotFound();
   if (target.id === fromId) throw invalidFields({ intoId: 'A line cannot be merged into itself' });
 
-  for (const table of ['reports', 'messages'] as const) {
-    await db.updateTable(table).set({ lineId: target.id }).where('lineId', '=', fromId).execute();
-  }
+  await moveHistory(db, 'reports', 'createdAt', fromId, target.id);
+  await moveHistory(db, 'messages', 'seq', fromId, target.id);
   await db
     .updateTable('notifications')
     .set({ targetId: target.id })
@@ -53,4 +58,32 @@ export async function mergeLines(
     endedAt: source.lastReportAt > lineEndsAt(target) ? source.endedAt : target.endedAt,
   });
   if (hadSavers) await trackLine(context, tx, merged);
+}
+
+/** In parts, along the index that begins with the line, so that the embedded database lets go. */
+async function moveHistory(
+  db: Db,
+  table: 'reports' | 'messages',
+  order: 'createdAt' | 'seq',
+  fromId: string,
+  intoId: string,
+): Promise<void> {
+  for (let reached = 0; ; await nextTurn()) {
+    const part = await db
+      .selectFrom(table)
+      .select(['id', order])
+      .where('lineId', '=', fromId)
+      .where(order, '>=', reached)
+      .orderBy(order)
+      .limit(batchLimit(ROWS_PER_MOVE))
+      .execute();
+    const last = part.at(-1);
+    if (!last) return;
+    await db
+      .updateTable(table)
+      .set({ lineId: intoId })
+      .where('id', '=', anyOf(part.map(({ id }) => id)))
+      .execute();
+    reached = last[order];
+  }
 }

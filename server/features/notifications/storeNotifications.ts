@@ -3,10 +3,13 @@ import { sql } from 'kysely';
 import { rowsOf } from '../../db/sql';
 import type { Row } from '../../db/tables';
 import type { Tx } from '../../db/transact';
+import { inBatches } from '../../inBatches';
 
 type Notification = Row<'notifications'>;
 export type NewNotification = Pick<Notification, 'userId' | 'kind' | 'text'> &
   Partial<Pick<Notification, 'waitMin' | 'messageId'>>;
+
+const BATCH_SIZE = 500;
 
 /** Stores notifications about one line or event. They reach their users' sockets after the commit. */
 export async function storeNotifications(
@@ -17,10 +20,12 @@ export async function storeNotifications(
 ): Promise<void> {
   if (notifications.length === 0) return;
   const batchId = randomUUID();
-  await sql`
+  await inBatches(notifications, BATCH_SIZE, (batch) =>
+    sql`
     insert into notifications ("batchId", "targetId", title, "createdAt", "userId", kind, text, "waitMin", "messageId")
     select ${batchId}, ${about.id}, ${about.title}, ${now}, "userId", kind, text, "waitMin", "messageId"
-    from ${rowsOf('notifications', notifications)}
-  `.execute(tx.db);
+    from ${rowsOf('notifications', batch)}
+  `.execute(tx.db),
+  );
   tx.announce({ kind: 'notifications', batchId });
 }

@@ -3,9 +3,10 @@ import { sql, type QueryResult } from 'kysely';
 import { NIL } from 'uuid';
 import type { Place } from '../../../core/contract/places';
 import type { AppContext } from '../../context';
-import { lockKey } from '../../db/sql';
+import { lockKey, rowsOf } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
+import { inBatches } from '../../inBatches';
 
 interface Page {
   places: Place[] | null;
@@ -13,16 +14,13 @@ interface Page {
 }
 
 /** Small enough that the embedded database, which runs on the event loop, holds it only briefly. */
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 
 /** Keeps the directory in step with imports, whichever process makes them, and with the map. */
 export function followPlaces({ board, changes, db, places }: AppContext): void {
   const load = async (): Promise<void> => {
     const added = await groupedByBeginning(importedPlaces(db), ({ id }) => !places.get(id));
-    for (let start = 0; start < added.length; start += BATCH_SIZE) {
-      places.add(added.slice(start, start + BATCH_SIZE));
-      await nextTurn();
-    }
+    await inBatches(added, BATCH_SIZE, (batch) => places.add(batch));
   };
   changes.onResync(load);
   changes.on('places', load);
@@ -75,15 +73,12 @@ export async function storePlaces(context: AppContext, places: readonly Place[])
   if (places.length === 0) return;
   await transact(context, async (tx) => {
     await lockKey(tx.db, 'places');
-    for (let start = 0; start < places.length; start += BATCH_SIZE) {
-      const batch = JSON.stringify(places.slice(start, start + BATCH_SIZE));
-      await sql`
+    await inBatches(places, BATCH_SIZE, (batch) =>
+      sql`
         insert into places (id, name, address, lat, lon, kind, source)
-        select id, name, address, lat, lon, kind, 'import'
-        from json_populate_recordset(null::places, ${batch}::text::json)
-        on conflict (id) do nothing`.execute(tx.db);
-      await nextTurn();
-    }
+        select id, name, address, lat, lon, kind, 'import' from ${rowsOf('places', batch)}
+        on conflict (id) do nothing`.execute(tx.db),
+    );
     tx.announce({ kind: 'places' });
   });
 }

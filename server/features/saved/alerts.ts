@@ -3,14 +3,17 @@ import { estimateWait, ROUGH_WINDOW } from '../../../core/rules/estimate';
 import { lineStatus } from '../../../core/rules/lineStatus';
 import { decideAlert, type LineReading } from '../../../core/rules/savedAlerts';
 import type { AppContext } from '../../context';
-import { anyOf } from '../../db/sql';
+import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
+import { inBatches } from '../../inBatches';
 import { readLines, updateLine } from '../lines/lineStore';
 import { isListed, type LineRow } from '../lines/pin';
 import { storeNotifications, type NewNotification } from '../notifications/storeNotifications';
 
 type AlertState = Row<'lineAlerts'>;
+
+const SAVES_PER_UPDATE = 1000;
 
 export function followSavedLines({ board, changes, alerts, db, clock }: AppContext): void {
   board.onChange(({ line }) => line.wasSaved && changes.isInStep && alerts.add(line.id));
@@ -97,12 +100,14 @@ async function raiseAlerts(
   after: LineReading,
   now: number,
 ): Promise<void> {
-  const saves = await tx.db
-    .selectFrom('saves')
-    .innerJoin('users', 'users.id', 'saves.userId')
-    .select(['userId', 'baselineMin', 'alertUnderMin', 'muted', 'notifySaved'])
-    .where((eb) => eb.and({ targetId: line.id, targetType: 'line' }))
-    .execute();
+  const saves = await fetchInBulk(
+    tx.db,
+    tx.db
+      .selectFrom('saves')
+      .innerJoin('users', 'users.id', 'saves.userId')
+      .select(['userId', 'baselineMin', 'alertUnderMin', 'muted', 'notifySaved'])
+      .where((eb) => eb.and({ targetId: line.id, targetType: 'line' })),
+  );
 
   const notifications: NewNotification[] = [];
   const rebased = new Map<number | null, string[]>();
@@ -120,12 +125,14 @@ async function raiseAlerts(
   }
 
   for (const [baselineMin, userIds] of rebased) {
-    await tx.db
-      .updateTable('saves')
-      .set({ baselineMin })
-      .where('targetId', '=', line.id)
-      .where('userId', '=', anyOf(userIds))
-      .execute();
+    await inBatches(userIds, SAVES_PER_UPDATE, (batch) =>
+      tx.db
+        .updateTable('saves')
+        .set({ baselineMin })
+        .where('targetId', '=', line.id)
+        .where('userId', '=', anyOf(batch))
+        .execute(),
+    );
   }
   await storeNotifications(tx, line, notifications, now);
 }

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Place } from '../../../../core/contract/places';
+import { inBatches } from '../../../inBatches';
 import { addressNear } from '../landmarks';
 import { withId } from '../placeId';
 import type { NamedColumns } from './columns';
@@ -33,11 +34,9 @@ export async function readPlaces(
   { columns = {}, onProgress }: ReadOptions = {},
 ): Promise<Reading> {
   const known = [new SameNames(), new SameAddresses()];
-  for (const [index, place] of existing.entries()) {
-    const identity = identityOf(place);
-    for (const each of known) each.add(identity);
-    if (index % ROWS_PER_TURN === 0) await nextTurn();
-  }
+  await inBatches(existing, ROWS_PER_TURN, (batch) => {
+    for (const identity of batch.map(identityOf)) for (const each of known) each.add(identity);
+  });
 
   // One file that lists "Levain" and "Levain Kitchen" at one address means two places.
   const added = new SameNames();
