@@ -5,12 +5,15 @@ import { type Shape, ShapeLearner } from './shape';
 import { type HeardReport, hearReports, newTracker, type Tracker } from './tracker';
 import { learnUsualWaits } from './usualWaits';
 import { type WaitReport, weighVoices } from './voices';
-import { dayStart, MINUTES_PER_WEEK } from './wallClock';
+import { dayStart, HALF_HOUR_MIN, MINUTES_PER_WEEK } from './wallClock';
 
 export const MEMORY_MIN = 8 * MINUTES_PER_WEEK;
 
 /** Raise this with any change to what `learnHabits` returns, so that stored habits are relearned. */
-export const HABITS_VERSION = 1;
+export const HABITS_VERSION = 2;
+
+/** More would teach nothing new, and this way no crowd makes a day slow to learn. */
+const MOST_PER_HALF_HOUR = 10;
 
 /** All that a forecast needs from the days before today. Plain data, good for the whole day. */
 export interface Habits {
@@ -22,18 +25,45 @@ export interface Habits {
   usual: UsualHour[];
 }
 
-/** Replays the weeks before `until`, hearing each day against what the days before it taught. */
 export function learnHabits(reports: readonly WaitReport[], until: number): Habits {
-  const past = reports.filter(({ minute }) => minute >= until - MEMORY_MIN && minute < until);
+  const steps = learnInSteps(reports, until);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/**
+ * Replays the weeks before `until`, hearing each day against what the days before it taught. It
+ * pauses after each short step, where a server can turn to other work.
+ */
+export function* learnInSteps(
+  reports: readonly WaitReport[],
+  until: number,
+): Generator<void, Habits> {
+  const past = thinOut(
+    reports.filter(({ minute }) => minute >= until - MEMORY_MIN && minute < until),
+  );
+  const hours = learnKnownHours(past, until);
+  yield;
   const learner = new ShapeLearner();
   const tracker = newTracker();
   const heard: HeardReport[] = [];
   for (const voices of groupBy(weighVoices(past), (voice) => dayStart(voice.minute)).values()) {
     const day = hearReports(tracker, learner.shape, voices);
     learner.addDay(day);
-    for (const report of day) heard.push(report);
+    heard.push(...day);
+    yield;
   }
-  const hours = learnKnownHours(past, until);
   const usual = learnUsualWaits(heard, hours, until);
   return { until, shape: learner.shape, tracker, hours, usual };
+}
+
+/** Keeps the last reports of each half hour. */
+function thinOut(reports: readonly WaitReport[]): WaitReport[] {
+  const halfHourOf = ({ minute }: WaitReport): number => Math.floor(minute / HALF_HOUR_MIN);
+  return reports.filter((report, index) => {
+    const later = reports[index + MOST_PER_HALF_HOUR];
+    return !later || halfHourOf(later) !== halfHourOf(report);
+  });
 }

@@ -119,6 +119,14 @@ describe('silence', () => {
     }
   });
 
+  test('a crowd counts for ten reports each half hour, and every hour stays known', () => {
+    const { usual } = learnHabits(
+      weeksOf(() => 30, { weeks: 2, everyMin: 1 }),
+      at(0, 4),
+    );
+    expect(usual.filter(({ reportCount }) => reportCount === 2 * 20)).toHaveLength(7 * 8);
+  });
+
   test('a report just before closing does not extend the hours', () => {
     const reports = weeksOf(() => 30, { until: at(0, 17.1) });
     expect(forecastOf(reports, at(0, 17.1), at(0, 17.75))).toBeNull();

@@ -27,6 +27,8 @@ interface Users {
   notifyReplies: Generated<boolean>;
   notifyNearby: Generated<boolean>;
   homeArea: ColumnType<Point | null, never, string | null>;
+  /** Their notifications up to this `seq` are read. */
+  readUpToSeq: Generated<number>;
   createdAt: number;
 }
 
@@ -130,6 +132,9 @@ interface LineHabits {
   historyVersion: number;
   /** Names the model, and the day that the habits were learned for. */
   edition: string;
+  learnedAt: number;
+  /** The usual waits again, small enough to lie in the row, so that a ranking reads no `habits`. */
+  usualByHour: (number | null)[][];
   habits: Json<Habits>;
 }
 
@@ -184,7 +189,6 @@ interface Notifications {
   waitMin: number | null;
   /** The message that a mention is in. */
   messageId: string | null;
-  read: Generated<boolean>;
   createdAt: number;
 }
 

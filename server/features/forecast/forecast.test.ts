@@ -135,6 +135,21 @@ describe('GET /lines/:id/forecast', () => {
     expect(await forecast(source)).toEqual(await forecast(target));
   });
 
+  test('a long history is merged and read whole, also where reports share a moment', async () => {
+    city.clock.set(FRIDAY + 10 * HOUR);
+    const [source, target] = [await city.line(), await city.line()];
+    const reports = Array.from({ length: 7 * 8 * 3 * 7 }, (_, n) => {
+      const hour = Math.floor(n / 7);
+      const createdAt = FRIDAY - (1 + Math.floor(hour / 8)) * DAY + (9.5 + (hour % 8)) * HOUR;
+      const filing = { lineId: source.id, userId: regulars[n % 7].id, createdAt, reopened: false };
+      return toReportRow({ waitMin: 30, lat: source.lat, lon: source.lon }, filing);
+    });
+    await insertReports(city.context.db, reports);
+    await moderate('merge', 'line', source.id, target.id);
+    const { usual } = await forecast(target);
+    expect(usual.map(({ reportCount }) => reportCount)).toEqual(Array(7 * 8).fill(3 * 7));
+  });
+
   test('hidden, deleted and unknown lines are not found', async () => {
     const owner = await city.person();
     const [hidden, deleted] = [await city.line({}, owner), await city.line({}, owner)];
@@ -190,6 +205,20 @@ describe('GET /saved/usual', () => {
     await moderate('merge', 'line', source.id, target.id);
     await moderate('hide', 'line', hidden.id);
     expect(await ranking(saver)).toEqual([[target.id, 30]]);
+  });
+
+  test('it uses what was learned days ago, until the job has learned today', async () => {
+    const saver = await saverOf([await lineWithHistory(() => 30)]);
+    const usualAtTen = async () =>
+      (await ok(saver.get(`/saved/usual?at=${toIso(FRIDAY + 10 * HOUR)}`))).items[0].usual;
+    const usual = { weekday: 5, hour: 10, waitMin: 30, lowMin: 30, highMin: 30, reportCount: 6 };
+    expect(await usualAtTen()).toEqual(usual);
+    city.clock.advance(DAY);
+    expect(await usualAtTen()).toEqual(usual);
+    await city.pass(MINUTE);
+    expect(await usualAtTen()).toEqual({ ...usual, reportCount: 7 });
+    city.clock.advance(5 * 7 * DAY);
+    expect(await usualAtTen(), 'too old to use').toBeNull();
   });
 
   test('a job learns saved lines before anyone asks, and no others', async () => {

@@ -1,8 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type RawBuilder } from 'kysely';
 import type { UsualHour } from '../../../core/contract/forecast';
 import {
   HABITS_VERSION,
-  learnHabits,
+  learnInSteps,
   MEMORY_MIN,
   type Habits,
 } from '../../../core/forecast/habits';
@@ -15,6 +16,11 @@ import { readWaits } from './readWaits';
 // Nothing ever has to clear them, and a new report, which is part of today, leaves them valid.
 
 export type LineHistory = Pick<LineRow, 'id' | 'historyVersion'>;
+
+type HourOfWeek = Pick<UsualHour, 'weekday' | 'hour'>;
+
+const HOURS_PER_WEEK = 7 * 24;
+const LONGEST_TURN_MS = 5;
 
 function today(now: number): number {
   return dayStart(toWallMinute(now));
@@ -42,19 +48,24 @@ export async function loadHabits(db: Db, line: LineHistory, now: number): Promis
 
 /** `line` must have been read before this call, so that a change meanwhile outdates the result. */
 export async function relearnHabits(db: Db, line: LineHistory, now: number): Promise<Habits> {
-  const habits = learnHabits(await readWaits(db, line.id, memoryStart(now), now), today(now));
+  const reports = await readWaits(db, line.id, { from: memoryStart(now), to: now });
+  const habits = await takeTurns(learnInSteps(reports, today(now)));
   await db
     .insertInto('lineHabits')
     .values({
       lineId: line.id,
       historyVersion: line.historyVersion,
       edition: editionAt(now),
+      learnedAt: now,
+      usualByHour: packUsual(habits.usual),
       habits: JSON.stringify(habits),
     })
     .onConflict((conflict) =>
       conflict.column('lineId').doUpdateSet(({ ref }) => ({
         historyVersion: ref('excluded.historyVersion'),
         edition: ref('excluded.edition'),
+        learnedAt: ref('excluded.learnedAt'),
+        usualByHour: ref('excluded.usualByHour'),
         habits: ref('excluded.habits'),
       })),
     )
@@ -62,11 +73,34 @@ export async function relearnHabits(db: Db, line: LineHistory, now: number): Pro
   return habits;
 }
 
-/** Picks one usual hour out of `lineHabits`, so that a ranking need not carry whole habits. */
-export function usualHourSql(
-  when: Pick<UsualHour, 'weekday' | 'hour'>,
-): RawBuilder<UsualHour | null> {
-  return sql`jsonb_path_query_first(
-    habits, '$.usual[*] ? (@.weekday == $weekday && @.hour == $hour)', ${JSON.stringify(when)}
-  )`;
+async function takeTurns<Result>(steps: Generator<void, Result>): Promise<Result> {
+  let turnEnds = performance.now() + LONGEST_TURN_MS;
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    if (performance.now() < turnEnds) continue;
+    await nextTurn();
+    turnEnds = performance.now() + LONGEST_TURN_MS;
+  }
+}
+
+/** One entry for each hour of the week, Monday first. An array in SQL must be rectangular. */
+function packUsual(usual: readonly UsualHour[]): (number | null)[][] {
+  const byHour = Array<(number | null)[]>(HOURS_PER_WEEK).fill([null, null, null, null]);
+  for (const one of usual)
+    byHour[slotOf(one)] = [one.waitMin, one.lowMin, one.highMin, one.reportCount];
+  return byHour;
+}
+
+/** Picks one usual hour out of `lineHabits`. */
+export function usualHourSql(when: HourOfWeek): RawBuilder<UsualHour | null> {
+  const hour = sql`"usualByHour"[${sql.lit(slotOf(when) + 1)}]`;
+  return sql`case when ${hour}[1] is not null then json_build_object(
+    'weekday', ${sql.lit(when.weekday)}, 'hour', ${sql.lit(when.hour)}, 'waitMin', ${hour}[1],
+    'lowMin', ${hour}[2], 'highMin', ${hour}[3], 'reportCount', ${hour}[4]
+  ) end`;
+}
+
+function slotOf({ weekday, hour }: HourOfWeek): number {
+  return (weekday - 1) * 24 + hour;
 }

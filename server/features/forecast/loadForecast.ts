@@ -16,7 +16,9 @@ export async function loadForecast(
   const line = await findLine(context, id, viewer);
   const now = context.clock.now();
   const habits = await loadHabits(context.db, line, now);
-  const reports = await readWaits(context.db, line.id, noLaterThan(habits.until), now);
+  // On a day with more reports than one page holds, the earlier ones no longer sway the forecast.
+  const today = { from: noLaterThan(habits.until), to: now, pages: 1 };
+  const reports = await readWaits(context.db, line.id, today);
   const { estimateMin } = toPin(line, now);
   return forecastLine(habits, { reports, endedAt: line.endedAt, estimateMin }, now);
 }

@@ -1,14 +1,20 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Nullable, SelectQueryBuilder } from 'kysely';
+import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
 import type { SavedUsual } from '../../../core/contract/forecast';
 import { usualHourAt } from '../../../core/forecast/usualWaits';
 import { toWallMinute } from '../../../core/forecast/wallClock';
+import { DAY, SECOND } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
+import { fetchInBulk } from '../../db/sql';
 import type { Db, Tables } from '../../db/tables';
 import type { Viewer } from '../auth/viewer';
 import { editionAt, memoryStart, relearnHabits, usualHourSql } from './habitStore';
 
-const LINES_PER_RUN = 200;
+/** Each run leaves most of its minute to the server, and is short enough not to delay a stop. */
+const RUN_LENGTH = 5 * SECOND;
+const LINES_PER_RUN = 2000;
+/** A ranking does not wait for the job: a few days change eight weeks' usual waits very little. */
+const USUAL_GOOD_FOR = 3 * DAY;
 
 /** The caller's saved lines, ended ones too, by their usual wait in the hour of `at`. */
 export async function rankSavedLines(
@@ -18,37 +24,51 @@ export async function rankSavedLines(
 ): Promise<SavedUsual> {
   const now = clock.now();
   const when = usualHourAt(toWallMinute(at));
-  const lines = await savedLines(db, now)
-    .where('saves.userId', '=', viewer.id)
-    .select(['lines.id', 'lines.historyVersion', 'edition', usualHourSql(when).as('usual')])
-    .orderBy('saves.createdAt', 'desc')
-    .orderBy('lines.id')
-    .execute();
+  const lines = await fetchInBulk(
+    db,
+    listedLines(db)
+      .innerJoin('saves', 'saves.targetId', 'lines.id')
+      .where((eb) => eb.and({ userId: viewer.id, targetType: 'line' }))
+      .select(['lines.id', 'lines.historyVersion', 'lastReportAt', 'learnedAt'])
+      .select(usualHourSql(when).as('usual'))
+      .orderBy('saves.createdAt', 'desc')
+      .orderBy('lines.id'),
+  );
 
-  for (const line of lines.filter(({ edition }) => edition === null)) {
-    const { usual } = await relearnHabits(db, line, now);
-    line.usual =
-      usual.find((one) => one.weekday === when.weekday && one.hour === when.hour) ?? null;
-    await nextTurn();
+  const items: SavedUsual['items'] = [];
+  const since = memoryStart(now);
+  for (const line of lines) {
+    let { usual } = line;
+    if (line.lastReportAt < since) usual = null;
+    else if (line.learnedAt === null || now - line.learnedAt > USUAL_GOOD_FOR) {
+      const habits = await relearnHabits(db, line, now);
+      usual =
+        habits.usual.find((one) => one.weekday === when.weekday && one.hour === when.hour) ?? null;
+      await nextTurn();
+    }
+    items.push({ lineId: line.id, usual });
   }
   const last = Number.MAX_SAFE_INTEGER;
-  const items = lines
-    .map(({ id, usual }) => ({ lineId: id, usual }))
-    .sort((a, b) => (a.usual?.waitMin ?? last) - (b.usual?.waitMin ?? last));
-  return { items };
+  return { items: items.sort((a, b) => (a.usual?.waitMin ?? last) - (b.usual?.waitMin ?? last)) };
 }
 
-/** Learns saved lines ahead of their savers, so that the day's first ranking is as quick as any. */
+/** Learns saved lines ahead of their savers, first those that a ranking would have to wait for. */
 export async function learnSavedLines({ db, clock }: AppContext): Promise<void> {
   const now = clock.now();
-  const unlearned = await savedLines(db, now)
-    .where('edition', 'is', null)
-    .where('lastReportAt', '>=', memoryStart(now))
-    .select(['lines.id', 'lines.historyVersion'])
-    .distinct()
-    .limit(LINES_PER_RUN)
-    .execute();
-  for (const line of unlearned) {
+  const due = await fetchInBulk(
+    db,
+    listedLines(db)
+      // A row for each line that was ever saved: far fewer to go through than lines or saves.
+      .innerJoin('lineAlerts', 'lineAlerts.lineId', 'lines.id')
+      .where('edition', 'is distinct from', editionAt(now))
+      .where('lastReportAt', '>=', memoryStart(now))
+      .where(sql<boolean>`exists (select from saves where "targetId" = lines.id)`)
+      .select(['lines.id', 'lines.historyVersion'])
+      .orderBy('learnedAt', (order) => order.asc().nullsFirst())
+      .limit(LINES_PER_RUN),
+  );
+  for (const line of due) {
+    if (clock.now() - now > RUN_LENGTH) return;
     await relearnHabits(db, line, now);
     await nextTurn();
   }
@@ -56,19 +76,14 @@ export async function learnSavedLines({ db, clock }: AppContext): Promise<void> 
 
 type WithHabits = Omit<Tables, 'lineHabits'> & { lineHabits: Nullable<Tables['lineHabits']> };
 
-/** Saves of lines that the public can see, with their habits if those are up to date. */
-function savedLines(
-  db: Db,
-  now: number,
-): SelectQueryBuilder<WithHabits, 'saves' | 'lines' | 'lineHabits', object> {
+/** The lines that the public can see, with their habits unless their history has changed since. */
+function listedLines(db: Db): SelectQueryBuilder<WithHabits, 'lines' | 'lineHabits', object> {
   return db
-    .selectFrom('saves')
-    .innerJoin('lines', 'lines.id', 'saves.targetId')
+    .selectFrom('lines')
     .leftJoin('lineHabits', (join) =>
       join
         .onRef('lineHabits.lineId', '=', 'lines.id')
-        .onRef('lineHabits.historyVersion', '=', 'lines.historyVersion')
-        .on('lineHabits.edition', '=', editionAt(now)),
+        .onRef('lineHabits.historyVersion', '=', 'lines.historyVersion'),
     )
-    .where((eb) => eb.and({ targetType: 'line', hidden: false, deleted: false, mergedInto: null }));
+    .where((eb) => eb.and({ hidden: false, deleted: false, mergedInto: null }));
 }

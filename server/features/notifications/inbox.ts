@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 import type { AppNotification, NotificationPage } from '../../../core/contract/notifications';
 import type { Destination, ShownDestination } from '../../../core/contract/targets';
@@ -6,11 +6,11 @@ import { DAY, toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
 import { anyOf } from '../../db/sql';
-import type { Row } from '../../db/tables';
+import type { Db, Row, Tables } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { loadDestinations } from '../destinations/destinations';
 
-type Stored = Row<'notifications'>;
+type Stored = Row<'notifications'> & { read: boolean };
 
 const cursorSchema = z.tuple([z.int()]);
 
@@ -19,15 +19,17 @@ export async function listNotifications(
   userId: string,
   cursor?: string,
 ): Promise<NotificationPage> {
-  const own = context.db.selectFrom('notifications').where('userId', '=', userId);
+  const { db } = context;
   const [fetched, { unreadCount }] = await Promise.all([
-    own
-      .selectAll()
+    selectNotifications(db)
+      .where('userId', '=', userId)
       .$call(orderByKey([sql`seq`], 'desc', readCursor(cursor, cursorSchema)))
       .execute(),
-    own
+    db
+      .selectFrom('notifications')
       .select((eb) => eb.fn.countAll<number>().as('unreadCount'))
-      .where('read', '=', false)
+      .where('userId', '=', userId)
+      .where('seq', '>', db.selectFrom('users').select('readUpToSeq').where('id', '=', userId))
       .executeTakeFirstOrThrow(),
   ]);
   const { rows, nextCursor } = toPage(fetched, ({ seq }) => [seq]);
@@ -40,9 +42,7 @@ export async function loadBatch(
   batchId: string,
   userIds: string[],
 ): Promise<[userId: string, AppNotification][]> {
-  const rows = await context.db
-    .selectFrom('notifications')
-    .selectAll()
+  const rows = await selectNotifications(context.db)
     .where('batchId', '=', batchId)
     .where('userId', '=', anyOf(userIds))
     .execute();
@@ -57,13 +57,18 @@ export function markRead(context: AppContext, userId: string, upToId: string): P
       .select('seq')
       .where((eb) => eb.and({ id: upToId, userId }));
     await tx.db
-      .updateTable('notifications')
-      .set({ read: true })
-      .where((eb) => eb.and({ userId, read: false }))
-      .where('seq', '<=', latest)
+      .updateTable('users')
+      .set({ readUpToSeq: latest })
+      .where('id', '=', userId)
+      .where('readUpToSeq', '<', latest)
       .execute();
     tx.announce({ kind: 'own', userId, resource: 'notifications' });
   });
+}
+
+function selectNotifications(db: Db): SelectQueryBuilder<Tables, 'notifications', Stored> {
+  const read = sql<boolean>`seq <= (select "readUpToSeq" from users where users.id = "userId")`;
+  return db.selectFrom('notifications').selectAll().select(read.as('read'));
 }
 
 async function presenterFor(

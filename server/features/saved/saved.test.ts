@@ -213,9 +213,10 @@ describe('an alert', () => {
     const line = await city.line({ waitMin: 0 });
     const person = await saver(line);
     for (const waitMin of [30, 60, 90]) await moveWaitTo(line, waitMin);
-    const [, second, third] = await city.inbox(person);
+    const [first, second, third] = await city.inbox(person);
     await ok((await city.person()).post('/notifications/read', { upToId: third!.id }));
     await ok(person.post('/notifications/read', { upToId: second!.id }));
+    await ok(person.post('/notifications/read', { upToId: first!.id }));
     expect(await ok(person.get('/notifications'))).toMatchObject({
       unreadCount: 1,
       notifications: [{ read: false }, { read: true }, { read: true }],
