@@ -53,6 +53,18 @@ describe.skipIf(POSTGRES_URL)('the embedded database', () => {
     expect(Math.max(...sizes)).toBeLessThan(sizes[0]! * 1.5);
   });
 
+  it('leaves a large table for the night', async () => {
+    await run('create table large as select generate_series(1, 1000) n');
+    await run(`update pg_class set relpages = 10000, reltuples = 2000 where relname = 'large'`);
+    const vacuumsAt = async (time: string) => {
+      city.clock.set(Date.parse(time));
+      await tidyEmbedded(city.context);
+      return (await run(`select pg_stat_get_vacuum_count('large'::regclass) as count`)).count;
+    };
+    expect(await vacuumsAt('2027-01-20T12:00-05:00')).toBe(0);
+    expect(await vacuumsAt('2027-01-21T04:00-05:00')).toBe(1);
+  });
+
   it('reuses its log', async () => {
     const segments = () =>
       readdirSync(join(clusterIn(city.context.config.DATA_DIR), 'pg_wal')).filter((name) =>
