@@ -20,10 +20,11 @@ export function followSavedLines({ board, changes, alerts, db, clock }: AppConte
   // After a start or a gap, one read finds the few lines that are behind. They include those that
   // ended meanwhile, which never reach the board.
   changes.onResync(async () => {
+    const onBoard = board.ids().filter((id) => board.line(id)?.wasSaved);
     const states = await db
       .selectFrom('lineAlerts')
       .selectAll()
-      .where((eb) => eb('ended', '=', false).or('lineId', '=', anyOf(board.ids())))
+      .where((eb) => eb('ended', '=', false).or('lineId', '=', anyOf(onBoard)))
       .execute();
     for (const alerted of states) {
       const line = board.line(alerted.lineId);

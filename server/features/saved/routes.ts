@@ -2,6 +2,8 @@ import { savedListSchema, saveResultSchema, saveSchema } from '../../../core/con
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import type { Api } from '../../http/api';
+import { sendJsonParts } from '../../http/hotPath';
+import { savedListParts } from './savedJson';
 import { listSaved, setSaved } from './saves';
 
 export function savedRoutes(api: Api, context: AppContext): void {
@@ -9,12 +11,17 @@ export function savedRoutes(api: Api, context: AppContext): void {
     '/saved',
     {
       config: { access: 'member' },
+      // Streamed, a full list is gzipped over several turns, and other work may hold any of them.
+      compress: { syncThreshold: 1024 * 1024 },
       schema: {
         summary: 'Your saved lines and events, latest first',
         response: { 200: savedListSchema },
       },
     },
-    (request) => listSaved(context, caller(request).id),
+    async (request, reply) => {
+      sendJsonParts(reply, savedListParts(await listSaved(context, caller(request).id)));
+      return reply;
+    },
   );
 
   api.put(
