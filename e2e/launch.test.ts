@@ -33,6 +33,19 @@ test('pins show before MapLibre, and keep their place and a press when it arrive
   expect(late.y + late.height / 2).toBeCloseTo(early.y + early.height / 2, -0.5);
 });
 
+test('markers line up with the streets', async ({ openApp }) => {
+  const app = await openApp();
+  await app.page.locator('[data-idle]').waitFor();
+
+  // MapLibre says which point is under the pointer, and the marker sheet where to draw that point.
+  await expect(async () => {
+    await app.page.mouse.click(40, 260, { button: 'right' });
+    const pin = (await app.page.getByTestId('dropped-pin').boundingBox())!;
+    expect(pin.x + pin.width / 2).toBeCloseTo(40, -0.5);
+    expect(pin.y + pin.height / 2).toBeCloseTo(260, -0.5);
+  }).toPass();
+});
+
 test('a screen whose script cannot be fetched says so, and loads on a retry', async ({
   openApp,
 }) => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { CITY_BBOX } from '../../core/rules/cityLimit';
-import { clusterPins, MAX_ZOOM } from './clusterPins';
+import { clusterLevel, clusterPins, MAX_ZOOM } from './clusterPins';
 
 const pin = (id: string, lat: number, lon = -73.98) => ({ kind: 'line' as const, id, lat, lon });
 const pins = fc
@@ -8,11 +8,13 @@ const pins = fc
   .map((spots) => spots.map(([y, x], i) => pin(`line-${i}`, 40.73 + y / 1e4, -74 + x / 1e4)));
 const zooms = fc.double({ min: 5, max: 21, noNaN: true });
 const seeded = { seed: 7, numRuns: 60 };
+const drawnAt = (items: ReturnType<typeof pin>[], zoom: number) =>
+  clusterPins(items, clusterLevel(zoom))(CITY_BBOX);
 
 it('draws every pin exactly once, alone or in a cluster', () => {
   fc.assert(
     fc.property(pins, zooms, (items, zoom) => {
-      const { singles, clusters } = clusterPins(items)(CITY_BBOX, zoom);
+      const { singles, clusters } = drawnAt(items, zoom);
       const drawn = [...singles, ...clusters.flatMap(({ members }) => members)];
       expect(drawn.map(({ id }) => id).sort()).toEqual(items.map(({ id }) => id).sort());
     }),
@@ -23,22 +25,30 @@ it('draws every pin exactly once, alone or in a cluster', () => {
 it('groups the same way whatever order the pins arrive in', () => {
   fc.assert(
     fc.property(pins, zooms, (items, zoom) => {
-      const reversed = clusterPins([...items].reverse())(CITY_BBOX, zoom);
-      expect(reversed).toEqual(clusterPins(items)(CITY_BBOX, zoom));
+      const reversed = drawnAt([...items].reverse(), zoom);
+      expect(reversed).toEqual(drawnAt(items, zoom));
     }),
     seeded,
   );
 });
 
-it('splits neighbours at the zoom it names', () => {
-  const inView = clusterPins([pin('a', 40.75), pin('b', 40.7507)]);
-  const splitsAt = inView(CITY_BBOX, 12).clusters[0]!.splitsAt!;
-  expect(inView(CITY_BBOX, splitsAt - 1).singles).toHaveLength(0);
-  expect(inView(CITY_BBOX, splitsAt - 0.001).singles).toHaveLength(2);
+it('splits a cluster at the zoom it names, and no sooner', () => {
+  fc.assert(
+    fc.property(pins, zooms, (items, zoom) => {
+      for (const { members, splitsAt } of drawnAt(items, zoom).clusters) {
+        const lastWhole = drawnAt(members, (splitsAt ?? Infinity) - 1);
+        expect(lastWhole.clusters).toMatchObject([{ members }]);
+        if (!splitsAt) continue;
+        const { singles, clusters } = drawnAt(members, splitsAt - 0.001);
+        expect(singles.length + clusters.length).toBeGreaterThan(1);
+      }
+    }),
+    seeded,
+  );
 });
 
 it('never lets pins on one spot hide each other', () => {
-  const inView = clusterPins([pin('a', 40.75), pin('b', 40.75)]);
-  expect(inView(CITY_BBOX, 12).clusters).toMatchObject([{ splitsAt: null }]);
-  expect(inView(CITY_BBOX, MAX_ZOOM + 3).clusters).toHaveLength(1);
+  const stacked = [pin('a', 40.75), pin('b', 40.75)];
+  expect(drawnAt(stacked, 12).clusters).toMatchObject([{ splitsAt: null }]);
+  expect(drawnAt(stacked, MAX_ZOOM + 3).clusters).toHaveLength(1);
 });

@@ -1,9 +1,11 @@
 import Supercluster from 'supercluster';
-import type { Bbox, Point } from '../../core/rules/geo';
+import { type Bbox, distanceMeters, type Point } from '../../core/rules/geo';
 import type { MapTarget } from '../types/map';
 
 export const MAX_ZOOM = 18;
 export const MIN_ZOOM = 9;
+/** Zoom levels are MapLibre's: at 0 the world is this many points wide. */
+export const WORLD_WIDTH = 512;
 const MERGE_WITHIN_PX = 48;
 /** A phone's map reports 15.999 after being sent to 16. */
 const ZOOM_TOLERANCE = 0.05;
@@ -16,45 +18,61 @@ export interface PinCluster<Item> extends Point {
   splitsAt: number | null;
 }
 
-type PinsInView<Item> = (
-  bbox: Bbox,
-  zoom: number,
-) => { singles: Item[]; clusters: PinCluster<Item>[] };
+type PinsInView<Item> = (bbox: Bbox) => { singles: Item[]; clusters: PinCluster<Item>[] };
 
-/** Indexes pins once; the result tells what to draw for any view. */
+export const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
+
+/** Pins regroup only at whole zooms. */
+export function clusterLevel(zoom: number): number {
+  return Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, Math.floor(zoom + ZOOM_TOLERANCE)));
+}
+
+/** A cluster gathers around its first member, so it comes apart when the farthest is out of reach. */
+function splitLevel(first: Point, members: Point[]): number {
+  const reach = {
+    lat: first.lat,
+    lon: first.lon + (360 * MERGE_WITHIN_PX) / WORLD_WIDTH / 2 ** MAX_ZOOM,
+  };
+  const farthest = Math.max(...members.map((member) => distanceMeters(first, member)));
+  return MAX_ZOOM + 1 + Math.floor(Math.log2(distanceMeters(first, reach) / farthest));
+}
+
+/** Groups pins once for a level; the result tells what to draw in any box. */
 export function clusterPins<Item extends Point & MapTarget>(
   items: readonly Item[],
+  level: number,
 ): PinsInView<Item> {
   const index = new Supercluster<{ item: Item }>({
     radius: MERGE_WITHIN_PX,
-    minZoom: MIN_ZOOM,
-    maxZoom: MAX_ZOOM,
+    extent: WORLD_WIDTH,
+    minZoom: level,
+    maxZoom: level,
   }).load(
     // Clustering is greedy: without a fixed order, each update could regroup the whole map.
-    [...items]
-      .sort((a, b) => (a.id < b.id ? -1 : 1))
-      .map((item) => ({
-        type: 'Feature',
-        properties: { item },
-        geometry: { type: 'Point', coordinates: [item.lon, item.lat] },
-      })),
+    [...items].sort(byId).map((item) => ({
+      type: 'Feature',
+      properties: { item },
+      geometry: { type: 'Point', coordinates: [item.lon, item.lat] },
+    })),
   );
 
-  return (bbox, zoom) => {
+  return (bbox) => {
     const singles: Item[] = [];
     const clusters: PinCluster<Item>[] = [];
-    const level = Math.min(MAX_ZOOM, zoom + ZOOM_TOLERANCE);
-    for (const { properties, geometry } of index.getClusters(bbox, level)) {
+    for (const { properties } of index.getClusters(bbox, level)) {
       if ('item' in properties) {
         singles.push(properties.item);
         continue;
       }
       const members = index
         .getLeaves(properties.cluster_id, Infinity)
-        .map((leaf) => leaf.properties.item);
-      const splitsAt = index.getClusterExpansionZoom(properties.cluster_id);
-      const [lon = 0, lat = 0] = geometry.coordinates;
-      const id = `cluster-${members[0]?.id}`;
+        .map((leaf) => leaf.properties.item)
+        .sort(byId);
+      const first = members[0] as Item;
+      const splitsAt = Math.max(level + 1, splitLevel(first, members));
+      // Not the members' centre, which can lie under another marker.
+      const { lat, lon } = first;
+      const id = `cluster-${first.id}`;
       clusters.push({ id, lat, lon, members, splitsAt: splitsAt > MAX_ZOOM ? null : splitsAt });
     }
     return { singles, clusters };

@@ -1,5 +1,5 @@
 import type { Point } from '../../core/rules/geo';
-import { WORLD_WIDTH } from '../../src/component/map/region';
+import { WORLD_WIDTH } from '../../src/utils/clusterPins';
 import { BASE_MAP_BBOX } from './extent';
 
 export interface View {
@@ -30,7 +30,7 @@ export function spotOnSheet(point: Point): { left: string; top: string } {
 export class MarkerSheet {
   readonly element = document.createElement('div');
 
-  constructor() {
+  constructor(opening: View) {
     Object.assign(this.element.style, {
       position: 'absolute',
       left: '50%',
@@ -39,6 +39,7 @@ export class MarkerSheet {
       pointerEvents: 'none',
       willChange: 'transform',
     });
+    this.show(opening);
   }
 
   show({ center, zoom }: View): void {

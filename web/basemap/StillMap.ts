@@ -4,10 +4,20 @@ import { regionAround, viewportOf } from '../../src/component/map/region';
 import type { MapHandle, MapInsets, MapViewport } from '../../src/types/map';
 import type { MarkerSheet, View } from './MarkerSheet';
 
+interface Size {
+  width: number;
+  height: number;
+}
+
+export function viewportIn({ width, height }: Size, { center, zoom }: View): MapViewport {
+  const frame = { width, height, insets: NO_INSETS };
+  return viewportOf(regionAround(center, zoom, frame), frame);
+}
+
 /** Holds the pins in their places while MapLibre loads, which takes longer than all the rest. */
 export class StillMap implements MapHandle {
   private insets = NO_INSETS;
-  private readonly frame;
+  private readonly size: Size;
 
   constructor(
     private readonly container: HTMLElement,
@@ -16,9 +26,7 @@ export class StillMap implements MapHandle {
     public view: View,
     private readonly onRest: (viewport: MapViewport) => void,
   ) {
-    const { clientWidth: width, clientHeight: height } = container;
-    this.frame = { width, height, insets: NO_INSETS };
-    container.append(sheet.element);
+    this.size = { width: container.clientWidth, height: container.clientHeight };
     this.show(view);
   }
 
@@ -49,7 +57,7 @@ export class StillMap implements MapHandle {
     this.view = view;
     this.sheet.show(view);
     // A screen under another one has no size.
-    if (this.frame.width === 0) return;
-    this.onRest(viewportOf(regionAround(view.center, view.zoom, this.frame), this.frame));
+    if (this.size.width === 0) return;
+    this.onRest(viewportIn(this.size, view));
   }
 }

@@ -9,10 +9,11 @@ import {
   useState,
 } from 'react';
 import { createPortal } from 'react-dom';
+import { Dimensions } from 'react-native';
 import type { BrowserMap, BrowserMapEvents } from '../../../web/basemap/BrowserMap';
 import { MarkerSheet } from '../../../web/basemap/MarkerSheet';
-import { StillMap } from '../../../web/basemap/StillMap';
-import type { MapCanvasProps, MapHandle, MapUnavailableReason, MapViewport } from '../../types/map';
+import { StillMap, viewportIn } from '../../../web/basemap/StillMap';
+import type { MapCanvasProps, MapHandle, MapUnavailableReason } from '../../types/map';
 import { useTheme } from '../theme/ThemeProvider';
 import { NEIGHBORHOOD_ZOOM, NO_INSETS } from './camera';
 import { PlacedMarker } from './PlacedMarker.web';
@@ -25,10 +26,12 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { initialCenter, initialZoom = NEIGHBORHOOD_ZOOM, insets = NO_INSETS, styleUrl } = props;
   const { scheme, colors } = useTheme();
   const container = useRef<HTMLDivElement>(null);
-  const [sheet] = useState(() => new MarkerSheet());
+  const [opening] = useState({ center: initialCenter, zoom: initialZoom });
+  const [sheet] = useState(() => new MarkerSheet(opening));
   const [still, setStill] = useState<StillMap | null>(null);
   const [map, setMap] = useState<BrowserMap>();
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  // The window stands in for the map until that is measured, so the first render has its pins.
+  const [viewport, setViewport] = useState(() => viewportIn(Dimensions.get('window'), opening));
 
   const surface = map ?? still;
   const camera = surface ?? NO_CAMERA;
@@ -38,9 +41,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   // Later pins are deferred, so that React draws them in slices, between the frames of a drag.
   const { markers, selected, pressMarker } = useMarkers(
     { ...props, lines: useDeferredValue(props.lines) },
-    useDeferredValue(viewport) ?? viewport,
+    useDeferredValue(viewport),
     camera,
-    drawn ? OVERSCAN.forPanning : OVERSCAN.inSight,
+    drawn ? OVERSCAN : 0,
   );
 
   const onRest = useEffectEvent<BrowserMapEvents['onRest']>((settled) => {
@@ -53,8 +56,8 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   );
   const onUnavailable = useEffectEvent((why: MapUnavailableReason) => props.onUnavailable?.(why));
 
-  const [opening] = useState({ center: initialCenter, zoom: initialZoom });
-  useLayoutEffect(() => {
+  useLayoutEffect(() => container.current?.append(sheet.element), [sheet]);
+  useEffect(() => {
     if (container.current) setStill(new StillMap(container.current, sheet, opening, onRest));
   }, [sheet, opening]);
 

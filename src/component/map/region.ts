@@ -1,9 +1,7 @@
 import type { Region } from 'react-native-maps';
 import type { Point } from '../../../core/rules/geo';
 import type { MapInsets, MapViewport } from '../../types/map';
-
-/** Zoom levels are MapLibre's: at 0 the world is this many points wide. */
-export const WORLD_WIDTH = 512;
+import { WORLD_WIDTH } from '../../utils/clusterPins';
 
 export interface Frame {
   width: number;

@@ -8,7 +8,7 @@ import type {
   MapTarget,
   MapViewport,
 } from '../../types/map';
-import { clusterPins, type PinCluster } from '../../utils/clusterPins';
+import { byId, clusterLevel, clusterPins, type PinCluster } from '../../utils/clusterPins';
 import { formatCount } from '../../utils/formatCount';
 import { formatSpokenLine } from '../../utils/formatWait';
 import { useLatestCallback } from '../../utils/useLatestCallback';
@@ -16,13 +16,8 @@ import type { Marker } from './marker';
 
 type Item = (MapLine & { kind: 'line' }) | (MapForecast & { kind: 'forecast' });
 
-/** How far beyond each edge markers are drawn, as a share of the screen. */
-export const OVERSCAN = {
-  /** Takes in those that straddle an edge. */
-  inSight: 0.1,
-  /** So that a pan finds them in place. */
-  forPanning: 0.3,
-};
+/** How far beyond each edge markers are drawn, as a share of the screen, for a pan to find them. */
+export const OVERSCAN = 0.3;
 
 interface Markers {
   markers: Marker[];
@@ -36,10 +31,11 @@ export function useMarkers(
   props: MapCanvasProps,
   viewport: MapViewport | null,
   camera: MapHandle,
-  overscan = OVERSCAN.forPanning,
+  overscan = OVERSCAN,
 ): Markers {
   const { lines, forecasts, selectedId, userPosition, droppedPin, now = Date.now() } = props;
 
+  const level = viewport && clusterLevel(viewport.zoom);
   const { selected, inView } = useMemo(() => {
     const items: Item[] = [
       ...(lines ?? []).map((line) => ({ ...line, kind: 'line' as const })),
@@ -47,19 +43,22 @@ export function useMarkers(
     ];
     return {
       selected: items.find(({ id }) => id === selectedId),
-      inView: clusterPins(items.filter(({ id }) => id !== selectedId)),
+      inView:
+        level &&
+        clusterPins(
+          items.filter(({ id }) => id !== selectedId),
+          level,
+        ),
     };
-  }, [lines, forecasts, selectedId]);
+  }, [lines, forecasts, selectedId, level]);
 
   const { singles, clusters } = useMemo(
     () =>
-      viewport
-        ? inView(widened(viewport.bbox, overscan), viewport.zoom)
-        : { singles: [], clusters: [] },
+      viewport && inView ? inView(widened(viewport.bbox, overscan)) : { singles: [], clusters: [] },
     [inView, viewport, overscan],
   );
   // A fixed order keeps a pin's focus, and its native view, when it is selected.
-  const pins = [...singles, ...(selected ? [selected] : [])].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const pins = [...singles, ...(selected ? [selected] : [])].sort(byId);
 
   const pressMarker = useLatestCallback((pressedId: string) => {
     const pin = pins.find(({ id }) => id === pressedId);
