@@ -15,6 +15,8 @@
     <title>NYC Line Tracker</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="preload" href="../assets/fonts/PublicSans-SemiBold.ttf" as="font" crossorigin />
+    <link rel="preload" href="../assets/fonts/PublicSans-ExtraBold.ttf" as="font" crossorigin />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { classicLaunchPlugin } from './classicLaunchPlugin.mjs';
 import { gzipPlugin } from './gzipPlugin.mjs';
 import { workletsPlugin } from './workletsPlugin.mjs';
 
@@ -32,7 +33,7 @@ const offline = VitePWA({
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
-  plugins: [workletsPlugin(), react(), offline, gzipPlugin()],
+  plugins: [workletsPlugin(), react(), classicLaunchPlugin(), offline, gzipPlugin()],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin()] } },
@@ -40,6 +41,10 @@ export default defineConfig(({ mode }) => ({
     outDir: '../dist/web',
     emptyOutDir: true,
     chunkSizeWarningLimit: 2500,
-    rolldownOptions: { checks: { bundlerTimings: false } },
+    rolldownOptions: {
+      checks: { bundlerTimings: false },
+      // One character beyond Latin-1 makes the browser hold a whole script at two bytes each.
+      output: { minify: { compress: true, mangle: true, codegen: { asciiOnly: true } } },
+    },
   },
 }));

@@ -1,7 +1,8 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
+import { Glyph } from './Glyph';
 
 export type IconName = IoniconsIconName;
 
@@ -14,5 +15,5 @@ interface Props {
 /** Decoration only: the control around an icon carries the label. */
 export function Icon({ name, size = 22, color = 'text' }: Props): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <Glyph aria-hidden name={name} size={size} color={colors[color]} />;
 }

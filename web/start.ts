@@ -1,0 +1,14 @@
+// First, because zod decides as each schema is made.
+import './withoutEval';
+import { AppRegistry, type RootTag } from 'react-native';
+import { registerSW } from 'virtual:pwa-register';
+import { App } from '../App';
+import { pressTogglesWithSpace } from './pressTogglesWithSpace';
+
+AppRegistry.registerComponent('App', () => App);
+// react-native-web takes an element where the phone takes a numeric tag.
+const rootTag = document.getElementById('root') as unknown as RootTag;
+AppRegistry.runApplication('App', { rootTag, initialProps: {} });
+
+pressTogglesWithSpace();
+registerSW();
