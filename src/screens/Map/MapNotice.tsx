@@ -58,7 +58,7 @@ export function MapNotice({
       label: 'Go to New York',
       onPress: () => camera.moveTo(MIDTOWN, ZOOM.neighborhood),
     };
-    return <Notice message={message} detail={ERRORS.OUTSIDE_CITY[1]} action={go} />;
+    return <Notice message={ERRORS.OUTSIDE_CITY[1]} detail={message} action={go} />;
   }
   if (!filter) {
     const add = { label: 'Add one', onPress: () => navigation.navigate('NewLine') };
