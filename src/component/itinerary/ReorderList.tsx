@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import DraggableFlatList, { type DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import { space } from '../theme/tokens';
+import { LIST_WINDOW } from '../ui/listWindow';
 
 // The library wants each row's place in the content. A browser would subtract the scroll from it,
 // unless the scroller is neither positioned nor transformed, and so is no row's offset parent.
@@ -15,6 +16,7 @@ interface Props<Item> extends Omit<DraggableFlatListProps<Item>, 'onDragEnd'> {
 export function ReorderList<Item>({ onMove, ...list }: Props<Item>): ReactElement {
   return (
     <DraggableFlatList<Item>
+      {...LIST_WINDOW}
       // Leaves sideways moves to the rows.
       activationDistance={10}
       style={unpositioned}

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { EmptyState } from '../../component/ui/EmptyState';
+import { LIST_WINDOW } from '../../component/ui/listWindow';
 import { LoadFailed } from '../../component/ui/LoadFailed';
 import { Skeleton } from '../../component/ui/Skeleton';
 import { dayHeading, type Entry } from './entries';
@@ -14,6 +15,8 @@ export type MessageListHandle = FlatList<Entry>;
 
 /** Someone reading further up keeps their place. Within a row or so of the end, the list follows. */
 const FOLLOW_NEWEST = { minIndexForVisible: 0, autoscrollToTopThreshold: 96 };
+
+const MESSAGES_ON_A_SCREEN = 10;
 
 interface Props {
   lineId: string;
@@ -60,7 +63,8 @@ export function MessageList({ lineId, now, ref }: Props): ReactElement {
             onOptions={setChosenId}
           />
         )}
-        initialNumToRender={15}
+        {...LIST_WINDOW}
+        initialNumToRender={MESSAGES_ON_A_SCREEN}
         onEndReached={loadEarlier}
         maintainVisibleContentPosition={FOLLOW_NEWEST}
         keyboardDismissMode="interactive"

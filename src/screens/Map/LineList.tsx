@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import type { Point } from '../../../core/rules/geo';
 import { Button } from '../../component/ui/Button';
+import { LIST_WINDOW } from '../../component/ui/listWindow';
 import { Segments } from '../../component/ui/Segments';
 import { compareByVerdict } from '../../utils/formatVerdict';
 import { compareByWait } from '../../utils/sortLines';
@@ -39,13 +40,15 @@ export function LineList({
   onPress,
 }: LineListProps): ReactElement {
   const [limit, setLimit] = useState(PAGE);
+  // The rows in sight come first.
+  const drawn = useDeferredValue(limit, LIST_WINDOW.initialNumToRender);
   const sorted = [...useNearestFirst(lines, origin)].sort(comparers[sort]);
   return (
     <View testID="line-list">
       {lines.length > 1 && (
         <Segments label="Sort by" options={sorts} value={sort} onChange={onSortChange} />
       )}
-      {sorted.slice(0, limit).map((line) => (
+      {sorted.slice(0, drawn).map((line) => (
         <LiveLineRow
           readOnly
           key={line.id}

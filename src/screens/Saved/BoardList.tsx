@@ -1,7 +1,8 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { size, space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
+import { LIST_WINDOW } from '../../component/ui/listWindow';
 import { PullToRefresh } from '../../component/ui/PullToRefresh';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import type { Section, SectionKey } from './board';
@@ -30,8 +31,29 @@ interface Props {
   onOptions: (targetId: string) => void;
 }
 
-export function BoardList({ board, now, onSort, onOptions }: Props): ReactElement {
-  const { sections, view, usual } = board;
+export function BoardList({ board, ...props }: Props): ReactElement {
+  const { sections, view, usual, changeView, refresh, holdStill } = board;
+  return (
+    <View style={styles.list} onTouchStart={holdStill}>
+      <Rows {...{ sections, view, usual, changeView, refresh, holdStill }} {...props} />
+      {board.isOutOfOrder && <ReorderPill onPress={refresh} />}
+    </View>
+  );
+}
+
+type RowsProps = Omit<Props, 'board'> &
+  Pick<Board, 'sections' | 'view' | 'usual' | 'changeView' | 'refresh' | 'holdStill'>;
+
+/** Takes only the parts of the board that a report leaves alone, so a report renders no cell. */
+const Rows = memo(function Rows({
+  sections,
+  view,
+  usual,
+  now,
+  onSort,
+  onOptions,
+  ...board
+}: RowsProps): ReactElement {
   const [isUnfolded, setIsUnfolded] = useState(false);
   const endedCount = sections.find(({ key }) => key === 'ended')?.data.length ?? 0;
   const canFold = sections[0]?.key === 'live' && endedCount > ENDED_SHOWN_MAX && !view.search;
@@ -79,42 +101,38 @@ export function BoardList({ board, now, onSort, onOptions }: Props): ReactElemen
   }
 
   return (
-    <View style={styles.list} onTouchStart={board.holdStill}>
-      <SectionList<string, Section>
-        testID="saved-board"
-        sections={shown}
-        keyExtractor={(id) => id}
-        renderItem={({ item: id, index, section }) => (
-          <SavedRow
-            targetId={id}
-            now={now}
-            usual={usual?.get(id)}
-            last={index === section.data.length - 1}
-            onOptions={onOptions}
+    <SectionList<string, Section>
+      testID="saved-board"
+      sections={shown}
+      keyExtractor={(id) => id}
+      renderItem={({ item: id, index, section }) => (
+        <SavedRow
+          targetId={id}
+          now={now}
+          usual={usual?.get(id)}
+          last={index === section.data.length - 1}
+          onOptions={onOptions}
+        />
+      )}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.heading}>
+          <SectionHeading
+            title={
+              section.key === 'usual' && view.plan ? formatPlan(view.plan) : titles[section.key]
+            }
+            trailing={controlOf(section)}
           />
-        )}
-        renderSectionHeader={({ section }) => (
-          <View style={styles.heading}>
-            <SectionHeading
-              title={
-                section.key === 'usual' && view.plan ? formatPlan(view.plan) : titles[section.key]
-              }
-              trailing={controlOf(section)}
-            />
-          </View>
-        )}
-        windowSize={7}
-        maxToRenderPerBatch={4}
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        onScroll={board.holdStill}
-        refreshControl={<PullToRefresh onRefresh={board.refresh} />}
-      />
-      {board.isOutOfOrder && <ReorderPill onPress={board.refresh} />}
-    </View>
+        </View>
+      )}
+      {...LIST_WINDOW}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onScroll={board.holdStill}
+      refreshControl={<PullToRefresh onRefresh={board.refresh} />}
+    />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { flex: 1 },

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useNow } from '../../store/clock';
@@ -30,6 +30,7 @@ function SavedBoard(): ReactElement {
   const [sheet, setSheet] = useState<'sort' | 'plan' | null>(null);
   const [optionsFor, setOptionsFor] = useState<string | null>(null);
 
+  const openSort = useCallback(() => setSheet('sort'), []);
   const closeSheet = (): void => setSheet(null);
   const choose: typeof board.changeView = (change) => {
     board.changeView(change);
@@ -46,10 +47,9 @@ function SavedBoard(): ReactElement {
         <BoardList
           // Another filter or time starts from the top.
           key={JSON.stringify([board.view.filter, board.view.plan])}
-
           board={board}
           now={now}
-          onSort={() => setSheet('sort')}
+          onSort={openSort}
           onOptions={setOptionsFor}
         />
       ) : (

@@ -5,6 +5,7 @@ import type { Point } from '../../../core/rules/geo';
 import { agePin } from '../../../core/rules/pinAge';
 import { foldText } from '../../../core/rules/text';
 import { ageEvent } from '../../utils/eventTime';
+import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { compareByVerdict } from '../../utils/formatVerdict';
 import { compareByWait, compareTimes } from '../../utils/sortLines';
@@ -125,7 +126,7 @@ export function summarize(items: SavedItem[]): string | undefined {
   if (live.length === 0) return 'Nothing live right now';
   const waits = live.flatMap(({ line }) => (line && !line.rough ? (line.estimateMin ?? []) : []));
   return formatFacts(
-    `${live.length.toLocaleString('en-US')} live now`,
+    `${formatCount(live.length, 'live', 'live')} now`,
     waits.length > 0 && `${live.length > 1 ? 'shortest ' : ''}${Math.min(...waits)} min`,
   );
 }

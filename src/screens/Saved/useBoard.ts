@@ -5,6 +5,7 @@ import { useGetSavedUsualQuery } from '../../api/saved';
 import { useAppSelector } from '../../store/hooks';
 import { usePosition } from '../../store/position';
 import { selectSaves, selectSavesLoadedAt } from '../../store/saved';
+import { useLatestCallback } from '../../utils/useLatestCallback';
 import { useDistanceTo } from '../shared/useDistanceTo';
 import {
   ageSave,
@@ -90,11 +91,16 @@ export function useBoard(now: number): Board {
     refreshing.round,
   ]);
 
+  const view = useMemo(() => ({ ...chosen, filter, plan }), [chosen, filter, plan]);
+  const changeView = useLatestCallback((change: Partial<BoardView>) =>
+    setChosen({ ...chosen, ...change }),
+  );
+
   return {
     ...refreshing,
     ...useSteadySections(wanted, occasion),
-    view: { ...chosen, filter, plan },
-    changeView: (change) => setChosen({ ...chosen, ...change }),
+    view,
+    changeView,
     filters,
     summary: summarize(aged),
     hasSaves: saves.length > 0,

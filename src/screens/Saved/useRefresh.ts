@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useReducer, useRef } from 'react';
+import { useCallback, useEffect, useReducer, useRef } from 'react';
 import { MINUTE } from '../../../core/time/durations';
 import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { useGetSavedQuery } from '../../api/saved';
@@ -32,6 +32,9 @@ export function useRefresh(): Refresh {
     await refetch();
     if (!isTouched.current) nextRound();
   });
+  const holdStill = useCallback(() => {
+    isTouched.current = true;
+  }, []);
 
   const [focused, foreground] = [useIsFocused(), useForeground()];
   const inView = focused && foreground;
@@ -42,12 +45,5 @@ export function useRefresh(): Refresh {
   const lines = useAppSelector(selectSaves).flatMap(({ line }) => line ?? []);
   useRefetchAt(inView ? nextExpiry(lines, MINUTE) : null, refetch);
 
-  return {
-    round,
-    refusal: refusalOf(error),
-    refresh,
-    holdStill() {
-      isTouched.current = true;
-    },
-  };
+  return { round, refusal: refusalOf(error), refresh, holdStill };
 }

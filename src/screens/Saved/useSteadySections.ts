@@ -9,6 +9,9 @@ interface SteadySections {
 
 const idsIn = (sections: Section[]): string[] => sections.flatMap(({ data }) => data);
 
+const keepOnly = (ids: Set<string>, sections: Section[]): Section[] =>
+  withRows(sections.map(({ key, data }) => ({ key, data: data.filter((id) => ids.has(id)) })));
+
 /**
  * Keeps each row where it is while waits change, until `occasion` changes or a new row needs a
  * place. A removed row keeps its place too, so Undo puts it back there.
@@ -17,9 +20,9 @@ export function useSteadySections(wanted: Section[], occasion: string): SteadySe
   const [held, setHeld] = useState({ occasion, sections: wanted });
   const { hasNewRow, ...steady } = useMemo(() => {
     const [heldIds, wantedIds] = [new Set(idsIn(held.sections)), new Set(idsIn(wanted))];
-    const sections = withRows(
-      held.sections.map(({ key, data }) => ({ key, data: data.filter((id) => wantedIds.has(id)) })),
-    );
+    const hasLostRow = [...heldIds].some((id) => !wantedIds.has(id));
+    // The same sections, where they can be, so that the list does not render again.
+    const sections = hasLostRow ? keepOnly(wantedIds, held.sections) : held.sections;
     return {
       sections,
       isOutOfOrder: JSON.stringify(sections) !== JSON.stringify(wanted),

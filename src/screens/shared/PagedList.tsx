@@ -5,6 +5,7 @@ import { refusalOf } from '../../api/refusal';
 import { space } from '../../component/theme/tokens';
 import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
+import { LIST_WINDOW } from '../../component/ui/listWindow';
 import { PullToRefresh } from '../../component/ui/PullToRefresh';
 import type { Paged } from '../../types/paging';
 import { Placeholder } from './Placeholder';
@@ -72,6 +73,7 @@ export function PagedList<Page, Item>({
 
   return (
     <FlatList
+      {...LIST_WINDOW}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={refetch} />}
