@@ -110,7 +110,8 @@ const slice = createSlice({
 export const pinsReducer = persisted(slice, {
   version: 1,
   schema: z.object({ cache: cacheSchema }),
-  throttleMs: 500,
+  // A full cache is nearly half a megabyte. It is also written when the app leaves the foreground.
+  throttleMs: 3000,
 });
 
 /** As last heard: pass them through `agePin` before showing them. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { categoryOptions } from '../../component/line/categories';
@@ -25,7 +25,8 @@ interface Props {
   onEnableLocation: () => void;
 }
 
-export function MapHeader({
+/** Memoised, because the screen around it renders for every pan and every report. */
+export const MapHeader = memo(function MapHeader({
   floating,
   filter,
   onFilterChange,
@@ -60,7 +61,7 @@ export function MapHeader({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   header: { pointerEvents: 'box-none' },

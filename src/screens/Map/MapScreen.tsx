@@ -6,6 +6,7 @@ import { useTheme } from '../../component/theme/ThemeProvider';
 import { size } from '../../component/theme/tokens';
 import { useNow } from '../../store/clock';
 import { useFollowPosition } from '../../store/position';
+import { useLatestCallback } from '../../utils/useLatestCallback';
 import { LineList, type ListSort } from './LineList';
 import { LineListSheet, type Listing } from './LineListSheet';
 import { ListPanel } from './ListPanel';
@@ -41,17 +42,18 @@ export function MapScreen(): ReactElement {
 
   const openLine = ({ id }: Pin): void => navigation.navigate('LineDetail', { lineId: id });
   const list = { origin: camera.origin, now, sort, onSortChange: setSort };
-  function narrow(chosen: MapFilter): void {
+  const narrow = useLatestCallback((chosen: MapFilter) => {
     setFilter(chosen);
     select(null);
-  }
+  });
+  const search = useLatestCallback(() => navigation.navigate('Search', { near: camera.origin }));
 
   const header = (
     <MapHeader
       floating={!hasPanel}
       filter={filter}
       onFilterChange={narrow}
-      onSearch={() => navigation.navigate('Search', { near: camera.origin })}
+      onSearch={search}
       onEnableLocation={locateMe}
     />
   );

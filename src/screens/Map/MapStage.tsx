@@ -6,6 +6,7 @@ import type { Pin } from '../../../core/contract/lines';
 import { MIDTOWN } from '../../../core/rules/geo';
 import { MapCanvas } from '../../component/map/MapCanvas';
 import { size, space } from '../../component/theme/tokens';
+import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import { usePosition } from '../../store/position';
 import { useServerConfig } from '../../store/serverConfig';
 import type { MapCanvasProps, MapTarget } from '../../types/map';
@@ -65,13 +66,13 @@ export function MapStage({
         style={[styles.header, { left, right }]}
         onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
       >
-        {header}
+        <AfterFirstFrame>{header}</AfterFirstFrame>
       </View>
       <View
         style={[styles.dock, { right }]}
         onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
       >
-        {dock}
+        <AfterFirstFrame>{dock}</AfterFirstFrame>
       </View>
       {/* Last, so that the keyboard and screen readers reach the controls before hundreds of pins. */}
       <MapCanvas

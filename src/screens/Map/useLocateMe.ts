@@ -4,6 +4,7 @@ import { enableLocation, locateUser, selectLocationOff } from '../../store/posit
 import { showToast } from '../../store/toasts';
 import type { LocationFailure } from '../../types/platformLocation';
 import { location } from '../../utils/platform/location';
+import { useLatestCallback } from '../../utils/useLatestCallback';
 
 const advice: Record<LocationFailure, string> = {
   notAllowed: location.openSettings
@@ -17,10 +18,10 @@ const advice: Record<LocationFailure, string> = {
 export function useLocateMe(onFound: (point: Point) => void): () => Promise<void> {
   const dispatch = useAppDispatch();
   const locationOff = useAppSelector(selectLocationOff);
-  return async () => {
+  return useLatestCallback(async () => {
     if (locationOff) await dispatch(enableLocation());
     const result = await dispatch(locateUser());
     if (result.ok) onFound(result.fix);
     else showToast(advice[result.cause]);
-  };
+  });
 }

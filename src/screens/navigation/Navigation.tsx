@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useGetConfigQuery } from '../../api/config';
 import { useGetMeQuery } from '../../api/me';
 import { useTheme } from '../../component/theme/ThemeProvider';
+import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import { useUser } from '../../store/session';
 import { AlertHost } from '../Inbox/AlertHost';
 import { LineTimerFrame } from '../shared/LineTimerFrame';
@@ -33,10 +34,14 @@ function useNavigationTheme(): Theme {
   );
 }
 
-export function Navigation(): ReactElement {
-  // The store copies both answers. Asking here refreshes them after every reconnection.
+/** The store copies both answers. Asking here refreshes them after every reconnection. */
+function StandingQueries(): null {
   useGetConfigQuery();
   useGetMeQuery(undefined, { skip: useUser() === null });
+  return null;
+}
+
+export function Navigation(): ReactElement {
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -50,6 +55,9 @@ export function Navigation(): ReactElement {
         <AlertHost />
       </LineTimerFrame>
       <ToastHost />
+      <AfterFirstFrame>
+        <StandingQueries />
+      </AfterFirstFrame>
     </NavigationContainer>
   );
 }

@@ -1,11 +1,13 @@
 import {
+  BottomTabBar,
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { typography } from '../../component/theme/tokens';
+import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import { Icon, type IconName } from '../../component/ui/Icon';
 import { Text } from '../../component/ui/Text';
 import type { TabParams } from '../../types/navigation';
@@ -41,12 +43,18 @@ function tab(label: string, icon: IconName, idleIcon: IconName): BottomTabNaviga
 export function Tabs(): ReactElement {
   const labelScale = Math.min(useWindowDimensions().fontScale, LABEL_MAX_SCALE);
   const { bottom } = useSafeAreaInsets();
+  const barStyle = { height: ICON_ROOM + typography.caption.lineHeight * labelScale + bottom };
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <AfterFirstFrame placeholder={<View style={barStyle} />}>
+          <BottomTabBar {...props} />
+        </AfterFirstFrame>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: ICON_ROOM + typography.caption.lineHeight * labelScale + bottom },
+        tabBarStyle: barStyle,
       }}
     >
       <Tab.Screen name="Map" component={MapScreen} options={tab('Map', 'map', 'map-outline')} />
