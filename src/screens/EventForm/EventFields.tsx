@@ -46,6 +46,8 @@ export function EventFields({ value, errors, now, onChange }: Props): ReactEleme
         error={errors.title}
         onChangeText={(title) => onChange({ title })}
       />
+      {/* High up, so that its matches have room on a small phone. */}
+      <PlacePicker value={value.where} errors={errors} onChange={(where) => onChange({ where })} />
       <View>
         <Text variant="label">Type</Text>
         <ChipRow
@@ -72,7 +74,6 @@ export function EventFields({ value, errors, now, onChange }: Props): ReactEleme
         error={errors.endAt}
         onChange={moveEnd}
       />
-      <PlacePicker value={value.where} errors={errors} onChange={(where) => onChange({ where })} />
       <ToggleRow
         label="Expected line"
         detail={isForecast ? 'Always on for a forecasted line' : 'People will likely have to wait'}

@@ -23,7 +23,18 @@ export function ReportExtras({ draft, errors, canEnd, onChange }: Props): ReactE
   return (
     <View style={styles.extras}>
       <View style={styles.row}>
-        {!unfolded && (
+        {unfolded ? (
+          <View style={styles.people}>
+            <Field
+              label="People in line"
+              placeholder="About how many?"
+              inputMode="numeric"
+              value={draft.people}
+              error={errors.peopleCount}
+              onChangeText={(people) => onChange({ people })}
+            />
+          </View>
+        ) : (
           <Button
             variant="link"
             icon="add"
@@ -43,25 +54,15 @@ export function ReportExtras({ draft, errors, canEnd, onChange }: Props): ReactE
         )}
       </View>
       {unfolded && (
-        <>
-          <Field
-            label="People in line"
-            placeholder="About how many?"
-            inputMode="numeric"
-            value={draft.people}
-            error={errors.peopleCount}
-            onChangeText={(people) => onChange({ people })}
-          />
-          <Field
-            label="Note"
-            placeholder="Moving fast, cash only, sold out…"
-            returnKeyType="done"
-            value={draft.note}
-            counter={formatCounter(draft.note, LIMITS.note)}
-            error={errors.note}
-            onChangeText={(note) => onChange({ note })}
-          />
-        </>
+        <Field
+          label="Note"
+          placeholder="Moving fast, cash only, sold out…"
+          returnKeyType="done"
+          value={draft.note}
+          counter={formatCounter(draft.note, LIMITS.note)}
+          error={errors.note}
+          onChangeText={(note) => onChange({ note })}
+        />
       )}
     </View>
   );
@@ -69,6 +70,7 @@ export function ReportExtras({ draft, errors, canEnd, onChange }: Props): ReactE
 
 const styles = StyleSheet.create({
   extras: { gap: space.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.md },
+  people: { flexGrow: 1, flexBasis: 160 },
   toggle: { marginLeft: 'auto' },
 });
