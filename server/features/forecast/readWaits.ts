@@ -8,7 +8,7 @@ import { batchLimit } from '../../inBatches';
 /** Deleted accounts count as one person, so that deleting an account gains its reports no weight. */
 const FORMER_USERS = 'former';
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 1000;
 
 type Packed = [createdAt: number, seq: number, waitMin: number, userId: string | null];
 
