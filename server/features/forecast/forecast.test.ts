@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import type { Forecast } from '../../../core/contract/forecast';
 import type { Line } from '../../../core/contract/lines';
-import { DAY, HOUR, MINUTE, toIso } from '../../../core/time/durations';
+import { DAY, HOUR, MINUTE, SECOND, toIso } from '../../../core/time/durations';
 import { ok } from '../../testing/client';
 import { useCity, type Person } from '../../testing/testCity';
 import { insertReports, toReportRow } from '../reports/reportRows';
@@ -219,6 +219,20 @@ describe('GET /saved/usual', () => {
     expect(await usualAtTen()).toEqual({ ...usual, reportCount: 7 });
     city.clock.advance(5 * 7 * DAY);
     expect(await usualAtTen(), 'too old to use').toBeNull();
+  });
+
+  test('it refuses rather than learn for long, and goes on from there when asked again', async () => {
+    const saver = await saverOf([await city.line(), await city.line()]);
+    let time = city.clock.now();
+    const slowClock = vi.spyOn(city.clock, 'now').mockImplementation(() => (time += 4 * SECOND));
+    const ask = () => saver.get(`/saved/usual?at=${SATURDAY_AT_TEN}`);
+    const [first, second] = [await ask(), await ask()];
+    slowClock.mockRestore();
+    expect(first).toMatchObject({
+      status: 503,
+      body: { message: expect.stringContaining('1 to go') },
+    });
+    expect(second.body.items).toHaveLength(2);
   });
 
   test('a job learns saved lines before anyone asks, and no others', async () => {

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
+import { Refusal } from '../../../core/contract/errors';
 import type { SavedUsual } from '../../../core/contract/forecast';
 import { usualHourAt } from '../../../core/forecast/usualWaits';
 import { toWallMinute } from '../../../core/forecast/wallClock';
@@ -15,6 +16,8 @@ const RUN_LENGTH = 5 * SECOND;
 const LINES_PER_RUN = 2000;
 /** A ranking does not wait for the job: a few days change eight weeks' usual waits very little. */
 const USUAL_GOOD_FOR = 3 * DAY;
+/** A ranking that has learned for this long gives up. What it learned is kept for the next. */
+const LONGEST_WAIT = 3 * SECOND;
 
 /** The caller's saved lines, ended ones too, by their usual wait in the hour of `at`. */
 export async function rankSavedLines(
@@ -35,21 +38,30 @@ export async function rankSavedLines(
       .orderBy('lines.id'),
   );
 
-  const items: SavedUsual['items'] = [];
   const since = memoryStart(now);
-  for (const line of lines) {
-    let { usual } = line;
-    if (line.lastReportAt < since) usual = null;
-    else if (line.learnedAt === null || now - line.learnedAt > USUAL_GOOD_FOR) {
-      const habits = await relearnHabits(db, line, now);
-      usual =
-        habits.usual.find((one) => one.weekday === when.weekday && one.hour === when.hour) ?? null;
-      await nextTurn();
+  const unlearned = lines.filter(
+    ({ lastReportAt, learnedAt }) =>
+      lastReportAt >= since && (learnedAt === null || now - learnedAt > USUAL_GOOD_FOR),
+  );
+  for (const [index, line] of unlearned.entries()) {
+    if (index > 0 && clock.now() - now > LONGEST_WAIT) {
+      throw new Refusal('UNAVAILABLE', {
+        message: `Still working out usual waits, with ${unlearned.length - index} to go. Try again`,
+      });
     }
-    items.push({ lineId: line.id, usual });
+    const { usual } = await relearnHabits(db, line, now);
+    line.usual =
+      usual.find((one) => one.weekday === when.weekday && one.hour === when.hour) ?? null;
+    await nextTurn();
   }
   const last = Number.MAX_SAFE_INTEGER;
-  return { items: items.sort((a, b) => (a.usual?.waitMin ?? last) - (b.usual?.waitMin ?? last)) };
+  const items = lines
+    .map(({ id, lastReportAt, usual }) => ({
+      lineId: id,
+      usual: lastReportAt < since ? null : usual,
+    }))
+    .sort((a, b) => (a.usual?.waitMin ?? last) - (b.usual?.waitMin ?? last));
+  return { items };
 }
 
 /** Learns saved lines ahead of their savers, first those that a ranking would have to wait for. */
