@@ -4,7 +4,7 @@ import { LIMITS } from '../../core/contract/limits';
 import { lineRoomSchema, watchSchema } from '../../core/contract/socket';
 import { bboxContains, type Bbox, type Point } from '../../core/rules/geo';
 import type { AppContext } from '../context';
-import type { BoardEntry } from '../features/lines/board';
+import type { BoardEntry } from '../features/lines/boardEntry';
 import { findLine } from '../features/lines/lineStore';
 import { isListed } from '../features/lines/pin';
 import { answer } from './answer';

@@ -1,35 +1,24 @@
+import { LIMITS } from '../../../core/contract/limits';
 import type { Category, Pin } from '../../../core/contract/lines';
-import type { Bbox, Point } from '../../../core/rules/geo';
-import { isLive } from '../../../core/rules/lineStatus';
-import { MINUTE } from '../../../core/time/durations';
+import type { Bbox } from '../../../core/rules/geo';
+import { MINUTE, toIso } from '../../../core/time/durations';
 import type { Clock } from '../../adapters/clock';
+import { snapshot, type BoardEntry } from './boardEntry';
 import { CityGrid } from './cityGrid';
-import { isListed, toPin, type LineRow } from './pin';
-import { encodePin, PinPack, viewportParts } from './viewport';
+import { Freshest } from './freshest';
+import type { LineRow } from './pin';
+import { PinPack } from './pinPack';
 
 /** A line that has left the map is remembered this long, so a slow read cannot bring it back. */
 const DEPARTED_MEMORY = MINUTE;
 
-export interface BoardEntry extends Point {
-  readonly line: LineRow;
-  pin: Pin;
-  isOnMap: boolean;
-  encodedPin: Uint8Array;
-  computedAt: number;
-  expiresAt: number;
-}
-
-interface Cell {
-  readonly entries: Set<BoardEntry>;
-  /** Made at the first read after any of the entries has changed. */
-  pack: PinPack | null;
-}
+const OPENING = Buffer.from('{"lines":[');
 
 /** Every line on the map, in memory. Map reads never reach the database. */
 export class LineBoard {
   private readonly entries = new Map<string, BoardEntry>();
   private readonly byPlace = new Map<string, Set<BoardEntry>>();
-  private readonly grid = new CityGrid<Cell>(() => ({ entries: new Set(), pack: null }));
+  private readonly grid = new CityGrid(() => new PinPack());
   private readonly listeners: ((entry: BoardEntry, previous?: BoardEntry) => void)[] = [];
 
   constructor(private readonly clock: Clock) {}
@@ -70,7 +59,7 @@ export class LineBoard {
     const { id: placeId, lat, lon } = line.place;
     const entry = { line, lat, lon, ...snapshot(line, this.clock.now()) };
     this.entries.set(line.id, entry);
-    this.outdateCell(entry).entries.add(entry);
+    this.grid.cellAt(entry).add(entry);
     this.byPlace.set(placeId, (this.byPlace.get(placeId) ?? new Set<BoardEntry>()).add(entry));
     for (const listener of this.listeners) listener(entry, previous);
   }
@@ -78,8 +67,15 @@ export class LineBoard {
   /** The body of `GET /lines`, as each pin's ready-made bytes. */
   viewport(box: Bbox, category: Category | undefined): Uint8Array[] {
     const now = this.clock.now();
-    const packs = this.grid.cellsTouching(box).map((cell) => this.packOf(cell, now));
-    return viewportParts(packs, box, category, now);
+    const found = new Freshest<Uint8Array>(LIMITS.pinsPerViewport);
+    for (const pack of this.grid.cellsTouching(box)) {
+      for (const entry of pack.outdatedAt(now)) this.renew(entry, now);
+      pack.offerPins(found, box, category, now);
+    }
+    const pins = found.take();
+    if (pins[0]) pins[0] = pins[0].subarray(1);
+    const closing = `],"truncated":${found.offered > pins.length},"now":"${toIso(now)}"}`;
+    return [OPENING, ...pins, Buffer.from(closing)];
   }
 
   /** Tells listeners what the clock has changed. Reads are right without it. */
@@ -91,45 +87,24 @@ export class LineBoard {
   }
 
   private isOnMapAt(entry: BoardEntry, now: number): boolean {
-    if (now >= entry.expiresAt || now < entry.computedAt) {
-      const { validUntil } = entry.pin;
-      Object.assign(entry, snapshot(entry.line, now));
-      this.outdateCell(entry);
-      if (entry.pin.validUntil !== validUntil)
-        for (const listener of this.listeners) listener(entry);
-    }
+    if (now >= entry.expiresAt || now < entry.computedAt) this.renew(entry, now);
     return entry.isOnMap;
   }
 
-  private packOf(cell: Cell, now: number): PinPack {
-    if (cell.pack?.holdsAt(now)) return cell.pack;
-    const pack = new PinPack(now);
-    for (const entry of cell.entries) {
-      if (!this.isOnMapAt(entry, now)) continue;
-      pack.add(entry.pin, entry.encodedPin, entry.line.lastReportAt, entry.expiresAt);
-    }
-    return (cell.pack = pack);
-  }
-
-  private outdateCell(point: Point): Cell {
-    const cell = this.grid.cellAt(point);
-    cell.pack = null;
-    return cell;
+  private renew(entry: BoardEntry, now: number): void {
+    const { validUntil } = entry.pin;
+    const pack = this.grid.cellAt(entry);
+    pack.delete(entry);
+    pack.add(Object.assign(entry, snapshot(entry.line, now)));
+    if (entry.pin.validUntil !== validUntil) for (const listener of this.listeners) listener(entry);
   }
 
   private drop(entry: BoardEntry): void {
     const { id, place } = entry.line;
     this.entries.delete(id);
-    this.outdateCell(entry).entries.delete(entry);
+    this.grid.cellAt(entry).delete(entry);
     const atPlace = this.byPlace.get(place.id);
     atPlace?.delete(entry);
     if (atPlace?.size === 0) this.byPlace.delete(place.id);
   }
-}
-
-function snapshot(line: LineRow, now: number): Omit<BoardEntry, 'line' | keyof Point> {
-  const pin = toPin(line, now);
-  const isOnMap = isListed(line) && isLive(pin.status);
-  const expiresAt = isOnMap && pin.validUntil ? Date.parse(pin.validUntil) : Infinity;
-  return { pin, isOnMap, encodedPin: encodePin(pin), computedAt: now, expiresAt };
 }

@@ -1,6 +1,7 @@
 import type { Pin } from '../../../core/contract/lines';
 import type { Point } from '../../../core/rules/geo';
-import type { BoardEntry, LineBoard } from '../lines/board';
+import type { LineBoard } from '../lines/board';
+import type { BoardEntry } from '../lines/boardEntry';
 import { type Searchable, SearchIndex } from './searchIndex';
 import { RESULT_LIMIT } from './searchQuery';
 
