@@ -1,5 +1,6 @@
 import type { Moment } from 'moment';
 import moment from 'moment-timezone/moment-timezone.js';
+import { MINUTE, toIso } from './durations';
 import packedZone from './newYorkZone.generated.json';
 
 // The library's full zone table is 729 kB and the product needs one zone.
@@ -19,7 +20,7 @@ export function newYorkLagMin(time: number): number {
 
 /** The New York calendar day, as YYYY-MM-DD, on which a moment falls. */
 export function newYorkDay(time: number): string {
-  return inNewYork(time).format(DAY_FORMAT);
+  return toIso(time - newYorkLagMin(time) * MINUTE).slice(0, DAY_FORMAT.length);
 }
 
 /** Midnight to the next midnight, which is 23 or 25 hours later when the clocks change. */
