@@ -1,4 +1,14 @@
-// For a stack trace, which an attached debugger takes freely, V8 parses every function on the stack
-// again. At the top level that is the whole app. Required from here, each module is its own function.
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run at the top level
-queueMicrotask(() => void require('./start'));
+// First, because zod decides as each schema is made.
+import './withoutEval';
+import { AppRegistry, type RootTag } from 'react-native';
+import { registerSW } from 'virtual:pwa-register';
+import { App } from '../App';
+import { pressTogglesWithSpace } from './pressTogglesWithSpace';
+
+AppRegistry.registerComponent('App', () => App);
+// react-native-web takes an element where the phone takes a numeric tag.
+const rootTag = document.getElementById('root') as unknown as RootTag;
+AppRegistry.runApplication('App', { rootTag, initialProps: {} });
+
+pressTogglesWithSpace();
+registerSW();
