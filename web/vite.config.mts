@@ -34,7 +34,14 @@ const offline = VitePWA({
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
-  plugins: [workletsPlugin(), react(), shallowStartPlugin(), classicLaunchPlugin(), offline, gzipPlugin()],
+  plugins: [
+    workletsPlugin(),
+    react(),
+    shallowStartPlugin(),
+    classicLaunchPlugin(),
+    offline,
+    gzipPlugin(),
+  ],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin()] } },

@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, prepareAutoBatched } from '@reduxjs/toolkit';
 import type { Pin, Viewport } from '../../core/contract/lines';
 import type { Bbox } from '../../core/rules/geo';
 
@@ -10,10 +10,11 @@ export const serverUnreachable = createAction('api/serverUnreachable');
 /** The payload is how far the server's clock is ahead of this device's, in milliseconds. */
 export const clockCompared = createAction<number>('api/clockCompared');
 
-/** `askedAt` is by the device's clock. */
-export const viewportLoaded = createAction<
-  Viewport & { bbox: Bbox; category?: Pin['category']; askedAt: number }
->('api/viewportLoaded');
+/** `askedAt` is by the device's clock. Batched, so that the map renders once for this and its query. */
+export const viewportLoaded = createAction(
+  'api/viewportLoaded',
+  prepareAutoBatched<Viewport & { bbox: Bbox; category?: Pin['category']; askedAt: number }>(),
+);
 export const pinReceived = createAction('api/pinReceived', (pin: Pin) => ({
   payload: { pin, heardAt: Date.now() },
 }));

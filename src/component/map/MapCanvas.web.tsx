@@ -16,7 +16,7 @@ import { StillMap, viewportIn } from '../../../web/basemap/StillMap';
 import type { MapCanvasProps, MapHandle, MapUnavailableReason } from '../../types/map';
 import { useTheme } from '../theme/ThemeProvider';
 import { NEIGHBORHOOD_ZOOM, NO_INSETS } from './camera';
-import { PlacedMarker } from './PlacedMarker.web';
+import { MarkerList } from './MarkerList.web';
 import { OVERSCAN, useMarkers } from './useMarkers';
 
 /** Only for the first render, before there is an element to measure. */
@@ -108,10 +108,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         background: colors.sunken,
       }}
     >
-      {createPortal(
-        markers.map((marker) => <PlacedMarker key={marker.id} {...marker} onPress={pressMarker} />),
-        sheet.element,
-      )}
+      {createPortal(<MarkerList markers={markers} onPress={pressMarker} />, sheet.element)}
     </div>
   );
 }
