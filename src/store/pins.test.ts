@@ -3,7 +3,7 @@ import { CITY_BBOX } from '../../core/rules/cityLimit';
 import { MIDTOWN } from '../../core/rules/geo';
 import { lineRemoved, pinReceived, viewportLoaded } from '../api/signals';
 import { selectPinsById } from './pins';
-import { createStore } from './store';
+import { rootReducer } from './rootReducer';
 
 const pin = (fields: Partial<Pin> = {}) =>
   ({ id: 'a', category: 'food', version: 1, validUntil: null, ...MIDTOWN, ...fields }) as Pin;
@@ -15,9 +15,8 @@ const answer = (askedAt: number, lines: Pin[], asked = {}) =>
   viewportLoaded({ askedAt, lines, bbox: CITY_BBOX, truncated: false, now: '', ...asked });
 
 function pinsAfter(...actions: { type: string }[]) {
-  const store = createStore();
-  actions.forEach((action) => store.dispatch(action));
-  return selectPinsById(store.getState());
+  const initial = rootReducer(undefined, { type: 'start' });
+  return selectPinsById(actions.reduce((state, action) => rootReducer(state, action), initial));
 }
 
 test('an older pin never replaces a newer one, however it arrives', () => {
