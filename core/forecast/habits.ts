@@ -44,12 +44,15 @@ export function* learnInSteps(
   const past = thinOut(
     reports.filter(({ minute }) => minute >= until - MEMORY_MIN && minute < until),
   );
+  yield;
   const hours = learnKnownHours(past, until);
+  yield;
+  const days = groupBy(weighVoices(past), (voice) => dayStart(voice.minute));
   yield;
   const learner = new ShapeLearner();
   const tracker = newTracker();
   const heard: HeardReport[] = [];
-  for (const voices of groupBy(weighVoices(past), (voice) => dayStart(voice.minute)).values()) {
+  for (const voices of days.values()) {
     const day = hearReports(tracker, learner.shape, voices);
     learner.addDay(day);
     heard.push(...day);

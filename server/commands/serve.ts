@@ -16,7 +16,7 @@ import { acceptTasks } from './tasks';
 const STOP_DEADLINE = 8 * SECOND;
 
 /** On a machine with memory to spare, V8 would let garbage grow to three times the live heap. */
-const HEAP_GROWTH_PERCENT = 50;
+const HEAP_GROWTH_PERCENT = 100;
 
 const TASKS = [setRoleTask, ...placeTasks, ...backupTasks];
 

@@ -8,6 +8,8 @@ export function placeRoutes(api: Api, { places }: AppContext): void {
   api.get(
     '/places',
     {
+      // Ten places are two packets at most, and gzipping them would cost more than finding them.
+      compress: false,
       schema: {
         summary: 'Places by name, address or kind, best first; the nearest when q is blank',
         querystring: searchQuerySchema,
