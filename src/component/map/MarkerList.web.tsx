@@ -2,7 +2,7 @@ import { type ReactNode, startTransition, useEffect, useState } from 'react';
 import type { Marker, MarkerProps } from './marker';
 import { PlacedMarker } from './PlacedMarker.web';
 
-const NEW_PER_FRAME = 24;
+const NEW_PER_FRAME = 12;
 
 interface Props extends Pick<MarkerProps, 'onPress'> {
   markers: Marker[];
