@@ -46,7 +46,7 @@ async function serving<T>(
   try {
     const url = await server.url();
     const page = await (await fetch(url)).text();
-    const script = /<script type="module"[^>]* src="([^"]+)"/.exec(page)?.[1];
+    const script = /<script[^>]* src="([^"]+)"/.exec(page)?.[1];
     for (const path of [script, '/app/sw.js', '/health', '/docs', '/openapi.json'])
       assert.equal((await fetch(url + path)).status, 200, path);
     assert((await ok(new Client(() => url).get('/places?q=pizza'))).places.length > 0);
