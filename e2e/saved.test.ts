@@ -171,6 +171,7 @@ test('an alert arrives, waits in the inbox and opens its line', async ({ openApp
   await expect(row(app, line)).toBeVisible();
 
   await city.report(line, 0);
+  await expect(app.button('Inbox, 1 unread')).toBeVisible();
   await expect
     .poll(() =>
       app.page.evaluate(async () => {
