@@ -14,6 +14,8 @@ const source = (path: string): GeoJSONSourceSpecification => ({
   type: 'geojson',
   data: new URL(path, location.href).href,
   maxzoom: 15,
+  // Enough for the widest street. With the default, each tile draws over twice its own area.
+  buffer: 8,
 });
 
 /** With no `glyphs` address, MapLibre draws labels from the page's own fonts. */
