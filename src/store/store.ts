@@ -13,6 +13,8 @@ export function createStore() {
         immutableCheck: false,
         serializableCheck: { ignoreState: true, ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
       }).concat(api.middleware),
+    // By default an answer is rendered inside an animation frame, which then holds up the map's own.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 }
 
