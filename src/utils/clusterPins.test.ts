@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { CITY_BBOX } from '../../core/rules/cityLimit';
-import { clusterLevel, clusterPins, MAX_ZOOM } from './clusterPins';
+import { clusterLevel, clusterPins } from './clusterPins';
+import { MAX_ZOOM } from './zoom';
 
 const pin = (id: string, lat: number, lon = -73.98) => ({ kind: 'line' as const, id, lat, lon });
 const pins = fc

@@ -1,11 +1,9 @@
 import Supercluster from 'supercluster';
 import { type Bbox, distanceMeters, type Point } from '../../core/rules/geo';
 import type { MapTarget } from '../types/map';
+import { compareById } from './sortLines';
+import { MAX_ZOOM, MIN_ZOOM, WORLD_WIDTH } from './zoom';
 
-export const MAX_ZOOM = 18;
-export const MIN_ZOOM = 9;
-/** Zoom levels are MapLibre's: at 0 the world is this many points wide. */
-export const WORLD_WIDTH = 512;
 const MERGE_WITHIN_PX = 48;
 /** A phone's map reports 15.999 after being sent to 16. */
 const ZOOM_TOLERANCE = 0.05;
@@ -19,8 +17,6 @@ export interface PinCluster<Item> extends Point {
 }
 
 type PinsInView<Item> = (bbox: Bbox) => { singles: Item[]; clusters: PinCluster<Item>[] };
-
-export const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
 
 /** Pins regroup only at whole zooms. */
 export function clusterLevel(zoom: number): number {
@@ -49,7 +45,7 @@ export function clusterPins<Item extends Point & MapTarget>(
     maxZoom: level,
   }).load(
     // Clustering is greedy: without a fixed order, each update could regroup the whole map.
-    [...items].sort(byId).map((item) => ({
+    [...items].sort(compareById).map((item) => ({
       type: 'Feature',
       properties: { item },
       geometry: { type: 'Point', coordinates: [item.lon, item.lat] },
@@ -67,7 +63,7 @@ export function clusterPins<Item extends Point & MapTarget>(
       const members = index
         .getLeaves(properties.cluster_id, Infinity)
         .map((leaf) => leaf.properties.item)
-        .sort(byId);
+        .sort(compareById);
       const first = members[0] as Item;
       const splitsAt = Math.max(level + 1, splitLevel(first, members));
       // Not the members' centre, which can lie under another marker.

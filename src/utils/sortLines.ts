@@ -1,5 +1,7 @@
 import type { Pin } from '../../core/contract/lines';
 
+export const compareById = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
+
 /** The server writes every time in UTC, so they sort as text, far faster than parsed. */
 export const compareTimes = (a: string, b: string): number => Number(a > b) - Number(a < b);
 

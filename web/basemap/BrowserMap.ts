@@ -4,7 +4,7 @@ import type { Point } from '../../core/rules/geo';
 import { MOVE_MS, NO_INSETS } from '../../src/component/map/camera';
 import type { Theme } from '../../src/component/theme/theme';
 import type { MapHandle, MapInsets, MapViewport } from '../../src/types/map';
-import { MAX_ZOOM, MIN_ZOOM } from '../../src/utils/clusterPins';
+import { MAX_ZOOM, MIN_ZOOM } from '../../src/utils/zoom';
 import { BASE_MAP_BBOX } from './extent';
 import type { MarkerSheet, View } from './MarkerSheet';
 import { baseMapStyle } from './style';

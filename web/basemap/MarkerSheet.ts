@@ -1,5 +1,5 @@
 import type { Point } from '../../core/rules/geo';
-import { WORLD_WIDTH } from '../../src/utils/clusterPins';
+import { WORLD_WIDTH } from '../../src/utils/zoom';
 import { BASE_MAP_BBOX } from './extent';
 
 export interface View {

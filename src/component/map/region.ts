@@ -1,7 +1,7 @@
 import type { Region } from 'react-native-maps';
 import type { Point } from '../../../core/rules/geo';
 import type { MapInsets, MapViewport } from '../../types/map';
-import { WORLD_WIDTH } from '../../utils/clusterPins';
+import { WORLD_WIDTH } from '../../utils/zoom';
 
 export interface Frame {
   width: number;

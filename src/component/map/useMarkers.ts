@@ -8,9 +8,10 @@ import type {
   MapTarget,
   MapViewport,
 } from '../../types/map';
-import { byId, clusterLevel, clusterPins, type PinCluster } from '../../utils/clusterPins';
+import { clusterLevel, clusterPins, type PinCluster } from '../../utils/clusterPins';
 import { formatCount } from '../../utils/formatCount';
 import { formatSpokenLine } from '../../utils/formatWait';
+import { compareById } from '../../utils/sortLines';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import type { Marker } from './marker';
 
@@ -58,7 +59,7 @@ export function useMarkers(
     [inView, viewport, overscan],
   );
   // A fixed order keeps a pin's focus, and its native view, when it is selected.
-  const pins = [...singles, ...(selected ? [selected] : [])].sort(byId);
+  const pins = [...singles, ...(selected ? [selected] : [])].sort(compareById);
 
   const pressMarker = useLatestCallback((pressedId: string) => {
     const pin = pins.find(({ id }) => id === pressedId);
