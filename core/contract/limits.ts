@@ -5,6 +5,8 @@ export const LIMITS = {
   placeName: { min: 2, max: 80 },
   address: { min: 0, max: 160 },
   note: { min: 0, max: 140 },
+  /** Merging two lines joins the notes of someone who saved both. */
+  mergedNote: { min: 0, max: 1000 },
   displayName: { min: 2, max: 30 },
   reviewText: { min: 0, max: 1000 },
   message: { min: 1, max: 500 },

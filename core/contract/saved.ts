@@ -19,6 +19,9 @@ export const saveSchema = destinationSchema.extend({
   muted: z.boolean().optional(),
   alertUnderMin: wholeNumber(1, LIMITS.waitMin).nullish(),
   createdAt: timeInputSchema.optional().describe('Lets Undo bring a save back with its date'),
+  restoredNote: optionalText(LIMITS.mergedNote).describe(
+    'Lets Undo bring back a note that merges have lengthened. `note` overrules it',
+  ),
 });
 export type Save = z.output<typeof saveSchema>;
 

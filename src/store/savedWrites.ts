@@ -1,4 +1,3 @@
-import { LIMITS } from '../../core/contract/limits';
 import type { Save, SavedItem } from '../../core/contract/saved';
 import type { Destination, ShownDestination } from '../../core/contract/targets';
 import { toIso } from '../../core/time/durations';
@@ -64,14 +63,12 @@ export function removeSave({ targetType, targetId }: Destination): SavedWrite {
 
 /** Undoes a removal, settings and date included. */
 export function restoreSave(item: SavedItem): SavedWrite {
-  const { targetType, targetId, muted, alertUnderMin, createdAt } = item;
-  // A merge joins two notes, which can make one longer than the server takes back.
-  const note = item.note && [...item.note].slice(0, LIMITS.note.max).join('');
+  const { targetType, targetId, note, muted, alertUnderMin, createdAt } = item;
   return wishFor(item, {
     targetType,
     targetId,
     saved: true,
-    note,
+    restoredNote: note,
     muted,
     alertUnderMin,
     createdAt,

@@ -69,7 +69,9 @@ export async function moveSaves(db: Db, fromId: string, intoId: string): Promise
     insert into saves ("userId", "targetType", "targetId", note, muted, "alertUnderMin", "createdAt")
     select "userId", 'line', ${intoId}, note, muted, "alertUnderMin", "createdAt" from moved
     on conflict ("targetId", "userId", "targetType") do update set
-      note = nullif(concat_ws(' · ', saves.note, nullif(excluded.note, saves.note)), ''),
+      note = nullif(
+        left(concat_ws(' · ', saves.note, nullif(excluded.note, saves.note)), ${LIMITS.mergedNote.max}), ''
+      ),
       "alertUnderMin" = coalesce(saves."alertUnderMin", excluded."alertUnderMin"),
       "createdAt" = least(saves."createdAt", excluded."createdAt")
   `.execute(db);
@@ -82,7 +84,7 @@ async function storeSave(
   userId: string,
   input: Save,
 ): Promise<Row<'saves'>> {
-  const { targetType, note, muted, alertUnderMin } = input;
+  const { targetType, restoredNote, note = restoredNote, muted, alertUnderMin } = input;
   const now = context.clock.now();
   const line = targetType === 'line' ? await lockLine(context, tx, input.targetId) : null;
   const { id: targetId } = line ?? (await findEvent(tx.db, input.targetId, null));

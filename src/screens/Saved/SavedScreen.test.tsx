@@ -79,6 +79,25 @@ test('a row follows reports in place, Undo restores it and a failed removal roll
   await expectBoard(/^(?!.*Pizza).*Bagels/);
 });
 
+test('Undo brings back the whole of a note that a merge has lengthened', async () => {
+  const me = await city.person();
+  const [bagels, pizza] = await savedLines(city, me, spot, { Bagels: 10, Pizza: 20 });
+  const notes = ['a'.repeat(140), 'b'.repeat(140)];
+  await save(city, me, bagels, { note: notes[0] });
+  await save(city, me, pizza, { note: notes[1] });
+  const merge = { action: 'merge', targetType: 'line', targetId: pizza.id, intoId: bagels.id };
+  await city.call('POST /moderation', await city.moderator(), merge);
+  await openApp({ as: me });
+  await openTab('Saved');
+
+  await press('Remove Bagels from Saved');
+  await waitFor(async () => expect(await savesOf(city, me)).toEqual([]));
+  await press('Undo');
+  await waitFor(async () =>
+    expect(await savesOf(city, me)).toMatchObject([{ note: notes.join(' · ') }]),
+  );
+});
+
 test('an old wait is never shown as live, and ended lines can be ranked for Saturday', async () => {
   const me = await city.person();
   const lines = await savedLines(city, me, spot, { Bagels: 5, Pizza: 5 });
