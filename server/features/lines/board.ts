@@ -43,6 +43,12 @@ export class LineBoard {
     return entry && this.isOnMapAt(entry, this.clock.now()) ? entry.pin : undefined;
   }
 
+  /** A pin's JSON, which is ready-made if the pin came from this board. */
+  jsonOf(pin: Pin): Uint8Array {
+    const entry = this.entries.get(pin.id);
+    return entry?.pin === pin ? entry.encodedPin.subarray(1) : Buffer.from(JSON.stringify(pin));
+  }
+
   hasLiveLineAt(placeId: string): boolean {
     const now = this.clock.now();
     for (const entry of this.byPlace.get(placeId) ?? [])

@@ -10,14 +10,14 @@ export function placeRoutes(api: Api, { places }: AppContext): void {
     {
       // Ten places are two packets at most, and gzipping them would cost more than finding them.
       compress: false,
+      preHandler: gatherRequests,
       schema: {
         summary: 'Places by name, address or kind, best first; the nearest when q is blank',
         querystring: searchQuerySchema,
         response: { 200: placeListSchema },
       },
     },
-    async ({ query }, reply) => {
-      await gatherRequests();
+    ({ query }, reply) => {
       const found = places.searchAsJson(query.q, { near: positionOf(query) });
       return asJson<PlaceList>(reply, `{"places":${found}}`);
     },

@@ -19,7 +19,8 @@ export function savedRoutes(api: Api, context: AppContext): void {
       },
     },
     async (request, reply) => {
-      sendJsonParts(reply, savedListParts(await listSaved(context, caller(request).id)));
+      const list = await listSaved(context, caller(request).id);
+      sendJsonParts(reply, savedListParts(list, context.board));
       return reply;
     },
   );

@@ -1,24 +1,16 @@
-import type { Pin } from '../../../core/contract/lines';
 import type { SavedList } from '../../../core/contract/saved';
+import type { LineBoard } from '../lines/board';
 
-/** A pin on the map is the same object until it changes. */
-const endings = new WeakMap<Pin, Uint8Array>();
-const utf8 = new TextEncoder();
-
-/** The list's JSON in parts. Its pins, which are most of it, are encoded once for all their savers. */
-export function savedListParts({ items, now }: SavedList): Uint8Array[] {
-  const parts: Uint8Array[] = [Buffer.from('{"items":[')];
+/** The list's JSON in parts. Its pins, which are most of it, are not encoded again. */
+export function savedListParts({ items, now }: SavedList, board: LineBoard): Uint8Array[] {
+  const parts: Uint8Array[] = [];
+  let text = '{"items":[';
   items.forEach((item, index) => {
-    const rest = (index > 0 ? ',' : '') + JSON.stringify({ ...item, line: undefined });
-    if (item.line) parts.push(Buffer.from(rest.slice(0, -1)), endingWith(item.line));
-    else parts.push(Buffer.from(rest));
+    text += (index > 0 ? ',' : '') + JSON.stringify({ ...item, line: undefined });
+    if (!item.line) return;
+    parts.push(Buffer.from(`${text.slice(0, -1)},"line":`), board.jsonOf(item.line));
+    text = '}';
   });
-  parts.push(Buffer.from(`],"now":"${now}"}`));
+  parts.push(Buffer.from(`${text}],"now":"${now}"}`));
   return parts;
-}
-
-function endingWith(pin: Pin): Uint8Array {
-  const ending = endings.get(pin) ?? utf8.encode(`,"line":${JSON.stringify(pin)}}`);
-  endings.set(pin, ending);
-  return ending;
 }
