@@ -4,14 +4,13 @@ import { smtpMailer, terminalMailer, type Mailer } from './adapters/mailer';
 import type { Config } from './config';
 import { ChangeBus } from './db/changeBus';
 import { openDatabase, type Database } from './db/database';
-import { GroupCommit } from './db/groupCommit';
 import type { Db } from './db/tables';
 import { Sessions } from './features/auth/sessions';
 import { createProviders, type Providers } from './features/identity/providers';
 import { LineBoard } from './features/lines/board';
 import { PlaceDirectory } from './features/places/placeDirectory';
-import { fileReports, type ReportQueue } from './features/reports/fileReports';
 import { ReportLogs } from './features/reports/reportLog';
+import { ReportQueue } from './features/reports/reportQueue';
 import { AlertQueue } from './features/saved/alertQueue';
 import { alertSavers } from './features/saved/alerts';
 import { createLogger } from './log';
@@ -62,10 +61,7 @@ export async function createContext(
     board: new LineBoard(clock),
     places: new PlaceDirectory(),
     reportLogs: new ReportLogs(),
-    reportQueue: new GroupCommit(
-      (submissions) => fileReports(context, submissions),
-      database.embedded ? 1 : 2,
-    ),
+    reportQueue: new ReportQueue(() => context, database.embedded !== null),
     alerts: new AlertQueue((lineId) => alertSavers(context, lineId), log),
   };
   return context;

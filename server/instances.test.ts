@@ -107,6 +107,18 @@ describe.skipIf(!POSTGRES_URL)('two instances on one PostgreSQL', () => {
     ).toEqual([204, 204, 204]);
   });
 
+  it('count every report of a crowd that reaches both at once', async () => {
+    const line = await a.line();
+    const crowd = await Promise.all(Array.from({ length: 40 }, () => a.person()));
+    await Promise.all(
+      crowd.map((person, n) => ok(a.report(line, { waitMin: 5 }, n % 2 ? person : onB(person)))),
+    );
+    for (const instance of [a, b]) {
+      const shown = { reportCount: 41, reporterCount: 41, version: line.version + 40 };
+      await soon(() => instance.read(line)).toMatchObject(shown);
+    }
+  });
+
   it('catch up on what they missed while their connections were cut', async () => {
     const [line, person] = [await a.line(), await a.person()];
     await ok(onB(person).get('/me'));

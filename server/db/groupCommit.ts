@@ -9,8 +9,6 @@ interface Waiting<In, Out> {
 }
 
 const GROUP_SIZE = 200;
-/** Fewer writes than this are not worth a transaction of their own while another is open. */
-const MIN_EXTRA_GROUP = 16;
 const MAX_WAITING = 10_000;
 /** PostgreSQL's classes for bad values and broken constraints: one item's fault, not the server's. */
 const DATA_ERROR = /^2[23]/;
@@ -18,39 +16,27 @@ const DATA_ERROR = /^2[23]/;
 /** Shares one transaction, and so one disk sync, among the writes that arrive while another commits. */
 export class GroupCommit<In, Out> {
   private readonly waiting: Waiting<In, Out>[] = [];
-  private busyLanes = 0;
+  private isDraining = false;
 
-  /**
-   * `commit` answers each item in order, with its result or its refusal. With two lanes, this
-   * process prepares one group while the database writes the other.
-   */
-  constructor(
-    private readonly commit: (items: In[]) => Promise<(Out | Refusal)[]>,
-    private readonly lanes = 1,
-  ) {}
+  /** `commit` answers each item in order, with its result or its refusal. */
+  constructor(private readonly commit: (items: In[]) => Promise<(Out | Refusal)[]>) {}
 
   submit(item: In): Promise<Out> {
     if (this.waiting.length >= MAX_WAITING) return Promise.reject(new Refusal('UNAVAILABLE'));
     return new Promise((resolve, reject) => {
       this.waiting.push({ item, resolve, reject });
-      if (this.needsLane()) void this.drain();
+      if (!this.isDraining) void this.drain();
     });
   }
 
-  private needsLane(): boolean {
-    if (this.busyLanes === 0) return this.waiting.length > 0;
-    return this.busyLanes < this.lanes && this.waiting.length >= MIN_EXTRA_GROUP;
-  }
-
   private async drain(): Promise<void> {
-    do {
-      this.busyLanes += 1;
+    this.isDraining = true;
+    while (this.waiting.length > 0) {
       // Lets more requests arrive, and keeps the embedded database from starving the event loop.
       await nextTurn();
-      const group = this.waiting.splice(0, GROUP_SIZE);
-      if (group.length > 0) await this.settle(group);
-      this.busyLanes -= 1;
-    } while (this.needsLane());
+      await this.settle(this.waiting.splice(0, GROUP_SIZE));
+    }
+    this.isDraining = false;
   }
 
   private async settle(group: Waiting<In, Out>[]): Promise<void> {

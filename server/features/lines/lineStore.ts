@@ -1,9 +1,10 @@
-import { sql, type Updateable } from 'kysely';
+import { sql, type RawBuilder, type Updateable } from 'kysely';
 import { Refusal } from '../../../core/contract/errors';
 import { ENDS_AFTER } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
+import type { Change } from '../../db/changeBus';
 import { prepared } from '../../db/prepared';
-import { anyOf, fetchInBulk, rowsOf } from '../../db/sql';
+import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Tables } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { inBatches } from '../../inBatches';
@@ -123,29 +124,40 @@ export async function updateLine(
   return line;
 }
 
-/** Writes what reports change, for many locked lines, as the transaction ends. */
-export function storeReportedLines(context: AppContext, tx: Tx, lines: readonly LineRow[]): void {
-  const changes = lines.map(({ id, lastReportAt, endedAt, recentWaits, changedBy, version }) => ({
-    id,
-    lastReportAt,
-    endedAt,
-    recentWaits,
-    changedBy,
-    version,
-  }));
-  tx.writeLast(sql`
+/**
+ * Writes what reports change, for many lines, and returns the ids of those it wrote. It never waits:
+ * a line that someone else has locked, or has changed since version `basedOn`, is left as it is.
+ */
+export function updateOfReported(
+  drafts: readonly { line: LineRow; basedOn: number }[],
+): RawBuilder<{ id: string }> {
+  const changes = drafts.map(({ line, basedOn }) => {
+    const { id, lastReportAt, endedAt, recentWaits, changedBy, version } = line;
+    return { id, lastReportAt, endedAt, recentWaits, changedBy, version, basedOn };
+  });
+  return sql`
     update lines
     set ("lastReportAt", "endedAt", "recentWaits", "changedBy", version)
       = (given."lastReportAt", given."endedAt", given."recentWaits", given."changedBy", given.version)
-    from ${rowsOf('lines', changes)} given
-    where lines.id = given.id and lines.id = ${anyOf(lines.map(({ id }) => id))}
-  `);
-  for (const line of lines) publishLine(context, tx, line);
+    from json_to_recordset(${JSON.stringify(changes)}) as given (
+      id uuid, "lastReportAt" bigint, "endedAt" bigint, "recentWaits" json, "changedBy" uuid,
+      version int, "basedOn" int
+    )
+    where lines.id = given.id and lines.version = given."basedOn" and lines.id = any(array(
+      select id from lines where id = ${anyOf(changes.map(({ id }) => id))}
+      for no key update skip locked
+    ))
+    returning lines.id
+  `;
+}
+
+export function lineChange({ id, version }: LineVersion): Change {
+  return { kind: 'line', id, version };
 }
 
 export function publishLine({ board }: AppContext, tx: Tx, line: LineRow): void {
   tx.afterCommit(() => board.put(line));
-  tx.announce({ kind: 'line', id: line.id, version: line.version });
+  tx.announce(lineChange(line));
 }
 
 export function lineNotFound(): Refusal {

@@ -101,6 +101,41 @@ describe('a report', () => {
     expect((await city.report(line, report)).body.code).toBe('CONFLICT');
   });
 
+  it('is known as a repeat after its ten minutes too, and spoils none sent with it', async () => {
+    const [line, person, other] = [await city.line(), await city.person(), await city.person()];
+    const report = { id: randomUUID(), waitMin: 15 };
+    await ok(city.report(line, report, person));
+    city.clock.advance(11 * MINUTE);
+    const answers = await Promise.all([
+      city.report(line, report, person),
+      city.report(line, { waitMin: 5 }, other),
+    ]);
+    expect(answers.map(({ status }) => status)).toEqual([200, 201]);
+    expect((await city.read(line)).reportCount).toBe(3);
+  });
+
+  it('is judged by the stored line, not by what the server last heard of it', async () => {
+    const { db } = city.context;
+    const [hidden, reported] = [await city.line(), await city.line({ waitMin: 10 })];
+    const change = (id: string) =>
+      db
+        .updateTable('lines')
+        .set((eb) => ({ version: eb('version', '+', 1) }))
+        .where('id', '=', id);
+    await change(hidden.id).set({ hidden: true }).execute();
+    await change(reported.id).set({ title: 'Renamed elsewhere' }).execute();
+
+    const [refused, accepted] = await Promise.all(
+      [hidden, reported].map((line) => city.report(line, { waitMin: 30 })),
+    );
+    expect(refused!.status).toBe(404);
+    expect(accepted!.body).toMatchObject({ title: 'Renamed elsewhere', estimateMin: 20 });
+    const stored = (id: string) =>
+      db.selectFrom('reports').select('id').where('lineId', '=', id).execute();
+    expect(await stored(hidden.id)).toHaveLength(1);
+    expect(await stored(reported.id)).toHaveLength(2);
+  });
+
   it('can be corrected for two minutes, and stays one report', async () => {
     const [line, person] = [await city.line({ waitMin: 10 }), await city.person()];
     const id = randomUUID();
