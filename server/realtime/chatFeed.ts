@@ -1,12 +1,13 @@
 import { newMessageSchema } from '../../core/contract/chat';
 import type { AppContext } from '../context';
-import { hasBlocked, isAuthor } from '../features/auth/viewer';
+import { hasBlocked, isAuthor, type Viewer } from '../features/auth/viewer';
 import { readVisibleMessages, toMessage } from '../features/chat/readMessages';
 import { sendMessage } from '../features/chat/writeMessages';
 import { answer, contributorOf } from './answer';
-import { rooms, socketsIn, type Io } from './types';
+import type { FanOut } from './fanOut';
+import { rooms, socketsIn, type ClientSocket, type Io } from './types';
 
-export function feedChat(io: Io, context: AppContext): void {
+export function feedChat(io: Io, context: AppContext, fanOut: FanOut): void {
   io.on('connection', (socket) => {
     answer(context, socket, 'message', newMessageSchema, async (message) =>
       sendMessage(context, await contributorOf(context, socket), message),
@@ -18,15 +19,17 @@ export function feedChat(io: Io, context: AppContext): void {
       context.db,
       changed.map(({ id }) => id),
     )) {
-      const room = rooms.line(message.lineId);
-      const setApart: string[] = [];
-      for (const socket of socketsIn(io, room)) {
-        const { viewer } = socket.data;
-        const isOwn = isAuthor(viewer, message.userId);
-        if (isOwn) socket.emit('message', toMessage(message, viewer));
-        if (isOwn || hasBlocked(viewer, message.userId)) setApart.push(socket.id);
-      }
-      io.to(room).except(setApart).emit('message', toMessage(message, null));
+      const listeners = socketsIn(io, rooms.line(message.lineId));
+      const own = listeners.filter(({ data }) => isAuthor(data.viewer, message.userId));
+      const others = listeners.filter(
+        (socket) => !own.includes(socket) && !hasBlocked(socket.data.viewer, message.userId),
+      );
+      const tell = (sockets: ClientSocket[], viewer: Viewer | null): Promise<void> =>
+        fanOut.send(
+          sockets.map(({ id }) => id),
+          (to) => to.emit('message', toMessage(message, viewer)),
+        );
+      await Promise.all([tell(own, own[0]?.data.viewer ?? null), tell(others, null)]);
     }
   });
 }

@@ -1,15 +1,20 @@
 import type { AppContext } from '../context';
 import { readEvents, toEvent } from '../features/events/readEvents';
+import type { FanOut } from './fanOut';
 import type { Io } from './types';
 
 /** Events are few and any screen may show one, so each change goes to every socket. */
-export function feedEvents(io: Io, { changes, db, clock }: AppContext): void {
+export function feedEvents(_: Io, { changes, db, clock }: AppContext, fanOut: FanOut): void {
   changes.on('event', async (changed) => {
     const events = await readEvents(
       db,
       changed.map(({ id }) => id),
     );
-    for (const event of events.values())
-      if (!event.hidden) io.emit('event', toEvent(event, clock.now()));
+    const shown = [...events.values()].filter(({ hidden }) => !hidden);
+    await Promise.all(
+      shown.map((event) =>
+        fanOut.toEveryone((to) => to.emit('event', toEvent(event, clock.now()))),
+      ),
+    );
   });
 }

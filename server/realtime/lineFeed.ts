@@ -8,10 +8,8 @@ import type { BoardEntry } from '../features/lines/boardEntry';
 import { findLine } from '../features/lines/lineStore';
 import { isListed } from '../features/lines/pin';
 import { answer } from './answer';
+import type { FanOut } from './fanOut';
 import { rooms, socketsIn, type Io } from './types';
-
-/** About ten milliseconds of sending, after which waiting requests get their turn. */
-const SOCKETS_PER_TURN = 400;
 
 interface Update {
   entry: BoardEntry;
@@ -20,7 +18,7 @@ interface Update {
 }
 
 /** Sends each changed pin to the sockets that watch its spot, joined it or saved it. */
-export function feedLines(io: Io, context: AppContext): void {
+export function feedLines(io: Io, context: AppContext, fanOut: FanOut): void {
   const boxes = new Map<string, Bbox>();
   const updates = new Map<string, Update>();
   let isFlushing = false;
@@ -65,20 +63,11 @@ export function feedLines(io: Io, context: AppContext): void {
     isFlushing = true;
     // The reporter's answer does not wait for the crowd.
     await nextTurn();
-    let sentThisTurn = 0;
     for (const [id, update] of updates) {
       updates.delete(id);
       const { mergedInto } = update.entry.line;
       if (mergedInto) io.in(rooms.savers(id)).socketsJoin(rooms.savers(mergedInto));
-      const audience = audienceOf(update);
-      while (audience.length > 0) {
-        const socketIds = audience.splice(0, SOCKETS_PER_TURN);
-        tell(socketIds, update.entry);
-        sentThisTurn += socketIds.length;
-        if (sentThisTurn < SOCKETS_PER_TURN) continue;
-        sentThisTurn = 0;
-        await nextTurn();
-      }
+      await tell(audienceOf(update), update.entry);
     }
     isFlushing = false;
   }
@@ -95,9 +84,12 @@ export function feedLines(io: Io, context: AppContext): void {
     return [...socketIds];
   }
 
-  function tell(socketIds: string[], { line, pin }: BoardEntry): void {
+  function tell(socketIds: string[], { line, pin }: BoardEntry): Promise<void> {
     const intoId = line.mergedInto ?? undefined;
-    if (isListed(line)) io.to(socketIds).emit('line', pin);
-    else io.to(socketIds).emit('removed', { targetType: 'line', targetId: line.id, intoId });
+    return fanOut.send(socketIds, (to) =>
+      isListed(line)
+        ? to.emit('line', pin)
+        : to.emit('removed', { targetType: 'line', targetId: line.id, intoId }),
+    );
   }
 }

@@ -2,9 +2,10 @@ import { newFlagSchema } from '../../core/contract/moderation';
 import type { AppContext } from '../context';
 import { raiseFlag } from '../features/moderation/flags';
 import { answer, contributorOf } from './answer';
+import type { Emit, FanOut } from './fanOut';
 import { rooms, type Io } from './types';
 
-export function feedModeration(io: Io, context: AppContext): void {
+export function feedModeration(io: Io, context: AppContext, fanOut: FanOut): void {
   io.on('connection', (socket) => {
     answer(
       context,
@@ -15,9 +16,12 @@ export function feedModeration(io: Io, context: AppContext): void {
     );
   });
 
-  context.changes.on('removed', (removals) => {
-    for (const { targetType, targetId, lineId } of removals) {
-      (lineId ? io.to(rooms.line(lineId)) : io).emit('removed', { targetType, targetId });
-    }
+  context.changes.on('removed', async (removals) => {
+    await Promise.all(
+      removals.map(({ targetType, targetId, lineId }) => {
+        const emit: Emit = (to) => to.emit('removed', { targetType, targetId });
+        return lineId ? fanOut.toRoom(rooms.line(lineId), emit) : fanOut.toEveryone(emit);
+      }),
+    );
   });
 }

@@ -1,15 +1,22 @@
 import type { AppContext } from '../context';
 import { loadBatch } from '../features/notifications/inbox';
+import { inBatches } from '../inBatches';
+import { type FanOut, SOCKETS_PER_TURN } from './fanOut';
 import { rooms, type Io } from './types';
 
-export function feedNotifications(io: Io, context: AppContext): void {
+export function feedNotifications(io: Io, context: AppContext, fanOut: FanOut): void {
   context.changes.on('notifications', async (batches) => {
     const connected = [...io.sockets.sockets.values()].flatMap(({ data }) => data.viewer?.id ?? []);
     if (connected.length === 0) return;
     for (const { batchId } of batches) {
-      for (const [userId, notification] of await loadBatch(context, batchId, connected)) {
-        io.to(rooms.user(userId)).emit('notification', notification);
-      }
+      const batch = await loadBatch(context, batchId, connected);
+      await inBatches(batch, SOCKETS_PER_TURN, (part) =>
+        Promise.all(
+          part.map(([userId, notification]) =>
+            fanOut.toRoom(rooms.user(userId), (to) => to.emit('notification', notification)),
+          ),
+        ),
+      );
     }
   });
 }

@@ -8,6 +8,7 @@ import { feedAccounts } from './accountFeed';
 import { screenEvents } from './answer';
 import { feedChat } from './chatFeed';
 import { feedEvents } from './eventFeed';
+import { FanOut } from './fanOut';
 import { feedLines } from './lineFeed';
 import { feedModeration } from './moderationFeed';
 import { feedNotifications } from './notificationFeed';
@@ -54,7 +55,8 @@ export function createRealtime(context: AppContext, limits: AddressLimits): Real
       () => socket.conn.close(),
     );
   });
-  for (const feed of FEEDS) feed(io, context);
+  const fanOut = new FanOut(io);
+  for (const feed of FEEDS) feed(io, context, fanOut);
 
   // A client whose transport closes knows that it is no longer live, reconnects and fetches again.
   context.changes.onBehind(() => connections.forEach((connection) => connection.close()));

@@ -5,7 +5,7 @@ import type { Destination, ShownDestination } from '../../../core/contract/targe
 import { DAY, toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
-import { anyOf } from '../../db/sql';
+import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { loadDestinations } from '../destinations/destinations';
@@ -42,10 +42,12 @@ export async function loadBatch(
   batchId: string,
   userIds: string[],
 ): Promise<[userId: string, AppNotification][]> {
-  const rows = await selectNotifications(context.db)
-    .where('batchId', '=', batchId)
-    .where('userId', '=', anyOf(userIds))
-    .execute();
+  const rows = await fetchInBulk(
+    context.db,
+    selectNotifications(context.db)
+      .where('batchId', '=', batchId)
+      .where('userId', '=', anyOf(userIds)),
+  );
   const present = await presenterFor(context, rows.slice(0, 1));
   return rows.map((row) => [row.userId, present(row)]);
 }
