@@ -36,6 +36,20 @@ export async function listNotifications(
   return { notifications: rows.map(await presenterFor(context, rows)), unreadCount, nextCursor };
 }
 
+/** Those of these users whom a batch is for. */
+export async function recipientsAmong(
+  db: Db,
+  batchId: string,
+  userIds: string[],
+): Promise<string[]> {
+  const recipients = db
+    .selectFrom('notifications')
+    .select('userId')
+    .where('batchId', '=', batchId)
+    .where('userId', '=', anyOf(userIds));
+  return (await fetchInBulk(db, recipients)).map(({ userId }) => userId);
+}
+
 /** Those of a batch that are for the given users. */
 export async function loadBatch(
   context: AppContext,
