@@ -3,7 +3,6 @@ import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { classicLaunchPlugin } from './classicLaunchPlugin.mjs';
 import { gzipPlugin } from './gzipPlugin.mjs';
-import { shallowStartPlugin } from './shallowStartPlugin.mjs';
 import { workletsPlugin } from './workletsPlugin.mjs';
 
 /** A `.web` twin wins over the phone's file. */
@@ -34,14 +33,7 @@ const offline = VitePWA({
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
-  plugins: [
-    workletsPlugin(),
-    react(),
-    shallowStartPlugin(),
-    classicLaunchPlugin(),
-    offline,
-    gzipPlugin(),
-  ],
+  plugins: [workletsPlugin(), react(), classicLaunchPlugin(), offline, gzipPlugin()],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin()] } },

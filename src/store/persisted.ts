@@ -1,5 +1,5 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
+import { createTransform, persistReducer } from 'redux-persist';
 import * as z from 'zod';
 import { storage } from '../utils/platform/storage';
 
@@ -14,6 +14,8 @@ interface Options<State> {
   schema: z.ZodObject & z.ZodType<Partial<State>>;
   /** For state that changes often: the least time between writes. */
   throttleMs?: number;
+  /** For state that is too large to load at every launch: the part of it to store. */
+  trim?: (state: State) => State;
 }
 
 function soundKeys(stored: Stored, { shape }: z.ZodObject): Stored {
@@ -28,7 +30,7 @@ function soundKeys(stored: Stored, { shape }: z.ZodObject): Stored {
 /** Makes part of a slice outlive a restart, and every later release. */
 export function persisted<State>(
   slice: { name: string; reducer: Reducer<State> },
-  { version, upgrades = {}, schema, throttleMs }: Options<State>,
+  { version, upgrades = {}, schema, throttleMs, trim = (state) => state }: Options<State>,
 ): Reducer<State> {
   const reducer = persistReducer(
     {
@@ -37,6 +39,7 @@ export function persisted<State>(
       version,
       whitelist: Object.keys(schema.shape),
       throttle: throttleMs,
+      transforms: [createTransform((_, key, state: State) => trim(state)[key as keyof State])],
       // By default a slow read gives up after 5 s and the empty state overwrites the stored one.
       timeout: 0,
       async migrate(stored) {

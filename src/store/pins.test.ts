@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import type { Pin } from '../../core/contract/lines';
 import { CITY_BBOX } from '../../core/rules/cityLimit';
 import { MIDTOWN } from '../../core/rules/geo';
 import { lineRemoved, pinReceived, viewportLoaded } from '../api/signals';
 import { selectPinsById } from './pins';
 import { rootReducer } from './rootReducer';
+import { createStore } from './store';
+import deviceStorage from './testing/firstFormat.generated.json';
+import { openStore } from './testing/openStore';
 
 const pin = (fields: Partial<Pin> = {}) =>
   ({ id: 'a', category: 'food', version: 1, validUntil: null, ...MIDTOWN, ...fields }) as Pin;
@@ -51,4 +55,26 @@ test('the cache keeps the thousand lines heard of last', () => {
   const kept = Object.values(pinsAfter(batch(1), batch(2), batch(3)));
   expect(kept).toHaveLength(1000);
   expect(kept.some(({ lat }) => lat === 1)).toBe(false);
+});
+
+test('the five hundred heard of last outlive a restart, and give way to newer ones after it', async () => {
+  const [storedPin] = Object.values<Pin>(
+    JSON.parse(JSON.parse(deviceStorage['persist:pins']).cache).byId,
+  );
+  const pins = (count: number, lat: number) =>
+    Array.from({ length: count }, () => ({ ...storedPin, id: randomUUID(), lat }));
+  const latsAfterRestart = async (...answers: Pin[][]) => {
+    const store = createStore();
+    await openStore(store, () =>
+      answers.forEach((lines, n) =>
+        store.dispatch(answer(BEFORE + n, lines, { bbox: [0, 0, 0, 0] })),
+      ),
+    );
+    return Object.values(selectPinsById(await openStore(createStore()))).map(({ lat }) => lat);
+  };
+  const lats = (...runs: [count: number, lat: number][]) =>
+    runs.flatMap(([count, lat]) => Array(count).fill(lat));
+
+  expect(await latsAfterRestart(pins(300, 1), pins(300, 2))).toEqual(lats([300, 2], [200, 1]));
+  expect(await latsAfterRestart(pins(300, 3))).toEqual(lats([300, 3], [200, 2]));
 });

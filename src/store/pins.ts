@@ -41,14 +41,25 @@ function drop({ cache }: PinsState, id: string): void {
   Reflect.deleteProperty(cache.byId, id);
 }
 
+function latestFirst(ids: string[], { heardAt }: PinsState): string[] {
+  return ids.sort((a, b) => (heardAt[b] ?? 0) - (heardAt[a] ?? 0));
+}
+
 function forgetOldest(state: PinsState): void {
   const ids = Object.keys({ ...state.cache.byId, ...state.heardAt });
   if (ids.length <= CAPACITY) return;
-  ids.sort((a, b) => (state.heardAt[b] ?? 0) - (state.heardAt[a] ?? 0));
-  for (const id of ids.slice(CAPACITY)) {
+  for (const id of latestFirst(ids, state).slice(CAPACITY)) {
     drop(state, id);
     Reflect.deleteProperty(state.heardAt, id);
   }
+}
+
+/** A launch waits for every stored pin, and can show no more than a viewport's worth. */
+function lastViewportsWorth(state: PinsState): PinsState {
+  const { byId } = state.cache;
+  const ids = latestFirst(Object.keys(byId), state).slice(0, LIMITS.pinsPerViewport);
+  const kept = Object.fromEntries(ids.map((id) => [id, byId[id] as Pin]));
+  return { ...state, cache: { ...state.cache, byId: kept } };
 }
 
 /** The answer settles every line in the box, except those heard of since it was asked for. */
@@ -110,7 +121,8 @@ const slice = createSlice({
 export const pinsReducer = persisted(slice, {
   version: 1,
   schema: z.object({ cache: cacheSchema }),
-  // A full cache is nearly half a megabyte. It is also written when the app leaves the foreground.
+  trim: lastViewportsWorth,
+  // That is nearly a quarter of a megabyte. It is also written when the app leaves the foreground.
   throttleMs: 3000,
 });
 
