@@ -26,6 +26,7 @@ export const notificationPageSchema = z.object({
   notifications: z.array(notificationSchema),
   unreadCount: z.int(),
   nextCursor: z.string().nullable(),
+  now: timeSchema.describe('Tells a device whether it is night, whatever its own clock says'),
 });
 export type NotificationPage = z.infer<typeof notificationPageSchema>;
 

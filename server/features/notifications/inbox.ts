@@ -33,7 +33,8 @@ export async function listNotifications(
       .executeTakeFirstOrThrow(),
   ]);
   const { rows, nextCursor } = toPage(fetched, ({ seq }) => [seq]);
-  return { notifications: rows.map(await presenterFor(context, rows)), unreadCount, nextCursor };
+  const notifications = rows.map(await presenterFor(context, rows));
+  return { notifications, unreadCount, nextCursor, now: toIso(context.clock.now()) };
 }
 
 /** Those of these users whom a batch is for. */
