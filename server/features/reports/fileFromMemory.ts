@@ -1,13 +1,13 @@
-import pg from 'pg';
 import { Refusal } from '../../../core/contract/errors';
 import type { Line } from '../../../core/contract/lines';
 import type { AppContext } from '../../context';
+import { errorCode } from '../../operatorError';
 import { toLine } from '../lines/presentLine';
 import { type Draft, openDrafts, type Submission, withNewReports, withReport } from './draft';
 import { publishDrafts, storeDrafts } from './storeDrafts';
 
-/** The codes with which PostgreSQL ends a connection. Any other of its errors rolled the statement back. */
-const CONNECTION_ENDED = /^(08|57P)/;
+/** PostgreSQL's classes for bad values, constraints, read-only mode, deadlocks and a full disk. */
+const ROLLED_BACK = /^(22|23|25|40|53)/;
 
 /**
  * Judges a group of reports by the lines in memory, and commits the accepted ones in one round trip.
@@ -48,7 +48,7 @@ function accepted(draft: Draft | undefined, submission: Submission, now: number)
 function commit(context: AppContext, drafts: Draft[]): Promise<Draft[]> {
   return context.db.connection().execute((connection) =>
     storeDrafts(context, connection, drafts).catch((error: unknown) => {
-      if (error instanceof pg.DatabaseError && !CONNECTION_ENDED.test(error.code ?? '')) return [];
+      if (ROLLED_BACK.test(errorCode(error) ?? '')) return [];
       // A statement whose answer was lost may still have committed.
       context.changes.fallBehind(error);
       throw error;
