@@ -10,14 +10,15 @@ export function placeRoutes(api: Api, { places }: AppContext): void {
     {
       // Ten places are two packets at most, and gzipping them would cost more than finding them.
       compress: false,
-      preHandler: gatherRequests,
       schema: {
         summary: 'Places by name, address or kind, best first; the nearest when q is blank',
         querystring: searchQuerySchema,
         response: { 200: placeListSchema },
       },
     },
-    ({ query }, reply) => {
+    async ({ query }, reply) => {
+      // Not as a hook: an async handler lets all the searches run before the first answer is sent.
+      await gatherRequests();
       const found = places.searchAsJson(query.q, { near: positionOf(query) });
       return asJson<PlaceList>(reply, `{"places":${found}}`);
     },
