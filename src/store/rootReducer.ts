@@ -1,18 +1,18 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { api } from '../api/api';
-import { alertsReducer } from './alerts';
-import { clockReducer } from './clock';
-import { connectionReducer } from './connection';
-import { itineraryEditsReducer } from './itineraryEdits';
-import { lineTimerReducer } from './lineTimer';
-import { outboxReducer } from './outbox';
-import { pinsReducer } from './pins';
-import { positionReducer } from './position';
-import { preferencesReducer } from './preferences';
-import { reviewDraftsReducer } from './reviewDrafts';
-import { savedReducer } from './saved';
-import { serverConfigReducer } from './serverConfig';
-import { sessionReducer } from './session';
+import { alertsReducer } from './alerts/alerts';
+import { clockReducer } from './connection/clock';
+import { connectionReducer } from './connection/connection';
+import { itineraryEditsReducer } from './itineraries/itineraryEdits';
+import { lineTimerReducer } from './reviews/lineTimer';
+import { outboxReducer } from './chat/outbox';
+import { pinsReducer } from './lines/pins';
+import { positionReducer } from './device/position';
+import { preferencesReducer } from './device/preferences';
+import { reviewDraftsReducer } from './reviews/reviewDrafts';
+import { savedReducer } from './saved/saved';
+import { serverConfigReducer } from './connection/serverConfig';
+import { sessionReducer } from './session/session';
 
 export const rootReducer = combineReducers({
   [api.reducerPath]: api.reducer,

@@ -1,14 +1,14 @@
-import { followAlertPermissions } from './alerts';
-import { raiseAlerts, registerForPush } from './alertService';
-import { deliverOutbox, followChats } from './chatService';
-import { stayConnected } from './connectionService';
-import { remindOfEvents } from './eventReminders';
-import { followEvents } from './events';
-import { followItineraries } from './itineraries';
-import { followPins } from './pins';
-import { followLocationPermission } from './position';
-import { followSaves } from './saved';
-import { followSession } from './session';
+import { followAlertPermissions } from './alerts/alerts';
+import { raiseAlerts, registerForPush } from './alerts/alertService';
+import { deliverOutbox, followChats } from './chat/chatService';
+import { stayConnected } from './connection/connectionService';
+import { remindOfEvents } from './events/eventReminders';
+import { followEvents } from './events/events';
+import { followItineraries } from './itineraries/itineraries';
+import { followPins } from './lines/pins';
+import { followLocationPermission } from './device/position';
+import { followSaves } from './saved/saved';
+import { followSession } from './session/session';
 import type { Service } from './store';
 
 /** Started in this order once the stored state is loaded. */

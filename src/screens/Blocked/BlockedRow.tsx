@@ -3,8 +3,8 @@ import type { Block } from '../../../core/contract/moderation';
 import { useUnblockMutation } from '../../api/blocks';
 import { Button } from '../../component/ui/Button';
 import { ListRow } from '../../component/ui/ListRow';
-import { showToast } from '../../store/toasts';
-import { useWrite } from '../shared/useWrite';
+import { showToast } from '../../store/device/toasts';
+import { useWrite } from '../shared/writing/useWrite';
 
 export function BlockedRow({ block, last }: { block: Block; last: boolean }): ReactElement {
   const { id, displayName } = block;

@@ -7,7 +7,7 @@ import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { Text } from '../../component/ui/Text';
 import type { ScreenProps } from '../../types/navigation';
-import { Placeholder } from '../shared/Placeholder';
+import { Placeholder } from '../shared/loading/Placeholder';
 import { BlockedRow } from './BlockedRow';
 
 export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>): ReactElement {

@@ -10,7 +10,7 @@ import { ChipRow } from '../../component/ui/ChipRow';
 import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
-import { useNow } from '../../store/clock';
+import { useNow } from '../../store/connection/clock';
 import { formatDay, plannableDays } from '../../utils/days';
 import { formatFacts } from '../../utils/formatFacts';
 import { zoneNote } from '../../utils/wallTime';

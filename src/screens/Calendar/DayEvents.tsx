@@ -7,9 +7,9 @@ import { EventRow } from '../../component/event/EventRow';
 import { eventTypeLabels } from '../../component/event/eventTypes';
 import { size } from '../../component/theme/tokens';
 import { EmptyState } from '../../component/ui/EmptyState';
-import { PagedList } from '../shared/PagedList';
-import { SaveButton } from '../shared/SaveButton';
-import { useDistanceTo } from '../shared/useDistanceTo';
+import { PagedList } from '../shared/loading/PagedList';
+import { SaveButton } from '../shared/saving/SaveButton';
+import { useDistanceTo } from '../shared/places/useDistanceTo';
 
 interface Props {
   day: string;

@@ -3,10 +3,10 @@ import { isGone } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
-import { useOffline } from '../../store/connection';
-import { useLine } from '../../store/useLine';
+import { useOffline } from '../../store/connection/connection';
+import { useLine } from '../../store/lines/useLine';
 import type { ScreenProps } from '../../types/navigation';
-import { Placeholder } from '../shared/Placeholder';
+import { Placeholder } from '../shared/loading/Placeholder';
 import { Composer } from './Composer';
 import { MessageList, type MessageListHandle } from './MessageList';
 

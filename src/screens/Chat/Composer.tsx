@@ -9,10 +9,10 @@ import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
 import { FieldError } from '../../component/ui/FieldError';
 import { useAppDispatch } from '../../store/hooks';
-import { messageQueued } from '../../store/outbox';
+import { messageQueued } from '../../store/chat/outbox';
 import { formatCounter } from '../../utils/formatCounter';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useWrite } from '../shared/useWrite';
+import { useLeaveGuard } from '../shared/writing/useLeaveGuard';
+import { useWrite } from '../shared/writing/useWrite';
 
 interface Props {
   lineId: string;

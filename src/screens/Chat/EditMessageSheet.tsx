@@ -7,7 +7,7 @@ import { Button } from '../../component/ui/Button';
 import { Field } from '../../component/ui/Field';
 import { Sheet } from '../../component/ui/Sheet';
 import { formatCounter } from '../../utils/formatCounter';
-import { useWrite } from '../shared/useWrite';
+import { useWrite } from '../shared/writing/useWrite';
 
 interface Props {
   message: Pick<Message, 'id' | 'text'>;

@@ -6,9 +6,9 @@ import { Excerpt } from '../../component/ui/Excerpt';
 import { ListRow } from '../../component/ui/ListRow';
 import { Sheet } from '../../component/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
-import { messageSettled } from '../../store/outbox';
-import { ConfirmWrite } from '../shared/ConfirmWrite';
-import { FlagSheet } from '../shared/FlagSheet';
+import { messageSettled } from '../../store/chat/outbox';
+import { ConfirmWrite } from '../shared/writing/ConfirmWrite';
+import { FlagSheet } from '../shared/moderation/FlagSheet';
 import { EditMessageSheet } from './EditMessageSheet';
 import { type Entry, isSent } from './entries';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from '../../component/ui/Text';
 import { useAnnouncement } from '../../component/ui/useAnnouncement';
-import type { UnsentMessage } from '../../store/outbox';
+import type { UnsentMessage } from '../../store/chat/outbox';
 
 const FAILED = 'Failed, tap to retry';
 

@@ -1,6 +1,6 @@
 import type { Message } from '../../../core/contract/chat';
 import { inNewYork, newYorkDay } from '../../../core/time/newYork';
-import type { UnsentMessage } from '../../store/outbox';
+import type { UnsentMessage } from '../../store/chat/outbox';
 
 export type Entry = Message | UnsentMessage;
 

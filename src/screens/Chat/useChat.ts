@@ -3,7 +3,7 @@ import { newestFirst, refetchChat, useGetMessagesInfiniteQuery } from '../../api
 import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { joinLine } from '../../api/socket';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectUnsent } from '../../store/outbox';
+import { selectUnsent } from '../../store/chat/outbox';
 import type { Entry } from './entries';
 
 interface Chat {

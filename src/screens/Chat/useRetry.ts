@@ -1,6 +1,6 @@
 import { useAppDispatch } from '../../store/hooks';
-import { messageQueued, type UnsentMessage } from '../../store/outbox';
-import { useWrite } from '../shared/useWrite';
+import { messageQueued, type UnsentMessage } from '../../store/chat/outbox';
+import { useWrite } from '../shared/writing/useWrite';
 
 /** Queues a failed message again, by way of Sign-in if the session has expired meanwhile. */
 export function useRetry(): (message: UnsentMessage) => Promise<void> {

@@ -6,11 +6,11 @@ import { Screen } from '../../component/ui/Screen';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { SignBand } from '../../component/ui/SignBand';
 import { Text } from '../../component/ui/Text';
-import { useServerConfig } from '../../store/serverConfig';
-import { useUser } from '../../store/session';
+import { useServerConfig } from '../../store/connection/serverConfig';
+import { useUser } from '../../store/session/session';
 import type { ScreenProps } from '../../types/navigation';
-import { DeleteAccountButton } from '../shared/DeleteAccountButton';
-import { SupportRow } from '../shared/SupportRow';
+import { DeleteAccountButton } from '../shared/account/DeleteAccountButton';
+import { SupportRow } from '../shared/account/SupportRow';
 import { topics } from './facts';
 
 const REASON = 'Sign in to delete your account';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { EventDetail } from '../../../core/contract/events';
 import type { Destination } from '../../../core/contract/targets';
 import { ActionButton } from '../../component/ui/ActionButton';
-import { AddToItinerarySheet } from '../shared/AddToItinerarySheet';
-import { FlagSheet } from '../shared/FlagSheet';
-import { SaveButton } from '../shared/SaveButton';
+import { AddToItinerarySheet } from '../shared/itineraries/AddToItinerarySheet';
+import { FlagSheet } from '../shared/moderation/FlagSheet';
+import { SaveButton } from '../shared/saving/SaveButton';
 
 export function EventActions({ event }: { event: EventDetail }): ReactElement {
   const [open, setOpen] = useState<'itinerary' | 'flag' | null>(null);

@@ -4,8 +4,8 @@ import { useDeleteEventMutation } from '../../api/events';
 import { Card } from '../../component/ui/Card';
 import { ListRow } from '../../component/ui/ListRow';
 import { SectionHeading } from '../../component/ui/SectionHeading';
-import { showToast } from '../../store/toasts';
-import { ConfirmWrite } from '../shared/ConfirmWrite';
+import { showToast } from '../../store/device/toasts';
+import { ConfirmWrite } from '../shared/writing/ConfirmWrite';
 
 export function OwnerSection({ eventId }: { eventId: string }): ReactElement {
   const navigation = useNavigation();

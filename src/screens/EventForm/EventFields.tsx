@@ -12,7 +12,7 @@ import { ToggleRow } from '../../component/ui/ToggleRow';
 import { addDays, plannableDays } from '../../utils/days';
 import { formatCounter } from '../../utils/formatCounter';
 import { shiftWallTime, type WallTime } from '../../utils/wallTime';
-import { PlacePicker } from '../shared/PlacePicker';
+import { PlacePicker } from '../shared/places/PlacePicker';
 import type { EventDraft } from './draft';
 
 interface Props {

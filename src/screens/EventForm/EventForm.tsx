@@ -7,11 +7,11 @@ import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
-import { showToast } from '../../store/toasts';
+import { showToast } from '../../store/device/toasts';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useWrite } from '../shared/useWrite';
+import { useLeaveGuard } from '../shared/writing/useLeaveGuard';
+import { useWrite } from '../shared/writing/useWrite';
 import { choiceErrors, draftErrors, type EventDraft, parseDraft } from './draft';
 import { EventFields } from './EventFields';
 

@@ -4,9 +4,9 @@ import { useGetEventQuery } from '../../api/events';
 import { refusalOf } from '../../api/refusal';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
-import { useNow } from '../../store/clock';
+import { useNow } from '../../store/connection/clock';
 import type { ScreenProps } from '../../types/navigation';
-import { Placeholder } from '../shared/Placeholder';
+import { Placeholder } from '../shared/loading/Placeholder';
 import { draftOf, newDraft } from './draft';
 import { EventForm } from './EventForm';
 

@@ -11,7 +11,7 @@ import { eventTimeErrors } from '../../../core/rules/eventStatus';
 import { HOUR, toIso } from '../../../core/time/durations';
 import { fromNewYorkClock, newYorkDay } from '../../../core/time/newYork';
 import { SKIPPED_TIME, toWallTime, type WallTime } from '../../utils/wallTime';
-import { type PlaceChoice, pointOf, toWhere } from '../shared/placeChoice';
+import { type PlaceChoice, pointOf, toWhere } from '../shared/places/placeChoice';
 
 export interface EventDraft {
   title: string;

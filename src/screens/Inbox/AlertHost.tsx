@@ -1,6 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { showToast } from '../../store/toasts';
+import { showToast } from '../../store/device/toasts';
 import { push } from '../../utils/platform/push';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 

@@ -4,12 +4,12 @@ import { useGetInboxInfiniteQuery, useMarkReadMutation } from '../../api/notific
 import { EmptyState } from '../../component/ui/EmptyState';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
-import { useNow } from '../../store/clock';
-import { useUser } from '../../store/session';
+import { useNow } from '../../store/connection/clock';
+import { useUser } from '../../store/session/session';
 import type { ScreenProps } from '../../types/navigation';
 import { alertPath } from '../../utils/alertMessage';
-import { PagedList } from '../shared/PagedList';
-import { visitSignIn } from '../shared/signInGate';
+import { PagedList } from '../shared/loading/PagedList';
+import { visitSignIn } from '../shared/account/signInGate';
 import { NotificationRow } from './NotificationRow';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement {

@@ -7,12 +7,12 @@ import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { Sheet } from '../../component/ui/Sheet';
 import { SignBand } from '../../component/ui/SignBand';
-import { useNow } from '../../store/clock';
-import { useUser } from '../../store/session';
-import { PagedList } from '../shared/PagedList';
-import { useCreateItinerary } from '../shared/useCreateItinerary';
-import { useItineraryForm } from '../shared/useItineraryForm';
-import { useWrite } from '../shared/useWrite';
+import { useNow } from '../../store/connection/clock';
+import { useUser } from '../../store/session/session';
+import { PagedList } from '../shared/loading/PagedList';
+import { useCreateItinerary } from '../shared/itineraries/useCreateItinerary';
+import { useItineraryForm } from '../shared/itineraries/useItineraryForm';
+import { useWrite } from '../shared/writing/useWrite';
 
 export function ItinerariesScreen(): ReactElement {
   const navigation = useNavigation();

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { Itinerary } from '../../../core/contract/itineraries';
 import { Sheet } from '../../component/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
-import { editItinerary } from '../../store/itineraries';
-import { useItineraryForm } from '../shared/useItineraryForm';
+import { editItinerary } from '../../store/itineraries/itineraries';
+import { useItineraryForm } from '../shared/itineraries/useItineraryForm';
 
 interface Props {
   itinerary: Itinerary;

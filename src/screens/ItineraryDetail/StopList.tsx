@@ -9,7 +9,7 @@ import { ReorderList } from '../../component/itinerary/ReorderList';
 import { SwipeToRemove } from '../../component/itinerary/SwipeToRemove';
 import { space } from '../../component/theme/tokens';
 import { Text } from '../../component/ui/Text';
-import { showToast } from '../../store/toasts';
+import { showToast } from '../../store/device/toasts';
 import { formatDay } from '../../utils/days';
 import { findStop } from '../../utils/itineraryEdit';
 import { haptics } from '../../utils/platform/haptics';

@@ -8,7 +8,7 @@ import { Fact } from '../../component/line/Fact';
 import { LineRow } from '../../component/line/LineRow';
 import { ListRow } from '../../component/ui/ListRow';
 import { formatDay } from '../../utils/days';
-import { useDistanceTo } from '../shared/useDistanceTo';
+import { useDistanceTo } from '../shared/places/useDistanceTo';
 import { GONE } from './stopWords';
 
 interface Props {

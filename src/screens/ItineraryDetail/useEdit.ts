@@ -1,10 +1,10 @@
 import { type ApiRefusal, toRefusal } from '../../api/refusal';
 import { useAppDispatch } from '../../store/hooks';
-import { editItinerary } from '../../store/itineraries';
-import { showToast } from '../../store/toasts';
+import { editItinerary } from '../../store/itineraries/itineraries';
+import { showToast } from '../../store/device/toasts';
 import type { ItineraryEdit } from '../../utils/itineraryEdit';
 import { haptics } from '../../utils/platform/haptics';
-import { signInFirst } from '../shared/signInGate';
+import { signInFirst } from '../shared/account/signInGate';
 
 export type Edit = (edit: ItineraryEdit) => void;
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { LineDetail, Pin } from '../../../core/contract/lines';
 import { space } from '../../component/theme/tokens';
 import { ActionButton } from '../../component/ui/ActionButton';
-import { AddToItinerarySheet } from '../shared/AddToItinerarySheet';
-import { FlagSheet } from '../shared/FlagSheet';
-import { SaveButton } from '../shared/SaveButton';
+import { AddToItinerarySheet } from '../shared/itineraries/AddToItinerarySheet';
+import { FlagSheet } from '../shared/moderation/FlagSheet';
+import { SaveButton } from '../shared/saving/SaveButton';
 
 export function ActionRow({
   pin,

@@ -3,7 +3,7 @@ import type { Line } from '../../../core/contract/lines';
 import type { Report } from '../../../core/contract/reports';
 import { Banner } from '../../component/ui/Banner';
 import { formatCount } from '../../utils/formatCount';
-import { correctableReport, CorrectionSheet } from '../shared/CorrectionSheet';
+import { correctableReport, CorrectionSheet } from '../shared/lines/CorrectionSheet';
 
 /** Offers to fix the user's own report for as long as that is allowed. */
 export function CorrectionNotice({ line, now }: { line: Line; now: number }): ReactElement {

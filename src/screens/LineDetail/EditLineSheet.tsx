@@ -8,10 +8,10 @@ import { LineFields, type LineWords } from '../../component/line/LineFields';
 import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
 import { Sheet } from '../../component/ui/Sheet';
-import { showToast } from '../../store/toasts';
-import { type PlaceChoice, toWhere } from '../shared/placeChoice';
-import { PlacePicker } from '../shared/PlacePicker';
-import { useWrite } from '../shared/useWrite';
+import { showToast } from '../../store/device/toasts';
+import { type PlaceChoice, toWhere } from '../shared/places/placeChoice';
+import { PlacePicker } from '../shared/places/PlacePicker';
+import { useWrite } from '../shared/writing/useWrite';
 
 interface Props {
   line: LineDetail;

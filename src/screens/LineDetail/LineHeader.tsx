@@ -4,7 +4,7 @@ import { categories } from '../../component/line/categories';
 import { SignBand } from '../../component/ui/SignBand';
 import { formatFacts } from '../../utils/formatFacts';
 import { statusLabels } from '../../utils/formatWait';
-import { ShareButton } from '../shared/ShareButton';
+import { ShareButton } from '../shared/lines/ShareButton';
 
 interface Props {
   pin: Pin | undefined;

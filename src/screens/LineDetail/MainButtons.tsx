@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { Line, Pin } from '../../../core/contract/lines';
 import { Button } from '../../component/ui/Button';
 import { ButtonPair } from '../../component/ui/ButtonPair';
-import { selectClockOffset } from '../../store/clock';
+import { selectClockOffset } from '../../store/connection/clock';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { timerStarted, useLineTimer } from '../../store/lineTimer';
-import { showToast } from '../../store/toasts';
+import { timerStarted, useLineTimer } from '../../store/reviews/lineTimer';
+import { showToast } from '../../store/device/toasts';
 import { isForgotten, joinableWait, startTimer } from '../../utils/lineTimer';
 import { haptics } from '../../utils/platform/haptics';
 

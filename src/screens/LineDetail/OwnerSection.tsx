@@ -5,8 +5,8 @@ import { useDeleteLineMutation, useEndLineMutation } from '../../api/lines';
 import { Card } from '../../component/ui/Card';
 import { ListRow } from '../../component/ui/ListRow';
 import { SectionHeading } from '../../component/ui/SectionHeading';
-import { showToast } from '../../store/toasts';
-import { ConfirmWrite } from '../shared/ConfirmWrite';
+import { showToast } from '../../store/device/toasts';
+import { ConfirmWrite } from '../shared/writing/ConfirmWrite';
 import { EditLineSheet } from './EditLineSheet';
 
 interface Props {

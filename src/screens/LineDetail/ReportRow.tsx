@@ -8,7 +8,7 @@ import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatProse } from '../../utils/formatProse';
 import { formatAge } from '../../utils/formatTime';
-import { FlagButton } from '../shared/FlagButton';
+import { FlagButton } from '../shared/moderation/FlagButton';
 
 interface Props {
   report: Report;

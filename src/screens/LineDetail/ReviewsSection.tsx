@@ -6,9 +6,9 @@ import { VerdictSummary } from '../../component/review/VerdictSummary';
 import { space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { SectionHeading } from '../../component/ui/SectionHeading';
-import { useReviews } from '../../store/useReviews';
+import { useReviews } from '../../store/reviews/useReviews';
 import { formatCount } from '../../utils/formatCount';
-import { LineReviewRow } from '../shared/LineReviewRow';
+import { LineReviewRow } from '../shared/reviews/LineReviewRow';
 
 const SHOWN = 3;
 const TEXT_LINES = 4;

@@ -4,7 +4,7 @@ import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
 import { formatCount } from '../../utils/formatCount';
 import { formatSince } from '../../utils/formatTime';
-import { RefreshNotice } from '../shared/RefreshNotice';
+import { RefreshNotice } from '../shared/loading/RefreshNotice';
 
 interface Props {
   line: Line;

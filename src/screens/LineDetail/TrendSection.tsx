@@ -10,7 +10,7 @@ import { space } from '../../component/theme/tokens';
 import { Card } from '../../component/ui/Card';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { Text } from '../../component/ui/Text';
-import { useForecast } from '../../store/useForecast';
+import { useForecast } from '../../store/lines/useForecast';
 import type { WeekHour } from '../../types/weekHour';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatRange } from '../../utils/formatUsual';

@@ -7,8 +7,8 @@ import { LIST_WINDOW } from '../../component/ui/listWindow';
 import { Segments } from '../../component/ui/Segments';
 import { compareByVerdict } from '../../utils/formatVerdict';
 import { compareByWait } from '../../utils/sortLines';
-import { LiveLineRow } from '../shared/LiveLineRow';
-import { useNearestFirst } from '../shared/nearestFirst';
+import { LiveLineRow } from '../shared/lines/LiveLineRow';
+import { useNearestFirst } from '../shared/places/nearestFirst';
 
 const PAGE = 25;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../component/ui/Banner';
-import { useOffline } from '../../store/connection';
+import { useOffline } from '../../store/connection/connection';
 import { useAppSelector } from '../../store/hooks';
-import { selectPinsLoadedAt } from '../../store/pins';
-import { selectLocationOff } from '../../store/position';
-import { OfflineBanner } from '../shared/OfflineBanner';
+import { selectPinsLoadedAt } from '../../store/lines/pins';
+import { selectLocationOff } from '../../store/device/position';
+import { OfflineBanner } from '../shared/loading/OfflineBanner';
 
 interface Props {
   floating: boolean;

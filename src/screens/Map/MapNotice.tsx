@@ -11,7 +11,7 @@ import { type Action, Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
 import { Text } from '../../component/ui/Text';
 import { useAppSelector } from '../../store/hooks';
-import { selectSaves } from '../../store/saved';
+import { selectSaves } from '../../store/saved/saved';
 import { formatCount } from '../../utils/formatCount';
 import type { MapFilter } from './mapFilter';
 import { NearestRestrooms } from './NearestRestrooms';

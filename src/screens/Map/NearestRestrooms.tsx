@@ -3,9 +3,9 @@ import type { Place } from '../../../core/contract/places';
 import type { Point } from '../../../core/rules/geo';
 import { useSearchPlacesQuery } from '../../api/places';
 import { Text } from '../../component/ui/Text';
-import { nearestFirst, useNearestFirst } from '../shared/nearestFirst';
-import { PlaceRow } from '../shared/PlaceRow';
-import { useSearch } from '../shared/useSearch';
+import { nearestFirst, useNearestFirst } from '../shared/places/nearestFirst';
+import { PlaceRow } from '../shared/places/PlaceRow';
+import { useSearch } from '../shared/places/useSearch';
 
 const SHOWN = 3;
 

@@ -3,10 +3,10 @@ import { type ReactElement, useEffect } from 'react';
 import { agePin } from '../../../core/rules/pinAge';
 import { LineCard } from '../../component/line/LineCard';
 import { useAppSelector } from '../../store/hooks';
-import { selectPinsById } from '../../store/pins';
-import { selectSavesById } from '../../store/saved';
-import { SaveButton } from '../shared/SaveButton';
-import { useDistanceTo } from '../shared/useDistanceTo';
+import { selectPinsById } from '../../store/lines/pins';
+import { selectSavesById } from '../../store/saved/saved';
+import { SaveButton } from '../shared/saving/SaveButton';
+import { useDistanceTo } from '../shared/places/useDistanceTo';
 
 interface Props {
   lineId: string;

@@ -9,8 +9,8 @@ import { Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
 import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
-import { LiveLineRow } from '../shared/LiveLineRow';
-import { PlaceRow } from '../shared/PlaceRow';
+import { LiveLineRow } from '../shared/lines/LiveLineRow';
+import { PlaceRow } from '../shared/places/PlaceRow';
 
 interface Props {
   place: Place;

@@ -8,10 +8,10 @@ import { Card } from '../../component/ui/Card';
 import { IconButton } from '../../component/ui/IconButton';
 import { ListRow } from '../../component/ui/ListRow';
 import { useAppDispatch } from '../../store/hooks';
-import { standAt } from '../../store/position';
-import { useServerConfig } from '../../store/serverConfig';
+import { standAt } from '../../store/device/position';
+import { useServerConfig } from '../../store/connection/serverConfig';
 import { formatDistance } from '../../utils/formatDistance';
-import { useDistanceTo } from '../shared/useDistanceTo';
+import { useDistanceTo } from '../shared/places/useDistanceTo';
 
 interface Props {
   point: Point;

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import type { CityEvent } from '../../../core/contract/events';
-import { EventCard } from '../shared/EventCard';
+import { EventCard } from '../shared/events/EventCard';
 import { PinCard } from './PinCard';
 import { PlaceCard } from './PlaceCard';
 import { PointCard } from './PointCard';

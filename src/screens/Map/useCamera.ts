@@ -8,8 +8,8 @@ import {
   MIDTOWN,
   type Point,
 } from '../../../core/rules/geo';
-import { usePosition } from '../../store/position';
-import { useServerConfig } from '../../store/serverConfig';
+import { usePosition } from '../../store/device/position';
+import { useServerConfig } from '../../store/connection/serverConfig';
 import type { MapHandle, MapUnavailableReason, MapViewport } from '../../types/map';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 

@@ -1,7 +1,7 @@
 import type { Point } from '../../../core/rules/geo';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { enableLocation, locateUser, selectLocationOff } from '../../store/position';
-import { showToast } from '../../store/toasts';
+import { enableLocation, locateUser, selectLocationOff } from '../../store/device/position';
+import { showToast } from '../../store/device/toasts';
 import type { LocationFailure } from '../../types/platformLocation';
 import { location } from '../../utils/platform/location';
 import { useLatestCallback } from '../../utils/useLatestCallback';

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import type { CityEvent } from '../../../core/contract/events';
 import type { Bbox } from '../../../core/rules/geo';
 import { useAppSelector } from '../../store/hooks';
-import { selectSavesById } from '../../store/saved';
-import { useLiveForecasts } from '../../store/useLiveForecasts';
+import { selectSavesById } from '../../store/saved/saved';
+import { useLiveForecasts } from '../../store/events/useLiveForecasts';
 import type { MapFilter } from './mapFilter';
 
 /** The events drawn as dashed pins. They have no category, so a category's chip hides them. */

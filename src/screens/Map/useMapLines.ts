@@ -9,9 +9,9 @@ import { useGetPinsQuery } from '../../api/lines';
 import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { watchBox } from '../../api/socket';
 import { useAppSelector } from '../../store/hooks';
-import { selectPinsById } from '../../store/pins';
-import { selectSaves } from '../../store/saved';
-import { useRefetchAt } from '../../store/useRefetchAt';
+import { selectPinsById } from '../../store/lines/pins';
+import { selectSaves } from '../../store/saved/saved';
+import { useRefetchAt } from '../../store/connection/useRefetchAt';
 import { nextExpiry } from '../../utils/nextExpiry';
 import { categoryOf, type MapFilter } from './mapFilter';
 

@@ -9,7 +9,7 @@ import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import type { ScreenProps } from '../../types/navigation';
-import { PagedList } from '../shared/PagedList';
+import { PagedList } from '../shared/loading/PagedList';
 import { CaseRow } from './CaseRow';
 import { CaseSheet } from './CaseSheet';
 

@@ -3,9 +3,9 @@ import { useGetOwnReviewsInfiniteQuery } from '../../api/reviews';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
-import { useNow } from '../../store/clock';
+import { useNow } from '../../store/connection/clock';
 import type { ScreenProps } from '../../types/navigation';
-import { PagedList } from '../shared/PagedList';
+import { PagedList } from '../shared/loading/PagedList';
 import { OwnReviewRow } from './OwnReviewRow';
 
 export function MyReviewsScreen({ navigation }: ScreenProps<'MyReviews'>): ReactElement {

@@ -8,8 +8,8 @@ import { Icon } from '../../component/ui/Icon';
 import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
 import { Touchable } from '../../component/ui/Touchable';
-import { DeleteReview } from '../shared/DeleteReview';
-import { LineReviewRow } from '../shared/LineReviewRow';
+import { DeleteReview } from '../shared/reviews/DeleteReview';
+import { LineReviewRow } from '../shared/reviews/LineReviewRow';
 
 interface Props {
   review: OwnReviewPage['reviews'][number];

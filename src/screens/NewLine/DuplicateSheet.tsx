@@ -6,8 +6,8 @@ import { space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
 import { Sheet } from '../../component/ui/Sheet';
-import { useNow } from '../../store/clock';
-import { LiveLineRow } from '../shared/LiveLineRow';
+import { useNow } from '../../store/connection/clock';
+import { LiveLineRow } from '../shared/lines/LiveLineRow';
 import type { SameAs } from './useSubmitLine';
 
 interface Props {

@@ -4,8 +4,8 @@ import { isInsideCity } from '../../../core/rules/cityLimit';
 import type { Point } from '../../../core/rules/geo';
 import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
-import { NotNear } from '../shared/NotNear';
-import { type PlaceChoice, pointOf } from '../shared/placeChoice';
+import { NotNear } from '../shared/lines/NotNear';
+import { type PlaceChoice, pointOf } from '../shared/places/placeChoice';
 
 interface Props {
   where: PlaceChoice | null;

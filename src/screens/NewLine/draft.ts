@@ -5,7 +5,7 @@ import type { Point } from '../../../core/rules/geo';
 import { categoryOfKind } from '../../component/line/categories';
 import type { LineWords } from '../../component/line/LineFields';
 import type { RootStackParams } from '../../types/navigation';
-import { type PlaceChoice, pointOf, toWhere } from '../shared/placeChoice';
+import { type PlaceChoice, pointOf, toWhere } from '../shared/places/placeChoice';
 
 export interface LineDraft extends LineWords {
   where: PlaceChoice | null;

@@ -2,11 +2,11 @@ import type { Line, Pin } from '../../../core/contract/lines';
 import { useCreateLineMutation } from '../../api/lines';
 import { useReportWaitMutation } from '../../api/reports';
 import { useAppDispatch } from '../../store/hooks';
-import { showToast } from '../../store/toasts';
+import { showToast } from '../../store/device/toasts';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
-import { checkGuestIsNear, locateNear } from '../shared/locateNear';
-import { useWrite, type Write } from '../shared/useWrite';
+import { checkGuestIsNear, locateNear } from '../shared/lines/locateNear';
+import { useWrite, type Write } from '../shared/writing/useWrite';
 import { type LineDraft, parseDraft } from './draft';
 
 /** The answer to "Is it this one?": that line, or none of them. */

@@ -6,8 +6,8 @@ import { Button } from '../../component/ui/Button';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useAppDispatch } from '../../store/hooks';
-import { requestLocation } from '../../store/position';
-import { onboardingFinished } from '../../store/preferences';
+import { requestLocation } from '../../store/device/position';
+import { onboardingFinished } from '../../store/device/preferences';
 import { intro, IntroCard } from './IntroCard';
 
 export function OnboardingScreen(): ReactElement {

@@ -6,8 +6,8 @@ import { Card } from '../../component/ui/Card';
 import { ListRow } from '../../component/ui/ListRow';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { useAppDispatch } from '../../store/hooks';
-import { signOut } from '../../store/session';
-import { showToast } from '../../store/toasts';
+import { signOut } from '../../store/session/session';
+import { showToast } from '../../store/device/toasts';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function AccountSection({ user }: { user: User }): ReactElement {

@@ -6,9 +6,9 @@ import { useUpdateMeMutation } from '../../api/me';
 import { Button } from '../../component/ui/Button';
 import { Field } from '../../component/ui/Field';
 import { Sheet } from '../../component/ui/Sheet';
-import { showToast } from '../../store/toasts';
+import { showToast } from '../../store/device/toasts';
 import { formatCounter } from '../../utils/formatCounter';
-import { useWrite } from '../shared/useWrite';
+import { useWrite } from '../shared/writing/useWrite';
 
 interface Props {
   current: string;

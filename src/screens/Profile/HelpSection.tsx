@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Card } from '../../component/ui/Card';
 import { ListRow } from '../../component/ui/ListRow';
 import { SectionHeading } from '../../component/ui/SectionHeading';
-import { useServerConfig } from '../../store/serverConfig';
-import { SupportRow } from '../shared/SupportRow';
+import { useServerConfig } from '../../store/connection/serverConfig';
+import { SupportRow } from '../shared/account/SupportRow';
 
 export function HelpSection(): ReactElement {
   const navigation = useNavigation();

@@ -9,10 +9,10 @@ import { Card } from '../../component/ui/Card';
 import { ListRow } from '../../component/ui/ListRow';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { formatDistance } from '../../utils/formatDistance';
-import { AlertToggle } from '../shared/AlertToggle';
-import { NotificationsOffNotice } from '../shared/NotificationsOffNotice';
-import { SavedAlertsToggle } from '../shared/SavedAlertsToggle';
-import { TestAlertRow } from '../shared/TestAlertRow';
+import { AlertToggle } from '../shared/alerts/AlertToggle';
+import { NotificationsOffNotice } from '../shared/alerts/NotificationsOffNotice';
+import { SavedAlertsToggle } from '../shared/alerts/SavedAlertsToggle';
+import { TestAlertRow } from '../shared/alerts/TestAlertRow';
 import { HomeAreaSheet } from './HomeAreaSheet';
 
 export function NotificationsSection({ user }: { user: User }): ReactElement {

@@ -5,7 +5,7 @@ import type { Report } from '../../../core/contract/reports';
 import { cooldownMessage } from '../../../core/rules/reporting';
 import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
-import { correctableReport } from '../shared/CorrectionSheet';
+import { correctableReport } from '../shared/lines/CorrectionSheet';
 
 interface Props {
   line: Line | undefined;

@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { Sheet } from '../../component/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
-import { locateUser, useFollowPosition } from '../../store/position';
-import { showToast } from '../../store/toasts';
-import { useLine } from '../../store/useLine';
+import { locateUser, useFollowPosition } from '../../store/device/position';
+import { showToast } from '../../store/device/toasts';
+import { useLine } from '../../store/lines/useLine';
 import type { ScreenProps } from '../../types/navigation';
-import { Placeholder } from '../shared/Placeholder';
+import { Placeholder } from '../shared/loading/Placeholder';
 import { ReportSheet } from './ReportSheet';
 
 export function ReportWaitScreen({ route, navigation }: ScreenProps<'ReportWait'>): ReactElement {

@@ -3,8 +3,8 @@ import { useReportWaitMutation } from '../../api/reports';
 import { useAppDispatch } from '../../store/hooks';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
-import { checkGuestIsNear, locateNear } from '../shared/locateNear';
-import { useWrite, type Write } from '../shared/useWrite';
+import { checkGuestIsNear, locateNear } from '../shared/lines/locateNear';
+import { useWrite, type Write } from '../shared/writing/useWrite';
 import { parseDraft, type ReportDraft } from './draft';
 
 type SendReport = Write<[draft: ReportDraft, restart: boolean]>;

@@ -5,9 +5,9 @@ import type { Pin } from '../../../core/contract/lines';
 import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
 import { ButtonPair } from '../../component/ui/ButtonPair';
-import { useUser } from '../../store/session';
-import { AddToItinerarySheet } from '../shared/AddToItinerarySheet';
-import { visitSignIn } from '../shared/signInGate';
+import { useUser } from '../../store/session/session';
+import { AddToItinerarySheet } from '../shared/itineraries/AddToItinerarySheet';
+import { visitSignIn } from '../shared/account/signInGate';
 
 export function NotEligibleNotice(): ReactElement {
   return (

@@ -7,7 +7,7 @@ import { Field } from '../../component/ui/Field';
 import { FieldError } from '../../component/ui/FieldError';
 import { Segments } from '../../component/ui/Segments';
 import { Text } from '../../component/ui/Text';
-import type { ReviewDraft } from '../../store/reviewDrafts';
+import type { ReviewDraft } from '../../store/reviews/reviewDrafts';
 import { formatCounter } from '../../utils/formatCounter';
 import { haptics } from '../../utils/platform/haptics';
 

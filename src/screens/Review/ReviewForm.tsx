@@ -7,8 +7,12 @@ import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useAppDispatch } from '../../store/hooks';
-import { reviewDraftDropped, reviewDrafted, useReviewDraft } from '../../store/reviewDrafts';
-import { DeleteReview } from '../shared/DeleteReview';
+import {
+  reviewDraftDropped,
+  reviewDrafted,
+  useReviewDraft,
+} from '../../store/reviews/reviewDrafts';
+import { DeleteReview } from '../shared/reviews/DeleteReview';
 import { draftFor, errorsOf } from './draft';
 import { NotEligibleNotice, WaysToQualify } from './NotEligible';
 import { ReviewFields } from './ReviewFields';

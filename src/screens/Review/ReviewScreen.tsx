@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
-import { useReviewDraft } from '../../store/reviewDrafts';
-import { useLine } from '../../store/useLine';
+import { useReviewDraft } from '../../store/reviews/reviewDrafts';
+import { useLine } from '../../store/lines/useLine';
 import type { ScreenProps } from '../../types/navigation';
-import { Placeholder } from '../shared/Placeholder';
+import { Placeholder } from '../shared/loading/Placeholder';
 import { ReviewForm } from './ReviewForm';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactElement {

@@ -1,7 +1,7 @@
 import { fieldErrors } from '../../../core/contract/errors';
 import { queryNumber } from '../../../core/contract/fields';
 import { type NewReview, type Review, reviewFieldsSchema } from '../../../core/contract/reviews';
-import type { ReviewDraft } from '../../store/reviewDrafts';
+import type { ReviewDraft } from '../../store/reviews/reviewDrafts';
 
 /** The form before any change: the user's review, or nothing at all. */
 export function draftFor(review: Review | null): ReviewDraft {

@@ -2,11 +2,11 @@ import { Keyboard } from 'react-native';
 import type { Review } from '../../../core/contract/reviews';
 import { useEditReviewMutation, usePostReviewMutation } from '../../api/reviews';
 import { useAppDispatch } from '../../store/hooks';
-import { type ReviewDraft, reviewDraftDropped } from '../../store/reviewDrafts';
-import { showToast } from '../../store/toasts';
+import { type ReviewDraft, reviewDraftDropped } from '../../store/reviews/reviewDrafts';
+import { showToast } from '../../store/device/toasts';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
-import { useWrite, type Write } from '../shared/useWrite';
+import { useWrite, type Write } from '../shared/writing/useWrite';
 import { parseDraft } from './draft';
 
 /** Posts the draft, or saves it over `own`. The draft is dropped only once the server has it. */

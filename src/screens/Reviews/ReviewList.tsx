@@ -7,9 +7,9 @@ import { VerdictSummary } from '../../component/review/VerdictSummary';
 import { space } from '../../component/theme/tokens';
 import { type ChipOption, ChipRow } from '../../component/ui/ChipRow';
 import { EmptyState } from '../../component/ui/EmptyState';
-import { useReviews } from '../../store/useReviews';
-import { LineReviewRow } from '../shared/LineReviewRow';
-import { PagedList } from '../shared/PagedList';
+import { useReviews } from '../../store/reviews/useReviews';
+import { LineReviewRow } from '../shared/reviews/LineReviewRow';
+import { PagedList } from '../shared/loading/PagedList';
 
 const sorts: ChipOption<ReviewSort>[] = [
   { value: 'newest', label: 'Newest' },

@@ -3,9 +3,9 @@ import { Button } from '../../component/ui/Button';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
-import { useLine } from '../../store/useLine';
+import { useLine } from '../../store/lines/useLine';
 import type { ScreenProps } from '../../types/navigation';
-import { Placeholder } from '../shared/Placeholder';
+import { Placeholder } from '../shared/loading/Placeholder';
 import { ReviewList } from './ReviewList';
 
 export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): ReactElement {

@@ -8,9 +8,9 @@ import { Banner } from '../../component/ui/Banner';
 import { Segments } from '../../component/ui/Segments';
 import { Text } from '../../component/ui/Text';
 import { ToggleRow } from '../../component/ui/ToggleRow';
-import { useNow } from '../../store/clock';
-import { useUser } from '../../store/session';
-import { NotificationsOffNotice } from '../shared/NotificationsOffNotice';
+import { useNow } from '../../store/connection/clock';
+import { useUser } from '../../store/session/session';
+import { NotificationsOffNotice } from '../shared/alerts/NotificationsOffNotice';
 
 const UNDER = 'Tell me when it is under';
 const limitOptions = [

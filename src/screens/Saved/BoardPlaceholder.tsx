@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../component/theme/tokens';
 import { EmptyState } from '../../component/ui/EmptyState';
-import { Placeholder } from '../shared/Placeholder';
-import { visitSignIn } from '../shared/signInGate';
+import { Placeholder } from '../shared/loading/Placeholder';
+import { visitSignIn } from '../shared/account/signInGate';
 import type { Board } from './useBoard';
 
 export function NothingSaved({ isGuest = false }: { isGuest?: boolean }): ReactElement {

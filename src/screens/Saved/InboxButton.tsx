@@ -5,7 +5,7 @@ import { makeStyles } from '../../component/theme/makeStyles';
 import { radius, space } from '../../component/theme/tokens';
 import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
-import { useUnreadCount } from '../../store/alerts';
+import { useUnreadCount } from '../../store/alerts/alerts';
 
 const BADGE_MAX = 99;
 

@@ -5,7 +5,7 @@ import { Icon } from '../../component/ui/Icon';
 import { Rise } from '../../component/ui/Rise';
 import { Text } from '../../component/ui/Text';
 import { Touchable } from '../../component/ui/Touchable';
-import { useToast } from '../../store/toasts';
+import { useToast } from '../../store/device/toasts';
 
 /** Floats over the board, so that its coming moves no row either. */
 export function ReorderPill({ onPress }: { onPress: () => void }): ReactElement | null {

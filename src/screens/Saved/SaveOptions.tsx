@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectSavesById } from '../../store/saved';
-import { AddToItinerarySheet } from '../shared/AddToItinerarySheet';
+import { selectSavesById } from '../../store/saved/saved';
+import { AddToItinerarySheet } from '../shared/itineraries/AddToItinerarySheet';
 import { SettingsSheet } from './SettingsSheet';
 
 interface Props {

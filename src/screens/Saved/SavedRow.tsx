@@ -14,10 +14,10 @@ import { Icon } from '../../component/ui/Icon';
 import { IconButton } from '../../component/ui/IconButton';
 import { ListRow } from '../../component/ui/ListRow';
 import { useAppSelector } from '../../store/hooks';
-import { selectSavesById } from '../../store/saved';
-import { SaveButton } from '../shared/SaveButton';
-import { useDistanceTo } from '../shared/useDistanceTo';
-import { useReviewPrompt } from '../shared/useReviewPrompt';
+import { selectSavesById } from '../../store/saved/saved';
+import { SaveButton } from '../shared/saving/SaveButton';
+import { useDistanceTo } from '../shared/places/useDistanceTo';
+import { useReviewPrompt } from '../shared/reviews/useReviewPrompt';
 import { SaveFacts, spokenFacts } from './SaveFacts';
 
 interface Props {

@@ -12,11 +12,11 @@ import { Button } from '../../component/ui/Button';
 import { Field } from '../../component/ui/Field';
 import { FieldError } from '../../component/ui/FieldError';
 import { Sheet } from '../../component/ui/Sheet';
-import { askForAlertsOnce } from '../../store/alerts';
+import { askForAlertsOnce } from '../../store/alerts/alerts';
 import { useAppDispatch } from '../../store/hooks';
 import { formatCounter } from '../../utils/formatCounter';
-import { shareLine } from '../shared/shareLine';
-import { useWrite } from '../shared/useWrite';
+import { shareLine } from '../shared/lines/shareLine';
+import { useWrite } from '../shared/writing/useWrite';
 import { AlertFields } from './AlertFields';
 
 /** Only what was changed is sent, so a change made on another device meanwhile stays. */

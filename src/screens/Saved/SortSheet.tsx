@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../../component/ui/Icon';
 import { Sheet } from '../../component/ui/Sheet';
 import { Text } from '../../component/ui/Text';
 import { Touchable } from '../../component/ui/Touchable';
-import { usePosition } from '../../store/position';
+import { usePosition } from '../../store/device/position';
 import type { Sort } from './board';
 
 export const sorts: Record<Sort, { label: string; icon: IconName }> = {

@@ -3,10 +3,10 @@ import { useMemo, useState } from 'react';
 import { type ApiRefusal, toRefusal } from '../../api/refusal';
 import { useGetSavedUsualQuery } from '../../api/saved';
 import { useAppSelector } from '../../store/hooks';
-import { usePosition } from '../../store/position';
-import { selectSaves, selectSavesLoadedAt } from '../../store/saved';
+import { usePosition } from '../../store/device/position';
+import { selectSaves, selectSavesLoadedAt } from '../../store/saved/saved';
 import { useLatestCallback } from '../../utils/useLatestCallback';
-import { useDistanceTo } from '../shared/useDistanceTo';
+import { useDistanceTo } from '../shared/places/useDistanceTo';
 import {
   ageSave,
   arrange,

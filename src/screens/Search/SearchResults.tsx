@@ -8,10 +8,10 @@ import { type Search, useSearchPlacesQuery } from '../../api/places';
 import { refusalOf } from '../../api/refusal';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { SectionHeading } from '../../component/ui/SectionHeading';
-import { useNow } from '../../store/clock';
-import { LiveLineRow } from '../shared/LiveLineRow';
-import { Placeholder } from '../shared/Placeholder';
-import { PlaceRow } from '../shared/PlaceRow';
+import { useNow } from '../../store/connection/clock';
+import { LiveLineRow } from '../shared/lines/LiveLineRow';
+import { Placeholder } from '../shared/loading/Placeholder';
+import { PlaceRow } from '../shared/places/PlaceRow';
 
 /** More would push the places out of sight. */
 const LINES_SHOWN = 5;

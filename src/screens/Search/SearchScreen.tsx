@@ -9,8 +9,8 @@ import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { Text } from '../../component/ui/Text';
 import type { ScreenProps } from '../../types/navigation';
-import { SearchField } from '../shared/SearchField';
-import { useSearch } from '../shared/useSearch';
+import { SearchField } from '../shared/places/SearchField';
+import { useSearch } from '../shared/places/useSearch';
 import { SearchResults } from './SearchResults';
 
 const suggestions = ['Restroom', 'Bakery', 'Pizza', 'Bagel', 'Museum', 'Ferry'].map((label) => ({

@@ -5,10 +5,10 @@ import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
 import { Field } from '../../component/ui/Field';
 import { Screen } from '../../component/ui/Screen';
-import { useServerConfig } from '../../store/serverConfig';
+import { useServerConfig } from '../../store/connection/serverConfig';
 import { Prompt } from './Prompt';
 import { ResendButton } from './ResendButton';
-import { useAttempt } from '../shared/useAttempt';
+import { useAttempt } from '../shared/writing/useAttempt';
 
 interface Props {
   header: ReactNode;

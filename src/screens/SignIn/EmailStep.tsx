@@ -4,10 +4,10 @@ import { useRequestCodeMutation } from '../../api/auth';
 import { Button } from '../../component/ui/Button';
 import { Field, type FieldHandle } from '../../component/ui/Field';
 import { Screen } from '../../component/ui/Screen';
-import { useServerConfig } from '../../store/serverConfig';
+import { useServerConfig } from '../../store/connection/serverConfig';
 import { Prompt } from './Prompt';
 import { ProviderButtons, useProviders } from './ProviderButtons';
-import { useAttempt } from '../shared/useAttempt';
+import { useAttempt } from '../shared/writing/useAttempt';
 
 /** A sheet that is closing behind this screen would take an earlier focus back. */
 const FOCUS_DELAY_MS = 150;

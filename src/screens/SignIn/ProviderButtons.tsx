@@ -9,10 +9,10 @@ import { useTheme } from '../../component/theme/ThemeProvider';
 import { space } from '../../component/theme/tokens';
 import { FieldError } from '../../component/ui/FieldError';
 import { Text } from '../../component/ui/Text';
-import { useServerConfig } from '../../store/serverConfig';
+import { useServerConfig } from '../../store/connection/serverConfig';
 import { identity } from '../../utils/platform/identity';
 import { IdentityButton } from '../../utils/platform/IdentityButton';
-import { useAttempt } from '../shared/useAttempt';
+import { useAttempt } from '../shared/writing/useAttempt';
 
 /** Those that both the server and this build are set up for. */
 export function useProviders(): Provider[] {

@@ -3,7 +3,7 @@ import { CODE_RESEND_SEC } from '../../../core/contract/account';
 import { SECOND } from '../../../core/time/durations';
 import { Button } from '../../component/ui/Button';
 import { Text } from '../../component/ui/Text';
-import { useNow } from '../../store/clock';
+import { useNow } from '../../store/connection/clock';
 
 /** Counts down from the moment it appears until the server will send another code. */
 export function ResendButton({ onPress }: { onPress: () => void }): ReactElement {

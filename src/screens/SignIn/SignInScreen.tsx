@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import type { Session } from '../../../core/contract/account';
 import { SignBand } from '../../component/ui/SignBand';
 import { useAppDispatch } from '../../store/hooks';
-import { startSession } from '../../store/session';
+import { startSession } from '../../store/session/session';
 import type { ScreenProps } from '../../types/navigation';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';

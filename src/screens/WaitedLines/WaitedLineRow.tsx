@@ -6,7 +6,7 @@ import { ListRow } from '../../component/ui/ListRow';
 import { Text } from '../../component/ui/Text';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatReviewDate } from '../../utils/formatVerdict';
-import { useReviewPrompt } from '../shared/useReviewPrompt';
+import { useReviewPrompt } from '../shared/reviews/useReviewPrompt';
 
 interface Props {
   visit: WaitedLinePage['items'][number];

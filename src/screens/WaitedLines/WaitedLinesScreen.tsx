@@ -6,9 +6,9 @@ import { EmptyState } from '../../component/ui/EmptyState';
 import { Screen } from '../../component/ui/Screen';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { SignBand } from '../../component/ui/SignBand';
-import { useNow } from '../../store/clock';
+import { useNow } from '../../store/connection/clock';
 import type { ScreenProps } from '../../types/navigation';
-import { PagedList } from '../shared/PagedList';
+import { PagedList } from '../shared/loading/PagedList';
 import { WaitedLineRow } from './WaitedLineRow';
 
 export function WaitedLinesScreen({ navigation }: ScreenProps<'WaitedLines'>): ReactElement {

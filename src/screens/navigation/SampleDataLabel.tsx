@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../component/theme/makeStyles';
 import { radius, space } from '../../component/theme/tokens';
 import { Text } from '../../component/ui/Text';
-import { useServerConfig } from '../../store/serverConfig';
+import { useServerConfig } from '../../store/connection/serverConfig';
 
 /** Hangs over every screen while the server is a demo. */
 export function SampleDataLabel(): ReactElement | null {

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { Toast } from '../../component/ui/Toast';
-import { dismissToast, useToast } from '../../store/toasts';
+import { dismissToast, useToast } from '../../store/device/toasts';
 
 export function ToastHost(): ReactElement | null {
   const toast = useToast();

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Pin } from '../../../../core/contract/lines';
 import { Sheet } from '../../../component/ui/Sheet';
-import { useLine } from '../../../store/useLine';
-import { ConfirmWrite } from '../ConfirmWrite';
-import { Placeholder } from '../Placeholder';
-import { SearchField } from '../SearchField';
+import { useLine } from '../../../store/lines/useLine';
+import { ConfirmWrite } from '../writing/ConfirmWrite';
+import { Placeholder } from '../loading/Placeholder';
+import { SearchField } from '../places/SearchField';
 import { MergeTargets } from './MergeTargets';
 
 interface Props {

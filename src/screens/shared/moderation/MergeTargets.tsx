@@ -8,8 +8,8 @@ import { useGetMergeTargetsQuery } from '../../../api/moderation';
 import { refusalOf } from '../../../api/refusal';
 import { LineRow } from '../../../component/line/LineRow';
 import { EmptyState } from '../../../component/ui/EmptyState';
-import { Placeholder } from '../Placeholder';
-import { useSearch } from '../useSearch';
+import { Placeholder } from '../loading/Placeholder';
+import { useSearch } from '../places/useSearch';
 
 const NEARBY_M = 800;
 const SHOWN = 10;

@@ -4,9 +4,9 @@ import { FORMER_USER } from '../../../../core/contract/account';
 import { useModerateMutation } from '../../../api/moderation';
 import { FieldError } from '../../../component/ui/FieldError';
 import { ListRow } from '../../../component/ui/ListRow';
-import { showToast } from '../../../store/toasts';
-import { ConfirmWrite } from '../ConfirmWrite';
-import { useWrite } from '../useWrite';
+import { showToast } from '../../../store/device/toasts';
+import { ConfirmWrite } from '../writing/ConfirmWrite';
+import { useWrite } from '../writing/useWrite';
 import { MergeSheet } from './MergeSheet';
 import { type ActionName, actionWords, type Subject } from './words';
 

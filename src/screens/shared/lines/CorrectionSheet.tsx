@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import type { Line } from '../../../../core/contract/lines';
+import type { Report } from '../../../../core/contract/reports';
+import { canCorrectReport } from '../../../../core/rules/reporting';
+import { useCorrectReportMutation } from '../../../api/reports';
+import { WaitPicker } from '../../../component/line/WaitPicker';
+import { Banner } from '../../../component/ui/Banner';
+import { Button } from '../../../component/ui/Button';
+import { Sheet } from '../../../component/ui/Sheet';
+import { showToast } from '../../../store/device/toasts';
+import { haptics } from '../../../utils/platform/haptics';
+import { useWrite } from '../writing/useWrite';
+
+/** The user's own wait report on this line, while it can still be corrected. */
+export function correctableReport({ reports }: Line, now: number): Report | undefined {
+  return reports.find(
+    ({ mine, ended, createdAt }) => mine && !ended && canCorrectReport(Date.parse(createdAt), now),
+  );
+}
+
+interface Props {
+  report: Report;
+  /** True when it takes the place of a sheet that is a route. */
+  asScreen?: boolean;
+  onCorrected: () => void;
+  onClose: () => void;
+}
+
+export function CorrectionSheet({ report, onCorrected, ...sheet }: Props): ReactElement {
+  const [waitMin, setWaitMin] = useState(report.waitMin ?? 0);
+  const [correctReport] = useCorrectReportMutation();
+  const { run, busy, refusal } = useWrite(async () => {
+    await correctReport({ reportId: report.id, waitMin }).unwrap();
+    haptics.success();
+    showToast('Report corrected');
+    onCorrected();
+  });
+  return (
+    <Sheet
+      visible={useIsFocused()}
+      title="Correct your report"
+      subtitle={`You reported ${report.waitMin} min`}
+      {...sheet}
+      footer={
+        <>
+          {refusal && <Banner tone="danger" message={refusal.message} />}
+          <Button label={`Change to ${waitMin} min`} busy={busy} onPress={() => run()} />
+        </>
+      }
+    >
+      <WaitPicker value={waitMin} onChange={setWaitMin} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { ERRORS } from '../../../../core/contract/errors';
+import {
+  distanceMeters,
+  isNearEnoughToReport,
+  type Point,
+  REPORT_RADIUS_M,
+} from '../../../../core/rules/geo';
+import { Banner } from '../../../component/ui/Banner';
+import type { Action } from '../../../component/ui/Button';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { enableLocation, standAt, usePosition } from '../../../store/device/position';
+import { useServerConfig } from '../../../store/connection/serverConfig';
+import type { Fix, LocationFailure } from '../../../types/platformLocation';
+import { formatDistance } from '../../../utils/formatDistance';
+import { location } from '../../../utils/platform/location';
+
+const failureCauses: Record<LocationFailure, string> = {
+  notAllowed: location.openSettings
+    ? 'Location is off for this app.'
+    : 'Location is off. Allow it in the address bar.',
+  servicesOff: 'Location services are off on this device.',
+  noSignal: "We can't get a GPS signal. Step outside and try again.",
+};
+
+function distanceCause(fix: Fix, target: Point): string | null {
+  if (isNearEnoughToReport(fix, target)) return null;
+  if (fix.quality === 'approximate') return 'Precise location is off.';
+  const distance = formatDistance(distanceMeters(fix, target));
+  return fix.quality === 'weak'
+    ? `The signal is weak and puts you ${distance} away. Step outside and try again.`
+    : `You're ${distance} away. Get within ${formatDistance(REPORT_RADIUS_M)}.`;
+}
+
+/** Says why the user can't report at `target` from here, and offers the cure. Nothing when they can. */
+export function NotNear({ target }: { target: Point }): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const fix = usePosition();
+  const failure = useAppSelector(({ position }) => position.failure);
+  const isDemo = useServerConfig()?.demo;
+
+  const cause = fix ? distanceCause(fix, target) : failure && failureCauses[failure];
+  if (!cause) return null;
+
+  function cure(): Action | undefined {
+    if (isDemo) return { label: 'Stand here', onPress: () => dispatch(standAt(target)) };
+    const isSwitchedOff = fix ? fix.quality === 'approximate' : failure === 'notAllowed';
+    if (!isSwitchedOff) return undefined;
+    return { label: 'Turn on', onPress: () => void dispatch(enableLocation()) };
+  }
+  return <Banner tone="danger" message={ERRORS.TOO_FAR[1]} detail={cause} action={cure()} />;
+}

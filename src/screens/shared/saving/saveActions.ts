@@ -1,0 +1,52 @@
+import type { ShownDestination } from '../../../../core/contract/targets';
+import { askForAlertsOnce } from '../../../store/alerts/alerts';
+import { selectSavesById } from '../../../store/saved/saved';
+import {
+  addSave,
+  removeSave,
+  restoreSave,
+  type SavedWrite,
+} from '../../../store/saved/savedWrites';
+import type { AppThunk } from '../../../store/store';
+import { dismissToast, showToast } from '../../../store/device/toasts';
+import { haptics } from '../../../utils/platform/haptics';
+import { isSignedIn, signInFirst } from '../account/signInGate';
+
+/**
+ * Resolves true unless the write was dropped or rolled back. It does not go through `useWrite`,
+ * which would ignore a second tap while the first is under way.
+ */
+function writeSignedIn(write: SavedWrite, failure: string): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    const mayWrite =
+      dispatch(isSignedIn()) || (await dispatch(signInFirst('Sign in to save this')));
+    if (!mayWrite) return false;
+    const refusal = await dispatch(write);
+    if (!refusal) return true;
+    if (!dispatch(isSignedIn())) return dispatch(writeSignedIn(write, failure));
+    haptics.warning();
+    showToast(`${failure}. ${refusal.message}`);
+    return false;
+  };
+}
+
+/** Saves what is not saved and removes what is, with a way back. */
+export function toggleSave(target: ShownDestination): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    haptics.selection();
+    const item = selectSavesById(getState())[target.targetId];
+    if (!item) {
+      dismissToast();
+      const isSaved = await dispatch(writeSignedIn(addSave(target), 'Not saved'));
+      if (isSaved) await dispatch(askForAlertsOnce());
+      return;
+    }
+    const undo = {
+      label: 'Undo',
+      onPress: () => void dispatch(writeSignedIn(restoreSave(item), 'Not saved')),
+    };
+    // What is no longer available cannot be saved again.
+    showToast('Removed from Saved', (item.line ?? item.event) && undo);
+    await dispatch(writeSignedIn(removeSave(item), 'Not removed'));
+  };
+}

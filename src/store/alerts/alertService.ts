@@ -1,0 +1,71 @@
+import type { AppNotification } from '../../../core/contract/notifications';
+import { notificationsApi } from '../../api/notifications';
+import { onServerEvent } from '../../api/socket';
+import { toAlertMessage } from '../../utils/alertMessage';
+import { push } from '../../utils/platform/push';
+import { secureToken } from '../../utils/platform/secureToken';
+import { stopAll } from '../../utils/stopAll';
+import { alertShown } from './alerts';
+import { selectClockOffset } from '../connection/clock';
+import { yieldToReminder } from '../events/eventReminders';
+import type { AppThunk, RootState, Service } from '../store';
+import { whileSignedIn } from '../session/whileSignedIn';
+
+const { getLatestNotifications } = notificationsApi.endpoints;
+
+/** Every saved line ends overnight, so a morning could bring dozens. The inbox has the rest. */
+const MISSED_SHOWN_MAX = 3;
+
+/** Unread, still true and new to this device. */
+function isDue({ id, read, current }: AppNotification, state: RootState): boolean {
+  return !read && current && !state.alerts.shownIds.includes(id);
+}
+
+function raise(notification: AppNotification): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { id, kind, targetId } = notification;
+    if (!isDue(notification, getState())) return;
+    dispatch(alertShown(id));
+    if (kind === 'event_live' && (await dispatch(yieldToReminder(targetId)))) return;
+    await push.show(toAlertMessage(notification, Date.now() + selectClockOffset(getState())));
+  };
+}
+
+/** Raises what the socket brings, and after each gap in the connection what was missed. */
+export const raiseAlerts: Service = whileSignedIn(({ dispatch, getState, subscribe }) => {
+  const refetch = (): unknown => dispatch(notificationsApi.util.invalidateTags(['Notifications']));
+  let seen: AppNotification[] | undefined;
+
+  function raiseMissed(): void {
+    const notifications = getState().alerts.latest?.notifications;
+    if (!notifications || notifications === seen) return;
+    seen = notifications;
+    const missed = notifications.filter((notification) => isDue(notification, getState()));
+    for (const { id } of missed.slice(MISSED_SHOWN_MAX)) dispatch(alertShown(id));
+    for (const notification of missed.reverse()) void dispatch(raise(notification));
+  }
+
+  return stopAll([
+    dispatch(getLatestNotifications.initiate()).unsubscribe,
+    subscribe(raiseMissed),
+    onServerEvent('changed', (resource) => resource === 'notifications' && refetch()),
+    onServerEvent('notification', (notification) => {
+      void dispatch(raise(notification));
+      refetch();
+    }),
+  ]);
+});
+
+/** Sign-out also takes the account's shown and scheduled messages off the device. */
+export const registerForPush: Service = ({ getState, subscribe }) => {
+  let ownerId: string | null = null;
+  function reconcile(): void {
+    const previous = ownerId;
+    ({ ownerId } = getState().session);
+    if (ownerId === previous) return;
+    if (ownerId) void secureToken.get().then((token) => void (token && push.register(token)));
+    else void push.register(null);
+  }
+  reconcile();
+  return subscribe(reconcile);
+};

@@ -1,0 +1,121 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod';
+import { LIMITS } from '../../../core/contract/limits';
+import type { NotificationPage } from '../../../core/contract/notifications';
+import { notificationsApi } from '../../api/notifications';
+import type { Permission } from '../../types/platform';
+import type { PushChannel } from '../../types/platformPush';
+import { onForegroundChange } from '../../utils/foreground';
+import { push } from '../../utils/platform/push';
+import { useAppDispatch, useAppSelector } from '../hooks';
+import { persisted } from '../persistence/persisted';
+import { signedOut } from '../session/session';
+import type { AppThunk, Service } from '../store';
+
+/** Only the newest page of notifications is ever raised, so older ids need not be kept. */
+const SHOWN_IDS_KEPT = 2 * LIMITS.pageSize;
+
+const storedSchema = z.object({
+  /** The notifications that this device has raised, latest last. */
+  shownIds: z.array(z.string()),
+  /** For each event whose start this device announces by itself, that start. */
+  reminders: z.record(z.string(), z.string()),
+  /** The system's prompt has been shown after a save. */
+  asked: z.boolean(),
+});
+
+type Permissions = Record<PushChannel, Permission>;
+
+interface AlertsState extends z.infer<typeof storedSchema> {
+  permissions: Permissions | null;
+  /** The inbox's first page. */
+  latest: NotificationPage | null;
+}
+
+const initialState: AlertsState = {
+  shownIds: [],
+  reminders: {},
+  asked: false,
+  permissions: null,
+  latest: null,
+};
+
+const slice = createSlice({
+  name: 'alerts',
+  initialState,
+  reducers: {
+    alertShown(state, { payload: id }: PayloadAction<string>) {
+      state.shownIds = [...state.shownIds, id].slice(-SHOWN_IDS_KEPT);
+    },
+    remindersSet(state, { payload }: PayloadAction<AlertsState['reminders']>) {
+      state.reminders = payload;
+    },
+    permissionAsked(state) {
+      state.asked = true;
+    },
+    permissionsRead(state, { payload }: PayloadAction<Permissions>) {
+      state.permissions = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedOut, (state) => ({ ...state, shownIds: [], reminders: {}, latest: null }))
+      .addMatcher(
+        notificationsApi.endpoints.getLatestNotifications.matchFulfilled,
+        (state, { payload }) => {
+          state.latest = payload;
+        },
+      ),
+});
+
+export const alertsReducer = persisted(slice, { version: 1, schema: storedSchema });
+export const { alertShown, remindersSet } = slice.actions;
+
+export const useUnreadCount = (): number =>
+  useAppSelector(({ alerts }) => alerts.latest?.unreadCount ?? 0);
+
+const readPermissions = (): AppThunk<Promise<void>> => async (dispatch) => {
+  const [saved, replies, nearby] = await Promise.all([
+    push.permission('saved'),
+    push.permission('replies'),
+    push.permission('nearby'),
+  ]);
+  dispatch(slice.actions.permissionsRead({ saved, replies, nearby }));
+};
+
+const requestPermission = (): AppThunk<Promise<void>> => async (dispatch) => {
+  dispatch(slice.actions.permissionAsked());
+  await push.requestPermission();
+  await dispatch(readPermissions());
+};
+
+/** A browser whose prompt was dismissed would show it again after every save. */
+export const askForAlertsOnce = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  if (getState().alerts.asked) return;
+  if ((await push.permission()) === 'undetermined') await dispatch(requestPermission());
+};
+
+/** The permission can change in the system's settings while the app is away. */
+export const followAlertPermissions: Service = ({ dispatch }) => {
+  void dispatch(readPermissions());
+  return onForegroundChange((foreground) => foreground && dispatch(readPermissions()));
+};
+
+interface NotificationPermission {
+  /** Null until the system has answered. */
+  permission: Permission | null;
+  /** The user has refused, so a toggle reads "Off in system settings". */
+  isOff: boolean;
+  /** Prompts, or opens the system's settings. Null in a browser that has been told no. */
+  enable: (() => Promise<void>) | null;
+}
+
+export function useNotificationPermission(channel: PushChannel = 'saved'): NotificationPermission {
+  const dispatch = useAppDispatch();
+  const permission = useAppSelector(({ alerts }) => alerts.permissions?.[channel] ?? null);
+  return {
+    permission,
+    isOff: permission === 'denied' || permission === 'blocked',
+    enable: permission === 'blocked' ? push.openSettings : () => dispatch(requestPermission()),
+  };
+}

@@ -1,0 +1,28 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { serverAnswered, serverUnreachable } from '../../api/signals';
+import { useAppSelector } from '../hooks';
+
+const slice = createSlice({
+  name: 'connection',
+  initialState: { deviceOnline: true, serverReachable: true },
+  reducers: {
+    networkChanged(state, { payload: online }: PayloadAction<boolean>) {
+      state.deviceOnline = online;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(serverAnswered, (state) => {
+        state.serverReachable = true;
+      })
+      .addCase(serverUnreachable, (state) => {
+        state.serverReachable = false;
+      }),
+});
+
+export const connectionReducer = slice.reducer;
+export const { networkChanged } = slice.actions;
+
+/** True in airplane mode, and when the last request did not reach the server. */
+export const useOffline = (): boolean =>
+  useAppSelector(({ connection }) => !connection.deviceOnline || !connection.serverReachable);

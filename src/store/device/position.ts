@@ -1,0 +1,112 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { useEffect } from 'react';
+import type { Point } from '../../../core/rules/geo';
+import type {
+  Fix,
+  LocateResult,
+  LocationFailure,
+  LocationPermission,
+} from '../../types/platformLocation';
+import { onForegroundChange, useForeground } from '../../utils/foreground';
+import { location } from '../../utils/platform/location';
+import { useAppDispatch, useAppSelector } from '../hooks';
+import type { AppThunk, RootState, Service } from '../store';
+
+interface PositionState {
+  /** Null until the system has been asked. */
+  permission: LocationPermission | null;
+  fix: Fix | null;
+  failure: LocationFailure | null;
+  /** Where the user pretends to be, on a demo server. */
+  standingAt: Fix | null;
+}
+
+const initialState: PositionState = {
+  permission: null,
+  fix: null,
+  failure: null,
+  standingAt: null,
+};
+
+const slice = createSlice({
+  name: 'position',
+  initialState,
+  reducers: {
+    permissionRead(state, { payload }: PayloadAction<LocationPermission>) {
+      state.permission = payload;
+    },
+    located(state, { payload }: PayloadAction<Fix>) {
+      state.fix = payload;
+      state.failure = null;
+    },
+    lost(state, { payload }: PayloadAction<LocationFailure>) {
+      state.fix = null;
+      state.failure = payload;
+    },
+    stoodAt(state, { payload }: PayloadAction<Fix>) {
+      state.standingAt = payload;
+    },
+  },
+});
+
+export const positionReducer = slice.reducer;
+const { permissionRead, located, lost, stoodAt } = slice.actions;
+
+function selectStandIn(state: RootState): Fix | null {
+  return state.serverConfig.config?.demo ? state.position.standingAt : null;
+}
+
+const selectPosition = (state: RootState): Fix | null => selectStandIn(state) ?? state.position.fix;
+
+export function selectLocationOff(state: RootState): boolean {
+  const { failure } = state.position;
+  return !selectStandIn(state) && (failure === 'notAllowed' || failure === 'servicesOff');
+}
+
+/** The last known position, for distances. A write asks `locateUser` instead. */
+export const usePosition = (): Fix | null => useAppSelector(selectPosition);
+
+/** Has no effect unless the server says it is a demo. */
+export const standAt = ({ lat, lon }: Point): ReturnType<typeof stoodAt> =>
+  stoodAt({ lat, lon, accuracy: 0, at: Date.now(), quality: 'good' });
+
+/** Shows the system's prompt, where it still can. */
+export const requestLocation = (): AppThunk<Promise<void>> => async (dispatch) => {
+  dispatch(permissionRead(await location.requestPermission()));
+};
+
+/** For a "Turn on" button: prompts, or opens the system's settings. */
+export const enableLocation = (): AppThunk<Promise<void>> => async (dispatch) => {
+  dispatch(permissionRead(await location.enable()));
+};
+
+/** A fresh position to send with a write. Prompts if the user has never been asked. */
+export const locateUser = (): AppThunk<Promise<LocateResult>> => async (dispatch, getState) => {
+  const standIn = selectStandIn(getState());
+  if (standIn) return { ok: true, fix: standIn };
+  if (getState().position.permission === 'undetermined') await dispatch(requestLocation());
+  const result = await location.locate();
+  dispatch(result.ok ? located(result.fix) : lost(result.cause));
+  return result;
+};
+
+/** Keeps `usePosition` current while `active`. The GPS rests when no screen asks. */
+export function useFollowPosition(active = true): void {
+  const dispatch = useAppDispatch();
+  const permission = useAppSelector(({ position }) => position.permission);
+  const foreground = useForeground();
+  useEffect(() => {
+    if (!active || !foreground || !permission) return undefined;
+    return location.watch(
+      (fix) => dispatch(located(fix)),
+      (cause) => dispatch(lost(cause)),
+    );
+  }, [active, foreground, permission, dispatch]);
+}
+
+/** The permission can change in the system's settings while the app is away. */
+export const followLocationPermission: Service = ({ dispatch }) => {
+  const read = async (): Promise<unknown> => dispatch(permissionRead(await location.permission()));
+  void read();
+  return onForegroundChange((foreground) => foreground && read());
+};

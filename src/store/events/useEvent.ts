@@ -1,0 +1,23 @@
+import type { EventDetail } from '../../../core/contract/events';
+import { useGetEventQuery } from '../../api/events';
+import { type ApiRefusal, isGone, refusalOf } from '../../api/refusal';
+import { ageEvent } from '../../utils/eventTime';
+import { useNow } from '../connection/clock';
+
+interface LiveEvent {
+  /** Undefined while loading, and once the event is no longer available. */
+  event: EventDetail | undefined;
+  /** Why the last fetch failed. */
+  refusal: ApiRefusal | null;
+  refetch: () => unknown;
+  now: number;
+}
+
+/** One event, kept current by the socket and by the clock. */
+export function useEvent(eventId: string): LiveEvent {
+  const { currentData, error, refetch } = useGetEventQuery(eventId);
+  const now = useNow();
+  const refusal = refusalOf(error);
+  const event = isGone(refusal) ? undefined : currentData;
+  return { event: event && ageEvent(event, now), refusal, refetch, now };
+}

@@ -1,0 +1,17 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+import type { CityEvent } from '../../../core/contract/events';
+import type { Bbox } from '../../../core/rules/geo';
+import { useGetLiveForecastsQuery } from '../../api/events';
+import { ageEvent } from '../../utils/eventTime';
+import { useNow } from '../connection/clock';
+
+/** The forecast events under way in a box. The last box's stay until the next one is answered. */
+export function useLiveForecasts(bbox: Bbox | null): CityEvent[] {
+  const { data } = useGetLiveForecastsQuery(bbox ?? skipToken);
+  const now = useNow();
+  return useMemo(
+    () => data?.events.filter((event) => ageEvent(event, now).status === 'live') ?? [],
+    [data, now],
+  );
+}

@@ -1,0 +1,57 @@
+import type { Reducer } from '@reduxjs/toolkit';
+import { createTransform, persistReducer } from 'redux-persist';
+import * as z from 'zod';
+import { storage } from '../../utils/platform/storage';
+
+type Stored = Record<string, unknown>;
+
+interface Options<State> {
+  /** Raise it, and add an upgrade, when stored values change their shape or meaning. */
+  version: number;
+  /** By version: turns what the version before it stored into what this one stores. */
+  upgrades?: Record<number, (older: Stored) => Stored>;
+  /** Only these keys are stored. One that is missing or damaged starts afresh, and the rest load. */
+  schema: z.ZodObject & z.ZodType<Partial<State>>;
+  /** For state that changes often: the least time between writes. */
+  throttleMs?: number;
+  /** For state that is too large to load at every launch: the part of it to store. */
+  trim?: (state: State) => State;
+}
+
+function soundKeys(stored: Stored, { shape }: z.ZodObject): Stored {
+  return Object.fromEntries(
+    Object.entries(shape).flatMap(([key, schema]) => {
+      const { data } = z.safeParse(schema, stored[key]);
+      return data === undefined ? [] : [[key, data]];
+    }),
+  );
+}
+
+/** Makes part of a slice outlive a restart, and every later release. */
+export function persisted<State>(
+  slice: { name: string; reducer: Reducer<State> },
+  { version, upgrades = {}, schema, throttleMs, trim = (state) => state }: Options<State>,
+): Reducer<State> {
+  const reducer = persistReducer(
+    {
+      key: slice.name,
+      storage,
+      version,
+      whitelist: Object.keys(schema.shape),
+      throttle: throttleMs,
+      transforms: [createTransform((_, key, state: State) => trim(state)[key as keyof State])],
+      // By default a slow read gives up after 5 s and the empty state overwrites the stored one.
+      timeout: 0,
+      async migrate(stored) {
+        if (!stored?._persist) return undefined;
+        const upgraded = Object.entries(upgrades)
+          .filter(([to]) => Number(to) > stored._persist.version)
+          .reduce<Stored>((older, [, upgrade]) => upgrade(older), stored);
+        return { ...soundKeys(upgraded, schema), _persist: stored._persist };
+      },
+    },
+    slice.reducer,
+  );
+  // The `_persist` key that redux-persist adds is its own business.
+  return reducer as unknown as Reducer<State>;
+}

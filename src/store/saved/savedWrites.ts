@@ -1,0 +1,76 @@
+import type { Save, SavedItem } from '../../../core/contract/saved';
+import type { Destination, ShownDestination } from '../../../core/contract/targets';
+import { toIso } from '../../../core/time/durations';
+import { type ApiRefusal, refusalOf } from '../../api/refusal';
+import { savedApi } from '../../api/saved';
+import { selectClockOffset } from '../connection/clock';
+import { type Wish, wishMade, wishSettled } from './saved';
+import type { AppThunk } from '../store';
+
+/** Resolves with the reason if the write was rolled back. */
+export type SavedWrite = AppThunk<Promise<ApiRefusal | null>>;
+
+/** The last write queued for each target. Requests sent side by side could arrive in any order. */
+const queues = new Map<string, Promise<unknown>>();
+
+/** Shows `item` at once. Of several quick wishes for one target, the last is the one that holds. */
+function wishFor(item: SavedItem | null, request: Save): SavedWrite {
+  return (dispatch, getState) => {
+    const { targetId } = request;
+    const wish: Wish = { targetId, item };
+    const isLatest = (): boolean => getState().saved.wishes[targetId] === wish;
+
+    async function send(): Promise<ApiRefusal | null> {
+      if (!isLatest()) return null;
+      const sent = dispatch(savedApi.endpoints.putSaved.initiate(request));
+      const { error } = await sent;
+      sent.reset();
+      if (!isLatest()) return null;
+      queues.delete(targetId);
+      dispatch(wishSettled(targetId));
+      return refusalOf(error);
+    }
+
+    dispatch(wishMade(wish));
+    const turn = Promise.resolve(queues.get(targetId)).then(send);
+    queues.set(targetId, turn);
+    return turn;
+  };
+}
+
+/** A new save names no settings, so one that is already on the server keeps its own. */
+export function addSave(target: ShownDestination): SavedWrite {
+  return (dispatch, getState) => {
+    const { targetType, targetId } = target;
+    const { lastRemoved } = getState().saved;
+    if (lastRemoved?.targetId === targetId)
+      return dispatch(restoreSave({ ...lastRemoved, ...target }));
+    const item = {
+      ...target,
+      createdAt: toIso(Date.now() + selectClockOffset(getState())),
+      note: null,
+      muted: false,
+      alertUnderMin: null,
+      awaitsReview: false,
+    };
+    return dispatch(wishFor(item, { targetType, targetId, saved: true }));
+  };
+}
+
+export function removeSave({ targetType, targetId }: Destination): SavedWrite {
+  return wishFor(null, { targetType, targetId, saved: false });
+}
+
+/** Undoes a removal, settings and date included. */
+export function restoreSave(item: SavedItem): SavedWrite {
+  const { targetType, targetId, note, muted, alertUnderMin, createdAt } = item;
+  return wishFor(item, {
+    targetType,
+    targetId,
+    saved: true,
+    restoredNote: note,
+    muted,
+    alertUnderMin,
+    createdAt,
+  });
+}
