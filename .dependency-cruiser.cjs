@@ -7,6 +7,12 @@ const forbid = (name, from, to) => ({
   to: typeof to === 'string' ? { path: to } : to,
 });
 
+const SERVER_LAYERS = ['records', 'features', 'workflows', 'realtime', 'jobs', 'commands', 'demo'];
+
+/** Matches this layer of the server and all those above it. */
+const above = (layer) =>
+  `^server/(${SERVER_LAYERS.slice(SERVER_LAYERS.indexOf(layer)).join('|')})/`;
+
 /** The import directions described in docs/architecture.md. */
 module.exports = {
   forbidden: [
@@ -29,14 +35,26 @@ module.exports = {
       path: '^src/screens/',
       pathNot: '^src/screens/($1|shared)/',
     }),
-    forbid('features-keep-their-queries', '^server/features/([^/]+)/', {
-      path: '^server/features/[^/]+/queries',
+    {
+      name: 'no-folder-cycles',
+      severity: 'error',
+      scope: 'folder',
+      from: { path: '^server/(records|features|workflows)/' },
+      to: { circular: true },
+    },
+    forbid('storage-is-lowest', '^server/(db|adapters|data|search)/', above('records')),
+    forbid('records-are-below-features', '^server/records/', above('features')),
+    forbid('features-are-below-workflows', '^server/features/', above('workflows')),
+    forbid('workflows-are-below-entry-points', '^server/workflows/', above('realtime')),
+    forbid('features-stand-apart', '^server/features/([^/]+)/', {
+      path: '^server/features/',
       pathNot: '^server/features/$1/',
-      dependencyTypesNot: ['type-only'],
     }),
   ],
   options: {
-    doNotFollow: { path: 'node_modules' },
+    // Tests and their helpers reach across layers, and would make every folder part of a cycle.
+    exclude: { path: '\\.test\\.' },
+    doNotFollow: { path: 'node_modules|/testing/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

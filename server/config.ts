@@ -2,7 +2,7 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import proxyAddr from '@fastify/proxy-addr';
 import * as z from 'zod';
-import { identitySettingsSchema } from './features/identity/settings';
+import { identitySettingsSchema } from './adapters/identitySettings';
 import { OperatorError } from './operatorError';
 
 const portSchema = z.coerce

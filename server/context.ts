@@ -5,11 +5,11 @@ import type { Config } from './config';
 import { ChangeBus } from './db/changeBus';
 import { openDatabase, type Database } from './db/database';
 import type { Db } from './db/tables';
-import { Sessions } from './features/auth/sessions';
+import { Sessions } from './records/people/sessions';
 import { createProviders, type Providers } from './features/identity/providers';
-import { LineBoard } from './features/lines/board';
+import { LiveMap } from './records/liveMap/liveMap';
 import { PlaceDirectory } from './features/places/placeDirectory';
-import { ReportLogs } from './features/reports/reportLog';
+import { ReportLogs } from './records/lines/reportLog';
 import { ReportQueue } from './features/reports/reportQueue';
 import { AlertQueue } from './features/saved/alertQueue';
 import { alertSavers } from './features/saved/alerts';
@@ -28,7 +28,7 @@ export interface AppContext {
   db: Db;
   changes: ChangeBus;
   sessions: Sessions;
-  board: LineBoard;
+  liveMap: LiveMap;
   places: PlaceDirectory;
   reportLogs: ReportLogs;
   reportQueue: ReportQueue;
@@ -58,7 +58,7 @@ export async function createContext(
     db: database.db,
     changes: new ChangeBus(config.DATABASE_URL, log),
     sessions: new Sessions(database.db, clock),
-    board: new LineBoard(clock),
+    liveMap: new LiveMap(clock),
     places: new PlaceDirectory(),
     reportLogs: new ReportLogs(),
     reportQueue: new ReportQueue(() => context, database.embedded !== null),

@@ -9,7 +9,7 @@ import { identityRoutes } from './features/identity/routes';
 import { itineraryRoutes } from './features/itineraries/routes';
 import { lineRoutes } from './features/lines/routes';
 import { metaRoutes } from './features/meta/routes';
-import { moderationRoutes } from './features/moderation/routes';
+import { moderationRoutes } from './workflows/moderation/routes';
 import { notificationRoutes } from './features/notifications/routes';
 import { placeRoutes } from './features/places/routes';
 import { reportRoutes } from './features/reports/routes';
@@ -17,15 +17,19 @@ import { reviewRoutes } from './features/reviews/routes';
 import { savedRoutes } from './features/saved/routes';
 import { searchRoutes } from './features/search/routes';
 import type { Api } from './http/api';
+import { accountDeletionRoutes } from './workflows/deleteAccount/routes';
+import { lineDetailRoutes } from './workflows/lineDetail/routes';
 
 export const ROUTES: ((api: Api, context: AppContext) => void)[] = [
   metaRoutes,
   authRoutes,
   identityRoutes,
   accountRoutes,
+  accountDeletionRoutes,
   placeRoutes,
   searchRoutes,
   lineRoutes,
+  lineDetailRoutes,
   reportRoutes,
   savedRoutes,
   forecastRoutes,

@@ -55,6 +55,7 @@ export const lineSchema = pinSchema.extend({
   endedAt: timeSchema.nullable(),
   needsRestart: z.boolean().describe('A report is refused unless it sets restart'),
   ratingAvg: z.number().nullable(),
+  reviewsVersion: z.int().describe('Rises when a review is posted, edited or removed'),
   reports: z
     .array(reportSchema)
     .describe('The last six hours, newest first; past the newest 50, one in each five minutes'),
@@ -62,6 +63,21 @@ export const lineSchema = pinSchema.extend({
   now: timeSchema,
 });
 export type Line = z.infer<typeof lineSchema>;
+
+/**
+ * What a socket that joined a line is sent: the line as it now stands, with only the reports that
+ * changed. It applies to a copy of version `since` or later; an older copy has missed something.
+ */
+export const lineUpdateSchema = lineSchema.extend({
+  verdict: verdictSchema,
+  since: z.int().describe('With 0, `reports` is the whole list and replaces the one held'),
+  reports: z.array(reportSchema).describe('Those made or changed after version `since`'),
+  removedReportIds: z.array(idSchema),
+  nextReportAt: lineSchema.shape.nextReportAt
+    .optional()
+    .describe('Left out of what a crowd is sent, when it has not changed'),
+});
+export type LineUpdate = z.infer<typeof lineUpdateSchema>;
 
 /** `GET /lines/:id`: everything Line detail shows, in one request. */
 export const lineDetailSchema = lineSchema.extend({

@@ -3,13 +3,32 @@ import type { Message, NewMessage } from './chat';
 import type { RefusalBody } from './errors';
 import type { CityEvent } from './events';
 import { bboxSchema, idSchema } from './fields';
-import type { Pin } from './lines';
+import type { LineUpdate, Pin } from './lines';
 import type { NewFlag } from './moderation';
 import type { AppNotification } from './notifications';
+import type { Review } from './reviews';
 import type { Target } from './targets';
 
 export const watchSchema = z.object({ bbox: bboxSchema });
 export const lineRoomSchema = z.object({ lineId: idSchema });
+
+export const joinLineSchema = lineRoomSchema.extend({
+  since: z.int().min(0).optional().describe('The version of the line that the client holds'),
+});
+
+/** The line joined differs from the one named when that was merged. */
+export interface Joined extends Done {
+  lineId: string;
+  /** What the client has missed, if it gave `since`. */
+  update?: LineUpdate;
+}
+
+/** Sent once on each connection, so that a client asks for nothing that it already has. */
+export interface Greeting {
+  now: string;
+  /** Null for a guest or an empty inbox. */
+  newestNotificationId: string | null;
+}
 
 export interface Removal extends Target {
   /** The line that this one was merged into. */
@@ -24,16 +43,19 @@ type Ack<Result> = (answer: Result | RefusalBody) => void;
 export interface ClientEvents {
   /** Replaces the socket's previous box. */
   watch: (body: z.input<typeof watchSchema>, ack: Ack<Done>) => void;
-  /** Answers with the line joined, which differs when the one named was merged. */
-  'join line': (body: z.input<typeof lineRoomSchema>, ack: Ack<Done & { lineId: string }>) => void;
+  /** May be repeated, to catch up after a gap. */
+  'join line': (body: z.input<typeof joinLineSchema>, ack: Ack<Joined>) => void;
   'leave line': (body: z.input<typeof lineRoomSchema>, ack: Ack<Done>) => void;
   message: (body: NewMessage, ack: Ack<Message>) => void;
   flag: (body: NewFlag, ack: Ack<Done>) => void;
 }
 
 export interface ServerEvents {
-  /** A watched, joined or saved line changed. One that has ended leaves the map. */
-  line: (pin: Pin) => void;
+  hello: (greeting: Greeting) => void;
+  /** A watched or saved line's pin, or a joined line's update. An ended line leaves the map. */
+  line: (line: Pin | LineUpdate) => void;
+  /** A review of a joined line was posted, edited or restored. */
+  review: (review: Review) => void;
   /** An event was created, edited, restored or ended, or went live. */
   event: (event: CityEvent) => void;
   message: (message: Message) => void;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { sql } from 'kysely';
 import type { Pin } from '../../core/contract/lines';
-import { toPin } from '../../server/features/lines/pin';
+import { toPin } from '../../server/records/lines/pin';
 import { ok } from '../../server/testing/client';
 import { Crowd } from '../support/crowd';
 import { eventually } from '../support/eventually';

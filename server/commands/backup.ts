@@ -7,7 +7,8 @@ import { checkBackup, type Header } from '../features/backup/backupFile';
 import { restore } from '../features/backup/restore';
 import { OperatorError } from '../operatorError';
 import { configFrom, withDatabaseOptions, type Flags } from './options';
-import { runTask, type Task } from './tasks';
+import type { Task } from '../task';
+import { runTask } from './tasks';
 
 const backupTask: Task<{ path: string }> = {
   name: 'backup',

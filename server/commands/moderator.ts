@@ -3,7 +3,8 @@ import { emailSchema, type User } from '../../core/contract/account';
 import { setRole } from '../features/account/editAccount';
 import { OperatorError } from '../operatorError';
 import { configFrom, withDatabaseOptions, type Flags } from './options';
-import { runTask, type Task } from './tasks';
+import type { Task } from '../task';
+import { runTask } from './tasks';
 
 export const setRoleTask: Task<{ email: string; role: User['role'] }> = {
   name: 'moderator',

@@ -5,14 +5,7 @@ import type { Config } from '../config';
 import { createContext, type AppContext } from '../context';
 import { connectToHolder } from '../db/folderLock';
 import { OperatorError } from '../operatorError';
-
-export type Print = (line: string) => void;
-
-/** The work of a command. `Args` must survive JSON, and its paths must be absolute. */
-export interface Task<Args> {
-  name: string;
-  run(context: AppContext, args: Args, print: Print): Promise<void>;
-}
+import type { Print, Task } from '../task';
 
 type Reply = { line: string } | { error: string } | { done: true };
 

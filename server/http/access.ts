@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../core/contract/errors';
 import type { AppContext } from '../context';
-import { requireAccess, type Access, type Viewer } from '../features/auth/viewer';
+import { requireAccess, type Access, type Viewer } from '../records/people/viewer';
 import type { Api } from './api';
 
 declare module 'fastify' {

@@ -3,7 +3,7 @@ import { KEPT_FOR } from '../../core/rules/retention';
 import { HOUR } from '../../core/time/durations';
 import type { AppContext } from '../context';
 import { CODE_MEMORY } from '../features/auth/emailCodes';
-import { SESSION_LIFETIME } from '../features/auth/sessions';
+import { SESSION_LIFETIME } from '../records/people/sessions';
 
 const BATCH_SIZE = 50;
 

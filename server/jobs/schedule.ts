@@ -13,7 +13,7 @@ interface Job {
 
 /** Every instance runs every job, so each must be safe to run twice at once. */
 const JOBS: Record<string, Job> = {
-  sweepPins: { every: SECOND, run: ({ board }) => board.sweep() },
+  sweepPins: { every: SECOND, run: ({ liveMap }) => liveMap.sweep() },
   retryAlerts: { every: SECOND, run: ({ alerts }) => alerts.drain() },
   guardDiskSpace: { every: SECOND, run: guardDiskSpace },
   announceLiveEvents: { every: 5 * SECOND, run: announceLiveEvents },

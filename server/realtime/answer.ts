@@ -2,7 +2,7 @@ import type { ZodType } from 'zod';
 import { Refusal } from '../../core/contract/errors';
 import type { ClientEvents } from '../../core/contract/socket';
 import type { AppContext } from '../context';
-import { requireAccess, type Viewer } from '../features/auth/viewer';
+import { requireAccess, type Viewer } from '../records/people/viewer';
 import { toRefusal } from '../http/refusals';
 import type { ClientSocket } from './types';
 

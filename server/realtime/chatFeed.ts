@@ -1,6 +1,6 @@
 import { newMessageSchema } from '../../core/contract/chat';
 import type { AppContext } from '../context';
-import { hasBlocked, isAuthor, type Viewer } from '../features/auth/viewer';
+import { hasBlocked, isAuthor, type Viewer } from '../records/people/viewer';
 import { readVisibleMessages, toMessage } from '../features/chat/readMessages';
 import { sendMessage } from '../features/chat/writeMessages';
 import { answer, contributorOf } from './answer';

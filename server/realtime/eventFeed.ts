@@ -1,5 +1,5 @@
 import type { AppContext } from '../context';
-import { readEvents, toEvent } from '../features/events/readEvents';
+import { readEvents, toEvent } from '../records/events/readEvents';
 import type { FanOut } from './fanOut';
 import type { Io } from './types';
 

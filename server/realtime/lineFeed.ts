@@ -4,15 +4,15 @@ import { LIMITS } from '../../core/contract/limits';
 import { lineRoomSchema, watchSchema } from '../../core/contract/socket';
 import { bboxContains, type Bbox, type Point } from '../../core/rules/geo';
 import type { AppContext } from '../context';
-import type { BoardEntry } from '../features/lines/boardEntry';
-import { findLine } from '../features/lines/lineStore';
-import { isListed } from '../features/lines/pin';
+import type { MapEntry } from '../records/liveMap/mapEntry';
+import { findLine } from '../records/lines/lineStore';
+import { isListed } from '../records/lines/pin';
 import { answer } from './answer';
 import type { FanOut } from './fanOut';
 import { rooms, socketsIn, type Io } from './types';
 
 interface Update {
-  entry: BoardEntry;
+  entry: MapEntry;
   /** Where the pin was before, in case its owner moved it. */
   from: Point;
 }
@@ -51,7 +51,7 @@ export function feedLines(io: Io, context: AppContext, fanOut: FanOut): void {
     });
   });
 
-  context.board.onChange((entry, previous) => {
+  context.liveMap.onChange((entry, previous) => {
     if (io.sockets.sockets.size === 0) return;
     const { id } = entry.line;
     updates.set(id, { entry, from: updates.get(id)?.from ?? previous ?? entry });
@@ -84,7 +84,7 @@ export function feedLines(io: Io, context: AppContext, fanOut: FanOut): void {
     return [...socketIds];
   }
 
-  function tell(socketIds: string[], { line, pin }: BoardEntry): Promise<void> {
+  function tell(socketIds: string[], { line, pin }: MapEntry): Promise<void> {
     const intoId = line.mergedInto ?? undefined;
     return fanOut.send(socketIds, (to) =>
       isListed(line)

@@ -1,6 +1,6 @@
 import { newFlagSchema } from '../../core/contract/moderation';
 import type { AppContext } from '../context';
-import { raiseFlag } from '../features/moderation/flags';
+import { raiseFlag } from '../workflows/moderation/flags';
 import { answer, contributorOf } from './answer';
 import type { Emit, FanOut } from './fanOut';
 import { rooms, type Io } from './types';

@@ -1,6 +1,6 @@
 import type { Server, Socket } from 'socket.io';
 import type { ServerEvents } from '../../core/contract/socket';
-import type { Viewer } from '../features/auth/viewer';
+import type { Viewer } from '../records/people/viewer';
 
 /** What a client sends is unknown until a schema has read it. */
 type RawClientEvents = Record<string, (...args: unknown[]) => void>;

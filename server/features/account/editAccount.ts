@@ -2,9 +2,9 @@ import type { User, UserEdit } from '../../../core/contract/account';
 import type { AppContext } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { OperatorError } from '../../operatorError';
-import type { Viewer } from '../auth/viewer';
-import { refreshLinesReportedBy } from '../reports/reviseReports';
-import { loadUser, nameColumns } from './users';
+import type { Viewer } from '../../records/people/viewer';
+import { refreshLinesReportedBy } from '../../records/lines/refreshReported';
+import { loadUser, nameColumns } from '../../records/people/users';
 
 export function editAccount(context: AppContext, viewer: Viewer, edit: UserEdit): Promise<User> {
   const { displayName, homeArea, ...settings } = edit;

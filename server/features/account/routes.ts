@@ -1,14 +1,9 @@
-import {
-  accountDeletionQuerySchema,
-  userEditSchema,
-  userSchema,
-} from '../../../core/contract/account';
+import { userEditSchema, userSchema } from '../../../core/contract/account';
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
-import { NO_CONTENT, noContent, type Api } from '../../http/api';
-import { deleteAccount } from './deleteAccount';
+import type { Api } from '../../http/api';
 import { editAccount } from './editAccount';
-import { loadUser } from './users';
+import { loadUser } from '../../records/people/users';
 
 export function accountRoutes(api: Api, context: AppContext): void {
   api.get(
@@ -31,19 +26,5 @@ export function accountRoutes(api: Api, context: AppContext): void {
       },
     },
     (request) => editAccount(context, caller(request), request.body),
-  );
-
-  api.delete(
-    '/me',
-    {
-      config: { access: 'member' },
-      schema: {
-        summary: 'Delete your account',
-        querystring: accountDeletionQuerySchema,
-        response: NO_CONTENT,
-      },
-    },
-    (request, reply) =>
-      noContent(reply, deleteAccount(context, caller(request), request.query.messages)),
   );
 }

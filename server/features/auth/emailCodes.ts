@@ -9,8 +9,8 @@ import { lockKey } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { errorCode } from '../../operatorError';
-import { findOrCreateUser, loadUser } from '../account/users';
-import { startSession } from './sessions';
+import { findOrCreateUser, loadUser } from '../../records/people/users';
+import { startSession } from '../../records/people/sessions';
 
 const CODE_LIFETIME = 10 * MINUTE;
 const TRIES_PER_CODE = 5;

@@ -3,7 +3,7 @@ import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { NO_CONTENT, noContent, type Api } from '../../http/api';
 import { sendCode, signInWithCode } from './emailCodes';
-import { endSession } from './sessions';
+import { endSession } from '../../records/people/sessions';
 
 export function authRoutes(api: Api, context: AppContext): void {
   api.post(

@@ -7,9 +7,9 @@ import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
-import type { Viewer } from '../auth/viewer';
-import { findItem } from '../moderation/items';
-import { lockUser } from '../receipts/receipts';
+import type { Viewer } from '../../records/people/viewer';
+import { findItem } from '../../records/cases/items';
+import { lockUser } from '../../records/people/acceptedWrites';
 
 export async function listBlocks(db: Db, userId: string): Promise<BlockList> {
   const blocks = await db

@@ -6,8 +6,8 @@ import { toIso, toIsoOrNull } from '../../../core/time/durations';
 import { orderByKey, toPage } from '../../db/paging';
 import { anyOf } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
-import { authorName } from '../account/users';
-import { isAuthor, type Viewer } from '../auth/viewer';
+import { authorName } from '../../records/people/users';
+import { isAuthor, type Viewer } from '../../records/people/viewer';
 
 export type ShownMessage = Row<'messages'> & { authorName: string | null };
 

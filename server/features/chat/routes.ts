@@ -8,7 +8,7 @@ import { idParamsSchema } from '../../../core/contract/fields';
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { NO_CONTENT, noContent, type Api } from '../../http/api';
-import { findLine } from '../lines/lineStore';
+import { findLine } from '../../records/lines/lineStore';
 import { listMessages } from './readMessages';
 import { deleteMessage, editMessage } from './writeMessages';
 

@@ -3,12 +3,12 @@ import type { Message, NewMessage } from '../../../core/contract/chat';
 import { mentionKeysIn } from '../../../core/rules/mentions';
 import type { AppContext } from '../../context';
 import { transact, type Tx } from '../../db/transact';
-import { requireAuthor, type Viewer } from '../auth/viewer';
-import { lockLine } from '../lines/lineStore';
-import type { LineRow } from '../lines/pin';
-import { allowFlagsAgain, dropFlags } from '../moderation/cases';
-import { storeNotifications } from '../notifications/storeNotifications';
-import { isReplay, recordWrite, type Write } from '../receipts/receipts';
+import { requireAuthor, type Viewer } from '../../records/people/viewer';
+import { lockLine } from '../../records/lines/lineStore';
+import type { LineRow } from '../../records/lines/pin';
+import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { storeNotifications } from '../../records/notifications/storeNotifications';
+import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
 import { findMessage, toMessage } from './readMessages';
 
 /** How many of a deleted account's messages are redrawn in chats that are open. Others reload. */

@@ -4,8 +4,8 @@ import { inNewYork } from '../../../core/time/newYork';
 import type { AppContext } from '../../context';
 import { pointWithin } from '../../db/sql';
 import { transact, type Tx } from '../../db/transact';
-import { storeNotifications } from '../notifications/storeNotifications';
-import type { EventRow } from './readEvents';
+import { storeNotifications } from '../../records/notifications/storeNotifications';
+import type { EventRow } from '../../records/events/readEvents';
 
 export async function notifyNeighbors(tx: Tx, event: EventRow): Promise<void> {
   const candidates = await tx.db

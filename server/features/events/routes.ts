@@ -11,7 +11,12 @@ import { idParamsSchema } from '../../../core/contract/fields';
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { answerCreated, createdResponse, NO_CONTENT, noContent, type Api } from '../../http/api';
-import { findEvent, listEvents, listLiveForecasts, toEventDetail } from './readEvents';
+import {
+  findEvent,
+  listEvents,
+  listLiveForecasts,
+  toEventDetail,
+} from '../../records/events/readEvents';
 import { createEvent, deleteEvent, editEvent } from './writeEvents';
 
 export function eventRoutes(api: Api, context: AppContext): void {

@@ -8,12 +8,12 @@ import { lockKey } from '../../db/sql';
 import type { Tables } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import type { Created } from '../../http/api';
-import { requireAuthor, type Viewer } from '../auth/viewer';
-import { namesPlace, resolvePlace } from '../lines/resolvePlace';
-import { allowFlagsAgain, dropFlags } from '../moderation/cases';
-import { isReplay, recordWrite, type Write } from '../receipts/receipts';
+import { requireAuthor, type Viewer } from '../../records/people/viewer';
+import { namesPlace, resolvePlace } from '../../records/places/resolvePlace';
+import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
 import { notifyNeighbors } from './eventAlerts';
-import { findEvent, toEventDetail, type EventRow } from './readEvents';
+import { findEvent, toEventDetail, type EventRow } from '../../records/events/readEvents';
 
 export function createEvent(
   context: AppContext,

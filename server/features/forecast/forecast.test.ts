@@ -5,7 +5,7 @@ import type { Line } from '../../../core/contract/lines';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '../../../core/time/durations';
 import { ok } from '../../testing/client';
 import { useCity, type Person } from '../../testing/testCity';
-import { insertReports, toReportRow } from '../reports/reportRows';
+import { insertReports, toReportRow } from '../../records/lines/reportRows';
 
 const city = useCity();
 const FRIDAY = Date.parse('2027-01-15T00:00:00-05:00');

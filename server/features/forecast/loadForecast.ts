@@ -2,11 +2,11 @@ import type { Forecast } from '../../../core/contract/forecast';
 import { forecastLine } from '../../../core/forecast/lineForecast';
 import { noLaterThan } from '../../../core/forecast/wallClock';
 import type { AppContext } from '../../context';
-import type { Viewer } from '../auth/viewer';
-import { findLine } from '../lines/lineStore';
-import { toPin } from '../lines/pin';
-import { loadHabits } from './habitStore';
-import { readWaits } from './readWaits';
+import type { Viewer } from '../../records/people/viewer';
+import { findLine } from '../../records/lines/lineStore';
+import { toPin } from '../../records/lines/pin';
+import { loadHabits } from '../../records/forecasts/habitStore';
+import { readWaits } from '../../records/forecasts/readWaits';
 
 export async function loadForecast(
   context: AppContext,

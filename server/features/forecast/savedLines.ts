@@ -8,8 +8,13 @@ import { DAY, SECOND } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { fetchInBulk } from '../../db/sql';
 import type { Db, Tables } from '../../db/tables';
-import type { Viewer } from '../auth/viewer';
-import { editionAt, memoryStart, relearnHabits, usualHourSql } from './habitStore';
+import type { Viewer } from '../../records/people/viewer';
+import {
+  editionAt,
+  memoryStart,
+  relearnHabits,
+  usualHourSql,
+} from '../../records/forecasts/habitStore';
 
 /** Each run leaves most of its minute to the server, and is short enough not to delay a stop. */
 const RUN_LENGTH = 5 * SECOND;

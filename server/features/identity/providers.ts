@@ -1,6 +1,6 @@
 import { OperatorError } from '../../operatorError';
 import { AppleId } from './appleId';
-import type { IdentitySettings } from './settings';
+import type { IdentitySettings } from '../../adapters/identitySettings';
 import { createTokenVerifier, type Surroundings, type TokenVerifier } from './tokenVerifier';
 
 const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];

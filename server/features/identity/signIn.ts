@@ -9,8 +9,8 @@ import type { AppContext } from '../../context';
 import { lockKey } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
-import { findOrCreateUser, loadUser } from '../account/users';
-import { startSession } from '../auth/sessions';
+import { findOrCreateUser, loadUser } from '../../records/people/users';
+import { startSession } from '../../records/people/sessions';
 import type { VerifiedToken } from './tokenVerifier';
 
 export async function signInWithGoogle(context: AppContext, token: string): Promise<Session> {

@@ -8,7 +8,7 @@ import { toIsoOrNull } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
 import type { Db, Row } from '../../db/tables';
-import { loadDestinations } from '../destinations/destinations';
+import { loadDestinations } from '../../records/destinations/destinations';
 
 export type StoredStop = Omit<Row<'stops'>, 'itineraryId' | 'position'>;
 export type StoredItinerary = Row<'itineraries'> & { stops: StoredStop[] };

@@ -6,11 +6,11 @@ import { canCheckIn } from '../../../core/rules/checkIn';
 import type { AppContext } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import type { Created } from '../../http/api';
-import { idsOfType } from '../destinations/destinations';
-import { readEvents } from '../events/readEvents';
-import { lockLines } from '../lines/lineStore';
-import { isListed, type LineRow } from '../lines/pin';
-import { lockUser } from '../receipts/receipts';
+import { idsOfType } from '../../records/destinations/destinations';
+import { readEvents } from '../../records/events/readEvents';
+import { lockLines } from '../../records/lines/lineStore';
+import { isListed, type LineRow } from '../../records/lines/pin';
+import { lockUser } from '../../records/people/acceptedWrites';
 import { itineraryNotFound, readItinerary, toItinerary, type StoredStop } from './readItineraries';
 
 export function putItinerary(

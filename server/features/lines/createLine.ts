@@ -6,13 +6,13 @@ import type { AppContext } from '../../context';
 import { lockKey } from '../../db/sql';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
-import type { Viewer } from '../auth/viewer';
-import { isReplay, recordWrite, type Write } from '../receipts/receipts';
-import { insertReports, toReportRow } from '../reports/reportRows';
-import { findLine, publishLine } from './lineStore';
+import type { Viewer } from '../../records/people/viewer';
+import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
+import { insertReports, toReportRow } from '../../records/lines/reportRows';
+import { findLine, publishLine } from '../../records/lines/lineStore';
 import { findSimilarLines } from './nearbyLines';
-import { presentLine } from './presentLine';
-import { resolvePlace } from './resolvePlace';
+import { presentLine } from '../../records/lines/presentLine';
+import { resolvePlace } from '../../records/places/resolvePlace';
 
 export async function createLine(
   context: AppContext,

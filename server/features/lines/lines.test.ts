@@ -166,7 +166,7 @@ describe('the map', () => {
 
   it('gives the freshest 500 of a crowded box, and says so', async () => {
     const line = await city.line();
-    const row = city.context.board.line(line.id)!;
+    const row = city.context.liveMap.line(line.id)!;
     const copies = Array.from({ length: 520 }, (_, age) => ({
       ...row,
       id: randomUUID(),

@@ -5,7 +5,7 @@ import { bboxAround, distanceMeters, type Point } from '../../../core/rules/geo'
 import { areSimilarTitles, DUPLICATE_RADIUS_M } from '../../../core/rules/similarTitle';
 import { pointWithin } from '../../db/sql';
 import type { Db, Tables } from '../../db/tables';
-import { toPin, type LineRow } from './pin';
+import { toPin, type LineRow } from '../../records/lines/pin';
 
 const MAX_CANDIDATES = 5;
 

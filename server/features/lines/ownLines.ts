@@ -3,14 +3,14 @@ import type { Line, LineEdit } from '../../../core/contract/lines';
 import { lineStatus } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
 import { transact, type Tx } from '../../db/transact';
-import { requireAuthor, type Viewer } from '../auth/viewer';
-import { allowFlagsAgain, dropFlags } from '../moderation/cases';
-import { hasOtherReporters } from '../reports/reportRows';
-import { recountReviews } from '../reviews/tallies';
-import { lineNotFound, lockAnyLine, updateLine } from './lineStore';
-import type { LineRow } from './pin';
-import { presentLine } from './presentLine';
-import { namesPlace, resolvePlace } from './resolvePlace';
+import { requireAuthor, type Viewer } from '../../records/people/viewer';
+import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { hasOtherReporters } from '../../records/lines/reportRows';
+import { recountReviews } from '../../records/reviews/tallies';
+import { lineNotFound, lockAnyLine, updateLine } from '../../records/lines/lineStore';
+import type { LineRow } from '../../records/lines/pin';
+import { presentLine } from '../../records/lines/presentLine';
+import { namesPlace, resolvePlace } from '../../records/places/resolvePlace';
 
 export async function editLine(
   context: AppContext,

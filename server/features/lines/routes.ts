@@ -1,6 +1,5 @@
 import { idParamsSchema } from '../../../core/contract/fields';
 import {
-  lineDetailSchema,
   lineEditSchema,
   lineSchema,
   newLineSchema,
@@ -13,7 +12,6 @@ import { caller } from '../../http/access';
 import { answerCreated, createdResponse, NO_CONTENT, noContent, type Api } from '../../http/api';
 import { gatherRequests, sendJsonParts } from '../../http/hotPath';
 import { createLine } from './createLine';
-import { loadLineDetail } from './lineDetail';
 import { findLinesAtPlace } from './nearbyLines';
 import { deleteLine, editLine, endOwnLine } from './ownLines';
 
@@ -30,7 +28,8 @@ export function lineRoutes(api: Api, context: AppContext): void {
         response: { 200: viewportSchema },
       },
     },
-    ({ query }, reply) => sendJsonParts(reply, context.board.viewport(query.bbox, query.category)),
+    ({ query }, reply) =>
+      sendJsonParts(reply, context.liveMap.viewport(query.bbox, query.category)),
   );
 
   api.get(
@@ -45,19 +44,6 @@ export function lineRoutes(api: Api, context: AppContext): void {
     async (request) => ({
       lines: await findLinesAtPlace(context.db, request.params.id, context.clock.now()),
     }),
-  );
-
-  api.get(
-    '/lines/:id',
-    {
-      config: { access: 'anyone' },
-      schema: {
-        summary: 'One line, or the line it was merged into',
-        params,
-        response: { 200: lineDetailSchema },
-      },
-    },
-    (request) => loadLineDetail(context, request.params.id, request.viewer),
   );
 
   api.post(

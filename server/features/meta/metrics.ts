@@ -17,7 +17,7 @@ export async function createMetrics(
   context: AppContext,
   countSockets: () => number,
 ): Promise<Metrics | null> {
-  const { board, changes, config, database } = context;
+  const { liveMap, changes, config, database } = context;
   const { METRICS_HOST, METRICS_PORT } = config;
   if (METRICS_PORT === undefined) return null;
   const { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } =
@@ -37,7 +37,7 @@ export async function createMetrics(
     });
   gauge('nlt_in_step', '0 while changes may have been missed', () => Number(changes.isInStep));
   gauge('nlt_sockets', 'Open Socket.IO connections', countSockets);
-  gauge('nlt_lines_in_memory', 'Lines on the map or just off it', () => board.ids().length);
+  gauge('nlt_lines_in_memory', 'Lines on the map or just off it', () => liveMap.ids().length);
   gauge(
     'nlt_database_waiting',
     'Queries waiting for a connection',

@@ -8,7 +8,7 @@ import { ERRORS } from '../../../core/contract/errors';
 import { newFlagSchema } from '../../../core/contract/moderation';
 import { lineRoomSchema, watchSchema, type ClientEvents } from '../../../core/contract/socket';
 import { version } from '../../../package.json';
-import type { Access } from '../auth/viewer';
+import type { Access } from '../../records/people/viewer';
 
 const TITLE = 'Nyc Line Tracker API';
 

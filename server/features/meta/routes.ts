@@ -4,7 +4,7 @@ import { appConfigSchema } from '../../../core/contract/config';
 import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import type { Api } from '../../http/api';
-import { offeredProviders } from '../identity/settings';
+import { offeredProviders } from '../../adapters/identitySettings';
 
 export function metaRoutes(api: Api, { config, clock, db, isDemo }: AppContext): void {
   api.get(

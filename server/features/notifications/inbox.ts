@@ -8,7 +8,7 @@ import { orderByKey, readCursor, toPage } from '../../db/paging';
 import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
 import { transact } from '../../db/transact';
-import { loadDestinations } from '../destinations/destinations';
+import { loadDestinations } from '../../records/destinations/destinations';
 
 type Stored = Row<'notifications'> & { read: boolean };
 

@@ -1,8 +1,8 @@
 import type { Place } from '../../../core/contract/places';
 import type { Point } from '../../../core/rules/geo';
 import { bundledPlaces } from '../../data/bundledPlaces';
-import { SearchIndex } from '../search/searchIndex';
-import { RESULT_LIMIT } from '../search/searchQuery';
+import { SearchIndex } from '../../search/searchIndex';
+import { RESULT_LIMIT } from '../../search/searchQuery';
 import { addressNear } from './landmarks';
 import { withId } from './placeId';
 

@@ -17,16 +17,16 @@ interface Page {
 const BATCH_SIZE = 500;
 
 /** Keeps the directory in step with imports, whichever process makes them, and with the map. */
-export function followPlaces({ board, changes, db, places }: AppContext): void {
+export function followPlaces({ liveMap, changes, db, places }: AppContext): void {
   const load = async (): Promise<void> => {
     const added = await groupedByBeginning(importedPlaces(db), ({ id }) => !places.get(id));
     await inBatches(added, BATCH_SIZE, (batch) => places.add(batch));
   };
   changes.onResync(load);
   changes.on('places', load);
-  board.onChange((entry, previous = entry) => {
+  liveMap.onChange((entry, previous = entry) => {
     for (const { id } of [entry.line.place, previous.line.place])
-      places.setHasLiveLine(id, board.hasLiveLineAt(id));
+      places.setHasLiveLine(id, liveMap.hasLiveLineAt(id));
   });
 }
 

@@ -2,7 +2,7 @@ import { placeListSchema, searchQuerySchema, type PlaceList } from '../../../cor
 import type { AppContext } from '../../context';
 import type { Api } from '../../http/api';
 import { asJson, gatherRequests } from '../../http/hotPath';
-import { positionOf } from '../search/searchQuery';
+import { positionOf } from '../../search/searchQuery';
 
 export function placeRoutes(api: Api, { places }: AppContext): void {
   api.get(

@@ -3,10 +3,10 @@ import { pruneWaits } from '../../../core/rules/estimate';
 import { judgeReport } from '../../../core/rules/reporting';
 import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
-import type { Viewer } from '../auth/viewer';
-import { isListed, type LineRow } from '../lines/pin';
-import { LOG_WINDOW, toLoggedReport, type ReportLog } from './reportLog';
-import { toReportRow, type ReportRow } from './reportRows';
+import type { Viewer } from '../../records/people/viewer';
+import { isListed, type LineRow } from '../../records/lines/pin';
+import { LOG_WINDOW, toLoggedReport, type ReportLog } from '../../records/lines/reportLog';
+import { toReportRow, type ReportRow } from '../../records/lines/reportRows';
 
 export interface Submission {
   viewer: Viewer;

@@ -2,7 +2,7 @@ import { Refusal } from '../../../core/contract/errors';
 import type { Line } from '../../../core/contract/lines';
 import type { AppContext } from '../../context';
 import { errorCode } from '../../operatorError';
-import { toLine } from '../lines/presentLine';
+import { toLine } from '../../records/lines/presentLine';
 import { type Draft, openDrafts, type Submission, withNewReports, withReport } from './draft';
 import { publishDrafts, storeDrafts } from './storeDrafts';
 
@@ -18,7 +18,7 @@ export async function fileFromMemory(
   submissions: Submission[],
 ): Promise<(Line | null)[]> {
   const now = context.clock.now();
-  const lines = submissions.flatMap(({ lineId }) => context.board.line(lineId) ?? []);
+  const lines = submissions.flatMap(({ lineId }) => context.liveMap.line(lineId) ?? []);
   const drafts = await openDrafts(context, context.db, lines, now);
 
   const answers = submissions.map((submission) => {

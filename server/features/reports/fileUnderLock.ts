@@ -6,11 +6,11 @@ import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
-import { lineNotFound, lockLines } from '../lines/lineStore';
-import { toLine } from '../lines/presentLine';
-import { lockUser, recordWrite, reusedId } from '../receipts/receipts';
+import { lineNotFound, lockLines } from '../../records/lines/lineStore';
+import { toLine } from '../../records/lines/presentLine';
+import { lockUser, recordWrite, reusedId } from '../../records/people/acceptedWrites';
 import { type Draft, openDrafts, type Submission, withNewReports, withReport } from './draft';
-import { readReports, toReportRow, type ReportRow } from './reportRows';
+import { readReports, toReportRow, type ReportRow } from '../../records/lines/reportRows';
 import { publishDrafts, storeDrafts } from './storeDrafts';
 
 /** The work of one transaction. */

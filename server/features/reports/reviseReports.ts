@@ -6,11 +6,11 @@ import { canCorrectReport } from '../../../core/rules/reporting';
 import type { AppContext } from '../../context';
 import type { Db, Tables } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { requireAuthor, type Viewer } from '../auth/viewer';
-import { lockAnyLine, lockLine, lockLines, updateLine } from '../lines/lineStore';
-import type { LineRow } from '../lines/pin';
-import { presentLine } from '../lines/presentLine';
-import { LOG_WINDOW } from './reportLog';
+import { requireAuthor, type Viewer } from '../../records/people/viewer';
+import { lockAnyLine, lockLine, updateLine } from '../../records/lines/lineStore';
+import type { LineRow } from '../../records/lines/pin';
+import { presentLine } from '../../records/lines/presentLine';
+import { refreshLinesReportedBy } from '../../records/lines/refreshReported';
 
 export async function correctReport(
   context: AppContext,
@@ -69,27 +69,6 @@ export async function recountReports(
     recentWaits: JSON.stringify(pruneWaits(waits, now)),
     historyVersion: line.historyVersion + 1,
   };
-}
-
-/** Outdates the remembered logs that show this person's name. */
-export async function refreshLinesReportedBy(
-  context: AppContext,
-  tx: Tx,
-  userId: string,
-): Promise<void> {
-  const reported = await tx.db
-    .selectFrom('reports')
-    .select('lineId')
-    .distinct()
-    .where('userId', '=', userId)
-    .where('createdAt', '>=', context.clock.now() - LOG_WINDOW)
-    .execute();
-  const lines = await lockLines(
-    context,
-    tx,
-    reported.map(({ lineId }) => lineId),
-  );
-  for (const { id } of lines.values()) await updateLine(context, tx, id);
 }
 
 export async function setReportHidden(

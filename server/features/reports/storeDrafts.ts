@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import type { AppContext } from '../../context';
 import { prepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
-import { lineChange, updateOfReported } from '../lines/lineStore';
+import { lineChange, updateOfReported } from '../../records/lines/lineStore';
 import type { Draft } from './draft';
-import { insertionOf } from './reportRows';
+import { insertionOf } from '../../records/lines/reportRows';
 
 /**
  * In one statement, stores the drafts whose lines are as they found them, and tells other instances.
@@ -32,11 +32,11 @@ export async function storeDrafts(
 
 /** Once they are committed, brings this instance's memory and sockets up to date. */
 export async function publishDrafts(
-  { board, reportLogs, changes }: AppContext,
+  { liveMap, reportLogs, changes }: AppContext,
   drafts: readonly Draft[],
 ): Promise<void> {
   for (const { line, log } of drafts) {
-    board.put(line);
+    liveMap.put(line);
     reportLogs.remember(line, log);
   }
   await changes.deliver(drafts.map(({ line }) => lineChange(line)));

@@ -5,10 +5,10 @@ import type { OwnReviewPage, WaitedLinePage } from '../../../core/contract/histo
 import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
-import type { Viewer } from '../auth/viewer';
-import { loadLines } from '../lines/lineStore';
-import { isListed, toPin } from '../lines/pin';
-import { visitsOf } from './eligibility';
+import type { Viewer } from '../../records/people/viewer';
+import { loadLines } from '../../records/lines/lineStore';
+import { isListed, toPin } from '../../records/lines/pin';
+import { visitsOf } from '../../records/reviews/eligibility';
 import { selectReviews, toReview } from './readReviews';
 
 const waitedCursorSchema = z.tuple([z.boolean(), z.int(), idSchema]);

@@ -7,8 +7,8 @@ import { toIso, toIsoOrNull } from '../../../core/time/durations';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
 import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
-import { authorName } from '../account/users';
-import { isAuthor, type Viewer } from '../auth/viewer';
+import { authorName } from '../../records/people/users';
+import { isAuthor, type Viewer } from '../../records/people/viewer';
 
 type ShownReview = Row<'reviews'> & { authorName: string | null; reportedFromLine: boolean };
 

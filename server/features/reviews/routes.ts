@@ -10,7 +10,7 @@ import {
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { answerCreated, createdResponse, NO_CONTENT, noContent, type Api } from '../../http/api';
-import { findLine } from '../lines/lineStore';
+import { findLine } from '../../records/lines/lineStore';
 import { listOwnReviews, listWaitedLines } from './history';
 import { listReviews } from './readReviews';
 import { createReview, deleteReview, editReview } from './writeReviews';

@@ -6,13 +6,13 @@ import type { AppContext } from '../../context';
 import type { Db, Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import type { Created } from '../../http/api';
-import { requireAuthor, type Viewer } from '../auth/viewer';
-import { lockAnyLine, lockLine } from '../lines/lineStore';
-import { allowFlagsAgain, dropFlags } from '../moderation/cases';
-import { isReplay, recordWrite, type Write } from '../receipts/receipts';
-import { mayReview } from './eligibility';
+import { requireAuthor, type Viewer } from '../../records/people/viewer';
+import { lockAnyLine, lockLine } from '../../records/lines/lineStore';
+import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
+import { mayReview } from '../../records/reviews/eligibility';
 import { findOwnReview, selectReviews, toReview } from './readReviews';
-import { tallyReview } from './tallies';
+import { tallyReview } from '../../records/reviews/tallies';
 
 export function createReview(
   context: AppContext,

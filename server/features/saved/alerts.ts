@@ -7,27 +7,30 @@ import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { inBatches } from '../../inBatches';
-import { readLines, updateLine } from '../lines/lineStore';
-import { isListed, type LineRow } from '../lines/pin';
-import { storeNotifications, type NewNotification } from '../notifications/storeNotifications';
+import { readLines, updateLine } from '../../records/lines/lineStore';
+import { isListed, type LineRow } from '../../records/lines/pin';
+import {
+  storeNotifications,
+  type NewNotification,
+} from '../../records/notifications/storeNotifications';
 
 type AlertState = Row<'lineAlerts'>;
 
 const SAVES_PER_UPDATE = 1000;
 
-export function followSavedLines({ board, changes, alerts, db, clock }: AppContext): void {
-  board.onChange(({ line }) => line.wasSaved && changes.isInStep && alerts.add(line.id));
+export function followSavedLines({ liveMap, changes, alerts, db, clock }: AppContext): void {
+  liveMap.onChange(({ line }) => line.wasSaved && changes.isInStep && alerts.add(line.id));
   // After a start or a gap, one read finds the few lines that are behind. They include those that
-  // ended meanwhile, which never reach the board.
+  // ended meanwhile, which never reach the live map.
   changes.onResync(async () => {
-    const onBoard = board.ids().filter((id) => board.line(id)?.wasSaved);
+    const onMap = liveMap.ids().filter((id) => liveMap.line(id)?.wasSaved);
     const states = await db
       .selectFrom('lineAlerts')
       .selectAll()
-      .where((eb) => eb('ended', '=', false).or('lineId', '=', anyOf(onBoard)))
+      .where((eb) => eb('ended', '=', false).or('lineId', '=', anyOf(onMap)))
       .execute();
     for (const alerted of states) {
-      const line = board.line(alerted.lineId);
+      const line = liveMap.line(alerted.lineId);
       const isBehind = !line || !isDeepStrictEqual(alerted, alertStateOf(line, clock.now()).state);
       if (isBehind) alerts.add(alerted.lineId);
     }

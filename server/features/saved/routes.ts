@@ -20,7 +20,7 @@ export function savedRoutes(api: Api, context: AppContext): void {
     },
     async (request, reply) => {
       const list = await listSaved(context, caller(request).id);
-      sendJsonParts(reply, savedListParts(list, context.board));
+      sendJsonParts(reply, savedListParts(list, context.liveMap));
       return reply;
     },
   );

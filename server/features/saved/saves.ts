@@ -8,12 +8,12 @@ import type { AppContext } from '../../context';
 import { fetchInBulk } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { loadDestinations } from '../destinations/destinations';
-import { findEvent } from '../events/readEvents';
-import { lockLine } from '../lines/lineStore';
-import { toPin } from '../lines/pin';
-import { lockUser } from '../receipts/receipts';
-import { linesAwaitingReview } from '../reviews/eligibility';
+import { loadDestinations } from '../../records/destinations/destinations';
+import { findEvent } from '../../records/events/readEvents';
+import { lockLine } from '../../records/lines/lineStore';
+import { toPin } from '../../records/lines/pin';
+import { lockUser } from '../../records/people/acceptedWrites';
+import { linesAwaitingReview } from '../../records/reviews/eligibility';
 import { trackLine } from './alerts';
 
 const SHOWN_COLUMNS = [

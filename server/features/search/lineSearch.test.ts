@@ -45,9 +45,9 @@ it('follows edits, endings and the clock', async () => {
 
 it('keeps every live line when it clears out old titles', async () => {
   const kept = await city.line({ title: 'Ferry tickets' });
-  const row = { ...city.context.board.line(kept.id)!, id: randomUUID() };
+  const row = { ...city.context.liveMap.line(kept.id)!, id: randomUUID() };
   for (let version = 1; version <= 1100; version++) {
-    city.context.board.put({ ...row, version, title: `Ferry number ${version}` });
+    city.context.liveMap.put({ ...row, version, title: `Ferry number ${version}` });
   }
   expect(await idsFor('ferry')).toEqual([kept.id, row.id]);
 });

@@ -1,9 +1,9 @@
 import type { Pin } from '../../../core/contract/lines';
 import type { Point } from '../../../core/rules/geo';
-import type { LineBoard } from '../lines/board';
-import type { BoardEntry } from '../lines/boardEntry';
-import { type Searchable, SearchIndex } from './searchIndex';
-import { RESULT_LIMIT } from './searchQuery';
+import type { LiveMap } from '../../records/liveMap/liveMap';
+import type { MapEntry } from '../../records/liveMap/mapEntry';
+import { type Searchable, SearchIndex } from '../../search/searchIndex';
+import { RESULT_LIMIT } from '../../search/searchQuery';
 
 interface Listing extends Searchable {
   readonly id: string;
@@ -17,19 +17,19 @@ export class LineSearch {
   private readonly current = new Map<string, Listing>();
   private index = new SearchIndex<Listing>();
 
-  constructor(private readonly board: LineBoard) {
-    board.onChange((entry) => this.follow(entry));
+  constructor(private readonly liveMap: LiveMap) {
+    liveMap.onChange((entry) => this.follow(entry));
   }
 
   search(query: string, near: Point | undefined): Pin[] {
     const accepts = (listing: Listing): boolean =>
-      this.current.get(listing.id) === listing && this.board.pin(listing.id) !== undefined;
+      this.current.get(listing.id) === listing && this.liveMap.pin(listing.id) !== undefined;
     return this.index
       .search(query, { limit: RESULT_LIMIT, near, accepts })
-      .flatMap(({ id }) => this.board.pin(id) ?? []);
+      .flatMap(({ id }) => this.liveMap.pin(id) ?? []);
   }
 
-  private follow({ line, lat, lon, isOnMap }: BoardEntry): void {
+  private follow({ line, lat, lon, isOnMap }: MapEntry): void {
     const { id, title: name, category: kind } = line;
     if (!isOnMap) return void this.current.delete(id);
 

@@ -3,10 +3,10 @@ import { searchQuerySchema } from '../../../core/contract/places';
 import type { AppContext } from '../../context';
 import type { Api } from '../../http/api';
 import { LineSearch } from './lineSearch';
-import { positionOf } from './searchQuery';
+import { positionOf } from '../../search/searchQuery';
 
-export function searchRoutes(api: Api, { board }: AppContext): void {
-  const lines = new LineSearch(board);
+export function searchRoutes(api: Api, { liveMap }: AppContext): void {
+  const lines = new LineSearch(liveMap);
 
   api.get(
     '/lines/search',

@@ -1,5 +1,5 @@
-import { spellingsOf } from '../../search/synonyms';
-import { FILLER_WORDS, singular, wordsOf } from '../../search/words';
+import { spellingsOf } from '../../../search/synonyms';
+import { FILLER_WORDS, singular, wordsOf } from '../../../search/words';
 import { PointGrid } from '../pointGrid';
 import type { NewPlace } from './placeRow';
 

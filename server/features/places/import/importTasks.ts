@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { SECOND } from '../../../../core/time/durations';
-import type { Print, Task } from '../../../commands/tasks';
+import type { Print, Task } from '../../../task';
 import type { AppContext } from '../../../context';
 import { OperatorError } from '../../../operatorError';
 import type { NamedColumns } from './columns';

@@ -1,0 +1,49 @@
+import type { AppContext } from '../../context';
+import { transact } from '../../db/transact';
+import type { Viewer } from '../../records/people/viewer';
+import { anonymizeMessages, removeMessages } from '../../features/chat/writeMessages';
+import { withdrawFlags } from '../../records/cases/cases';
+import { lockUser } from '../../records/people/acceptedWrites';
+import { anonymizeReports } from '../../features/reports/reviseReports';
+import { deleteReviewsBy } from '../../features/reviews/writeReviews';
+
+/** Reports and messages stay as "Former user"; lines and events stay with no owner. */
+export async function deleteAccount(
+  context: AppContext,
+  { id: userId }: Viewer,
+  messages: 'keep' | 'delete',
+): Promise<void> {
+  const sealedRefreshToken = await transact(context, async (tx) => {
+    await lockUser(tx.db, userId);
+    // From here on, a write by this user waits and then fails its foreign key.
+    const user = await tx.db
+      .selectFrom('users')
+      .select('email')
+      .where('id', '=', userId)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!user) return null;
+    const identity = await tx.db
+      .deleteFrom('identities')
+      .where('userId', '=', userId)
+      .returning('sealedRefreshToken')
+      .executeTakeFirst();
+
+    await deleteReviewsBy(context, tx, userId);
+    await anonymizeReports(context, tx, userId);
+    await (messages === 'delete' ? removeMessages(tx, { userId }) : anonymizeMessages(tx, userId));
+    await withdrawFlags(tx.db, userId);
+    await tx.db
+      .updateTable('lines')
+      .set({ changedBy: null })
+      .where('changedBy', '=', userId)
+      .execute();
+    await tx.db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+    // Sessions, saves, itineraries, notifications, flags and blocks go with the row.
+    await tx.db.deleteFrom('users').where('id', '=', userId).execute();
+    tx.announce({ kind: 'account', userId });
+    return identity?.sealedRefreshToken;
+  });
+  // After the commit, so that nothing Apple does can keep an account alive.
+  if (sealedRefreshToken) await context.providers.apple?.revoke(sealedRefreshToken);
+}

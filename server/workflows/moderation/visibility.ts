@@ -1,0 +1,30 @@
+import type { AppContext } from '../../context';
+import type { Tx } from '../../db/transact';
+import { setMessageHidden } from '../../features/chat/writeMessages';
+import { updateEvent } from '../../features/events/writeEvents';
+import { updateLine } from '../../records/lines/lineStore';
+import { setReportHidden } from '../../features/reports/reviseReports';
+import { setReviewHidden } from '../../features/reviews/writeReviews';
+import type { Item } from '../../records/cases/items';
+
+/** Hides or restores an item, with all that is computed from it. */
+export async function setHidden(
+  context: AppContext,
+  tx: Tx,
+  item: Item,
+  hidden: boolean,
+): Promise<void> {
+  if (item.hidden === hidden) return;
+  const { targetType, targetId, lineId } = item;
+  const apply = {
+    line: () => updateLine(context, tx, targetId, { hidden }),
+    event: () => updateEvent(tx, targetId, { hidden }),
+    message: () => setMessageHidden(tx, targetId, hidden),
+    review: () => setReviewHidden(context, tx, targetId, hidden),
+    report: () => setReportHidden(context, tx, targetId, hidden),
+  };
+  await apply[targetType]();
+  // A line's removal goes out with its pin, to everyone who could see that.
+  if (hidden && targetType !== 'line')
+    tx.announce({ kind: 'removed', targetType, targetId, lineId });
+}
