@@ -133,7 +133,7 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
   [
     'PUT /itineraries/{id}',
     PRIVATE_WRITE,
-    on('itinerary', { name: 'Taken', date: '2027-01-16', stops: [] }),
+    on('itinerary', { name: 'Taken', date: '2027-01-16', stops: [], version: 1 }),
   ],
   ['DELETE /itineraries/{id}', PRIVATE_WRITE, on('itinerary')],
   ['POST /flags', CONTRIBUTORS, flagOther],

@@ -3,6 +3,7 @@ import {
   bboxQuerySchema,
   cursorQuerySchema,
   daySchema,
+  editedVersionSchema,
   idSchema,
   optionalText,
   singleLineText,
@@ -30,7 +31,7 @@ export const eventSchema = z.object({
 export type CityEvent = z.infer<typeof eventSchema>;
 
 /** `GET /events/:id`, and the answer to every write. */
-export const eventDetailSchema = eventSchema.extend({ isOwner: z.boolean() });
+export const eventDetailSchema = eventSchema.extend({ isOwner: z.boolean(), version: z.int() });
 export type EventDetail = z.infer<typeof eventDetailSchema>;
 
 const eventFieldsSchema = whereSchema.extend({
@@ -46,7 +47,7 @@ const eventFieldsSchema = whereSchema.extend({
 export const newEventSchema = eventFieldsSchema.extend({ id: idSchema.optional() });
 export type NewEvent = z.output<typeof newEventSchema>;
 
-export const eventEditSchema = eventFieldsSchema.partial();
+export const eventEditSchema = eventFieldsSchema.extend({ version: editedVersionSchema }).partial();
 export type EventEdit = z.output<typeof eventEditSchema>;
 
 export const eventQuerySchema = cursorQuerySchema.extend({

@@ -55,6 +55,10 @@ export function wholeNumber(min: number, max: number): z.ZodInt {
   return z.int(`Enter a whole number from ${min} to ${max}`).min(min).max(max);
 }
 
+export const editedVersionSchema = wholeNumber(0, 2 ** 31 - 1).describe(
+  'The version this edit was made from',
+);
+
 export const minutesSchema = wholeNumber(0, LIMITS.waitMin);
 
 export function userText({ min, max }: Length): z.ZodString {

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import {
   daySchema,
+  editedVersionSchema,
   idSchema,
   singleLineText,
   timeInputSchema,
   timeSchema,
-  wholeNumber,
 } from './fields';
 import { LIMITS } from './limits';
 import { destinationSchema, shownDestinationSchema } from './targets';
@@ -25,7 +25,10 @@ export const itinerarySchema = headingSchema.extend({
 });
 export type Itinerary = z.infer<typeof itinerarySchema>;
 
-/** `PUT /itineraries/:id` replaces the whole itinerary. A stop's position is its order. */
+/**
+ * `PUT /itineraries/:id` replaces the whole itinerary, or with no `version` creates it. A stop's
+ * position is its order.
+ */
 export const itineraryInputSchema = z.object({
   name: singleLineText(LIMITS.itineraryName),
   date: daySchema,
@@ -37,9 +40,7 @@ export const itineraryInputSchema = z.object({
       }),
     )
     .max(LIMITS.stops, `An itinerary holds at most ${LIMITS.stops} stops`),
-  version: wholeNumber(0, 2 ** 31 - 1)
-    .optional()
-    .describe('The version this edit was made from'),
+  version: editedVersionSchema.optional(),
 });
 export type ItineraryInput = z.output<typeof itineraryInputSchema>;
 

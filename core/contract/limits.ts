@@ -22,6 +22,7 @@ export const LIMITS = {
   pageSize: 50,
   saves: 1000,
   blocks: 1000,
+  itineraries: 200,
   stops: 50,
   joinedLines: 60,
   flagsToHideLine: 5,

@@ -14,6 +14,10 @@ export type Destination = z.infer<typeof destinationSchema>;
 export const shownDestinationSchema = destinationSchema.extend({
   line: pinSchema.optional(),
   event: eventSchema.optional(),
+  formerName: z
+    .string()
+    .optional()
+    .describe('What a target that is gone was. For a hidden one, only its kind and whereabouts'),
 });
 export type ShownDestination = z.infer<typeof shownDestinationSchema>;
 

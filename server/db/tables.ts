@@ -156,7 +156,13 @@ interface ReviewTallies {
   tally: Json<ReviewTally>;
 }
 
-interface Saves extends Destination {
+/** A user's hold on a line or an event, which outlives it. */
+interface Kept extends Destination {
+  /** What it was called, once it is deleted. */
+  formerName: string | null;
+}
+
+interface Saves extends Kept {
   userId: string;
   note: string | null;
   muted: Generated<boolean>;
@@ -214,6 +220,7 @@ interface Events {
   endAt: number;
   /** Its savers have been told that it is live. */
   announcedLive: Generated<boolean>;
+  version: Generated<number>;
   hidden: Generated<boolean>;
   createdBy: string | null;
   createdAt: number;
@@ -225,14 +232,19 @@ interface Itineraries {
   name: string;
   date: string;
   version: number;
+  /** The latest first, so that Undo brings one back as it was. */
+  removedStops: Json<StoredStop[]>;
 }
 
-interface Stops extends Destination {
-  itineraryId: string;
-  position: number;
+export interface StoredStop extends Kept {
   plannedAt: number | null;
   /** When the user checked in; null if they have not. */
   checkedInAt: number | null;
+}
+
+interface Stops extends StoredStop {
+  itineraryId: string;
+  position: number;
 }
 
 interface Flags {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { itinerarySchema } from '../../../core/contract/itineraries';
+import { LIMITS } from '../../../core/contract/limits';
 import { plan, target } from '../../testing/actions';
 import { ok } from '../../testing/client';
 import { useCity } from '../../testing/testCity';
@@ -66,7 +67,55 @@ it('keeps a stop that has gone, but takes no unknown, repeated or early one', as
 
   const { id } = await ok(plan(person, [stop]));
   await ok(owner.delete(`/lines/${line.id}`));
-  expect((await ok(plan(person, [stop], { name: 'Renamed' }, id))).stops).toEqual([
-    { ...stop, order: 0, plannedAt: null, checkedIn: false },
+  expect((await ok(plan(person, [stop], { name: 'Renamed', version: 1 }, id))).stops).toEqual([
+    { ...stop, order: 0, plannedAt: null, checkedIn: false, formerName: expect.any(String) },
   ]);
+});
+
+it('creates or repeats with no version, and never overwrites', async () => {
+  const [person, id] = [await city.person(), randomUUID()];
+  const stops = [target('line', await city.line())];
+  const created = await plan(person, stops, {}, id);
+  expect([created.status, (await plan(person, stops, {}, id)).status]).toEqual([201, 200]);
+  expect(await plan(person, [], {}, id)).toMatchObject({
+    status: 409,
+    body: { code: 'CONFLICT', current: created.body },
+  });
+});
+
+it('takes a removed stop back as it was, after the date has moved or its event has gone', async () => {
+  const [person, host] = [await city.person(), await city.person()];
+  const [line, event] = [await city.line(), await city.event({}, host)];
+  const stops = [{ ...target('line', line), checkedIn: true }, target('event', event)];
+  const { id } = await ok(plan(person, stops));
+  await ok(host.delete(`/events/${event.id}`));
+  const replace = (kept: object[], version: number) =>
+    ok(plan(person, kept, { date: '2027-01-20', version }, id));
+
+  const moved = await replace(stops, 1);
+  expect(moved.stops).toMatchObject([{ checkedIn: true }, target('event', event)]);
+  await replace(stops.slice(1), 2);
+  await replace([], 3);
+  expect((await replace(stops, 4)).stops).toEqual(moved.stops);
+});
+
+it('lets a person keep 200, and still change those', async () => {
+  const person = await city.person();
+  const row = {
+    userId: person.id,
+    name: 'Old',
+    date: '2027-01-01',
+    version: 1,
+    removedStops: '[]',
+  };
+  await city.context.db
+    .insertInto('itineraries')
+    .values(Array.from({ length: LIMITS.itineraries - 1 }, () => ({ ...row, id: randomUUID() })))
+    .execute();
+  const { id } = await ok(plan(person, []));
+  expect((await plan(person, [])).body).toEqual({
+    code: 'LIMIT_REACHED',
+    message: 'You can keep 200 itineraries. Delete one first',
+  });
+  await ok(plan(person, [], { name: 'Sunday', version: 1 }, id));
 });

@@ -7,10 +7,9 @@ import type { Itinerary, ItineraryPage } from '../../../core/contract/itinerarie
 import { toIsoOrNull } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
-import type { Db, Row } from '../../db/tables';
+import type { Db, Row, StoredStop } from '../../db/tables';
 import { loadDestinations } from '../../records/destinations/destinations';
 
-export type StoredStop = Omit<Row<'stops'>, 'itineraryId' | 'position'>;
 export type StoredItinerary = Row<'itineraries'> & { stops: StoredStop[] };
 
 const cursorSchema = z.tuple([daySchema, idSchema]);
@@ -48,7 +47,7 @@ export async function readItinerary(
       jsonArrayFrom(
         eb
           .selectFrom('stops')
-          .select(['targetType', 'targetId', 'plannedAt', 'checkedInAt'])
+          .select(['targetType', 'targetId', 'formerName', 'plannedAt', 'checkedInAt'])
           .where('itineraryId', '=', id)
           .orderBy('position'),
       ).as('stops'),

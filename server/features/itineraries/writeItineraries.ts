@@ -2,8 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { invalidFields, Refusal } from '../../../core/contract/errors';
 import type { Itinerary, ItineraryInput } from '../../../core/contract/itineraries';
+import { LIMITS } from '../../../core/contract/limits';
 import { canCheckIn } from '../../../core/rules/checkIn';
 import type { AppContext } from '../../context';
+import type { Db, StoredStop } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import type { Created } from '../../http/api';
 import { idsOfType } from '../../records/destinations/destinations';
@@ -11,7 +13,7 @@ import { readEvents } from '../../records/events/readEvents';
 import { lockLines } from '../../records/lines/lineStore';
 import { isListed, type LineRow } from '../../records/lines/pin';
 import { lockUser } from '../../records/people/acceptedWrites';
-import { itineraryNotFound, readItinerary, toItinerary, type StoredStop } from './readItineraries';
+import { itineraryNotFound, readItinerary, toItinerary } from './readItineraries';
 
 export function putItinerary(
   context: AppContext,
@@ -25,28 +27,38 @@ export function putItinerary(
     const lines = await lockLines(context, tx, idsOfType(input.stops, 'line'));
     const stored = await readItinerary(tx.db, id, userId);
     if (!stored && input.version) throw itineraryNotFound();
+    if (!stored) await requireRoom(tx.db, userId);
 
     const { name, date } = input;
-    const stops = await toStops(context, tx, input, lines, stored?.stops ?? []);
+    const known = stored ? [...stored.stops, ...stored.removedStops] : [];
+    const stops = await toStops(context, tx, input, lines, known);
     // Asking for what is already there is a retry, whatever version it names.
     if (stored && isDeepStrictEqual({ ...stored, name, date, stops }, stored)) {
       return { value: await toItinerary(context, tx.db, stored), isNew: false };
     }
-    if (stored && (input.version ?? stored.version) !== stored.version) {
+    if (stored && input.version !== stored.version) {
       const current = await toItinerary(context, tx.db, stored);
       throw new Refusal('CONFLICT', {
-        message: 'This itinerary was changed somewhere else',
+        message: input.version
+          ? 'This itinerary was changed somewhere else'
+          : 'This itinerary exists already. Send its version to change it',
         current,
       });
     }
 
-    const row = { id, userId, name, date, version: (stored?.version ?? 0) + 1 };
+    const removedStops = known
+      .filter((stop) => !stops.some(({ targetId }) => targetId === stop.targetId))
+      .slice(0, LIMITS.stops);
+    const row = { id, userId, name, date, removedStops, version: (stored?.version ?? 0) + 1 };
     // Replacing the row takes its stops with it.
     await tx.db
       .deleteFrom('itineraries')
       .where((eb) => eb.and({ id, userId }))
       .execute();
-    await tx.db.insertInto('itineraries').values(row).execute();
+    await tx.db
+      .insertInto('itineraries')
+      .values({ ...row, removedStops: JSON.stringify(removedStops) })
+      .execute();
     if (stops.length > 0) {
       await tx.db
         .insertInto('stops')
@@ -89,12 +101,26 @@ export async function moveStops(tx: Tx, fromId: string, intoId: string): Promise
   for (const { userId } of rows) tx.announce({ kind: 'own', userId, resource: 'itineraries' });
 }
 
+async function requireRoom(db: Db, userId: string): Promise<void> {
+  const { count } = await db
+    .selectFrom('itineraries')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (count >= LIMITS.itineraries) {
+    throw new Refusal('LIMIT_REACHED', {
+      message: `You can keep ${LIMITS.itineraries} itineraries. Delete one first`,
+    });
+  }
+}
+
+/** A stop that the itinerary holds, or held until lately, keeps its check-in whatever the date. */
 async function toStops(
   context: AppContext,
   tx: Tx,
   input: ItineraryInput,
   lines: Map<string, LineRow>,
-  storedStops: StoredStop[],
+  known: StoredStop[],
 ): Promise<StoredStop[]> {
   if (new Set(input.stops.map(({ targetId }) => targetId)).size < input.stops.length) {
     throw invalidFields({ stops: 'That is already on this itinerary' });
@@ -106,7 +132,7 @@ async function toStops(
   for (const { targetType, targetId: givenId, plannedAt, checkedIn } of input.stops) {
     const line = targetType === 'line' ? lines.get(givenId) : undefined;
     const targetId = line?.id ?? givenId;
-    const stored = storedStops.find(
+    const stored = known.find(
       (stop) => stop.targetId === targetId && stop.targetType === targetType,
     );
     const isAvailable = line
@@ -123,6 +149,7 @@ async function toStops(
     stops.set(targetId, {
       targetType,
       targetId,
+      formerName: stored?.formerName ?? null,
       plannedAt: plannedAt ? Date.parse(plannedAt) : null,
       checkedInAt: checkedIn ? (stored?.checkedInAt ?? now) : null,
     });

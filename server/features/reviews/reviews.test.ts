@@ -32,7 +32,7 @@ describe('writing a review', () => {
     });
     expect((await city.read(line, visitor)).viewer.canReview).toBe(false);
 
-    await ok(plan(visitor, [{ ...target('line', line), checkedIn: true }], {}, id));
+    await ok(plan(visitor, [{ ...target('line', line), checkedIn: true }], { version: 1 }, id));
     expect(await review(visitor, line)).toMatchObject({
       status: 201,
       body: { reportedFromLine: false, editedAt: null },

@@ -4,6 +4,7 @@ import type { Db } from '../../db/tables';
 import { readEvents, toEvent } from '../events/readEvents';
 import { loadLines } from '../lines/lineStore';
 import { isListed, toPin } from '../lines/pin';
+import { formerNameOf } from './formerNames';
 
 export function idsOfType(
   destinations: readonly Destination[],
@@ -19,18 +20,22 @@ export async function loadDestinations(
   context: AppContext,
   db: Db,
   destinations: readonly Destination[],
-): Promise<(destination: Destination) => ShownDestination> {
+): Promise<(destination: Destination & { formerName?: string | null }) => ShownDestination> {
   const lines = await loadLines(context, idsOfType(destinations, 'line'), db);
   const events = await readEvents(db, idsOfType(destinations, 'event'));
   const now = context.clock.now();
-  return ({ targetType, targetId }) => {
+  return ({ targetType, targetId, formerName }) => {
     const line = targetType === 'line' ? lines.get(targetId) : undefined;
     const event = targetType === 'event' ? events.get(targetId) : undefined;
+    if (line && isListed(line)) {
+      return { targetType, targetId, line: context.liveMap.pin(line.id) ?? toPin(line, now) };
+    }
+    if (event && !event.hidden) return { targetType, targetId, event: toEvent(event, now) };
+    const gone = line ?? event;
     return {
       targetType,
       targetId,
-      line: line && isListed(line) ? (context.liveMap.pin(line.id) ?? toPin(line, now)) : undefined,
-      event: event && !event.hidden ? toEvent(event, now) : undefined,
+      formerName: formerName ?? (gone && formerNameOf(context, targetType, gone)),
     };
   };
 }

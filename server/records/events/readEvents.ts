@@ -89,5 +89,9 @@ export function toEvent(event: EventRow, now: number): CityEvent {
 }
 
 export function toEventDetail(event: EventRow, viewer: Viewer | null, now: number): EventDetail {
-  return { ...toEvent(event, now), isOwner: isAuthor(viewer, event.createdBy) };
+  return {
+    ...toEvent(event, now),
+    isOwner: isAuthor(viewer, event.createdBy),
+    version: event.version,
+  };
 }
