@@ -42,7 +42,7 @@ module.exports = {
       from: { path: '^server/(records|features|workflows)/' },
       to: { circular: true },
     },
-    forbid('storage-is-lowest', '^server/(db|adapters|data|search)/', above('records')),
+    forbid('storage-is-lowest', '^server/(db|adapters|data|search|text)/', above('records')),
     forbid('records-are-below-features', '^server/records/', above('features')),
     forbid('features-are-below-workflows', '^server/features/', above('workflows')),
     forbid('workflows-are-below-entry-points', '^server/workflows/', above('realtime')),

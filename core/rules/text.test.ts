@@ -25,6 +25,11 @@ describe("users' text", () => {
     expect(singleLineText({ min: 1, max: 5 }).parse('a\n\n b')).toBe('a b');
   });
 
+  it('loses direction overrides, but not the joiners that emoji and Persian need', () => {
+    expect(cleanText('\u202e rotaredoM\u202c\u2067')).toBe('rotaredoM');
+    for (const text of ['👨‍👩‍👧', 'علی\u200cرضا']) expect(cleanText(text)).toBe(text);
+  });
+
   it('is cleaned for good in one pass', () => {
     fc.assert(
       fc.property(

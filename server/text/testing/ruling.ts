@@ -1,0 +1,11 @@
+import { Refusal } from '../../../core/contract/errors';
+import { filterWords, type PublicText } from '../wordFilter';
+
+export function ruling(written: PublicText) {
+  try {
+    return filterWords(written).length > 0 ? 'reviewed' : 'allowed';
+  } catch (error) {
+    if (error instanceof Refusal) return 'refused';
+    throw error;
+  }
+}
