@@ -4,11 +4,16 @@ import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { LIMITS } from '../core/contract/limits';
+import { parseConfig } from './config';
 import { createLogger } from './log';
 import { ok } from './testing/client';
 import { useCity } from './testing/testCity';
 
+const FINGERPRINT = Array(32).fill('A1').join(':');
+
 const city = useCity({
+  APPLE_TEAM_ID: 'TEAM123456',
+  ANDROID_CERT_SHA256: `${FINGERPRINT}, ${FINGERPRINT.toLowerCase()}`,
   METRICS_PORT: '0',
   MAP_STYLE_URL: 'http://tiles.test:81/style.json',
   IP_REQUESTS_PER_MINUTE: '1',
@@ -62,6 +67,29 @@ describe('the browser app', () => {
     );
     for (const path of ['/app/assets/gone.js', '/app/..%2fdatabase/postgresql.conf'])
       expect((await get(path)).ok).toBe(false);
+  });
+});
+
+describe('links that open the phone app', () => {
+  it('are declared to iOS, but for the legal pages', async () => {
+    const { body, headers } = await city.guest.get('/.well-known/apple-app-site-association');
+    expect(headers.get('content-type')).toContain('application/json');
+    const [{ appIDs, components }] = body.applinks.details;
+    expect(appIDs).toEqual(['TEAM123456.app.nyclinetracker']);
+    expect(components.slice(1)).toEqual([
+      { '/': '/app/privacy', exclude: true },
+      { '/': '/app/*' },
+    ]);
+  });
+
+  it('are declared to Android for each signing key', async () => {
+    const [{ target }] = await ok(city.guest.get('/.well-known/assetlinks.json'));
+    expect(target).toEqual({
+      namespace: 'android_app',
+      package_name: 'app.nyclinetracker',
+      sha256_cert_fingerprints: [FINGERPRINT, FINGERPRINT],
+    });
+    expect(() => parseConfig({ ANDROID_CERT_SHA256: 'A1:A1' })).toThrow(/must list SHA-256/);
   });
 });
 

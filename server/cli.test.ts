@@ -61,6 +61,18 @@ describe.skipIf(POSTGRES_URL)('before any database is open', () => {
     expect(await failure(['serve'], { NODE_ENV: 'production' })).toMatch(/^Set SMTP_URL: .*\n$/);
   });
 
+  it('warns in production that the terms name nobody, even if it cannot start', async () => {
+    const env = {
+      NODE_ENV: 'production',
+      SMTP_URL: 'smtp://127.0.0.1',
+      OPERATOR_NAME: 'Lines LLC',
+    };
+    const database = `postgres://127.0.0.1:${await freePort()}/city`;
+    expect(await failure(['serve', '--database-url', database], env)).toMatch(
+      /^WARNING: set SUPPORT_EMAIL\. /,
+    );
+  });
+
   it('says that the database is unreachable, without its password', async () => {
     const address = `127.0.0.1:${await freePort()}`;
     expect(

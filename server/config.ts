@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import proxyAddr from '@fastify/proxy-addr';
 import * as z from 'zod';
 import { identitySettingsSchema } from './adapters/identitySettings';
+import { storeSettingsSchema } from './adapters/storeSettings';
 import { OperatorError } from './operatorError';
 
 const portSchema = z.coerce
@@ -23,6 +24,7 @@ const proxiesSchema = z.string().transform((list, context) => {
 
 const settingsSchema = z.object({
   ...identitySettingsSchema.shape,
+  ...storeSettingsSchema.shape,
   NODE_ENV: z.string().optional(),
   PORT: portSchema.default(8080),
   HOST: z.string().default('127.0.0.1'),
@@ -37,7 +39,6 @@ const settingsSchema = z.object({
     .optional(),
   MAIL_FROM: z.string().default('Nyc Line Tracker <no-reply@localhost>'),
   MAP_STYLE_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
-  SUPPORT_EMAIL: z.email('must be an e-mail address').optional(),
   TRUST_PROXY: proxiesSchema.optional(),
   // A mobile carrier puts hundreds of phones behind one address.
   IP_REQUESTS_PER_MINUTE: countSchema.default(6000),

@@ -1,5 +1,6 @@
 import type { AppContext } from './context';
 import { accountRoutes } from './features/account/routes';
+import { appLinkRoutes } from './features/appLinks/routes';
 import { authRoutes } from './features/auth/routes';
 import { blockRoutes } from './features/blocks/routes';
 import { chatRoutes } from './features/chat/routes';
@@ -22,6 +23,7 @@ import { lineDetailRoutes } from './workflows/lineDetail/routes';
 
 export const ROUTES: ((api: Api, context: AppContext) => void)[] = [
   metaRoutes,
+  appLinkRoutes,
   authRoutes,
   identityRoutes,
   accountRoutes,

@@ -5,6 +5,7 @@ import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import type { Api } from '../../http/api';
 import { offeredProviders } from '../../adapters/identitySettings';
+import { oldestApp } from '../../adapters/storeSettings';
 
 export function metaRoutes(api: Api, { config, clock, db, isDemo }: AppContext): void {
   api.get(
@@ -27,7 +28,9 @@ export function metaRoutes(api: Api, { config, clock, db, isDemo }: AppContext):
     () => ({
       demo: isDemo,
       mapStyleUrl: config.MAP_STYLE_URL ?? null,
+      operatorName: config.OPERATOR_NAME ?? null,
       supportEmail: config.SUPPORT_EMAIL ?? null,
+      oldestApp: oldestApp(config),
       providers: offeredProviders(config),
       now: toIso(clock.now()),
     }),
