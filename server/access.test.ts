@@ -139,6 +139,11 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
   ['POST /flags', CONTRIBUTORS, flagOther],
   ['GET /moderation', MODERATORS, plain],
   [
+    'GET /moderation/item',
+    MODERATORS,
+    ({ line }) => ({ query: `targetType=line&targetId=${line.id}` }),
+  ],
+  [
     'POST /moderation',
     MODERATORS,
     ({ otherLine }) => ({ body: { action: 'hide', ...target('line', otherLine) } }),

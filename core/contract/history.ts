@@ -12,7 +12,14 @@ export type WaitedLinePage = z.infer<typeof waitedLinePageSchema>;
 
 /** `GET /me/reviews`, newest first. `lineTitle` is null when the line is no longer available. */
 export const ownReviewPageSchema = z.object({
-  reviews: z.array(reviewSchema.extend({ lineTitle: z.string().nullable() })),
+  reviews: z.array(
+    reviewSchema.extend({
+      lineTitle: z.string().nullable(),
+      superseded: z
+        .boolean()
+        .describe('Two lines were merged, and your review of the other one stands'),
+    }),
+  ),
   nextCursor: z.string().nullable(),
 });
 export type OwnReviewPage = z.infer<typeof ownReviewPageSchema>;

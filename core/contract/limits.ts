@@ -6,7 +6,7 @@ export const LIMITS = {
   address: { min: 0, max: 160 },
   note: { min: 0, max: 140 },
   /** Merging two lines joins the notes of someone who saved both. */
-  mergedNote: { min: 0, max: 1000 },
+  mergedNote: { min: 0, max: 5000 },
   displayName: { min: 2, max: 30 },
   reviewText: { min: 0, max: 1000 },
   message: { min: 1, max: 500 },
@@ -17,6 +17,7 @@ export const LIMITS = {
   peopleCount: 2000,
   linesPerDay: 5,
   eventsPerDay: 5,
+  flagsPerDay: 30,
   messagesPerMinute: 10,
   pinsPerViewport: 500,
   pageSize: 50,

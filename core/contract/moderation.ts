@@ -9,11 +9,28 @@ export type FlagReason = z.infer<typeof flagReasonSchema>;
 export const newFlagSchema = targetSchema.extend({ reason: flagReasonSchema });
 export type NewFlag = z.output<typeof newFlagSchema>;
 
+export const flagResultSchema = z.object({
+  ok: z.literal(true),
+  alreadyDecided: z
+    .literal(true)
+    .optional()
+    .describe('A moderator has dealt with your earlier flag, so this one was not counted'),
+});
+export type FlagResult = z.infer<typeof flagResultSchema>;
+
+/** Why an item is in the queue besides flags: the word filter, or it replaces a hidden review. */
+export const caseCauseSchema = z.enum(['words', 'reposted']);
+export type CaseCause = z.infer<typeof caseCauseSchema>;
+
 export const flaggedItemSchema = targetSchema.extend({
   count: z.int(),
   reasons: z.array(flagReasonSchema).describe('Each reason given, most frequent first'),
   reasonCounts: z.partialRecord(flagReasonSchema, z.int()),
-  excerpt: z.string(),
+  cause: caseCauseSchema.nullable(),
+  excerpt: z.string().describe('As it read when it was first flagged'),
+  edits: z
+    .array(z.string())
+    .describe('Later wordings that were flagged, ending with the present one'),
   authorName: z.string(),
   authorSuspended: z.boolean(),
   lineId: idSchema.nullable().describe('The line that the item is or belongs to'),
@@ -21,7 +38,7 @@ export const flaggedItemSchema = targetSchema.extend({
 });
 export type FlaggedItem = z.infer<typeof flaggedItemSchema>;
 
-/** `pending` items await a decision; `hidden` ones were hidden by a moderator and can be restored. */
+/** `pending` items await a decision, and `hidden` ones can be restored. A line hidden by flags is both. */
 export const moderationQuerySchema = z.object({
   cursor: z.string().max(300).optional(),
   view: z.enum(['pending', 'hidden']).default('pending'),
@@ -34,9 +51,19 @@ export const moderationPageSchema = z.object({
 });
 export type ModerationPage = z.infer<typeof moderationPageSchema>;
 
+const actionNameSchema = z.enum(['hide', 'restore', 'end', 'merge', 'suspend', 'reinstate']);
+export type ActionName = z.infer<typeof actionNameSchema>;
+
+export const itemStandingSchema = flaggedItemSchema
+  .pick({ authorName: true, hidden: true })
+  .extend({
+    actions: z.array(actionNameSchema).describe('Those that apply to the item as it is now'),
+  });
+export type ItemStanding = z.infer<typeof itemStandingSchema>;
+
 /** `restore` on a visible item dismisses its flags. `suspend` and `reinstate` act on its author. */
 export const moderationActionSchema = targetSchema.extend({
-  action: z.enum(['hide', 'restore', 'end', 'merge', 'suspend', 'reinstate']),
+  action: actionNameSchema,
   intoId: idSchema.optional(),
 });
 export type ModerationAction = z.output<typeof moderationActionSchema>;

@@ -15,7 +15,9 @@ export type SavedItem = z.infer<typeof savedItemSchema>;
 /** Sets a state, never toggles. Settings that are left out stay as they are. */
 export const saveSchema = destinationSchema.extend({
   saved: z.boolean(),
-  note: optionalText(LIMITS.note),
+  note: optionalText(LIMITS.mergedNote).describe(
+    `At most ${LIMITS.note.max} characters, unless a merge has already made it longer`,
+  ),
   muted: z.boolean().optional(),
   alertUnderMin: wholeNumber(1, LIMITS.waitMin).nullish(),
   createdAt: timeInputSchema.optional().describe('Lets Undo bring a save back with its date'),

@@ -2,12 +2,14 @@ import { Migrator, type Migration } from 'kysely';
 import { OperatorError, reasonOf } from '../operatorError';
 import * as initial from './migrations/0001-initial';
 import * as plans from './migrations/0003-plans';
+import * as moderation from './migrations/0004-moderation';
 import type { Db } from './tables';
 
 /** Imported by name so that the bundle holds them. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-initial': initial,
   '0003-plans': plans,
+  '0004-moderation': moderation,
 };
 
 /** Safe to run from several instances at once: Kysely holds an advisory lock. */

@@ -1,7 +1,7 @@
 import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
 import type { EventType } from '../../core/contract/events';
 import type { Category } from '../../core/contract/lines';
-import type { FlagReason } from '../../core/contract/moderation';
+import type { CaseCause, FlagReason } from '../../core/contract/moderation';
 import type { NotificationKind } from '../../core/contract/notifications';
 import type { Place } from '../../core/contract/places';
 import type { Destination, TargetType } from '../../core/contract/targets';
@@ -147,6 +147,8 @@ interface Reviews {
   actualWaitMin: number;
   text: string | null;
   hidden: Generated<boolean>;
+  /** A merge left its author with two reviews, and the other stands. It is then hidden too. */
+  superseded: Generated<boolean>;
   createdAt: number;
   editedAt: number | null;
 }
@@ -256,11 +258,15 @@ interface Flags {
   resolvedAt: number | null;
 }
 
-/** Items with pending flags, and items that a moderator hid. */
+/** Items that await a moderator, and items that a moderator hid. */
 interface ModerationCases {
   targetType: TargetType;
   targetId: string;
-  state: 'pending' | 'hidden';
+  /** `held` is both: hidden until a moderator decides. */
+  state: 'pending' | 'held' | 'hidden';
+  cause: CaseCause | null;
+  /** How the item read each time that it was put before the moderators, oldest first. */
+  wordings: Generated<string[]>;
   flagCount: number;
   openedAt: number;
 }

@@ -1,11 +1,16 @@
 import { type Viewport, viewportSchema } from '../../core/contract/lines';
 import {
+  type FlagResult,
+  flagResultSchema,
+  type ItemStanding,
+  itemStandingSchema,
   type ModerationAction,
   type ModerationPage,
   moderationPageSchema,
   type ModerationQuery,
   type NewFlag,
 } from '../../core/contract/moderation';
+import type { Target } from '../../core/contract/targets';
 import type { Bbox } from '../../core/rules/geo';
 import { api } from './api';
 import { changesWhatIsVisible } from './blocks';
@@ -15,15 +20,17 @@ import { askSocket } from './socketRequest';
 
 const moderationApi = api.injectEndpoints({
   endpoints: (build) => ({
-    flag: build.mutation<unknown, NewFlag>({
+    flag: build.mutation<FlagResult, NewFlag>({
       // Chat's flags use its socket. One that gets no answer there is safe to repeat over HTTP.
       async queryFn(body, _api, _options, baseQuery) {
         const answer =
           body.targetType === 'message' &&
           (await askSocket((socket) => socket.emitWithAck('flag', body)));
-        if (!answer) return baseQuery({ url: '/flags', method: 'POST', body });
-        return isRefusal(answer) ? { error: answer } : { data: answer };
+        if (answer) return isRefusal(answer) ? { error: answer } : { data: answer };
+        const { data, error } = await baseQuery({ url: '/flags', method: 'POST', body });
+        return error ? { error } : { data: data as FlagResult };
       },
+      responseSchema: flagResultSchema,
     }),
     getQueue: build.infiniteQuery<ModerationPage, ModerationQuery['view'], Cursor>({
       query: ({ queryArg: view, pageParam: cursor }) => ({
@@ -32,6 +39,11 @@ const moderationApi = api.injectEndpoints({
       }),
       responseSchema: moderationPageSchema,
       infiniteQueryOptions: byCursor,
+    }),
+    getStanding: build.query<ItemStanding, Target>({
+      query: (params) => ({ url: '/moderation/item', params }),
+      responseSchema: itemStandingSchema,
+      keepUnusedDataFor: 0,
     }),
     /** Unlike `getPins`, this leaves the map's offline copy and its time alone. */
     getMergeTargets: build.query<Viewport, Bbox>({
@@ -48,6 +60,7 @@ const moderationApi = api.injectEndpoints({
 export const {
   useFlagMutation,
   useGetQueueInfiniteQuery,
+  useGetStandingQuery,
   useGetMergeTargetsQuery,
   useModerateMutation,
 } = moderationApi;

@@ -4,6 +4,8 @@ import { transact, type Tx } from '../../db/transact';
 import { OperatorError } from '../../operatorError';
 import type { Viewer } from '../../records/people/viewer';
 import { refreshLinesReportedBy } from '../../records/lines/refreshReported';
+import { requoteMentions } from '../../records/notifications/mentions';
+import { redrawMessagesBy } from '../../records/people/redrawMessages';
 import { loadUser, nameColumns } from '../../records/people/users';
 
 export function editAccount(context: AppContext, viewer: Viewer, edit: UserEdit): Promise<User> {
@@ -19,7 +21,11 @@ export function editAccount(context: AppContext, viewer: Viewer, edit: UserEdit)
       })
       .where('id', '=', viewer.id)
       .execute();
-    if (displayName) await refreshLinesReportedBy(context, tx, viewer.id);
+    if (displayName && displayName !== viewer.displayName) {
+      await refreshLinesReportedBy(context, tx, viewer.id);
+      await redrawMessagesBy(tx, viewer.id);
+      await requoteMentions(tx, { authorId: viewer.id });
+    }
     announceAccountChange(tx, viewer.id);
     return loadUser(tx.db, viewer.id);
   });

@@ -9,6 +9,7 @@ import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
 import type { Viewer } from '../../records/people/viewer';
 import { findItem } from '../../records/cases/items';
+import { withdrawMentions } from '../../records/notifications/mentions';
 import { lockUser } from '../../records/people/acceptedWrites';
 
 export async function listBlocks(db: Db, userId: string): Promise<BlockList> {
@@ -52,6 +53,7 @@ export function blockAuthor(
       .insertInto('blocks')
       .values({ id, userId, blockedId: authorId, createdAt: context.clock.now() })
       .execute();
+    await withdrawMentions(tx, { authorId, recipientId: userId });
     tx.announce({ kind: 'account', userId });
     return { value: { id, displayName: authorName }, isNew: true };
   });

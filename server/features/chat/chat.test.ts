@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { messageSchema } from '../../../core/contract/chat';
 import { MINUTE } from '../../../core/time/durations';
-import { review, say, target } from '../../testing/actions';
-import { ok, type Client } from '../../testing/client';
+import { plan, review, say, target } from '../../testing/actions';
+import { ok, type Answer, type Client } from '../../testing/client';
 import { useCity } from '../../testing/testCity';
 
 const city = useCity();
@@ -123,6 +123,55 @@ it('notifies someone who is named, if they have posted there and want to know', 
     },
   ]);
   for (const person of [author, stranger, quiet]) expect(await city.inbox(person!)).toEqual([]);
+});
+
+it('mentions someone who only reported or reviewed', async () => {
+  const line = await city.line();
+  const [reporter, reviewer] = [await city.reporter(line, 'Rita'), await city.person('Vera')];
+  await ok(plan(reviewer, [{ ...target('line', line), checkedIn: true }]));
+  await ok(review(reviewer, line));
+  await say(await city.person(), line, 'Rita, Vera: was it worth it?');
+  for (const person of [reporter, reviewer])
+    expect(await city.inbox(person)).toMatchObject([{ kind: 'mention' }]);
+});
+
+type Scene = { author: Client; reader: Client; path: string; item: object };
+it.each<[string, (scene: Scene) => Promise<Answer>, string[]]>([
+  ['reworded', ({ author, path }) => author.patch(path, { text: 'Bye Ines' }), ['Abe: Bye Ines']],
+  ['renamed', ({ author }) => author.patch('/me', { displayName: 'Al' }), ['Al: Hi Ines']],
+  ['edited away', ({ author, path }) => author.patch(path, { text: 'Hi all' }), []],
+  ['deleted', ({ author, path }) => author.delete(path), []],
+  ['blocked', ({ reader, item }) => reader.post('/blocks', item), []],
+  [
+    'hidden',
+    async ({ item }) => (await city.moderator()).post('/moderation', { action: 'hide', ...item }),
+    [],
+  ],
+  ['left by its author', ({ author }) => author.delete('/me'), []],
+  ['erased with its author', ({ author }) => author.delete('/me?messages=delete'), []],
+])('a mention follows a message that is %s, on an open screen too', async (_, change, texts) => {
+  const line = await city.line();
+  const [author, reader] = [await city.person('Abe'), await city.reporter(line, 'Ines')];
+  const message = await say(author, line, 'Hi Ines');
+  const device = await reader.listen();
+  await ok(
+    change({ author, reader, path: `/messages/${message.id}`, item: target('message', message) }),
+  );
+  expect(await ok(reader.get('/notifications'))).toMatchObject({
+    notifications: texts.map((text) => ({ text })),
+    unreadCount: texts.length,
+  });
+  expect((await device.caughtUp()).received('changed')).toContain('notifications');
+});
+
+it('shows a new display name in chats that are open', async () => {
+  const [line, author] = [await city.line(), await city.person('Before')];
+  const { id } = await say(author, line, 'Hello');
+  const listener = await join(city.guest, line);
+  await ok(author.patch('/me', { displayName: 'After' }));
+  expect((await listener.caughtUp()).received('message')).toMatchObject([
+    { id, authorName: 'After' },
+  ]);
 });
 
 it("hides a blocked person's words, but not their wait, until they are unblocked", async () => {

@@ -1,18 +1,17 @@
-import { sql } from 'kysely';
 import type { Message, NewMessage } from '../../../core/contract/chat';
-import { mentionKeysIn } from '../../../core/rules/mentions';
 import type { AppContext } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { lockLine } from '../../records/lines/lineStore';
-import type { LineRow } from '../../records/lines/pin';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
-import { storeNotifications } from '../../records/notifications/storeNotifications';
+import {
+  notifyMentioned,
+  reviseMentions,
+  withdrawMentions,
+} from '../../records/notifications/mentions';
+import { redrawMessagesBy } from '../../records/people/redrawMessages';
 import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
 import { findMessage, toMessage } from './readMessages';
-
-/** How many of a deleted account's messages are redrawn in chats that are open. Others reload. */
-const RECENT_MESSAGES = 200;
 
 export function sendMessage(
   context: AppContext,
@@ -52,6 +51,7 @@ export function editMessage(
     const edit = { text, editedAt: context.clock.now() };
     await tx.db.updateTable('messages').set(edit).where('id', '=', id).execute();
     await allowFlagsAgain(tx.db, id);
+    await reviseMentions(tx, { id, text });
     tx.announce({ kind: 'message', id });
     return toMessage({ ...message, ...edit }, viewer);
   });
@@ -68,6 +68,7 @@ export async function removeMessages(
   tx: Tx,
   which: { id: string } | { userId: string },
 ): Promise<void> {
+  await withdrawMentions(tx, 'id' in which ? { messageId: which.id } : { authorId: which.userId });
   const removed = await tx.db
     .deleteFrom('messages')
     .where((eb) => eb.and(which))
@@ -79,38 +80,13 @@ export async function removeMessages(
 }
 
 export async function anonymizeMessages(tx: Tx, userId: string): Promise<void> {
-  const own = tx.db.selectFrom('messages').select('id').where('userId', '=', userId);
-  // Mention notifications quote the author's name.
-  await tx.db.deleteFrom('notifications').where('messageId', 'in', own).execute();
-  for (const { id } of await own.orderBy('seq', 'desc').limit(RECENT_MESSAGES).execute())
-    tx.announce({ kind: 'message', id });
+  await withdrawMentions(tx, { authorId: userId });
+  await redrawMessagesBy(tx, userId);
   await tx.db.updateTable('messages').set({ userId: null }).where('userId', '=', userId).execute();
 }
 
 export async function setMessageHidden(tx: Tx, id: string, hidden: boolean): Promise<void> {
   await tx.db.updateTable('messages').set({ hidden }).where('id', '=', id).execute();
-  if (hidden) await tx.db.deleteFrom('notifications').where('messageId', '=', id).execute();
+  if (hidden) await withdrawMentions(tx, { messageId: id });
   else tx.announce({ kind: 'message', id });
-}
-
-async function notifyMentioned(
-  tx: Tx,
-  line: LineRow,
-  author: Viewer,
-  message: NewMessage,
-  now: number,
-): Promise<void> {
-  const { rows } = await sql<{ id: string }>`
-    select id from users
-    where "mentionKey" = any(${mentionKeysIn(message.text)}::text[]) and "notifyReplies" and id <> ${author.id}
-      and exists (select from messages where "userId" = users.id and "lineId" = ${line.id})
-      and not exists (select from blocks where "userId" = users.id and "blockedId" = ${author.id})
-  `.execute(tx.db);
-  const text = `${author.displayName}: ${message.text}`;
-  await storeNotifications(
-    tx,
-    line,
-    rows.map(({ id }) => ({ userId: id, kind: 'mention', text, messageId: message.id })),
-    now,
-  );
 }

@@ -23,7 +23,7 @@ export async function listWaitedLines(
     .selectFrom(visitsOf(userId).as('visits'))
     .select((eb) => ['lineId', eb.fn.max<number>('waitedAt').as('waitedAt')])
     .select(
-      sql<boolean>`"lineId" not in (select "lineId" from reviews where "userId" = ${userId})`.as(
+      sql<boolean>`"lineId" not in (select "lineId" from reviews where "userId" = ${userId} and not superseded)`.as(
         'unreviewed',
       ),
     )
@@ -74,7 +74,8 @@ export async function listOwnReviews(
   );
   const reviews = rows.map((review) => {
     const line = lines.get(review.lineId);
-    return { ...toReview(review, viewer), lineTitle: line && isListed(line) ? line.title : null };
+    const lineTitle = line && isListed(line) ? line.title : null;
+    return { ...toReview(review, viewer), lineTitle, superseded: review.superseded };
   });
   return { reviews, nextCursor };
 }

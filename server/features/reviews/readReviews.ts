@@ -65,7 +65,7 @@ export async function findOwnReview(
   lineId: string,
 ): Promise<Review | null> {
   const review = await selectReviews(db)
-    .where((eb) => eb.and({ userId: viewer.id, lineId }))
+    .where((eb) => eb.and({ userId: viewer.id, lineId, superseded: false }))
     .executeTakeFirst();
   return review ? toReview(review, viewer) : null;
 }
@@ -86,7 +86,7 @@ export function selectReviews(db: Db): SelectQueryBuilder<Tables, 'reviews', Sho
 }
 
 export function toReview(review: ShownReview, viewer: Viewer | null): Review {
-  const { id, lineId, stars, worthIt, actualWaitMin, text, reportedFromLine, hidden } = review;
+  const { id, lineId, stars, worthIt, actualWaitMin, text, reportedFromLine } = review;
   return {
     id,
     lineId,
@@ -96,7 +96,7 @@ export function toReview(review: ShownReview, viewer: Viewer | null): Review {
     actualWaitMin,
     text,
     reportedFromLine,
-    hidden,
+    hidden: review.hidden && !review.superseded,
     createdAt: toIso(review.createdAt),
     editedAt: toIsoOrNull(review.editedAt),
     mine: isAuthor(viewer, review.userId),

@@ -91,14 +91,17 @@ export async function setReviewHidden(
   await tallyReview(context, tx, before.lineId, { before, after: { ...before, hidden } });
 }
 
-/** For a merge. Someone who reviewed both lines keeps the review they wrote or edited last. */
+/**
+ * For a merge. Of someone's two reviews, the one that they wrote or edited last stands, unless only
+ * the other is visible. The other is kept for its author.
+ */
 export async function moveReviews(db: Db, fromId: string, intoId: string): Promise<void> {
   const { rows: superseded } = await sql<{ id: string }>`
-    delete from reviews older using reviews newer
+    update reviews older set superseded = true, hidden = true from reviews newer
     where older."lineId" in (${fromId}, ${intoId}) and newer."lineId" in (${fromId}, ${intoId})
-      and older."userId" = newer."userId"
-      and (coalesce(older."editedAt", older."createdAt"), older.id)
-        < (coalesce(newer."editedAt", newer."createdAt"), newer.id)
+      and older."userId" = newer."userId" and not older.superseded and not newer.superseded
+      and (not older.hidden, coalesce(older."editedAt", older."createdAt"), older.id)
+        < (not newer.hidden, coalesce(newer."editedAt", newer."createdAt"), newer.id)
     returning older.id
   `.execute(db);
   await dropFlags(db, superseded);

@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
+import * as z from 'zod';
 import { Refusal } from '../../../core/contract/errors';
+import { userText } from '../../../core/contract/fields';
 import { LIMITS } from '../../../core/contract/limits';
 import type { Save, SavedItem, SavedList, SaveResult } from '../../../core/contract/saved';
 import type { Destination } from '../../../core/contract/targets';
+import { noteLimit } from '../../../core/rules/saveNote';
 import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { fetchInBulk } from '../../db/sql';
@@ -62,17 +65,16 @@ export async function savedLineIds(db: Db, userId: string): Promise<string[]> {
   return saves.map(({ targetId }) => targetId);
 }
 
-/** For a merge. Someone who saved both lines keeps one save, with both notes. */
+/** For a merge. Someone who saved both lines keeps one save, with both notes and every alert. */
 export async function moveSaves(db: Db, fromId: string, intoId: string): Promise<boolean> {
   const { numAffectedRows } = await sql`
     with moved as (delete from saves where "targetId" = ${fromId} and "targetType" = 'line' returning *)
     insert into saves ("userId", "targetType", "targetId", note, muted, "alertUnderMin", "createdAt")
     select "userId", 'line', ${intoId}, note, muted, "alertUnderMin", "createdAt" from moved
     on conflict ("targetId", "userId", "targetType") do update set
-      note = nullif(
-        left(concat_ws(' · ', saves.note, nullif(excluded.note, saves.note)), ${LIMITS.mergedNote.max}), ''
-      ),
-      "alertUnderMin" = coalesce(saves."alertUnderMin", excluded."alertUnderMin"),
+      note = nullif(concat_ws(' · ', saves.note, nullif(excluded.note, saves.note)), ''),
+      muted = saves.muted and excluded.muted,
+      "alertUnderMin" = greatest(saves."alertUnderMin", excluded."alertUnderMin"),
       "createdAt" = least(saves."createdAt", excluded."createdAt")
   `.execute(db);
   return Boolean(numAffectedRows);
@@ -102,6 +104,8 @@ async function storeSave(
     });
   }
 
+  if (input.note) await requireNoteFits(tx.db, { userId, targetType, targetId }, input.note);
+
   const settings = { targetId, note, muted, alertUnderMin };
   return tx.db
     .insertInto('saves')
@@ -117,6 +121,19 @@ async function storeSave(
     )
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+async function requireNoteFits(
+  db: Db,
+  save: Destination & { userId: string },
+  note: string,
+): Promise<void> {
+  const stored = await db
+    .selectFrom('saves')
+    .select('note')
+    .where((eb) => eb.and(save))
+    .executeTakeFirst();
+  z.object({ note: userText(noteLimit(stored?.note ?? null)) }).parse({ note });
 }
 
 /** Works on a target that is gone, and on a line that was merged since the list was loaded. */

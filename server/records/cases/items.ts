@@ -9,6 +9,7 @@ export interface Item extends Target {
   authorId: string | null;
   authorName: string | null;
   authorSuspended: boolean;
+  authorIsModerator: boolean;
   lineId: string | null;
   hidden: boolean;
   excerpt: string;
@@ -19,7 +20,8 @@ const ITEM_QUERIES: Record<TargetType, RawBuilder<unknown>> = {
     from lines where not deleted and "mergedInto" is null`,
   event: sql`select id, "createdBy", null::uuid, hidden, concat_ws(' · ', title, place ->> 'name', description) from events`,
   message: sql`select id, "userId", "lineId", hidden, text from messages`,
-  review: sql`select id, "userId", "lineId", hidden, concat_ws(' · ', stars || ' of 5 stars', text) from reviews`,
+  review: sql`select id, "userId", "lineId", hidden, concat_ws(' · ', stars || ' of 5 stars', text)
+    from reviews where not superseded`,
   report: sql`select id, "userId", "lineId", hidden,
     concat_ws(' · ', case when ended then 'Line ended' else "waitMin" || ' min' end, note) from reports`,
 };
@@ -32,7 +34,8 @@ export async function readItems(db: Db, targets: readonly Target[]): Promise<Map
       .filter(({ targetType }) => targetType === type)
       .map(({ targetId }) => targetId);
     const { rows } = await sql<Item>`
-      select item.*, ${type}::text as "targetType", "displayName" as "authorName", suspended is true as "authorSuspended"
+      select item.*, ${type}::text as "targetType", "displayName" as "authorName",
+        suspended is true as "authorSuspended", role is not distinct from 'moderator' as "authorIsModerator"
       from (${ITEM_QUERIES[type]}) item ("targetId", "authorId", "lineId", hidden, excerpt)
       left join users on users.id = "authorId"
       where "targetId" = ${anyOf(ids)}

@@ -1,13 +1,13 @@
 import { Refusal } from '../../../core/contract/errors';
 import { LIMITS } from '../../../core/contract/limits';
-import type { NewFlag } from '../../../core/contract/moderation';
-import type { Done } from '../../../core/contract/socket';
+import type { FlagResult, NewFlag } from '../../../core/contract/moderation';
 import type { AppContext } from '../../context';
 import { lockKey } from '../../db/sql';
+import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
 import { isAuthor, type Viewer } from '../../records/people/viewer';
-import { countFlag } from '../../records/cases/cases';
+import { openCase, recountFlags } from '../../records/cases/cases';
 import { findItem } from '../../records/cases/items';
 import { setHidden } from './visibility';
 
@@ -15,7 +15,7 @@ export function raiseFlag(
   context: AppContext,
   viewer: Viewer,
   flag: NewFlag,
-): Promise<Created<Done>> {
+): Promise<Created<FlagResult>> {
   const { targetType, targetId } = flag;
   return transact(context, async (tx) => {
     await lockKey(tx.db, targetId);
@@ -30,12 +30,27 @@ export function raiseFlag(
       .onConflict((conflict) => conflict.doNothing())
       .returning('targetId')
       .executeTakeFirst();
-    if (raised) {
-      if (item.hidden) throw new Refusal('NOT_FOUND');
-      const pending = await countFlag(tx.db, flag, now);
-      if (targetType === 'line' && pending >= LIMITS.flagsToHideLine)
-        await setHidden(context, tx, item, true);
+    if (raised && item.hidden) throw new Refusal('NOT_FOUND');
+    if (!raised && (await wasDecided(tx.db, viewer, flag)))
+      return { value: { ok: true, alreadyDecided: true }, isNew: false };
+
+    // A repeat adds no flag, but the wording may have changed since the first.
+    await openCase(tx.db, item, now);
+    const [counted] = await recountFlags(tx.db, [targetId]);
+    if (targetType === 'line' && counted && counted.flagCount >= LIMITS.flagsToHideLine) {
+      await setHidden(context, tx, item, true);
+      await openCase(tx.db, { ...item, hidden: true }, now);
     }
     return { value: { ok: true }, isNew: raised !== undefined };
   });
+}
+
+async function wasDecided(db: Db, viewer: Viewer, flag: NewFlag): Promise<boolean> {
+  const { targetType, targetId } = flag;
+  const earlier = await db
+    .selectFrom('flags')
+    .select('resolvedAt')
+    .where((eb) => eb.and({ targetType, targetId, userId: viewer.id }))
+    .executeTakeFirst();
+  return earlier?.resolvedAt !== null;
 }

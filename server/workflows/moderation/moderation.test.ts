@@ -54,20 +54,35 @@ describe('flags', () => {
       (await city.guest.get(`/lines/${line.id}`)).status,
       (await city.report(line, { waitMin: 5 })).status,
     ]).toEqual([[], 404, 404]);
-    expect([(await city.read(line, owner)).status, (await queued(item))?.hidden]).toEqual([
-      'hidden',
-      true,
-    ]);
+    expect((await city.read(line, owner)).status).toBe('hidden');
+    for (const view of ['pending', 'hidden'])
+      expect(await queued(item, view)).toMatchObject({ hidden: true, count: 5 });
     await expect.poll(() => map.received('removed')).toEqual([item]);
 
     await ok(act('restore', item));
     await expect.poll(() => map.received('line')).toMatchObject([{ status: 'active' }]);
-    expect([(await flag(item, 'spam', people[0])).status, await queued(item)]).toEqual([
-      200,
-      undefined,
-    ]);
+    expect(await flag(item, 'spam', people[0])).toMatchObject({
+      status: 200,
+      body: { alreadyDecided: true },
+    });
+    expect([await queued(item), await queued(item, 'hidden')]).toEqual([undefined, undefined]);
     await ok(owner.patch(`/lines/${line.id}`, { title: 'Buy followers' }));
     expect((await flag(item, 'spam', people[0])).status).toBe(201);
+  });
+
+  it('show a moderator each wording that was flagged, and the present one', async () => {
+    const [line, author, reader] = [await city.line(), await city.person(), await city.person()];
+    const item = target('message', await say(author, line, 'Rude'));
+    const edit = (text: string) => ok(author.patch(`/messages/${item.targetId}`, { text }));
+    await ok(flag(item, 'offensive', reader));
+    expect(await queued(item)).toMatchObject({ excerpt: 'Rude', edits: [] });
+    await edit('Ruder');
+    expect(await ok(flag(item, 'offensive', reader))).toEqual({ ok: true });
+    await edit('Lovely day');
+    const shown = { count: 1, excerpt: 'Rude', edits: ['Ruder', 'Lovely day'] };
+    expect(await queued(item)).toMatchObject(shown);
+    await ok(act('hide', item));
+    expect(await queued(item, 'hidden')).toMatchObject(shown);
   });
 
   it('leave the queue with the item', async () => {
@@ -138,6 +153,24 @@ it('ends a line or a live event, and nothing else', async () => {
   ]).toEqual(['ended', 'past']);
 });
 
+it('offers a moderator only the actions that would be accepted', async () => {
+  const moderator = await city.moderator();
+  const offered = async (item) =>
+    (await ok(moderator.get(`/moderation/item?${new URLSearchParams(item)}`))).actions.join(' ');
+  const line = target('line', await city.line());
+  const upcoming = target('event', await city.event({}, moderator));
+  expect([await offered(line), await offered(upcoming)]).toEqual([
+    'hide merge end suspend',
+    'hide',
+  ]);
+  await ok(act('end', line));
+  await ok(flag(line));
+  expect(await offered(line)).toBe('restore hide merge suspend');
+  await ok(act('hide', line));
+  await ok(act('suspend', line));
+  expect(await offered(line)).toBe('restore merge reinstate');
+});
+
 it('suspends an author at once, on sockets that are already open too', async () => {
   const [line, author] = [await city.line(), await city.person()];
   const item = target('message', await say(author, line, 'Spam'));
@@ -197,6 +230,35 @@ describe('a merge', () => {
       .toMatchObject({ id: into.id, reportCount: 5 });
     await ok(save(fan, from, { saved: false }));
     expect(await savedItems(fan)).toEqual([]);
+  });
+
+  it("keeps a person's other review, every alert, and a joined note that can be edited", async () => {
+    const [from, into] = [await city.line(), await city.line()];
+    const person = await city.reporter(from);
+    await ok(city.report(into, { waitMin: 30 }, person));
+    const earlier = await ok(review(person, into, { stars: 1, text: 'Earlier' }));
+    city.clock.advance(MINUTE);
+    await ok(review(person, from, { stars: 5, text: 'Later' }));
+    await save(person, into, { note: 'a'.repeat(140), muted: true, alertUnderMin: 10 });
+    await save(person, from, { note: 'b'.repeat(140), alertUnderMin: 20 });
+    await ok(act('merge', target('line', from), { intoId: into.id }));
+
+    expect((await ok(person.get('/me/reviews'))).reviews).toMatchObject([
+      { text: 'Later', superseded: false },
+      { text: 'Earlier', superseded: true, hidden: false, lineId: into.id },
+    ]);
+    for (const reader of [person, city.guest])
+      expect((await ok(reader.get(`/lines/${into.id}/reviews`))).reviews).toMatchObject([
+        { text: 'Later' },
+      ]);
+    expect((await act('restore', target('review', earlier))).status).toBe(404);
+    await ok(person.delete(`/reviews/${earlier.id}`));
+    expect(await city.read(into)).toMatchObject({ ratingCount: 1, ratingAvg: 5 });
+
+    const [saved] = await savedItems(person);
+    expect(saved).toMatchObject({ muted: false, alertUnderMin: 20 });
+    const note = `${saved.note}, and more`;
+    expect((await ok(save(person, into, { note }))).item.note).toHaveLength(293);
   });
 
   it('follows a chain, and refuses itself, a cycle and a hidden target', async () => {

@@ -1,16 +1,20 @@
 import {
+  flagResultSchema,
+  itemStandingSchema,
   moderationActionSchema,
   moderationPageSchema,
   moderationQuerySchema,
   newFlagSchema,
 } from '../../../core/contract/moderation';
 import { doneSchema, type Done } from '../../../core/contract/socket';
+import { targetSchema } from '../../../core/contract/targets';
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { answerCreated, createdResponse, type Api } from '../../http/api';
 import { moderate } from './actions';
 import { raiseFlag } from './flags';
 import { listCases } from './queue';
+import { loadStanding } from './standing';
 
 export function moderationRoutes(api: Api, context: AppContext): void {
   api.post(
@@ -20,7 +24,7 @@ export function moderationRoutes(api: Api, context: AppContext): void {
       schema: {
         summary: "Flag someone else's item",
         body: newFlagSchema,
-        response: createdResponse(doneSchema),
+        response: createdResponse(flagResultSchema),
       },
     },
     async (request, reply) =>
@@ -38,6 +42,19 @@ export function moderationRoutes(api: Api, context: AppContext): void {
       },
     },
     ({ query }) => listCases(context.db, query),
+  );
+
+  api.get(
+    '/moderation/item',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'What can be done about an item',
+        querystring: targetSchema,
+        response: { 200: itemStandingSchema },
+      },
+    },
+    ({ query }) => loadStanding(context, query),
   );
 
   api.post(

@@ -100,7 +100,7 @@ test('a refused message keeps its text and reason, until the user signs out', as
 
 test('a flagged author can be blocked and unblocked', async () => {
   const line = await city.createLine(spot);
-  await say(city, await named(city, 'Pest'), line, 'Hey you');
+  const { id } = await say(city, await named(city, 'Pest'), line, 'Hey you');
   const me = await city.person();
   await openChat(line, me);
   await userEvent.longPress(await screen.findByText('Hey you'));
@@ -109,6 +109,13 @@ test('a flagged author can be blocked and unblocked', async () => {
   await choose('Offensive');
   await press('Send flag');
   await see(/^Flagged/);
+
+  const target = { targetType: 'message', targetId: id };
+  await city.call('POST /moderation', await city.moderator(), { action: 'restore', ...target });
+  await press("Options for Pest's message");
+  await choose('Spam');
+  await press('Send flag');
+  await see('A moderator has already looked at your earlier flag');
 
   await press("Options for Pest's message");
   await press('Block Pest');
@@ -161,7 +168,8 @@ test('a moderator suspends, reinstates, ends and merges from the queue', async (
   await see('No other line is nearby');
   await fill('Search lines', 'bagels');
   await press(/^Sunday bagels/);
-  await press('Merge');
+  await see('These lines are 1.2 mi apart. Merge them?');
+  await press('Merge anyway');
   await seeNo(/Bagel window/);
   expect(await city.line(copy.id)).toMatchObject({ id: original.id });
 });

@@ -14,6 +14,7 @@ interface Props {
 
 export function CaseRow({ item, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const reasons = describeReasons(item);
   return (
     <ListRow
       testID="case"
@@ -29,7 +30,7 @@ export function CaseRow({ item, onPress }: Props): ReactElement {
         </View>
       }
     >
-      {item.count > 0 && <Text variant="label">{describeReasons(item)}</Text>}
+      {!!reasons && <Text variant="label">{reasons}</Text>}
     </ListRow>
   );
 }

@@ -1,26 +1,22 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { FlaggedItem, ModerationQuery } from '../../../core/contract/moderation';
+import type { FlaggedItem } from '../../../core/contract/moderation';
 import { Excerpt } from '../../component/ui/Excerpt';
 import { ListRow } from '../../component/ui/ListRow';
 import { Sheet } from '../../component/ui/Sheet';
+import { Text } from '../../component/ui/Text';
 import { useModeration } from '../shared/moderation/useModeration';
 import { describeItem, describeReasons } from './describeCase';
 
 interface Props {
   item: FlaggedItem;
-  view: ModerationQuery['view'];
   onClose: () => void;
 }
 
-export function CaseSheet({ item, view, onClose }: Props): ReactElement {
+export function CaseSheet({ item, onClose }: Props): ReactElement {
   const focused = useIsFocused();
-  const { rows, question } = useModeration(
-    item,
-    view === 'pending' ? ['restore', 'hide'] : ['restore'],
-    onClose,
-  );
+  const { rows, question } = useModeration(item, onClose);
   return (
     question ?? (
       <Sheet
@@ -30,6 +26,14 @@ export function CaseSheet({ item, view, onClose }: Props): ReactElement {
         onClose={onClose}
       >
         <Excerpt text={item.excerpt} />
+        {item.edits.map((text, index) => (
+          <View key={index}>
+            <Text variant="meta" color="muted">
+              {index === item.edits.length - 1 ? 'It now reads' : 'Then edited to'}
+            </Text>
+            <Excerpt text={text} />
+          </View>
+        ))}
         <View>
           <ContextRow item={item} />
           {rows}

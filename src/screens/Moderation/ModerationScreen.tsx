@@ -22,7 +22,7 @@ const views = [
 
 const emptyWords: Record<QueueView, { message: string; detail: string }> = {
   pending: { message: 'Nothing to review', detail: 'Whatever people flag waits here.' },
-  hidden: { message: 'Nothing is hidden', detail: 'What you hide can be restored from here.' },
+  hidden: { message: 'Nothing is hidden', detail: 'Whatever is hidden can be restored from here.' },
 };
 
 export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): ReactElement {
@@ -53,7 +53,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
         renderRow={(item) => <CaseRow item={item} onPress={() => setChosen(item)} />}
         empty={<EmptyState {...emptyWords[view]} />}
       />
-      {chosen && <CaseSheet item={chosen} view={view} onClose={() => setChosen(null)} />}
+      {chosen && <CaseSheet item={chosen} onClose={() => setChosen(null)} />}
     </Screen>
   );
 }

@@ -19,8 +19,8 @@ interface Props {
 
 export function OwnReviewRow(props: Props): ReactElement {
   const navigation = useNavigation();
-  const { lineId, lineTitle } = props.review;
-  if (lineTitle === null) return <StrandedReviewRow {...props} />;
+  const { lineId, lineTitle, superseded } = props.review;
+  if (lineTitle === null || superseded) return <StrandedReviewRow {...props} />;
   const heading = (
     <Touchable
       aria-label={lineTitle}
@@ -36,17 +36,25 @@ export function OwnReviewRow(props: Props): ReactElement {
   return <LineReviewRow {...props} heading={heading} />;
 }
 
-/** With its line gone there is no form to open, but the review is still its author's to delete. */
+/** Its line is gone or shows another review of theirs, so it has no form. It can still be deleted. */
 function StrandedReviewRow(props: Props): ReactElement {
+  const { lineTitle } = props.review;
   const [deleting, setDeleting] = useState(false);
   return (
     <>
       <ReviewRow
         {...props}
         heading={
-          <Text variant="subtitle" color="muted">
-            No longer available
-          </Text>
+          <>
+            <Text variant="subtitle" color="muted">
+              {lineTitle ?? 'No longer available'}
+            </Text>
+            {lineTitle !== null && (
+              <Text variant="meta" color="muted">
+                Only you see this. Two lines were merged, and your other review counts.
+              </Text>
+            )}
+          </>
         }
         action={
           <IconButton

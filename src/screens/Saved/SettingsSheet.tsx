@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { LIMITS } from '../../../core/contract/limits';
 import { type Save, type SavedItem, saveSchema } from '../../../core/contract/saved';
 import { isLive } from '../../../core/rules/lineStatus';
+import { noteLimit } from '../../../core/rules/saveNote';
 import { usePutSavedMutation } from '../../api/saved';
 import { makeStyles } from '../../component/theme/makeStyles';
 import { space } from '../../component/theme/tokens';
@@ -98,7 +98,7 @@ export function SettingsSheet({ item, title, onItinerary, onClose }: Props): Rea
         label="Private note"
         placeholder="Only you can see it"
         value={note}
-        counter={formatCounter(note, LIMITS.note)}
+        counter={formatCounter(note, noteLimit(item.note))}
         error={refusal?.fields?.note}
         onChangeText={(text) => change({ note: text })}
       />

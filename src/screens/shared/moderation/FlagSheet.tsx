@@ -41,7 +41,7 @@ interface Props {
 export function FlagSheet({ target, authorName, excerpt, onClose }: Props): ReactElement {
   const focused = useIsFocused();
   const isModerator = useUser()?.role === 'moderator';
-  const moderation = useModeration({ ...target, authorName }, ['hide'], onClose);
+  const moderation = useModeration(target, onClose);
   const [reason, setReason] = useState<FlagReason | null>(null);
   const [blocking, setBlocking] = useState(false);
   const [flag] = useFlagMutation();
@@ -50,8 +50,12 @@ export function FlagSheet({ target, authorName, excerpt, onClose }: Props): Reac
   const readFlag = (): NewFlag => newFlagSchema.parse({ ...target, reason });
   const { run, busy, refusal, clearRefusal } = useWrite(
     async () => {
-      await flag(readFlag()).unwrap();
-      showToast('Flagged. A moderator will take a look');
+      const { alreadyDecided } = await flag(readFlag()).unwrap();
+      showToast(
+        alreadyDecided
+          ? 'A moderator has already looked at your earlier flag'
+          : 'Flagged. A moderator will take a look',
+      );
       onClose();
     },
     { reason: `Sign in to flag this ${target.targetType}`, check: readFlag },

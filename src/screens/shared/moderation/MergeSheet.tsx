@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Pin } from '../../../../core/contract/lines';
+import { distanceMeters, REPORT_RADIUS_M } from '../../../../core/rules/geo';
 import { Sheet } from '../../../component/ui/Sheet';
 import { useLine } from '../../../store/lines/useLine';
+import { formatDistance } from '../../../utils/formatDistance';
 import { ConfirmWrite } from '../writing/ConfirmWrite';
 import { Placeholder } from '../loading/Placeholder';
 import { SearchField } from '../places/SearchField';
@@ -21,12 +23,18 @@ export function MergeSheet({ lineId, merge, onClose }: Props): ReactElement {
   const [text, setText] = useState('');
   const [target, setTarget] = useState<Pin | null>(null);
 
-  if (target) {
+  if (pin && target) {
+    const meters = distanceMeters(pin, target);
+    const isFar = meters > REPORT_RADIUS_M;
     return (
       <ConfirmWrite
-        title={`Merge into “${target.title}”?`}
+        title={
+          isFar
+            ? `These lines are ${formatDistance(meters)} apart. Merge them?`
+            : `Merge into “${target.title}”?`
+        }
         message={`Reports, chat, reviews and saves move to the line at ${target.placeName}. This cannot be undone.`}
-        confirmLabel="Merge"
+        confirmLabel={isFar ? 'Merge anyway' : 'Merge'}
         action={() => merge(target.id)}
         onClose={() => setTarget(null)}
       />

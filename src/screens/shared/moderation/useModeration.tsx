@@ -1,14 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { FORMER_USER } from '../../../../core/contract/account';
-import { useModerateMutation } from '../../../api/moderation';
+import type { ActionName } from '../../../../core/contract/moderation';
+import type { Target } from '../../../../core/contract/targets';
+import { useGetStandingQuery, useModerateMutation } from '../../../api/moderation';
+import { refusalOf } from '../../../api/refusal';
 import { FieldError } from '../../../component/ui/FieldError';
 import { ListRow } from '../../../component/ui/ListRow';
 import { showToast } from '../../../store/device/toasts';
+import { useUser } from '../../../store/session/session';
+import { Placeholder } from '../loading/Placeholder';
 import { ConfirmWrite } from '../writing/ConfirmWrite';
 import { useWrite } from '../writing/useWrite';
 import { MergeSheet } from './MergeSheet';
-import { type ActionName, actionWords, type Subject } from './words';
+import { actionWords } from './words';
 
 interface Moderation {
   /** The actions, for a sheet. */
@@ -17,24 +21,35 @@ interface Moderation {
   question?: ReactElement;
 }
 
-/** A moderator's actions on one item. `decisions` come first, and depend on where it was met. */
-export function useModeration(
-  subject: Subject,
-  decisions: readonly ActionName[],
-  onDone: () => void,
-): Moderation {
+/** The actions that the server would accept on one item. Only for a moderator does it ask. */
+export function useModeration({ targetType, targetId }: Target, onDone: () => void): Moderation {
+  const isModerator = useUser()?.role === 'moderator';
+  const standing = useGetStandingQuery({ targetType, targetId }, { skip: !isModerator });
   const [asked, setAsked] = useState<ActionName | null>(null);
   const [moderate] = useModerateMutation();
-  const { targetType, targetId } = subject;
+  const subject = standing.currentData && { targetType, targetId, ...standing.currentData };
 
   async function act(action: ActionName, intoId?: string): Promise<void> {
     await moderate({ action, targetType, targetId, intoId }).unwrap();
-    showToast(actionWords(action, subject).done);
+    if (subject) showToast(actionWords(action, subject).done);
     onDone();
   }
   const { run, refusal } = useWrite(act);
 
-  const actions = [...decisions, ...otherActions(subject)];
+  if (!subject) {
+    const failure = refusalOf(standing.error);
+    return {
+      rows: (
+        <Placeholder
+          noun={targetType}
+          refusal={failure}
+          heights={[48, 48, 48]}
+          onRetry={standing.refetch}
+        />
+      ),
+    };
+  }
+  const { actions } = subject;
   const rows = (
     <View>
       {actions.map((action, index) => {
@@ -72,12 +87,4 @@ export function useModeration(
     />
   );
   return { rows, question };
-}
-
-function otherActions({ targetType, hidden, authorName, authorSuspended }: Subject): ActionName[] {
-  const actions: ActionName[] = [];
-  if (targetType === 'line') actions.push('merge');
-  if (!hidden && (targetType === 'line' || targetType === 'event')) actions.push('end');
-  if (authorName !== FORMER_USER) actions.push(authorSuspended ? 'reinstate' : 'suspend');
-  return actions;
 }

@@ -1,4 +1,4 @@
-import type { FlagReason, ModerationAction } from '../../../../core/contract/moderation';
+import type { ActionName, FlagReason, ItemStanding } from '../../../../core/contract/moderation';
 import type { Target } from '../../../../core/contract/targets';
 import type { IconName } from '../../../component/ui/Icon';
 
@@ -9,14 +9,7 @@ export const reasonLabels: Record<FlagReason, string> = {
   duplicate: 'Duplicate',
 };
 
-export type ActionName = ModerationAction['action'];
-
-/** What is known of the thing acted on. Only the queue knows the last two. */
-export interface Subject extends Target {
-  authorName?: string;
-  authorSuspended?: boolean;
-  hidden?: boolean;
-}
+export type Subject = Target & ItemStanding;
 
 interface ActionWords {
   label: string;
@@ -27,7 +20,7 @@ interface ActionWords {
 }
 
 export function actionWords(action: ActionName, subject: Subject): ActionWords {
-  const { targetType, authorName = 'the author', hidden } = subject;
+  const { targetType, authorName, hidden } = subject;
   const words: Record<ActionName, ActionWords> = {
     hide: {
       label: hidden ? 'Keep hidden' : `Hide ${targetType}`,
