@@ -1,9 +1,9 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import { CODE_DIGITS, CODE_RESEND_SEC, type Session } from '../../../core/contract/account';
+import { CODE_DIGITS, type Session } from '../../../core/contract/account';
 import { Refusal } from '../../../core/contract/errors';
 import { KEPT_FOR } from '../../../core/rules/retention';
-import { HOUR, MINUTE, SECOND } from '../../../core/time/durations';
+import { MINUTE, SECOND } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { lockKey } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
@@ -11,12 +11,9 @@ import { transact } from '../../db/transact';
 import { errorCode } from '../../operatorError';
 import { findOrCreateUser, loadUser } from '../../records/people/users';
 import { startSession } from '../../records/people/sessions';
+import { hasTryLeft, nextSendAt } from './codeLimits';
 
 const CODE_LIFETIME = 10 * MINUTE;
-const TRIES_PER_CODE = 5;
-const SENDS_PER_HOUR = 5;
-/** Asking for a new code does not forgive wrong guesses; signing in, or a day passing, does. */
-const TRIES_PER_DAY = 25;
 export const CODE_MEMORY = KEPT_FOR.signInCode;
 
 type SentCode = Row<'signInCodes'>;
@@ -79,7 +76,7 @@ function spendTry(context: AppContext, email: string, now: number): Promise<Sent
     const codes = await recentCodes(db, email, now);
     const [latest] = codes;
     if (!latest || now - latest.createdAt > CODE_LIFETIME) throw new Refusal('WRONG_CODE');
-    if (latest.tries >= TRIES_PER_CODE || totalTries(codes) >= TRIES_PER_DAY) {
+    if (!hasTryLeft(codes)) {
       throw new Refusal('WRONG_CODE', { message: 'Too many wrong tries. Ask for a new code' });
     }
     await db
@@ -92,12 +89,7 @@ function spendTry(context: AppContext, email: string, now: number): Promise<Sent
 }
 
 function refuseEarlySend(codes: readonly SentCode[], now: number): void {
-  const sentAt = (index: number): number => codes.at(index)?.createdAt ?? -Infinity;
-  const allowedAt = Math.max(
-    sentAt(0) + CODE_RESEND_SEC * SECOND,
-    sentAt(SENDS_PER_HOUR - 1) + HOUR,
-    totalTries(codes) >= TRIES_PER_DAY ? sentAt(-1) + CODE_MEMORY : -Infinity,
-  );
+  const allowedAt = nextSendAt(codes);
   if (allowedAt <= now) return;
   const retryAfterSec = Math.ceil((allowedAt - now) / SECOND);
   const delay = retryAfterSec <= 60 ? `${retryAfterSec} s` : `${Math.ceil(retryAfterSec / 60)} min`;
@@ -116,10 +108,6 @@ function recentCodes(db: Db, email: string, now: number): Promise<SentCode[]> {
     .where('createdAt', '>', now - CODE_MEMORY)
     .orderBy('seq', 'desc')
     .execute();
-}
-
-function totalTries(codes: readonly SentCode[]): number {
-  return codes.reduce((sum, { tries }) => sum + tries, 0);
 }
 
 // A fast hash of six digits could be reversed at once by anyone who read the table.

@@ -85,14 +85,22 @@ describe('signing in by e-mail', () => {
     expect((await ask(email)).body.message).toBe('You can ask for another code in 55 min');
   });
 
-  it('does not forgive wrong guesses at a resend', async () => {
+  it('allows one try an hour after 25 wrong ones, which lets the owner in', async () => {
     const email = newEmail();
     for (let round = 0; round < 5; round += 1) {
       await ok(ask(email));
       await Promise.all(Array.from({ length: 5 }, () => verify(email, wrongCode(email))));
-      city.clock.advance(HOUR);
+      city.clock.advance(MINUTE);
     }
-    expect((await ask(email)).status).toBe(429);
+    expect((await ask(email)).body.message).toBe('You can ask for another code in 59 min');
+    city.clock.advance(59 * MINUTE);
+    await ok(ask(email));
+    await verify(email, wrongCode(email));
+    expect((await verify(email)).body.message).toBe('Too many wrong tries. Ask for a new code');
+
+    city.clock.advance(HOUR);
+    await ok(ask(email));
+    expect((await ok(verify(email))).user.email).toBe(email);
   });
 
   it.each(['', 'jo', 'a@b.com\nbcc: c@d.com', 'a@b.com, c@d.com', 7])(
