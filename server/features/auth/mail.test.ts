@@ -1,7 +1,10 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { freePort } from '../../../scripts/postgres';
+import { smtpMailer } from '../../adapters/mailer';
 import { ok } from '../../testing/client';
 import { useCity } from '../../testing/testCity';
 
@@ -38,4 +41,19 @@ it('says so when the mail server is down, then delivers a working code as soon a
   ]);
   const [code] = /\d{6}/.exec(inbox[0]!.text!)!;
   expect((await ok(city.guest.post('/auth/verify', { email, code }))).user.email).toBe(email);
+});
+
+it('gives up on a mail server that hangs before the app gives up on us', async () => {
+  const hanging = createServer();
+  await once(hanging.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void (hanging.close(), vi.useRealTimers()));
+  // Each step is allowed longer than the app waits, as several slow steps together would take.
+  const url = `smtp://127.0.0.1:${(hanging.address() as AddressInfo).port}?greetingTimeout=60000`;
+
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const sending = smtpMailer(url, 'codes@example.com').sendSignInCode('a@example.com', '1', 10);
+  const [connection] = await once(hanging, 'connection');
+  onTestFinished(() => connection.destroy());
+  vi.advanceTimersByTime(8000);
+  await expect(sending).rejects.toThrow('too slow');
 });
