@@ -6,7 +6,6 @@ import { Listener } from '../testing/client';
 import { useCity } from '../testing/testCity';
 
 const city = useCity({
-  TRUST_PROXY: 'loopback',
   IP_REQUESTS_PER_MINUTE: '10',
   IP_CODES_PER_HOUR: '2',
   IP_SOCKETS: '2',

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { Refusal } from '../../core/contract/errors';
 import { HOUR, MINUTE, SECOND } from '../../core/time/durations';
 import type { AppContext } from '../context';
-import { clientAddress } from './clientAddress';
+import { clientAddress, trustedProxies } from './clientAddress';
 
 /** What one IP address may ask for. A null address is never limited. */
 export class AddressLimits {
@@ -16,11 +16,13 @@ export class AddressLimits {
 
   addressOf(request: IncomingMessage): string | null {
     const { config, log } = this.context;
-    if (!config.TRUST_PROXY && !this.hasWarnedOfProxy && request.headers['x-forwarded-for']) {
+    const isIgnoredProxy =
+      !this.hasWarnedOfProxy &&
+      request.headers['x-forwarded-for'] &&
+      !trustedProxies(config.TRUST_PROXY)(request.socket.remoteAddress ?? '', 0);
+    if (isIgnoredProxy) {
       this.hasWarnedOfProxy = true;
-      log.warn(
-        'X-Forwarded-For is ignored. If a proxy is in front of this server, set TRUST_PROXY',
-      );
+      log.warn('X-Forwarded-For is ignored. If a proxy sent it, add its address to TRUST_PROXY');
     }
     return clientAddress(request, config.TRUST_PROXY);
   }
