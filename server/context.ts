@@ -3,7 +3,7 @@ import { systemClock, type Clock } from './adapters/clock';
 import { smtpMailer, terminalMailer, type Mailer } from './adapters/mailer';
 import type { Config } from './config';
 import { ChangeBus } from './db/changeBus';
-import { openDatabase, type Database } from './db/database';
+import { openDatabase, type Database, type Opening } from './db/database';
 import type { Db } from './db/tables';
 import { Sessions } from './records/people/sessions';
 import { createProviders, type Providers } from './features/identity/providers';
@@ -41,10 +41,11 @@ export type ContextOverrides = Partial<Pick<AppContext, 'isDemo' | 'clock' | 'lo
 export async function createContext(
   config: Config,
   overrides: ContextOverrides = {},
+  opening?: Opening,
 ): Promise<AppContext> {
   const { isDemo = false, clock = systemClock, log = createLogger(config.LOG_LEVEL) } = overrides;
   const providers = createProviders(config, { clock, log });
-  const database = await openDatabase(config, log);
+  const database = await openDatabase(config, log, opening);
   const context: AppContext = {
     config,
     isDemo,

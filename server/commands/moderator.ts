@@ -8,6 +8,7 @@ import { runTask } from './tasks';
 
 export const setRoleTask: Task<{ email: string; role: User['role'] }> = {
   name: 'moderator',
+  opening: 'migrate',
   async run(context, { email, role }, print) {
     await setRole(context, email, role);
     print(`${email} is ${role === 'moderator' ? 'now' : 'no longer'} a moderator.`);

@@ -3,6 +3,7 @@ import type { Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 import type { Config } from '../config';
 import { createContext, type AppContext } from '../context';
+import { whereIs } from '../db/database';
 import { connectToHolder } from '../db/folderLock';
 import { OperatorError } from '../operatorError';
 import type { Print, Task } from '../task';
@@ -23,8 +24,9 @@ export async function runTask<Args>(
   const holder = mayBeHeld ? await connectToHolder(config.DATA_DIR) : null;
   if (holder) return askHolder(holder, { name: task.name, args }, print);
 
-  const context = await createContext(config);
+  const context = await createContext(config, {}, task.opening);
   try {
+    if (context.database.isNew) print(`Started a new city in ${whereIs(config)}.`);
     await task.run(context, args, print);
   } finally {
     await context.database.close();

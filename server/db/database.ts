@@ -1,12 +1,14 @@
+import { existsSync } from 'node:fs';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../../core/time/durations';
 import type { Config } from '../config';
 import { OperatorError, reasonOf } from '../operatorError';
-import { openEmbedded, type Embedded } from './embedded';
+import { clusterIn, openEmbedded, type Embedded } from './embedded';
 import { migrate } from './migrate';
 import { namingPrepared } from './prepared';
+import { lastMigration } from './schema';
 import type { Db, Tables } from './tables';
 
 export interface Database {
@@ -14,10 +16,15 @@ export interface Database {
   pool: pg.Pool;
   /** Null on PostgreSQL. */
   embedded: Embedded | null;
+  /** It held no city until it was opened. */
+  isNew: boolean;
   /** Fails the queries under way. After a failover they would wait many minutes for a dead host. */
   dropConnections(): void;
   close(): Promise<void>;
 }
+
+/** What opening may do to the schema: create it if there is none, only migrate it, or nothing. */
+export type Opening = 'create' | 'migrate' | 'leave';
 
 export const CONNECT_TIMEOUT = 5 * SECOND;
 /** How long an instance that froze in a transaction may keep its locks from the others. */
@@ -26,8 +33,15 @@ const ABANDONED_AFTER = 30 * SECOND;
 // Times and counts are far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-/** Opens PostgreSQL if a URL is set, else the embedded database, and migrates it. */
-export async function openDatabase(config: Config, log: Logger): Promise<Database> {
+/** Opens PostgreSQL if a URL is set, else the embedded database. */
+export async function openDatabase(
+  config: Config,
+  log: Logger,
+  opening: Opening = 'create',
+): Promise<Database> {
+  const mustExist = opening !== 'create';
+  if (mustExist && !config.DATABASE_URL && !existsSync(clusterIn(config.DATA_DIR)))
+    throw noCity(config);
   const embedded = config.DATABASE_URL ? null : await openEmbedded(config.DATA_DIR);
   const pool = new pg.Pool(
     embedded?.poolConfig ?? {
@@ -53,6 +67,7 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
     db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: namingPrepared(pool) }) }),
     pool,
     embedded,
+    isNew: false,
     dropConnections() {
       for (const client of clients) client.connection.stream.destroy();
     },
@@ -63,12 +78,25 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
   };
   try {
     await checkReachable(pool);
-    await migrate(database.db);
+    database.isNew = (await lastMigration(database.db)) === null;
+    if (mustExist && database.isNew) throw noCity(config);
+    if (opening !== 'leave') await migrate(database.db);
   } catch (error) {
     await database.close();
     throw error;
   }
   return database;
+}
+
+/** Names the database for an operator, without its password. */
+export function whereIs({ DATABASE_URL, DATA_DIR }: Config): string {
+  if (!DATABASE_URL) return DATA_DIR;
+  const { database, host } = new pg.Client(DATABASE_URL);
+  return `the PostgreSQL database "${database}" on ${host}`;
+}
+
+function noCity(config: Config): OperatorError {
+  return new OperatorError(`There is no city in ${whereIs(config)}: check --data or DATABASE_URL.`);
 }
 
 async function checkReachable(pool: pg.Pool): Promise<void> {

@@ -1,23 +1,27 @@
 import { sql } from 'kysely';
 import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
+import { MIGRATIONS } from '../../db/migrate';
+import { lastMigration } from '../../db/schema';
 import type { Db } from '../../db/tables';
 import { OperatorError, reasonOf } from '../../operatorError';
 import { ROWS_PER_BATCH, writeBackup, type Batch, type Header } from './backupFile';
 import { countRows, listTables } from './catalog';
+import { checkReplaceable } from './checkReplaceable';
 
 /** Writes the database as it stood at one instant, however much is written meanwhile. */
-export function backUp({ db, clock }: AppContext, path: string): Promise<Header> {
+export async function backUp({ db, clock }: AppContext, path: string): Promise<Header> {
+  await checkReplaceable(db, path);
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
   return snapshot
     .execute(async (frozen) => {
+      const migration = (await lastMigration(frozen)) ?? '';
+      // A newer release may have tables that this one would leave out.
+      if (!(migration in MIGRATIONS)) throw new Error('the database belongs to a newer release');
       const tables: Header['tables'] = [];
       for (const name of await listTables(frozen))
         tables.push({ name, rows: await countRows(frozen, name) });
-      const { rows } = await sql<{ max: string }>`select max(name) from kysely_migration`.execute(
-        frozen,
-      );
-      const header = { migration: rows[0]?.max ?? '', createdAt: toIso(clock.now()), tables };
+      const header = { migration, createdAt: toIso(clock.now()), tables };
       await writeBackup(path, header, readRows(frozen, tables));
       return header;
     })

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
+import { OUR_TABLES } from '../../db/schema';
 import type { Db } from '../../db/tables';
 
-// The schema is read from the database, so a new migration needs no change here.
-
-/** The product's tables, each after those that it refers to. */
+/** Those of our tables that the database has, each after those that it refers to. */
 export async function listTables(db: Db): Promise<string[]> {
   const { rows } = await sql<{ name: string; parents: string[] }>`
     select relname as name, array(
@@ -13,7 +12,7 @@ export async function listTables(db: Db): Promise<string[]> {
       order by 1
     ) as parents
     from pg_class tables join pg_namespace on pg_namespace.oid = relnamespace
-    where relkind = 'r' and nspname = current_schema() and relname not like 'kysely%'
+    where relkind = 'r' and nspname = current_schema() and relname = any(${OUR_TABLES})
     order by 1
   `.execute(db);
 
@@ -36,7 +35,7 @@ export async function countRows(db: Db, table: string): Promise<number> {
 export async function advanceCounters(db: Db): Promise<void> {
   const { rows } = await sql<{ table: string; column: string }>`
     select table_name as "table", column_name as "column" from information_schema.columns
-    where table_schema = current_schema() and is_identity = 'YES'
+    where table_schema = current_schema() and table_name = any(${OUR_TABLES}) and is_identity = 'YES'
   `.execute(db);
   for (const { table, column } of rows) {
     await sql`

@@ -1,6 +1,7 @@
 import { sql, type Migration } from 'kysely';
 import type { AppContext } from '../../context';
 import { MIGRATIONS } from '../../db/migrate';
+import { OUR_TABLES } from '../../db/schema';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { OperatorError, reasonOf } from '../../operatorError';
@@ -29,6 +30,8 @@ export async function restore(
     // A merged line may come before the line that it points to.
     await sql`set constraints all deferred`.execute(tx.db);
     for await (const { table, rows } of batches) {
+      // The first release also backed up other programs' tables.
+      if (!OUR_TABLES.includes(table)) continue;
       await sql`
         insert into ${sql.id(table)}
         select * from json_populate_recordset(null::${sql.id(table)}, ${`[${rows.join()}]`})
@@ -44,7 +47,7 @@ export async function restore(
     if (error instanceof OperatorError) throw error;
     throw new OperatorError(`${path} could not be restored: ${reasonOf(error)}.`);
   });
-  return header;
+  return { ...header, tables: header.tables.filter(({ name }) => OUR_TABLES.includes(name)) };
 }
 
 /** Keeps every other writer out until the transaction ends. */

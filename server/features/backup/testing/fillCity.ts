@@ -4,7 +4,7 @@ import { ok } from '../../../testing/client';
 import type { TestCity } from '../../../testing/testCity';
 import { storePlaces } from '../../places/placeStore';
 
-export const LINE_ID = '11111111-1111-4111-8111-111111111111';
+const LINE_ID = '11111111-1111-4111-8111-111111111111';
 export const AWKWARD_TEXT = 'Café "Ñ" \\ 🥯\nsecond\u2028third';
 
 /** Puts rows in every table, through the API wherever it can. */

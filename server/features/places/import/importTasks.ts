@@ -20,6 +20,7 @@ interface Source {
 
 export const importTask: Task<{ paths: string[]; columns: NamedColumns }> = {
   name: 'places import',
+  opening: 'create',
   run(context, { paths, columns }, print) {
     const sources = paths.map((path) => ({ name: basename(path), columns, obtain: () => path }));
     return importAll(context, sources, print);
@@ -28,6 +29,7 @@ export const importTask: Task<{ paths: string[]; columns: NamedColumns }> = {
 
 export const syncTask: Task<{ baseUrl: string }> = {
   name: 'places sync',
+  opening: 'create',
   async run(context, { baseUrl }, print) {
     const folder = await mkdtemp(join(tmpdir(), 'nyc-line-tracker-'));
     const path = join(folder, 'download.csv');
