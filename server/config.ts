@@ -40,10 +40,11 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string().default('Nyc Line Tracker <no-reply@localhost>'),
   MAP_STYLE_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
   TRUST_PROXY: proxiesSchema.optional(),
-  // A mobile carrier puts hundreds of phones behind one address.
-  IP_REQUESTS_PER_MINUTE: countSchema.default(6000),
-  IP_CODES_PER_HOUR: countSchema.default(200),
-  IP_SOCKETS: countSchema.default(1000),
+  // A carrier or a venue may put 1,000 phones behind one address. These give each a request a second,
+  // a sign-in, and room to reconnect twice before its dead sockets are noticed.
+  IP_REQUESTS_PER_MINUTE: countSchema.default(60_000),
+  IP_CODES_PER_HOUR: countSchema.default(1500),
+  IP_SOCKETS: countSchema.default(3000),
   METRICS_PORT: portSchema.optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z

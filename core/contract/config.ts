@@ -13,6 +13,10 @@ export type OldestApp = z.infer<typeof oldestAppSchema>;
 /** `GET /config`: what the app needs to know about this server. Outdated apps read it too. */
 export const appConfigSchema = z.object({
   demo: z.boolean().describe('The data is a throwaway sample'),
+  printsCodes: z
+    .boolean()
+    .default(false)
+    .describe('Sign-in codes go to the server’s output, as it has no mail server'),
   mapStyleUrl: z.string().nullable(),
   operatorName: z.string().nullable().default(null),
   supportEmail: z.string().nullable(),

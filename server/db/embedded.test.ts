@@ -85,10 +85,12 @@ describe.skipIf(POSTGRES_URL)('the embedded database', () => {
     await city.pass(0).catch(() => {});
     expect((await city.report(line, { waitMin: 5 }, person)).body.code).toBe('UNAVAILABLE');
     expect((await city.read(line)).reportCount).toBe(1);
+    expect((await city.guest.get('/health')).status).toBe(503);
     await expect(openEmbedded(scratchFolder())).rejects.toThrow('has under 32 MB free');
 
     vi.mocked(statfs).mockReset();
     await city.pass(0);
+    expect((await city.guest.get('/health')).status).toBe(200);
     expect((await city.report(line, { waitMin: 5 }, person)).status).toBe(201);
   });
 

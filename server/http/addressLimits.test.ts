@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import { io } from 'socket.io-client';
 import { expect, it, onTestFinished } from 'vitest';
 import { HOUR, MINUTE } from '../../core/time/durations';
+import { parseConfig } from '../config';
 import { Listener } from '../testing/client';
 import { useCity } from '../testing/testCity';
+import { AddressLimits } from './addressLimits';
 
 const city = useCity({
   IP_REQUESTS_PER_MINUTE: '10',
@@ -75,4 +78,18 @@ it("counts a socket's events as requests", async () => {
   for (let count = 0; count < 10; count += 1)
     answers.push(await listener!.send('watch', { bbox: [0, 0, 1, 1] }));
   expect(answers.map(({ code }) => code)).toEqual([...Array(9).fill(undefined), 'RATE_LIMITED']);
+});
+
+it('by default lets 1,000 phones at one address open the app, reconnect twice and sign in', async () => {
+  const limits = new AddressLimits({ ...city.context, config: parseConfig({}) });
+  const address = '192.0.2.8';
+  const refusals = [];
+  // The earlier sockets stay counted, as a dead one does until it misses a ping.
+  for (let connection = 0; connection < 3 * 1000; connection += 1) {
+    const socket = Object.assign(new EventEmitter(), { remoteAddress: address });
+    if (!limits.admitSocket({ socket, headers: {} } as never)) refusals.push('socket');
+    for (let call = 0; call < 15; call += 1) refusals.push(limits.countRequest(address));
+  }
+  expect(refusals.filter(Boolean)).toEqual([]);
+  for (let phone = 0; phone < 1000; phone += 1) await limits.countCodeRequest(address);
 });

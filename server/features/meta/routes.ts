@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { appConfigSchema } from '../../../core/contract/config';
+import { Refusal } from '../../../core/contract/errors';
 import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import type { Api } from '../../http/api';
@@ -12,12 +13,16 @@ export function metaRoutes(api: Api, { config, clock, db, isDemo }: AppContext):
     '/health',
     {
       schema: {
-        summary: 'Whether the server can reach its database',
+        summary: 'Whether the server can read and write its database',
         response: { 200: z.object({ ok: z.boolean() }) },
       },
     },
     async () => {
-      await sql`select 1`.execute(db);
+      // A nearly full disk makes the embedded database read-only, and so does PostgreSQL on a standby.
+      const { rows } =
+        await sql`select where current_setting('transaction_read_only') = 'off'`.execute(db);
+      if (rows.length === 0)
+        throw new Refusal('UNAVAILABLE', { message: 'The database is refusing writes' });
       return { ok: true };
     },
   );
@@ -27,6 +32,7 @@ export function metaRoutes(api: Api, { config, clock, db, isDemo }: AppContext):
     { schema: { summary: 'What the app needs to know', response: { 200: appConfigSchema } } },
     () => ({
       demo: isDemo,
+      printsCodes: !isDemo && !config.SMTP_URL,
       mapStyleUrl: config.MAP_STYLE_URL ?? null,
       operatorName: config.OPERATOR_NAME ?? null,
       supportEmail: config.SUPPORT_EMAIL ?? null,

@@ -29,6 +29,7 @@ test('a wrong code is refused beside the field, and a pasted right one signs in'
   const email = newEmail();
   await askForCode(` ${email.toUpperCase()} `);
   const code = await server.signInCode(email);
+  expect(await screen.findByText(/This server sends no e-mail/)).toBeOnTheScreen();
 
   await fill('Code', code === '000000' ? '111111' : '000000');
   expect(await screen.findByText('That code is wrong or has expired')).toBeOnTheScreen();
