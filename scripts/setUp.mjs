@@ -1,11 +1,13 @@
-// Installs and builds whatever is missing or out of date. It runs before anything is installed,
+// Installs, patches and builds whatever is missing or out of date. It runs before anything is installed,
 // so it uses Node alone.
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-const SOURCE_FOLDERS = ['assets', 'core', 'server', 'src', 'web'];
-const SOURCE_FILES = ['App.tsx', 'package.json', 'package-lock.json'];
+const SOURCE_FOLDERS = ['assets', 'core', 'patches', 'server', 'src', 'web'];
+const INSTALLED_LOCK = 'node_modules/.package-lock.json';
+// The installed lock counts, because packages that were just installed are not yet patched.
+const SOURCE_FILES = ['App.tsx', 'package.json', 'package-lock.json', INSTALLED_LOCK];
 const OUTPUTS = ['dist/server.mjs', 'dist/web/index.html'];
 
 function npm(announcement, ...args) {
@@ -17,9 +19,8 @@ function npm(announcement, ...args) {
 }
 
 function isInstalled() {
-  const installedLock = 'node_modules/.package-lock.json';
-  if (!existsSync(installedLock)) return false;
-  const [wanted, installed] = ['package-lock.json', installedLock].map(
+  if (!existsSync(INSTALLED_LOCK)) return false;
+  const [wanted, installed] = ['package-lock.json', INSTALLED_LOCK].map(
     (file) => JSON.parse(readFileSync(file, 'utf8')).packages,
   );
   return Object.entries(wanted).every(
@@ -48,4 +49,4 @@ if (!isInstalled()) {
     '--loglevel=error',
   );
 }
-if (!isBuilt()) npm('Building the server and the browser app…', 'run', '--silent', 'build');
+if (!isBuilt()) npm('Building the server and the browser app…', 'run', '--silent', 'prepare');
