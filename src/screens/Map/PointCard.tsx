@@ -7,9 +7,8 @@ import { Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
 import { IconButton } from '../../component/ui/IconButton';
 import { ListRow } from '../../component/ui/ListRow';
-import { useAppDispatch } from '../../store/hooks';
-import { standAt } from '../../store/device/position';
-import { useServerConfig } from '../../store/connection/serverConfig';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectMayStandAnywhere, standAt } from '../../store/device/position';
 import { formatDistance } from '../../utils/formatDistance';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
 
@@ -22,7 +21,7 @@ interface Props {
 export function PointCard({ point, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const demo = useServerConfig()?.demo;
+  const mayStand = useAppSelector(selectMayStandAnywhere);
   const meters = useDistanceTo()(point);
 
   function report(): void {
@@ -43,7 +42,7 @@ export function PointCard({ point, onClose }: Props): ReactElement {
         detail={meters === null ? undefined : `${formatDistance(meters)} away`}
         trailing={<IconButton icon="close" label="Close" color="muted" onPress={onClose} />}
       />
-      {demo && <Button compact variant="secondary" label="Stand here" onPress={standHere} />}
+      {mayStand && <Button compact variant="secondary" label="Stand here" onPress={standHere} />}
       <Button compact label="Report a line here" onPress={report} />
     </Card>
   );

@@ -9,6 +9,7 @@ import type {
 } from '../../types/platformLocation';
 import { onForegroundChange, useForeground } from '../../utils/foreground';
 import { location } from '../../utils/platform/location';
+import { reviewerEmail } from '../../utils/platform/reviewerEmail';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import type { AppThunk, RootState, Service } from '../store';
 
@@ -17,7 +18,7 @@ interface PositionState {
   permission: LocationPermission | null;
   fix: Fix | null;
   failure: LocationFailure | null;
-  /** Where the user pretends to be, on a demo server. */
+  /** Where the user pretends to be. */
   standingAt: Fix | null;
 }
 
@@ -52,8 +53,14 @@ const slice = createSlice({
 export const positionReducer = slice.reducer;
 const { permissionRead, located, lost, stoodAt } = slice.actions;
 
+/** True on a demo server, and for the app stores' reviewer, who is rarely in New York. */
+export function selectMayStandAnywhere({ serverConfig, session }: RootState): boolean {
+  const email = session.user?.email;
+  return !!serverConfig.config?.demo || (!!email && email === reviewerEmail());
+}
+
 function selectStandIn(state: RootState): Fix | null {
-  return state.serverConfig.config?.demo ? state.position.standingAt : null;
+  return selectMayStandAnywhere(state) ? state.position.standingAt : null;
 }
 
 const selectPosition = (state: RootState): Fix | null => selectStandIn(state) ?? state.position.fix;
@@ -66,7 +73,7 @@ export function selectLocationOff(state: RootState): boolean {
 /** The last known position, for distances. A write asks `locateUser` instead. */
 export const usePosition = (): Fix | null => useAppSelector(selectPosition);
 
-/** Has no effect unless the server says it is a demo. */
+/** Has no effect unless the user may stand anywhere. */
 export const standAt = ({ lat, lon }: Point): ReturnType<typeof stoodAt> =>
   stoodAt({ lat, lon, accuracy: 0, at: Date.now(), quality: 'good' });
 

@@ -7,4 +7,5 @@ export const buildSettings = {
   googleWebClientId: (): string | undefined => process.env.GOOGLE_WEB_CLIENT_ID || undefined,
   googleIosClientId: (): string | undefined => process.env.GOOGLE_IOS_CLIENT_ID || undefined,
   appleTeamId: (): string | undefined => process.env.APPLE_TEAM_ID || undefined,
+  reviewerEmail: (): string | undefined => process.env.REVIEWER_EMAIL || undefined,
 };

@@ -9,8 +9,12 @@ import {
 import { Banner } from '../../../component/ui/Banner';
 import type { Action } from '../../../component/ui/Button';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { enableLocation, standAt, usePosition } from '../../../store/device/position';
-import { useServerConfig } from '../../../store/connection/serverConfig';
+import {
+  enableLocation,
+  selectMayStandAnywhere,
+  standAt,
+  usePosition,
+} from '../../../store/device/position';
 import type { Fix, LocationFailure } from '../../../types/platformLocation';
 import { formatDistance } from '../../../utils/formatDistance';
 import { location } from '../../../utils/platform/location';
@@ -37,13 +41,13 @@ export function NotNear({ target }: { target: Point }): ReactElement | null {
   const dispatch = useAppDispatch();
   const fix = usePosition();
   const failure = useAppSelector(({ position }) => position.failure);
-  const isDemo = useServerConfig()?.demo;
+  const mayStand = useAppSelector(selectMayStandAnywhere);
 
   const cause = fix ? distanceCause(fix, target) : failure && failureCauses[failure];
   if (!cause) return null;
 
   function cure(): Action | undefined {
-    if (isDemo) return { label: 'Stand here', onPress: () => dispatch(standAt(target)) };
+    if (mayStand) return { label: 'Stand here', onPress: () => dispatch(standAt(target)) };
     const isSwitchedOff = fix ? fix.quality === 'approximate' : failure === 'notAllowed';
     if (!isSwitchedOff) return undefined;
     return { label: 'Turn on', onPress: () => void dispatch(enableLocation()) };

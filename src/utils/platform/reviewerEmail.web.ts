@@ -1,0 +1,2 @@
+/** No store reviews the browser app. */
+export const reviewerEmail = (): string | undefined => undefined;
