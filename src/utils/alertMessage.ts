@@ -2,6 +2,7 @@ import type { CityEvent } from '../../core/contract/events';
 import type { AppNotification, NotificationKind } from '../../core/contract/notifications';
 import { isQuietHour } from '../../core/time/newYork';
 import type { PushChannel, PushMessage } from '../types/platformPush';
+import { formatClock } from './formatTime';
 
 const channels: Record<NotificationKind, PushChannel> = {
   wait_changed: 'saved',
@@ -38,7 +39,8 @@ export function toReminderMessage({ id, title, place, startAt }: CityEvent): Pus
     id: reminderId(id),
     channel: 'saved',
     title,
-    body: `Starting now at ${place.name}`,
+    // Android may show it up to an hour late, so it names the time.
+    body: `Starts ${formatClock(startAt)} at ${place.name}`,
     path: alertPath({ kind: 'event_live', targetId: id }),
     silent: isQuietHour(Date.parse(startAt)),
   };
