@@ -6,14 +6,19 @@ import { Navigation } from './src/screens/navigation/Navigation';
 import { RecoveryBoundary } from './src/screens/navigation/RecoveryBoundary';
 import { StoreProvider } from './src/store/StoreProvider';
 
-export function App(): ReactElement {
+interface Props {
+  /** The link that started the app on iOS, where the scene learns of it too late for `Linking`. */
+  launchUrl?: string;
+}
+
+export function App({ launchUrl }: Props): ReactElement {
   return (
     <InputRoot>
       <SafeAreaProvider>
         <ThemeProvider>
           <RecoveryBoundary>
             <StoreProvider>
-              <Navigation />
+              <Navigation launchUrl={launchUrl} />
             </StoreProvider>
           </RecoveryBoundary>
         </ThemeProvider>

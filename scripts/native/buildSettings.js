@@ -8,6 +8,7 @@ const BUNDLED_SETTINGS = [
   'GOOGLE_WEB_CLIENT_ID',
   'GOOGLE_IOS_CLIENT_ID',
   'APPLE_TEAM_ID',
+  'REVIEWER_EMAIL',
 ];
 
 /** Adds the untracked `.env` to the environment, whose own values win. */
@@ -24,8 +25,9 @@ function assertReleaseSettings({ SERVER_URL = '' }) {
   }
 }
 
-function xcodeSettings({ APPLE_TEAM_ID, GOOGLE_IOS_CLIENT_ID }) {
+function xcodeSettings({ SERVER_URL, APPLE_TEAM_ID, GOOGLE_IOS_CLIENT_ID }) {
   return Object.entries({
+    LINK_HOST: SERVER_URL && new URL(SERVER_URL).hostname,
     DEVELOPMENT_TEAM: APPLE_TEAM_ID,
     // Google returns to the app through its client id, reversed.
     GOOGLE_URL_SCHEME: GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.'),

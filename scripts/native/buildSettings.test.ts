@@ -22,12 +22,15 @@ test('every setting that the app reads is compiled in', () => {
   expect(code).not.toContain('process.env');
 });
 
-test('Xcode gets the team and the reversed Google client id, when they are set', () => {
+test("Xcode gets the links' host, the team and the reversed Google client id, when they are set", () => {
   expect(xcodeSettings({ APPLE_TEAM_ID: '' })).toBe('');
   expect(
     xcodeSettings({
+      SERVER_URL: 'https://lines.example:8443/',
       APPLE_TEAM_ID: 'AB12',
       GOOGLE_IOS_CLIENT_ID: '1-a.apps.googleusercontent.com',
     }),
-  ).toBe('DEVELOPMENT_TEAM = AB12\nGOOGLE_URL_SCHEME = com.googleusercontent.apps.1-a\n');
+  ).toBe(
+    'LINK_HOST = lines.example\nDEVELOPMENT_TEAM = AB12\nGOOGLE_URL_SCHEME = com.googleusercontent.apps.1-a\n',
+  );
 });

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseProject } from '@bacons/xcode/json';
 import plist from 'plist';
@@ -33,6 +33,12 @@ const all = (isa: string) => Object.values(objects).filter((object) => object.is
 const builtIn = (phase: string) =>
   all(phase)[0]!.files.map((id) => path.basename(objects[objects[id]!.fileRef]!.path));
 
+/** The text of the first method of a class that mentions `word`. */
+const swiftMethod = (className: string, word: string) =>
+  read(APP, `${className}.swift`)
+    .split(/^ {2}\}$/m)
+    .find((method) => method.includes(word));
+
 test('every object and file that the Xcode project refers to exists', () => {
   expect(projectText.match(/\b[0-9A-F]{24}\b/g)!.filter((id) => !objects[id])).toEqual([]);
   const missing = all('PBXFileReference')
@@ -54,8 +60,10 @@ test('debug and release both have the id, entitlements and settings', () => {
   expect(ofTarget).toMatchObject([app, app]);
   const bases = configurations.map((each) => objects[each.baseConfigurationReference]!.path);
   expect(bases.filter((base) => base === 'Settings.xcconfig')).toHaveLength(2);
+  expect(read('ios/Settings.xcconfig')).toMatch(/^LINK_HOST = \w+/m);
   expect(readPlist('NycLineTracker.entitlements')).toEqual({
     'com.apple.developer.applesignin': ['Default'],
+    'com.apple.developer.associated-domains': ['applinks:$(LINK_HOST)'],
   });
 });
 
@@ -87,11 +95,51 @@ test('each permission in the Podfile has its purpose text', () => {
   });
 });
 
-test('the app starts its component, receives links and keeps transport security', () => {
-  expect(builtIn('PBXSourcesBuildPhase')).toEqual(['AppDelegate.swift']);
-  const delegate = read(APP, 'AppDelegate.swift');
-  expect(delegate).toContain(`withModuleName: "${componentName}"`);
-  expect(delegate).toContain('RCTLinkingManager.application(');
+test('every pod target is raised to the oldest iOS that Xcode 27 builds for', () => {
+  expect(read('ios/Podfile')).toMatch(
+    /react_native_post_install[^]+pods_project\.targets[^]+_TARGET'\] = min_ios_version_supported/,
+  );
+});
+
+test('JavaScript starts without a scene, and the scene shows the component in its window', () => {
+  expect(builtIn('PBXSourcesBuildPhase')).toEqual(['AppDelegate.swift', 'SceneDelegate.swift']);
+  expect(info.UIApplicationSceneManifest).toMatchObject({
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [
+        { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+      ],
+    },
+  });
+  expect(swiftMethod('AppDelegate', 'didFinishLaunching')).toContain('.initializeReactHost(');
+  const connect = swiftMethod('SceneDelegate', 'willConnectTo');
+  expect(connect).toContain('UIWindow(windowScene:');
+  expect(connect).toContain(`withModuleName: "${componentName}"`);
+  expect(swiftMethod('SceneDelegate', 'sceneDidBecomeActive')).toContain(
+    'RCTUserInterfaceStyleDidChange',
+  );
+});
+
+test('links reach Google sign-in and the app, whether it runs or not', () => {
+  const connect = swiftMethod('SceneDelegate', 'willConnectTo');
+  expect(connect).toMatch(/\.urlContexts.+\.userActivities/);
+  expect(connect).toMatch(/GIDSignIn[^]+\["launchUrl"\][^]+initialProperties: properties/);
+  expect(read('App.tsx')).toContain('launchUrl');
+  expect(swiftMethod('SceneDelegate', 'openURLContexts')).toContain('openLink(');
+  expect(swiftMethod('SceneDelegate', 'continue userActivity')).toContain('openLink(');
+  expect(swiftMethod('SceneDelegate', 'func openLink')).toMatch(/GIDSignIn[^]+RCTLinkingManager/);
+});
+
+test('screens style the status bar, as iOS 27 requires', () => {
+  expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  // With that setting, React Native's own component raises an error.
+  const sources = readdirSync(fromRoot('src'), { recursive: true, encoding: 'utf8' });
+  expect(
+    sources.filter((file) => file.endsWith('.tsx') && read('src', file).includes('<StatusBar')),
+  ).toEqual([]);
+});
+
+test('the app has its URL schemes and keeps transport security', () => {
   expect(info).toMatchObject({
     CFBundleURLTypes: [
       { CFBundleURLSchemes: [LINK_SCHEME] },

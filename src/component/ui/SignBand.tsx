@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
 import { column, space } from '../theme/tokens';
@@ -31,7 +31,6 @@ export function SignBand({
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.band, { paddingTop: Math.max(top + space.xs, space.lg) }]}>
-      <StatusBar barStyle="light-content" />
       <View style={styles.rule} />
       <View style={{ paddingLeft: left, paddingRight: right }}>
         <View style={styles.row}>

@@ -1,8 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
-import { useTheme } from '../../component/theme/ThemeProvider';
 import { size } from '../../component/theme/tokens';
 import { useNow } from '../../store/connection/clock';
 import { useFollowPosition } from '../../store/device/position';
@@ -25,7 +24,6 @@ import { useSelection } from './useSelection';
 export function MapScreen(): ReactElement {
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const { scheme } = useTheme();
   const wide = useWindowDimensions().width >= size.wideScreen;
   const now = useNow();
   useFollowPosition(focused);
@@ -84,7 +82,6 @@ export function MapScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      {focused && <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />}
       {hasPanel && (
         <ListPanel
           whyNoMap={camera.whyNoMap}

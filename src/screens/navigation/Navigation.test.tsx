@@ -1,5 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
+import { App } from '../../../App';
 import { north } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
 import { choose, findPin, press, restartApp, setUpApp } from '../testing/renderApp';
@@ -29,6 +31,21 @@ test.each(['nyclinetracker://line/', 'https://lines.example.com/app/line/'])(
   },
 );
 
+test('the link that an iOS scene passes in opens its line', async () => {
+  const line = await city.createLine(spot);
+  render(<App launchUrl={`${server.url}/app/line/${line.id}`} />);
+  expect(await screen.findByTestId('wait-tile')).toHaveTextContent(/30 min/);
+});
+
+test('the status bar is dark over the light map, and light over a black band', async () => {
+  const barStyle = () => screen.UNSAFE_getByType(ScreenStackItem).props.statusBarStyle;
+  await openApp();
+  await screen.findByTestId('map');
+  expect(barStyle()).toBe('dark');
+  await userEvent.press(await screen.findByText('Profile'));
+  expect(barStyle()).toBe('light');
+});
+
 test('check 5: a report from 1 km away is blocked', async () => {
   const line = await city.createLine(spot);
   const link = `${server.url}/app/line/${line.id}`;
@@ -37,7 +54,25 @@ test('check 5: a report from 1 km away is blocked', async () => {
   await choose('10 min');
   await press('Report 10 min');
   await screen.findByText('You need to be near this line to report');
+  expect(screen.queryByText('Stand here')).toBeNull();
   expect((await city.line(line.id)).reportCount).toBe(1);
+});
+
+test("a store's reviewer in California can report a wait", async () => {
+  const reviewer = await city.person('reviewer@example.com');
+  process.env.REVIEWER_EMAIL = 'Reviewer@example.com';
+  const line = await city.createLine(spot);
+  await openApp({
+    as: reviewer,
+    at: { lat: 37.33, lon: -122.01 },
+    link: `nyclinetracker://line/${line.id}`,
+  });
+  await press('Report wait');
+  await choose('10 min');
+  await press('Report 10 min');
+  await press('Stand here');
+  await press('Report 10 min');
+  await screen.findByText(/^from 2 reports/);
 });
 
 test('an open line follows reports, and says so when it is deleted', async () => {

@@ -41,11 +41,15 @@ function StandingQueries(): null {
   return null;
 }
 
-export function Navigation(): ReactElement {
+export function Navigation({ launchUrl }: { launchUrl?: string }): ReactElement {
+  const links = useMemo(
+    () => (launchUrl ? { ...linking, getInitialURL: () => launchUrl } : linking),
+    [launchUrl],
+  );
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={linking}
+      linking={links}
       theme={useNavigationTheme()}
       documentTitle={documentTitle}
     >

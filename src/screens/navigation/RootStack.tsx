@@ -1,8 +1,10 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useTheme } from '../../component/theme/ThemeProvider';
 import { useAppSelector } from '../../store/hooks';
 import type { RootStackParams } from '../../types/navigation';
 import { OnboardingScreen } from '../Onboarding/OnboardingScreen';
@@ -17,16 +19,27 @@ const asSheet: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+const useOnboarded = (): boolean => useAppSelector(({ preferences }) => preferences.onboarded);
+
 /** The intro stands in for the tabs, so a link opens over it even on a first visit. */
 function Home(): ReactElement {
-  const onboarded = useAppSelector(({ preferences }) => preferences.onboarded);
-  return onboarded ? <Tabs /> : <OnboardingScreen />;
+  return useOnboarded() ? <Tabs /> : <OnboardingScreen />;
 }
 
+/** Also styles the status bar, because iOS 27 ignores the calls that `StatusBar` makes. */
 export function RootStack(): ReactElement {
+  const onboarded = useOnboarded();
+  const { scheme } = useTheme();
+  // Every screen but the map lies under a black band.
+  const barOver = (tab = 'Map'): 'dark' | 'light' =>
+    onboarded && tab === 'Map' && scheme === 'light' ? 'dark' : 'light';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={Home} />
+    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
+      <Stack.Screen
+        name="Tabs"
+        component={Home}
+        options={({ route }) => ({ statusBarStyle: barOver(getFocusedRouteNameFromRoute(route)) })}
+      />
       <Stack.Screen
         name="Search"
         getComponent={deferred('Search')}

@@ -42,6 +42,15 @@
         <category android:name="android.intent.category.BROWSABLE" />
         <data android:scheme="nyclinetracker" />
       </intent-filter>
+      <intent-filter android:autoVerify="true">
+        <action android:name="android.intent.action.VIEW" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <category android:name="android.intent.category.BROWSABLE" />
+        <data android:scheme="https" />
+        <data android:host="${linkHost}" />
+        <data android:pathPrefix="/app/line/" />
+        <data android:pathPrefix="/app/event/" />
+      </intent-filter>
     </activity>
   </application>
 </manifest>
