@@ -89,6 +89,7 @@ export const {
   useGetEventsInfiniteQuery,
   useGetLiveForecastsQuery,
   useGetEventQuery,
+  useLazyGetEventQuery,
   useCreateEventMutation,
   useEditEventMutation,
   useDeleteEventMutation,

@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { EventPage } from '../../../core/contract/events';
 import { HOUR, toIso } from '../../../core/time/durations';
+import { fromNewYorkClock } from '../../../core/time/newYork';
 import { Plans } from '../../../e2e/support/Plans';
 import { addDays, formatDay } from '../../utils/days';
+import { loseNextAnswer } from '../testing/loseAnswer';
 import { choose, fill, press, setUpApp } from '../testing/renderApp';
 
 const { server, city, spot, openApp, signIn } = setUpApp();
@@ -79,4 +81,49 @@ test('the day follows the socket and the filter', async () => {
 
   await city.call(`DELETE /events/${event.id}`, host);
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('a typo fixed after a lost answer mends the event, and makes no second one', async () => {
+  await openApp({ as: await city.person() });
+  const day = await fillForm();
+  await fill('Title', 'Lost anwser');
+  loseNextAnswer();
+  await press('Save event');
+  await screen.findByText('No connection');
+  await fill('Title', 'Lost answer');
+  await press('Save event');
+
+  await screen.findByRole('heading', { name: 'Lost answer' });
+  const { events } = await city.call<EventPage>(`GET /events?day=${day}`);
+  expect(events.filter(({ title }) => title.startsWith('Lost'))).toHaveLength(1);
+});
+
+test('an edit keeps the end and what was changed elsewhere, and asks where the two clash', async () => {
+  const host = await city.person();
+  const at = (clock: string) => toIso(fromNewYorkClock(addDays(plans.today(), 2), clock)!);
+  const event = await plans.createEvent(spot, { startAt: at('12:00'), endAt: at('18:00') }, host);
+  const path = `/events/${event.id}`;
+  await openApp({ as: host, link: `nyclinetracker://event/${event.id}` });
+
+  await press(/Edit event/);
+  await press('Start time, 12:00 pm');
+  await choose("3 o'clock");
+  await press('Set 3:00 pm');
+  await city.call(`PATCH ${path}`, host, { description: 'Cash only' });
+  await press('Save changes');
+  await screen.findByText('Changes saved');
+  expect(await city.call(`GET ${path}`)).toMatchObject({
+    startAt: at('15:00'),
+    endAt: at('18:00'),
+    description: 'Cash only',
+  });
+
+  await press(/Edit event/);
+  await fill('Title', 'My title');
+  await city.call(`PATCH ${path}`, host, { title: 'Other title' });
+  await press('Save changes');
+  await screen.findByText(/^The same details were changed somewhere else/);
+  expect(await city.call(`GET ${path}`)).toMatchObject({ title: 'Other title' });
+  await press('Save changes');
+  await screen.findByRole('heading', { name: 'My title' });
 });

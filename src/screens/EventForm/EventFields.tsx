@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '../../../core/contract/limits';
-import { EVENT_HORIZON_DAYS } from '../../../core/rules/eventStatus';
+import { LONGEST_EVENT_DAYS } from '../../../core/rules/eventStatus';
 import { eventTypeOptions } from '../../component/event/eventTypes';
 import { WallTimeField } from '../../component/time/WallTimeField';
 import { ChipRow } from '../../component/ui/ChipRow';
@@ -23,11 +23,11 @@ interface Props {
 }
 
 export function EventFields({ value, errors, now, onChange }: Props): ReactElement {
-  const [isEndChosen, setIsEndChosen] = useState(false);
+  const [isEndChosen, setIsEndChosen] = useState(value.original !== undefined);
   const { first: today, last } = plannableDays(now);
   const isForecast = value.type === 'forecast';
 
-  /** The end follows the start until the user has chosen it. */
+  /** Only a new event's suggested end follows the start. */
   function moveStart(start: WallTime): void {
     onChange({ start, ...(!isEndChosen && { end: shiftWallTime(value.end, value.start, start) }) });
   }
@@ -63,14 +63,14 @@ export function EventFields({ value, errors, now, onChange }: Props): ReactEleme
         label="Start"
         value={value.start}
         // It may have begun already, and it may run past the last day it could start on.
-        range={{ first: addDays(today, -EVENT_HORIZON_DAYS), last }}
+        range={{ first: addDays(today, -LONGEST_EVENT_DAYS), last }}
         error={errors.startAt}
         onChange={moveStart}
       />
       <WallTimeField
         label="End"
         value={value.end}
-        range={{ first: today, last: addDays(last, EVENT_HORIZON_DAYS) }}
+        range={{ first: today, last: addDays(last, LONGEST_EVENT_DAYS) }}
         error={errors.endAt}
         onChange={moveEnd}
       />

@@ -2,18 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { CityEvent } from '../../../core/contract/events';
-import { useCreateEventMutation, useEditEventMutation } from '../../api/events';
 import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { showToast } from '../../store/device/toasts';
 import { haptics } from '../../utils/platform/haptics';
-import { useDraftId } from '../../utils/useDraftId';
 import { useLeaveGuard } from '../shared/writing/useLeaveGuard';
 import { useWrite } from '../shared/writing/useWrite';
-import { choiceErrors, draftErrors, type EventDraft, parseDraft } from './draft';
+import { choiceErrors, draftErrors, type EventDraft, parseDraft, rebaseDraft } from './draft';
 import { EventFields } from './EventFields';
+import { useSaveEvent } from './useSaveEvent';
 
 interface Props {
   /** Read once. */
@@ -27,9 +26,7 @@ export function EventForm({ initial, now, onSaved }: Props): ReactElement {
   const [untouched] = useState(initial);
   const [draft, setDraft] = useState(initial);
   const [tried, setTried] = useState(false);
-  const [createEvent] = useCreateEventMutation();
-  const [editEvent] = useEditEventMutation();
-  const idFor = useDraftId();
+  const save = useSaveEvent(now, (newer) => setDraft((current) => rebaseDraft(current, newer)));
   const { original } = draft;
   const { leaveDialog, allowLeaving } = useLeaveGuard(
     !shallowEqual(draft, untouched),
@@ -38,11 +35,7 @@ export function EventForm({ initial, now, onSaved }: Props): ReactElement {
 
   const { run, busy, refusal, clearRefusal } = useWrite(
     async () => {
-      const content = parseDraft(draft, now);
-      const request = original
-        ? editEvent({ ...content, eventId: original.id })
-        : createEvent({ ...content, id: idFor(content) });
-      const event = await request.unwrap();
+      const event = await save(draft);
       haptics.success();
       showToast(original ? 'Changes saved' : 'Your event is on the calendar');
       allowLeaving();

@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 import { ERRORS, fieldErrors, invalidFields } from '../../../core/contract/errors';
 import {
-  type CityEvent,
+  type EventDetail,
   type EventType,
   type NewEvent,
   newEventSchema,
@@ -10,6 +10,7 @@ import { isInsideCity } from '../../../core/rules/cityLimit';
 import { eventTimeErrors } from '../../../core/rules/eventStatus';
 import { HOUR, toIso } from '../../../core/time/durations';
 import { fromNewYorkClock, newYorkDay } from '../../../core/time/newYork';
+import { changedFields } from '../../utils/changedFields';
 import { SKIPPED_TIME, toWallTime, type WallTime } from '../../utils/wallTime';
 import { type PlaceChoice, pointOf, toWhere } from '../shared/places/placeChoice';
 
@@ -22,7 +23,7 @@ export interface EventDraft {
   description: string;
   expectedLine: boolean;
   /** The event being edited. */
-  original?: CityEvent;
+  original?: EventDetail;
 }
 
 const untimedSchema = newEventSchema.omit({ startAt: true, endAt: true });
@@ -42,7 +43,7 @@ export function newDraft(day: string | undefined, now: number): EventDraft {
   };
 }
 
-export function draftOf(event: CityEvent): EventDraft {
+export function draftOf(event: EventDetail): EventDraft {
   return {
     title: event.title,
     type: event.type,
@@ -53,6 +54,21 @@ export function draftOf(event: CityEvent): EventDraft {
     expectedLine: event.expectedLine,
     original: event,
   };
+}
+
+function changesMade({ original, ...fields }: EventDraft): Partial<EventDraft> {
+  return changedFields(original ? draftOf(original) : {}, fields);
+}
+
+/** The user's changes, made to a newer copy of the event. */
+export function rebaseDraft(draft: EventDraft, newer: EventDetail): EventDraft {
+  return { ...draftOf(newer), ...changesMade(draft) };
+}
+
+/** Whether the newer copy changes, in another way, a field that the user has changed too. */
+export function clashesWith(draft: EventDraft, newer: EventDetail): boolean {
+  const theirs = changesMade({ ...draftOf(newer), original: draft.original });
+  return Object.keys(changedFields(theirs, changesMade(draft))).some((name) => name in theirs);
 }
 
 /** An untouched time keeps its exact moment, which the clocks don't tell in the hour they repeat. */
@@ -77,10 +93,11 @@ function timeErrors(draft: EventDraft, now: number): Record<string, string> | nu
   if (startAt === null) return { startAt: SKIPPED_TIME };
   if (endAt === null) return { endAt: SKIPPED_TIME };
   const { original } = draft;
-  // A past event's wording can still be mended.
-  const areKept =
-    original && startAt === Date.parse(original.startAt) && endAt === Date.parse(original.endAt);
-  return areKept ? null : eventTimeErrors({ startAt, endAt }, now);
+  const before = original && {
+    startAt: Date.parse(original.startAt),
+    endAt: Date.parse(original.endAt),
+  };
+  return eventTimeErrors({ startAt, endAt }, now, before);
 }
 
 export function draftErrors(draft: EventDraft, now: number): Record<string, string> {
@@ -94,16 +111,14 @@ export function draftErrors(draft: EventDraft, now: number): Record<string, stri
 
 /** Throws if the server would refuse it. */
 export function parseDraft(draft: EventDraft, now: number): NewEvent {
-  const { where, original } = draft;
+  const { where } = draft;
   const { startAt, endAt } = timesOf(draft);
   const errors = draftErrors(draft, now);
   if (!where || startAt === null || endAt === null || Object.keys(errors).length > 0) {
     throw invalidFields(errors);
   }
-  // An event keeps its own copy of its place, which may since have left the directory.
-  const isPlaceKept = 'place' in where && where.place.id === original?.place.id;
   return {
-    ...untimedSchema.parse({ ...draft, ...(!isPlaceKept && toWhere(where)) }),
+    ...untimedSchema.parse({ ...draft, ...toWhere(where) }),
     startAt: toIso(startAt),
     endAt: toIso(endAt),
   };

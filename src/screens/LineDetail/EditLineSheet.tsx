@@ -11,6 +11,7 @@ import { Sheet } from '../../component/ui/Sheet';
 import { showToast } from '../../store/device/toasts';
 import { type PlaceChoice, toWhere } from '../shared/places/placeChoice';
 import { PlacePicker } from '../shared/places/PlacePicker';
+import { changesTo } from '../shared/writing/changesTo';
 import { useWrite } from '../shared/writing/useWrite';
 
 interface Props {
@@ -19,14 +20,17 @@ interface Props {
 }
 
 export function EditLineSheet({ line, onClose }: Props): ReactElement {
-  const saved = { title: line.title, category: line.category, description: line.description ?? '' };
+  // Changes are told from the line as it was when the sheet opened, so that none undoes a newer edit.
+  const [opened] = useState(line);
+  const { title, category, description } = opened;
+  const saved = { title, category, description: description ?? '' };
   const [draft, setDraft] = useState<LineWords>(saved);
   const [where, setWhere] = useState<PlaceChoice | null>({ place: line.place });
-  const isMoved = !where || toWhere(where).placeId !== line.place.id;
+  const isMoved = !where || toWhere(where).placeId !== opened.place.id;
   const [editLine] = useEditLineMutation();
   const { run, busy, refusal } = useWrite(async () => {
     if (!where) throw invalidFields({ place: 'Choose a place' });
-    const edit = lineEditSchema.parse({ ...draft, ...(isMoved && toWhere(where)) });
+    const edit = changesTo(opened, lineEditSchema.parse({ ...draft, ...toWhere(where) }));
     await editLine({ lineId: line.id, ...edit }).unwrap();
     showToast('Changes saved');
     onClose();
