@@ -8,6 +8,7 @@ export const notificationSchema = z.object({
     'wait_under',
     'line_ended',
     'event_live',
+    'event_deleted',
     'mention',
     'event_nearby',
   ]),

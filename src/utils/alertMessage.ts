@@ -9,12 +9,14 @@ const channels: Record<NotificationKind, PushChannel> = {
   wait_under: 'saved',
   line_ended: 'saved',
   event_live: 'saved',
+  event_deleted: 'saved',
   mention: 'replies',
   event_nearby: 'nearby',
 };
 
-/** The address of the line, chat or event that a notification opens. */
+/** The address of the screen that a notification opens. */
 export function alertPath({ kind, targetId }: Pick<AppNotification, 'kind' | 'targetId'>): string {
+  if (kind === 'event_deleted') return 'saved';
   if (kind === 'event_live' || kind === 'event_nearby') return `event/${targetId}`;
   return kind === 'mention' ? `line/${targetId}/chat` : `line/${targetId}`;
 }

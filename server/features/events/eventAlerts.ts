@@ -4,6 +4,7 @@ import { inNewYork } from '../../../core/time/newYork';
 import type { AppContext } from '../../context';
 import { pointWithin } from '../../db/sql';
 import { transact, type Tx } from '../../db/transact';
+import { formerNameOf } from '../../records/destinations/formerNames';
 import { storeNotifications } from '../../records/notifications/storeNotifications';
 import type { EventRow } from '../../records/events/readEvents';
 
@@ -20,7 +21,7 @@ export async function notifyNeighbors(tx: Tx, event: EventRow): Promise<void> {
       homeArea &&
       distanceMeters(homeArea, event.place) <= NEARBY_EVENT_RADIUS_M,
   );
-  const text = `New near you: ${inNewYork(event.startAt).format('ddd, MMM D, h:mm a')} at ${event.place.name}`;
+  const text = `New near you: ${formatStart(event)} at ${event.place.name}`;
   await storeNotifications(
     tx,
     event,
@@ -43,22 +44,51 @@ export function announceLiveEvents(context: AppContext): Promise<void> {
 
     for (const event of started) {
       if (event.hidden || eventStatus(event, now) !== 'live') continue;
-      const savers = await tx.db
-        .selectFrom('saves')
-        .innerJoin('users', 'users.id', 'saves.userId')
-        .select('userId')
-        .where((eb) =>
-          eb.and({ targetId: event.id, targetType: 'event', muted: false, notifySaved: true }),
-        )
-        .execute();
+      const savers = await listeningSavers(tx, event.id);
       const text = `Happening now at ${event.place.name}`;
       await storeNotifications(
         tx,
         event,
-        savers.map(({ userId }) => ({ userId, kind: 'event_live', text })),
+        savers.map((userId) => ({ userId, kind: 'event_live', text })),
         now,
       );
       tx.announce({ kind: 'event', id: event.id });
     }
   });
+}
+
+/** Spares those who saved an event a trip to it. */
+export async function notifyOfDeletion(
+  context: AppContext,
+  tx: Tx,
+  event: EventRow,
+): Promise<void> {
+  const now = context.clock.now();
+  if (eventStatus(event, now) === 'past') return;
+  const savers = await listeningSavers(tx, event.id);
+  const text = `Taken off the calendar. It was set for ${formatStart(event)}`;
+  await storeNotifications(
+    tx,
+    { id: event.id, title: formerNameOf(context, 'event', event) },
+    savers
+      .filter((userId) => userId !== event.createdBy)
+      .map((userId) => ({ userId, kind: 'event_deleted', text })),
+    now,
+  );
+}
+
+async function listeningSavers(tx: Tx, eventId: string): Promise<string[]> {
+  const savers = await tx.db
+    .selectFrom('saves')
+    .innerJoin('users', 'users.id', 'saves.userId')
+    .select('userId')
+    .where((eb) =>
+      eb.and({ targetId: eventId, targetType: 'event', muted: false, notifySaved: true }),
+    )
+    .execute();
+  return savers.map(({ userId }) => userId);
+}
+
+function formatStart({ startAt }: EventRow): string {
+  return inNewYork(startAt).format('ddd, MMM D, h:mm a');
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { eventDetailSchema } from '../../../core/contract/events';
 import { DAY, HOUR, toIso } from '../../../core/time/durations';
-import { savedItems, target } from '../../testing/actions';
+import { plan, savedItems, target } from '../../testing/actions';
 import { ok } from '../../testing/client';
 import { boxAround, northOf, useCity } from '../../testing/testCity';
 
@@ -42,6 +42,8 @@ it.each([
   [180 * 24 + 1, 180 * 24 + 2, 'startAt'],
   [180 * 24, 180 * 24 + 2, undefined],
   [-3, 1, undefined],
+  [1, 1 + 90 * 24, undefined],
+  [1, 2 + 90 * 24, 'endAt'],
 ])('from %i to %i hours ahead has an error on %s', async (start, end, field) => {
   const { status, body } = await (
     await city.person()
@@ -116,6 +118,7 @@ it('is edited and deleted by its owner, live on every screen', async () => {
   expect(await ok(owner.patch(path, { title: 'Day market' }))).toEqual({
     ...event,
     title: 'Day market',
+    version: 2,
   });
   await ok(owner.delete(path));
 
@@ -125,4 +128,82 @@ it('is edited and deleted by its owner, live on every screen', async () => {
     [target('event', event)],
   ]);
   expect((await owner.get(path)).status).toBe(404);
+});
+
+it('refuses an edit made from an old version, and takes one that names none', async () => {
+  const owner = await city.person();
+  const path = `/events/${(await city.event({}, owner)).id}`;
+  await ok(owner.patch(path, { title: 'Day market', version: 1 }));
+  expect((await owner.patch(path, { title: 'Old market', version: 1 })).body.code).toBe('CONFLICT');
+  expect(await ok(owner.patch(path, { description: 'Food' }))).toMatchObject({
+    title: 'Day market',
+    version: 3,
+  });
+});
+
+it('lets an event stored with a length over the limit be edited, but not grow', async () => {
+  const owner = await city.person();
+  const { id } = await city.event({}, owner);
+  const endAt = city.clock.now() + 3650 * DAY;
+  await city.context.db.updateTable('events').set({ endAt }).where('id', '=', id).execute();
+
+  const edit = (fields: object) => owner.patch(`/events/${id}`, fields);
+  await ok(edit({ title: 'Long market' }));
+  await ok(edit({ endAt: toIso(endAt - DAY) }));
+  expect((await edit({ endAt: toIso(endAt) })).body.fields).toEqual({
+    endAt: 'An event can last at most 90 days',
+  });
+});
+
+it("leaves its name on saves and stops, but none of a hidden one's words", async () => {
+  const [owner, saver, moderator] = [
+    await city.person(),
+    await city.person(),
+    await city.moderator(),
+  ];
+  const rude = {
+    title: 'Rude title',
+    place: { name: 'Rude pin', address: 'Rude St', ...city.spot() },
+  };
+  const events = [await city.event({}, owner), await city.event(rude, owner)];
+  const targets = events.map((event) => target('event', event));
+  for (const one of targets) await ok(saver.put('/saved', { ...one, saved: true }));
+  const itinerary = await ok(plan(saver, targets));
+  const names = async () =>
+    [...(await savedItems(saver)), ...(await ok(saver.get(`/itineraries/${itinerary.id}`))).stops]
+      .flatMap(({ formerName }) => formerName ?? [])
+      .sort();
+  const whereabouts = expect.stringMatching(/^An event near (?!Rude)/);
+
+  await ok(moderator.post('/moderation', { action: 'hide', ...targets[1] }));
+  expect(await names()).toEqual([whereabouts, whereabouts]);
+  for (const { id } of events) await ok(owner.delete(`/events/${id}`));
+  expect(await names()).toEqual([whereabouts, whereabouts, 'Night market', 'Night market']);
+  expect((await city.inbox(saver)).map(({ title }) => title)).toEqual([
+    'Night market',
+    whereabouts,
+  ]);
+});
+
+it('tells its savers of its deletion, unless they muted it or it was over', async () => {
+  const [owner, saver, muter] = [await city.person(), await city.person(), await city.person()];
+  const times = { startAt: '2027-03-01T21:00:00-05:00', endAt: '2027-03-01T23:00:00-05:00' };
+  const events = [await city.event(times, owner), await city.event({}, owner)];
+  for (const event of events) {
+    for (const person of [owner, saver, muter]) {
+      const save = { ...target('event', event), saved: true, muted: person === muter };
+      await ok(person.put('/saved', save));
+    }
+  }
+  await city.pass(4 * HOUR);
+  for (const { id } of events) await ok(owner.delete(`/events/${id}`));
+
+  expect(await city.inbox(saver)).toMatchObject([
+    {
+      kind: 'event_deleted',
+      text: 'Taken off the calendar. It was set for Mon, Mar 1, 9:00 pm',
+      current: true,
+    },
+  ]);
+  expect([await city.inbox(owner), await city.inbox(muter)]).toEqual([[], []]);
 });

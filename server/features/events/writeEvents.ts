@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { invalidFields, Refusal } from '../../../core/contract/errors';
 import type { EventDetail, EventEdit, NewEvent } from '../../../core/contract/events';
 import { eventStatus, eventTimeErrors, type EventTimes } from '../../../core/rules/eventStatus';
@@ -12,7 +12,8 @@ import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { namesPlace, resolvePlace } from '../../records/places/resolvePlace';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
 import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
-import { notifyNeighbors } from './eventAlerts';
+import { keepFormerName } from '../../records/destinations/formerNames';
+import { notifyNeighbors, notifyOfDeletion } from './eventAlerts';
 import { findEvent, toEventDetail, type EventRow } from '../../records/events/readEvents';
 
 export function createEvent(
@@ -67,12 +68,13 @@ export function editEvent(
   return transact(context, async (tx) => {
     const event = await lockEvent(tx, id, viewer);
     requireAuthor(viewer, event.createdBy);
+    if ((edit.version ?? event.version) !== event.version) {
+      throw new Refusal('CONFLICT', { message: 'This event was changed somewhere else' });
+    }
     const now = context.clock.now();
     const startAt = edit.startAt ? Date.parse(edit.startAt) : event.startAt;
     const endAt = edit.endAt ? Date.parse(edit.endAt) : event.endAt;
-    // A past event's wording can still be mended.
-    if (startAt !== event.startAt || endAt !== event.endAt)
-      requireValidTimes({ startAt, endAt }, now);
+    requireValidTimes({ startAt, endAt }, now, event);
 
     const { title, description, type = event.type, expectedLine = event.expectedLine } = edit;
     const edited = await updateEvent(tx, id, {
@@ -98,6 +100,8 @@ export function deleteEvent(context: AppContext, viewer: Viewer, id: string): Pr
     requireAuthor(viewer, event.createdBy);
     await tx.db.deleteFrom('events').where('id', '=', id).execute();
     await dropFlags(tx.db, [event]);
+    await keepFormerName(context, tx.db, 'event', event);
+    await notifyOfDeletion(context, tx, event);
     tx.announce({ kind: 'removed', targetType: 'event', targetId: id, lineId: null });
   });
 }
@@ -117,7 +121,7 @@ export function updateEvent(
   tx.announce({ kind: 'event', id });
   return tx.db
     .updateTable('events')
-    .set(changes)
+    .set({ ...changes, version: sql`version + 1` })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -128,7 +132,7 @@ async function lockEvent(tx: Tx, id: string, viewer: Viewer): Promise<EventRow> 
   return findEvent(tx.db, id, viewer);
 }
 
-function requireValidTimes(times: EventTimes, now: number): void {
-  const errors = eventTimeErrors(times, now);
+function requireValidTimes(times: EventTimes, now: number, before?: EventTimes): void {
+  const errors = eventTimeErrors(times, now, before);
   if (errors) throw invalidFields(errors);
 }

@@ -97,7 +97,8 @@ async function presenterFor(
   return (row) => {
     const { id, kind, targetId, text, read, createdAt } = row;
     const target = show(targetOf(row));
-    const title = (target.line ?? target.event) ? row.title : 'No longer available';
+    const isNamed = target.line ?? target.event ?? kind === 'event_deleted';
+    const title = isNamed ? row.title : 'No longer available';
     const current = now - createdAt < DAY && isStillTrue(row, target);
     return { id, kind, targetId, title, text, read, current, createdAt: toIso(createdAt) };
   };
@@ -105,7 +106,7 @@ async function presenterFor(
 
 function targetOf({ kind, targetId }: Stored): Destination {
   return {
-    targetType: kind === 'event_live' || kind === 'event_nearby' ? 'event' : 'line',
+    targetType: kind.startsWith('event_') ? 'event' : 'line',
     targetId,
   };
 }
@@ -121,6 +122,8 @@ function isStillTrue({ kind, waitMin }: Stored, { line, event }: ShownDestinatio
       return line !== undefined;
     case 'event_live':
       return event?.status === 'live';
+    case 'event_deleted':
+      return true;
     case 'event_nearby':
       return event !== undefined && event.status !== 'past';
   }

@@ -22,6 +22,7 @@ import { trackLine } from './alerts';
 const SHOWN_COLUMNS = [
   'targetType',
   'targetId',
+  'formerName',
   'createdAt',
   'note',
   'muted',

@@ -14,6 +14,7 @@ const icons: Record<NotificationKind, IconName> = {
   wait_under: 'arrow-down',
   line_ended: 'flag-outline',
   event_live: 'calendar-outline',
+  event_deleted: 'ban-outline',
   mention: 'chatbubble-outline',
   event_nearby: 'location-outline',
 };
