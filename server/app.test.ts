@@ -71,15 +71,12 @@ describe('the browser app', () => {
 });
 
 describe('links that open the phone app', () => {
-  it('are declared to iOS, but for the legal pages', async () => {
+  it('are declared to iOS', async () => {
     const { body, headers } = await city.guest.get('/.well-known/apple-app-site-association');
     expect(headers.get('content-type')).toContain('application/json');
     const [{ appIDs, components }] = body.applinks.details;
     expect(appIDs).toEqual(['TEAM123456.app.nyclinetracker']);
-    expect(components.slice(1)).toEqual([
-      { '/': '/app/privacy', exclude: true },
-      { '/': '/app/*' },
-    ]);
+    expect(components).toEqual([{ '/': '/app/line/*' }, { '/': '/app/event/*' }]);
   });
 
   it('are declared to Android for each signing key', async () => {

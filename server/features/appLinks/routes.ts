@@ -4,12 +4,8 @@ import type { Api } from '../../http/api';
 
 const UNLISTED = { schema: { hide: true } };
 
-/** The first match decides. A store's listing links to the two legal pages, which stay web pages. */
-const APP_PATHS = [
-  { '/': '/app/terms', exclude: true },
-  { '/': '/app/privacy', exclude: true },
-  { '/': '/app/*' },
-];
+/** The links that people share, as in AndroidManifest.xml. Other pages stay in the browser. */
+const APP_PATHS = [{ '/': '/app/line/*' }, { '/': '/app/event/*' }];
 
 /** The files in which this host tells iOS and Android that its links open the phone app. */
 export function appLinkRoutes(api: Api, { config }: AppContext): void {
