@@ -1,7 +1,10 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
-import { createApi } from '@reduxjs/toolkit/query/react';
+import { buildCreateApi, coreModule, reactHooksModule } from '@reduxjs/toolkit/query/react';
 import { baseQuery } from './baseQuery';
-import { UNEXPECTED } from './refusal';
+import { OUTDATED, UNEXPECTED } from './refusal';
+import { toleranceModule } from './tolerance';
+
+const createApi = buildCreateApi(coreModule(), reactHooksModule(), toleranceModule);
 
 /** Each resource adds its endpoints and tags from its own file. */
 export const api = createApi({
@@ -9,7 +12,8 @@ export const api = createApi({
   refetchOnReconnect: true,
   // A screen that opens shows what is cached and asks again, since waits go out of date quickly.
   refetchOnMountOrArgChange: true,
-  catchSchemaFailure: () => UNEXPECTED,
+  catchSchemaFailure: ({ issues }) =>
+    issues[0]?.message === OUTDATED.message ? OUTDATED : UNEXPECTED,
   endpoints: () => ({}),
 });
 

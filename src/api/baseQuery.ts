@@ -1,12 +1,17 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import * as z from 'zod';
 import { timeSchema } from '../../core/contract/fields';
+import { itinerarySchema } from '../../core/contract/itineraries';
+import { pinSchema } from '../../core/contract/lines';
 import { secureToken } from '../utils/platform/secureToken';
 import { type HttpRequest, send } from './http';
-import { type ApiRefusal, isRefusal, NO_CONNECTION, UNEXPECTED } from './refusal';
+import { knownPart } from './knownValues';
+import { type ApiRefusal, isRefusal, NO_CONNECTION, OUTDATED, UNEXPECTED } from './refusal';
 import { clockCompared, serverAnswered, serverUnreachable, sessionExpired } from './signals';
 
 const timedSchema = z.object({ now: timeSchema });
+/** What a refusal can carry besides words. */
+const enclosedSchema = z.object({ candidates: z.array(pinSchema), current: itinerarySchema });
 /** A slower round trip says too little about when the server read its clock. */
 const TRUSTED_ROUND_TRIP_MS = 2000;
 const GATEWAY_FAILURES = [502, 503, 504];
@@ -36,5 +41,7 @@ export const baseQuery: BaseQueryFn<string | HttpRequest, unknown, ApiRefusal> =
     dispatch(sessionExpired());
   }
   if (status < 400) return { data };
-  return { error: isRefusal(data) ? data : UNEXPECTED };
+  if (!isRefusal(data)) return { error: UNEXPECTED };
+  const refusal = knownPart(enclosedSchema, data);
+  return { error: isRefusal(refusal) ? refusal : OUTDATED };
 };

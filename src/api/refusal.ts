@@ -8,10 +8,13 @@ import {
   type RefusalBody,
 } from '../../core/contract/errors';
 
-/** The server's refusal, or the one the app gives when it cannot reach the server. */
-export type ApiRefusal = Omit<RefusalBody, 'code'> & { code: ErrorCode | 'NO_CONNECTION' };
+/** The server's refusal, or one the app gives when it cannot reach or understand the server. */
+export type ApiRefusal = Omit<RefusalBody, 'code'> & {
+  code: ErrorCode | 'NO_CONNECTION' | 'OUTDATED';
+};
 
 export const NO_CONNECTION: ApiRefusal = { code: 'NO_CONNECTION', message: 'No connection' };
+export const OUTDATED: ApiRefusal = { code: 'OUTDATED', message: 'Update the app to use this' };
 export const UNEXPECTED: ApiRefusal = { code: 'INTERNAL', message: ERRORS.INTERNAL[1] };
 
 export function isRefusal(value: unknown): value is ApiRefusal {
