@@ -3,6 +3,7 @@ import { OperatorError, reasonOf } from '../operatorError';
 import * as initial from './migrations/0001-initial';
 import * as plans from './migrations/0003-plans';
 import * as moderation from './migrations/0004-moderation';
+import * as names from './migrations/0005-names';
 import type { Db } from './tables';
 
 /** Imported by name so that the bundle holds them. A released migration is never edited. */
@@ -10,6 +11,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0001-initial': initial,
   '0003-plans': plans,
   '0004-moderation': moderation,
+  '0005-names': names,
 };
 
 /** Safe to run from several instances at once: Kysely holds an advisory lock. */

@@ -1,3 +1,4 @@
+import type { ZodType } from 'zod';
 import { type AppConfig, appConfigSchema } from '../../core/contract/config';
 import { api } from './api';
 
@@ -5,7 +6,8 @@ export const configApi = api.injectEndpoints({
   endpoints: (build) => ({
     getConfig: build.query<AppConfig, void>({
       query: () => '/config',
-      responseSchema: appConfigSchema,
+      // RTK Query's types allow no defaults, which let a stored copy of an older answer load.
+      responseSchema: appConfigSchema as ZodType<AppConfig, AppConfig>,
     }),
   }),
 });
