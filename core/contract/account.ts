@@ -35,10 +35,7 @@ export type User = z.infer<typeof userSchema>;
 export const userEditSchema = userSchema
   .pick({ notifySaved: true, notifyReplies: true, notifyNearby: true, homeArea: true })
   .extend({
-    displayName: singleLineText(LIMITS.displayName).refine(
-      (name) => name.toLowerCase() !== FORMER_USER.toLowerCase(),
-      'Choose another name',
-    ),
+    displayName: singleLineText(LIMITS.displayName),
   })
   .partial();
 export type UserEdit = z.output<typeof userEditSchema>;

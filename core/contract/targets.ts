@@ -21,9 +21,9 @@ export const shownDestinationSchema = destinationSchema.extend({
 });
 export type ShownDestination = z.infer<typeof shownDestinationSchema>;
 
-/** Anything a user wrote, and so anything that can be flagged or hidden. */
+/** Anything a user wrote, and so anything that can be flagged or hidden. A `name` is a display name. */
 export const targetSchema = z.object({
-  targetType: z.enum(['line', 'event', 'message', 'review', 'report']),
+  targetType: z.enum(['line', 'event', 'message', 'review', 'report', 'name']),
   targetId: idSchema,
 });
 export type Target = z.infer<typeof targetSchema>;

@@ -22,8 +22,8 @@ const IN_NAMES: Record<Rudeness, Ruling> = {
 };
 const IN_PROSE: Record<Rudeness, Ruling> = { ...IN_NAMES, explicit: 'review', swearing: 'allow' };
 
-/** Throws a field error for each field that is refused. Gives the words that a moderator should see. */
-export function filterWords(written: PublicText): string[] {
+/** Throws a field error for each field that is refused. Otherwise says if a moderator should look. */
+export function filterWords(written: PublicText): Exclude<Ruling, 'refuse'> {
   const fields = [
     ['displayName', written.displayName, IN_NAMES],
     ['title', written.title, IN_NAMES],
@@ -35,13 +35,13 @@ export function filterWords(written: PublicText): string[] {
   ] as const;
 
   const errors: Record<string, string> = {};
-  const toReview = new Set<string>();
+  let needsReview = false;
   for (const [field, text, rulings] of fields) {
     for (const { word, rudeness } of text ? findRudeWords(text) : []) {
       if (rulings[rudeness] === 'refuse') errors[field] ??= `“${word}” is not allowed here`;
-      if (rulings[rudeness] === 'review') toReview.add(word);
+      if (rulings[rudeness] === 'review') needsReview = true;
     }
   }
   if (Object.keys(errors).length > 0) throw invalidFields(errors);
-  return [...toReview];
+  return needsReview ? 'review' : 'allow';
 }

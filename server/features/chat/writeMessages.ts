@@ -4,6 +4,7 @@ import { transact, type Tx } from '../../db/transact';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { lockLine } from '../../records/lines/lineStore';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { screenWords } from '../../records/cases/screenWords';
 import {
   notifyMentioned,
   reviseMentions,
@@ -31,6 +32,7 @@ export function sendMessage(
         .insertInto('messages')
         .values({ id, lineId: line.id, userId: viewer.id, text, createdAt })
         .execute();
+      await screenWords(tx.db, { targetType: 'message', targetId: id }, input, createdAt);
       await notifyMentioned(tx, line, viewer, input, createdAt);
       tx.announce({ kind: 'message', id });
     }
@@ -50,6 +52,7 @@ export function editMessage(
     if (text === message.text) return toMessage(message, viewer);
     const edit = { text, editedAt: context.clock.now() };
     await tx.db.updateTable('messages').set(edit).where('id', '=', id).execute();
+    await screenWords(tx.db, { targetType: 'message', targetId: id }, edit, edit.editedAt);
     await allowFlagsAgain(tx.db, id);
     await reviseMentions(tx, { id, text });
     tx.announce({ kind: 'message', id });

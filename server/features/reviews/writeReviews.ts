@@ -9,6 +9,7 @@ import type { Created } from '../../http/api';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { lockAnyLine, lockLine } from '../../records/lines/lineStore';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { screenWords } from '../../records/cases/screenWords';
 import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
 import { mayReview } from '../../records/reviews/eligibility';
 import { findOwnReview, selectReviews, toReview } from './readReviews';
@@ -34,6 +35,7 @@ export function createReview(
       .insertInto('reviews')
       .values({ ...content, id, lineId, userId: viewer.id, createdAt })
       .execute();
+    await screenWords(tx.db, { targetType: 'review', targetId: id }, content, createdAt);
     await tallyReview(context, tx, lineId, { after: { ...content, hidden: false } });
     return { value: await showReview(tx.db, id, viewer), isNew: true };
   });
@@ -50,11 +52,13 @@ export function editReview(
     requireAuthor(viewer, before.userId);
     const after = { ...before, ...edit };
     if (JSON.stringify(after) !== JSON.stringify(before)) {
+      const editedAt = context.clock.now();
       await tx.db
         .updateTable('reviews')
-        .set({ ...edit, editedAt: context.clock.now() })
+        .set({ ...edit, editedAt })
         .where('id', '=', id)
         .execute();
+      await screenWords(tx.db, { targetType: 'review', targetId: id }, edit, editedAt);
       await tallyReview(context, tx, before.lineId, { before, after });
       await allowFlagsAgain(tx.db, id);
     }

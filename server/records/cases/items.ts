@@ -24,6 +24,7 @@ const ITEM_QUERIES: Record<TargetType, RawBuilder<unknown>> = {
     from reviews where not superseded`,
   report: sql`select id, "userId", "lineId", hidden,
     concat_ws(' · ', case when ended then 'Line ended' else "waitMin" || ' min' end, note) from reports`,
+  name: sql`select id, id, null::uuid, false, "displayName" from users`,
 };
 
 /** By id. Those that no longer exist are left out. */

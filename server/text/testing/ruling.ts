@@ -3,7 +3,7 @@ import { filterWords, type PublicText } from '../wordFilter';
 
 export function ruling(written: PublicText) {
   try {
-    return filterWords(written).length > 0 ? 'reviewed' : 'allowed';
+    return filterWords(written) === 'review' ? 'reviewed' : 'allowed';
   } catch (error) {
     if (error instanceof Refusal) return 'refused';
     throw error;

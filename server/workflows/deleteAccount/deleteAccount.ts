@@ -2,7 +2,7 @@ import type { AppContext } from '../../context';
 import { transact } from '../../db/transact';
 import type { Viewer } from '../../records/people/viewer';
 import { anonymizeMessages, removeMessages } from '../../features/chat/writeMessages';
-import { withdrawFlags } from '../../records/cases/cases';
+import { dropFlags, withdrawFlags } from '../../records/cases/cases';
 import { lockUser } from '../../records/people/acceptedWrites';
 import { anonymizeReports } from '../../features/reports/reviseReports';
 import { deleteReviewsBy } from '../../features/reviews/writeReviews';
@@ -33,6 +33,8 @@ export async function deleteAccount(
     await anonymizeReports(context, tx, userId);
     await (messages === 'delete' ? removeMessages(tx, { userId }) : anonymizeMessages(tx, userId));
     await withdrawFlags(tx.db, userId);
+    // A case about the display name goes by the user's id.
+    await dropFlags(tx.db, [{ id: userId }]);
     await tx.db
       .updateTable('lines')
       .set({ changedBy: null })

@@ -28,7 +28,7 @@ export function moderate(
       case 'hide':
       case 'restore':
         await setHidden(context, tx, item, action === 'hide');
-        return closeCase(tx.db, { ...item, hidden: action === 'hide' }, now);
+        return closeCase(tx.db, await findItem(tx.db, request), now);
       case 'end':
         if (targetType === 'line')
           await endLine(context, tx, await lockAnyLine(context, tx, targetId), moderator);

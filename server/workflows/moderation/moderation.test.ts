@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { moderationPageSchema } from '../../../core/contract/moderation';
+import type { TargetType } from '../../../core/contract/targets';
 import { HOUR, MINUTE } from '../../../core/time/durations';
+import * as namesMigration from '../../db/migrations/0005-names';
 import { plan, review, save, savedItems, say, target } from '../../testing/actions';
-import { ok, type Client } from '../../testing/client';
-import { boxAround, useCity } from '../../testing/testCity';
+import { ok, type Answer, type Client } from '../../testing/client';
+import { boxAround, useCity, type Person } from '../../testing/testCity';
 
 const city = useCity();
 const act = async (action: string, item: object, fields = {}) =>
@@ -280,5 +283,115 @@ describe('a merge', () => {
       await merge(a, c),
     ]).toEqual([400, 404, 200, 400, 200, 404]);
     expect(await city.read(a)).toMatchObject({ id: c.id, reportCount: 3 });
+  });
+});
+
+describe('the word filter', () => {
+  const SLUR = 'f4ggot';
+  const AMBIGUOUS = 'Cock & Bull';
+
+  /** Posts the words in one field. It gives the answer's body, and what a case would be about. */
+  type Post = (words: string, person: Person) => Promise<[Answer['body'], { id: string }?]>;
+  const bodyOf = async (answer: Promise<Answer>): ReturnType<Post> => [(await answer).body];
+  const ownReview = async (person: Person, fields: object) =>
+    review(person, await city.line({}, person), fields);
+
+  const writes: [TargetType, string, string, Post][] = [
+    [
+      'message',
+      'new',
+      'text',
+      async (text, person) => [await say(person, await city.line(), text)],
+    ],
+    [
+      'message',
+      'edited',
+      'text',
+      async (text, person) => {
+        const { id } = await say(person, await city.line(), 'Hello');
+        return bodyOf(person.patch(`/messages/${id}`, { text }));
+      },
+    ],
+    ['review', 'new', 'text', (text, person) => bodyOf(ownReview(person, { text }))],
+    [
+      'review',
+      'edited',
+      'text',
+      async (text, person) => {
+        const { id } = await ok(ownReview(person, {}));
+        return bodyOf(person.patch(`/reviews/${id}`, { text }));
+      },
+    ],
+    [
+      'name',
+      'edited',
+      'displayName',
+      (displayName, person) => bodyOf(person.patch('/me', { displayName })),
+    ],
+  ];
+
+  it.each(writes)('screens a %s, %s, by its %s', async (targetType, _, field, post) => {
+    const [refusal] = await post(`You ${SLUR}`, await city.person());
+    expect(refusal.fields).toEqual({ [field]: `“${SLUR}” is not allowed here` });
+
+    const [body, item = body] = await post(AMBIGUOUS, await city.person());
+    expect(await queued(target(targetType, item))).toMatchObject({
+      targetType,
+      cause: 'words',
+      hidden: false,
+      excerpt: expect.stringContaining(AMBIGUOUS),
+    });
+    await ok(act('restore', target(targetType, item)));
+  });
+
+  it('lets swearing into a chat, and takes a refused message again once it is reworded', async () => {
+    const [line, person, id] = [await city.line(), await city.person(), randomUUID()];
+    await say(person, line, SLUR, id);
+    const message = await say(person, line, 'This fucking line', id);
+    expect((await ok(city.guest.get(`/lines/${line.id}/messages`))).messages).toMatchObject([
+      { id, text: 'This fucking line' },
+    ]);
+    expect(await queued(target('message', message))).toBeUndefined();
+  });
+});
+
+describe('a display name', () => {
+  it('cannot pose as staff', async () => {
+    const { body } = await (await city.person()).patch('/me', { displayName: 'Mο\u200bderator' });
+    expect(body.fields.displayName).toMatch(/mistaken for an official one/);
+  });
+
+  it('that posed before the rule is replaced by the upgrade, which also drops overrides', async () => {
+    const [poser, honest] = [await city.person(), await city.person('علی\u200cرضا')];
+    const line = await city.line({}, poser);
+    const { db } = city.context;
+    await db
+      .updateTable('users')
+      .set({ displayName: 'Admin' })
+      .where('id', '=', poser.id)
+      .execute();
+    const place = JSON.stringify({ ...line.place, name: '\u202eyrekaB' });
+    await db
+      .updateTable('lines')
+      .set({ title: 'Tea\u2067', place })
+      .where('id', '=', line.id)
+      .execute();
+
+    await namesMigration.up(db as never);
+    await city.restart();
+    expect(await city.read(line)).toMatchObject({
+      title: 'Tea',
+      place: { name: 'yrekaB' },
+      reports: [{ authorName: expect.stringMatching(/^New Yorker \d+$/) }],
+    });
+    expect((await ok(honest.get('/me'))).displayName).toBe('علی\u200cرضا');
+  });
+
+  it('is replaced when a moderator hides it, and leaves the queue', async () => {
+    const person = await city.person('Big Dick');
+    const item = target('name', person);
+    await ok(act('hide', item));
+    expect((await ok(person.get('/me'))).displayName).toMatch(/^\w+ \w+ \d+$/);
+    expect([await queued(item), await queued(item, 'hidden')]).toEqual([undefined, undefined]);
   });
 });

@@ -1,11 +1,13 @@
 import type { AppContext } from '../../context';
 import type { Tx } from '../../db/transact';
+import { rename } from '../../features/account/editAccount';
 import { setMessageHidden } from '../../features/chat/writeMessages';
 import { updateEvent } from '../../features/events/writeEvents';
 import { updateLine } from '../../records/lines/lineStore';
 import { setReportHidden } from '../../features/reports/reviseReports';
 import { setReviewHidden } from '../../features/reviews/writeReviews';
 import type { Item } from '../../records/cases/items';
+import { generateDisplayName } from '../../records/people/users';
 
 /** Hides or restores an item, with all that is computed from it. */
 export async function setHidden(
@@ -16,6 +18,8 @@ export async function setHidden(
 ): Promise<void> {
   if (item.hidden === hidden) return;
   const { targetType, targetId, lineId } = item;
+  // Everyone needs a name, so one that is hidden gives way to a generated one.
+  if (targetType === 'name') return rename(context, tx, targetId, generateDisplayName());
   const apply = {
     line: () => updateLine(context, tx, targetId, { hidden }),
     event: () => updateEvent(tx, targetId, { hidden }),

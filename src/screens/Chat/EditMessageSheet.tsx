@@ -1,33 +1,48 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { type Message, messageEditSchema } from '../../../core/contract/chat';
+import { messageEditSchema } from '../../../core/contract/chat';
 import { LIMITS } from '../../../core/contract/limits';
 import { useEditMessageMutation } from '../../api/messages';
 import { Button } from '../../component/ui/Button';
 import { Field } from '../../component/ui/Field';
 import { Sheet } from '../../component/ui/Sheet';
+import { messageQueued } from '../../store/chat/outbox';
+import { useAppDispatch } from '../../store/hooks';
 import { formatCounter } from '../../utils/formatCounter';
 import { useWrite } from '../shared/writing/useWrite';
+import { type Entry, isSent } from './entries';
 
 interface Props {
-  message: Pick<Message, 'id' | 'text'>;
+  /** One that is in the chat, or one that the server refused for its wording. */
+  message: Entry;
   onClose: () => void;
 }
 
 export function EditMessageSheet({ message, onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
   const [text, setText] = useState(message.text);
   const [editMessage] = useEditMessageMutation();
   const { run, busy, refusal } = useWrite(async () => {
-    await editMessage({ id: message.id, ...messageEditSchema.parse({ text }) }).unwrap();
+    const edit = { id: message.id, ...messageEditSchema.parse({ text }) };
+    if (isSent(message)) await editMessage(edit).unwrap();
+    else dispatch(messageQueued({ ...edit, lineId: message.lineId }));
     onClose();
   });
+  const isChanged = text !== message.text;
+  const firstRefusal = isSent(message) || isChanged ? null : message.refusal;
   return (
     <Sheet
       visible={useIsFocused()}
       title="Edit message"
-      dirty={text !== message.text}
+      dirty={isChanged}
       onClose={onClose}
-      footer={<Button label="Save changes" busy={busy} onPress={() => run()} />}
+      footer={
+        <Button
+          label={isSent(message) ? 'Save changes' : 'Send again'}
+          busy={busy}
+          onPress={() => run()}
+        />
+      }
     >
       <Field
         autoFocus
@@ -35,7 +50,7 @@ export function EditMessageSheet({ message, onClose }: Props): ReactElement {
         label="Your message"
         value={text}
         counter={formatCounter(text, LIMITS.message)}
-        error={refusal?.message}
+        error={refusal?.message ?? firstRefusal ?? undefined}
         onChangeText={setText}
       />
     </Sheet>

@@ -54,7 +54,7 @@ export function MessageOptions({ entry, onClose }: Props): ReactElement {
     <Sheet visible={focused} title="Your message" onClose={onClose}>
       <Excerpt text={entry.text} lines={3} />
       <View>
-        {isSent(entry) && (
+        {(isSent(entry) || entry.needsEdit) && (
           <ListRow
             icon="pencil-outline"
             title="Edit"

@@ -40,7 +40,7 @@ export const MessageRow = memo(function MessageRow({ entry, day, onOptions }: Pr
         <Touchable
           role={failed ? 'button' : undefined}
           tabIndex={failed ? 0 : -1}
-          onPress={failed && (() => retry(failed))}
+          onPress={failed && (failed.needsEdit ? showOptions : () => retry(failed))}
           onLongPress={showOptions}
           style={[styles.bubble, isOwn ? styles.own : styles.others, failed && styles.failed]}
         >

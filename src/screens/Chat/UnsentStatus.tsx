@@ -3,11 +3,10 @@ import { Text } from '../../component/ui/Text';
 import { useAnnouncement } from '../../component/ui/useAnnouncement';
 import type { UnsentMessage } from '../../store/chat/outbox';
 
-const FAILED = 'Failed, tap to retry';
-
 export function UnsentStatus({ message }: { message: UnsentMessage }): ReactElement {
   const hasFailed = message.sendingSince === null;
-  useAnnouncement(hasFailed ? (message.refusal ?? FAILED) : null);
+  const failure = message.needsEdit ? 'Not sent, tap to edit' : 'Failed, tap to retry';
+  useAnnouncement(hasFailed ? (message.refusal ?? failure) : null);
   return (
     <>
       {!!message.refusal && (
@@ -16,7 +15,7 @@ export function UnsentStatus({ message }: { message: UnsentMessage }): ReactElem
         </Text>
       )}
       <Text variant={hasFailed ? 'label' : 'caption'} color={hasFailed ? 'danger' : 'muted'}>
-        {hasFailed ? FAILED : 'Sending…'}
+        {hasFailed ? failure : 'Sending…'}
       </Text>
     </>
   );

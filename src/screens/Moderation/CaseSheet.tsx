@@ -35,7 +35,7 @@ export function CaseSheet({ item, onClose }: Props): ReactElement {
           </View>
         ))}
         <View>
-          <ContextRow item={item} />
+          {item.targetType !== 'name' && <ContextRow item={item} />}
           {rows}
         </View>
       </Sheet>

@@ -9,6 +9,7 @@ const typeLabels: Record<TargetType, string> = {
   message: 'Message',
   review: 'Review',
   report: 'Report',
+  name: 'Name chosen',
 };
 
 const causeLabels: Record<CaseCause, string> = {

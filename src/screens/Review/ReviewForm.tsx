@@ -34,13 +34,20 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
   const draft = { ...draftFor(own), ...stored };
   const [restored, setRestored] = useState(!!stored && waitedMin === undefined);
   const [deleting, setDeleting] = useState(false);
+  const [sentText, setSentText] = useState<string>();
   const { run, busy, refusal } = useSendReview(pin.id, own, onLeave);
 
   // Only someone who could review has a draft, so an expired session does not lock it.
   const locked = viewer ? !viewer.canReview && !own : !stored;
   // After one refusal, each error goes as soon as its answer is put right.
   const errors = refusal?.fields ? errorsOf(draft) : {};
+  // Only the server judges the wording, so its word stands until the text changes.
+  if (refusal?.fields?.text && draft.text === sentText) errors.text = refusal.fields.text;
 
+  function send(): void {
+    setSentText(draft.text);
+    void run(draft);
+  }
   function discard(): void {
     dispatch(reviewDraftDropped(pin.id));
     setRestored(false);
@@ -69,7 +76,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
       {refusal && !refusal.fields && (
         <Banner tone="danger" message={refusal.message} detail="Your draft is kept." />
       )}
-      <Button label={own ? 'Save changes' : 'Post review'} busy={busy} onPress={() => run(draft)} />
+      <Button label={own ? 'Save changes' : 'Post review'} busy={busy} onPress={send} />
     </>
   );
   return (

@@ -53,8 +53,8 @@ export const deliverOutbox: Service = ({ dispatch, getState, subscribe }) => {
     const answer = await askSocket((socket) => socket.emitWithAck('message', { id, lineId, text }));
     isAsking = false;
     if (!answer) return;
-    if (isRefusal(answer)) dispatch(messageFailed({ id, refusal: answer.message }));
-    else dispatch(receive(answer));
+    if (!isRefusal(answer)) dispatch(receive(answer));
+    else dispatch(messageFailed({ id, refusal: answer.message, needsEdit: !!answer.fields?.text }));
     await sendNext();
   }
 

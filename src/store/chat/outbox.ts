@@ -13,6 +13,8 @@ const unsentSchema = newMessageSchema.extend({
   sendingSince: z.number().nullable(),
   /** Why the server refused it. */
   refusal: z.string().nullable(),
+  /** It was refused for its wording, so a retry cannot help. */
+  needsEdit: z.boolean().optional(),
 });
 export type UnsentMessage = z.infer<typeof unsentSchema>;
 
@@ -39,9 +41,12 @@ const slice = createSlice({
         outbox.messages.push(message);
       },
     },
-    messageFailed(outbox, { payload }: PayloadAction<Pick<UnsentMessage, 'id' | 'refusal'>>) {
+    messageFailed(
+      outbox,
+      { payload }: PayloadAction<Pick<UnsentMessage, 'id' | 'refusal' | 'needsEdit'>>,
+    ) {
       const message = outbox.messages.find(({ id }) => id === payload.id);
-      if (message) Object.assign(message, { sendingSince: null, refusal: payload.refusal });
+      if (message) Object.assign(message, payload, { sendingSince: null });
     },
     /** It was delivered or discarded. */
     messageSettled: (outbox, { payload: id }: PayloadAction<string>) => drop(outbox, id),

@@ -19,8 +19,16 @@ interface ActionWords {
   done: string;
 }
 
+const REPLACE_NAME: ActionWords = {
+  label: 'Replace name',
+  icon: 'eye-off-outline',
+  confirm: { verb: 'Replace', warning: 'They get a generated name, and can choose another.' },
+  done: 'Name replaced',
+};
+
 export function actionWords(action: ActionName, subject: Subject): ActionWords {
   const { targetType, authorName, hidden } = subject;
+  if (targetType === 'name' && action === 'hide') return REPLACE_NAME;
   const words: Record<ActionName, ActionWords> = {
     hide: {
       label: hidden ? 'Keep hidden' : `Hide ${targetType}`,
