@@ -1,10 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { EventPage } from '../../../core/contract/events';
 import { HOUR, toIso } from '../../../core/time/durations';
 import { fromNewYorkClock } from '../../../core/time/newYork';
+import { north } from '../../../e2e/support/City';
 import { Plans } from '../../../e2e/support/Plans';
 import { addDays, formatDay } from '../../utils/days';
+import { device } from '../../utils/testing/nativeModules/device';
 import { loseNextAnswer } from '../testing/loseAnswer';
+import { moveApp } from '../testing/moveApp';
 import { choose, fill, press, setUpApp } from '../testing/renderApp';
 
 const { server, city, spot, openApp, signIn } = setUpApp();
@@ -126,4 +129,33 @@ test('an edit keeps the end and what was changed elsewhere, and asks where the t
   expect(await city.call(`GET ${path}`)).toMatchObject({ title: 'Other title' });
   await press('Save changes');
   await screen.findByRole('heading', { name: 'My title' });
+});
+
+test('a dropped pin starts where the user is now, and never where they were', async () => {
+  await openApp({ as: await city.person() });
+  await screen.findByText('Be the first to report a line');
+  await openCalendar();
+  await press('New event');
+  await screen.findByText('Starts where you stand');
+
+  moveApp('background');
+  device.setPosition(null);
+  const deviceNow = Date.now;
+  const anHourLater = jest.spyOn(Date, 'now').mockImplementation(() => deviceNow() + HOUR);
+  moveApp('active');
+  await screen.findByText('Choose the spot on a map');
+
+  anHourLater.mockRestore();
+
+  const here = north(spot, 3000);
+  act(() => device.setPosition(here));
+  await screen.findByText('Starts where you stand');
+  await press('Drop a pin');
+  await fill('Name of the place', 'New spot');
+  await fill('Title', 'Moved market');
+  await choose('Pop-up');
+  await press('Save event');
+  await screen.findByTestId('event-detail');
+  const { events } = await city.call<EventPage>(`GET /events?day=${plans.today()}`);
+  expect(events.find(({ title }) => title === 'Moved market')?.place).toMatchObject(here);
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { EventType } from '../../../core/contract/events';
@@ -11,6 +11,7 @@ import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useNow } from '../../store/connection/clock';
+import { useFollowPosition } from '../../store/device/position';
 import { formatDay, plannableDays } from '../../utils/days';
 import { formatFacts } from '../../utils/formatFacts';
 import { zoneNote } from '../../utils/wallTime';
@@ -20,6 +21,7 @@ const filters = [{ value: null, label: 'All' }, ...eventTypeOptions];
 
 export function CalendarScreen(): ReactElement {
   const navigation = useNavigation();
+  useFollowPosition(useIsFocused());
   const now = useNow();
   const range = plannableDays(now);
   const [chosenDay, setChosenDay] = useState<string | null>(null);

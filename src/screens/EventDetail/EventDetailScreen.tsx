@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EventBadges } from '../../component/event/EventBadges';
 import { eventTypeLabels } from '../../component/event/eventTypes';
@@ -8,6 +9,7 @@ import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { Text } from '../../component/ui/Text';
 import { useEvent } from '../../store/events/useEvent';
+import { useFollowPosition } from '../../store/device/position';
 import type { ScreenProps } from '../../types/navigation';
 import { eventStatusLabels } from '../../utils/formatEvent';
 import { formatFacts } from '../../utils/formatFacts';
@@ -20,6 +22,7 @@ import { EventDates } from './EventDates';
 import { OwnerSection } from './OwnerSection';
 
 export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetail'>): ReactElement {
+  useFollowPosition(useIsFocused());
   const { event, refusal, refetch } = useEvent(route.params.eventId);
   if (!event) {
     return (

@@ -8,7 +8,7 @@ import { useUpdateMeMutation } from '../../api/me';
 import { ListRow } from '../../component/ui/ListRow';
 import { Sheet } from '../../component/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
-import { locateUser } from '../../store/device/position';
+import { locateUser, useFollowPosition } from '../../store/device/position';
 import { showToast } from '../../store/device/toasts';
 import { PlaceRow } from '../shared/places/PlaceRow';
 import { SearchField } from '../shared/places/SearchField';
@@ -25,6 +25,7 @@ interface Props {
 }
 
 export function HomeAreaSheet({ isSet, onClose }: Props): ReactElement {
+  useFollowPosition(useIsFocused());
   const dispatch = useAppDispatch();
   const [text, setText] = useState('');
   const { places, nothingFound, problem } = usePlaceSearch(text);

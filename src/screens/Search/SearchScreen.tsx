@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
@@ -8,6 +9,7 @@ import { ChipRow } from '../../component/ui/ChipRow';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { Text } from '../../component/ui/Text';
+import { useFollowPosition } from '../../store/device/position';
 import type { ScreenProps } from '../../types/navigation';
 import { SearchField } from '../shared/places/SearchField';
 import { useSearch } from '../shared/places/useSearch';
@@ -19,6 +21,7 @@ const suggestions = ['Restroom', 'Bakery', 'Pizza', 'Bagel', 'Museum', 'Ferry'].
 }));
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
+  useFollowPosition(useIsFocused());
   const [text, setText] = useState('');
   const search = useSearch(text, route.params.near);
 

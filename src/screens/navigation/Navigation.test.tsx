@@ -1,23 +1,12 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { App } from '../../../App';
 import { north } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
+import { moveApp } from '../testing/moveApp';
 import { choose, findPin, press, restartApp, setUpApp } from '../testing/renderApp';
 
 const { server, city, spot, openApp } = setUpApp();
-
-function moveApp(state: AppStateStatus) {
-  AppState.currentState = state;
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  act(() =>
-    [...calls].forEach(([event, listener], index) => {
-      const isRemoved = results[index]!.value.remove.mock.calls.length > 0;
-      if (event === 'change' && !isRemoved) listener(state);
-    }),
-  );
-}
 
 test.each(['nyclinetracker://line/', 'https://lines.example.com/app/line/'])(
   '%sID opens the line on a first visit',

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import type { Point } from '../../../core/rules/geo';
+import { MINUTE, SECOND } from '../../../core/time/durations';
 import type {
   Fix,
   LocateResult,
@@ -13,10 +14,17 @@ import { reviewerEmail } from '../../utils/platform/reviewerEmail';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import type { AppThunk, RootState, Service } from '../store';
 
+/** How long a position stands for the user's once no screen follows them. */
+const GOOD_FOR = MINUTE;
+const AGE_CHECK_MS = 10 * SECOND;
+
 interface PositionState {
   /** Null until the system has been asked. */
   permission: LocationPermission | null;
   fix: Fix | null;
+  /** When `fix` was last known to be right. A phone at rest reports nothing, so following counts. */
+  rightAt: number;
+  followers: number;
   failure: LocationFailure | null;
   /** Where the user pretends to be. */
   standingAt: Fix | null;
@@ -25,6 +33,8 @@ interface PositionState {
 const initialState: PositionState = {
   permission: null,
   fix: null,
+  rightAt: 0,
+  followers: 0,
   failure: null,
   standingAt: null,
 };
@@ -38,7 +48,18 @@ const slice = createSlice({
     },
     located(state, { payload }: PayloadAction<Fix>) {
       state.fix = payload;
+      state.rightAt = payload.at;
       state.failure = null;
+    },
+    followed(state) {
+      state.followers += 1;
+    },
+    unfollowed(state, { payload: now }: PayloadAction<number>) {
+      state.followers -= 1;
+      state.rightAt = now;
+    },
+    outdated(state) {
+      state.fix = null;
     },
     lost(state, { payload }: PayloadAction<LocationFailure>) {
       state.fix = null;
@@ -51,7 +72,7 @@ const slice = createSlice({
 });
 
 export const positionReducer = slice.reducer;
-const { permissionRead, located, lost, stoodAt } = slice.actions;
+const { permissionRead, located, followed, unfollowed, outdated, lost, stoodAt } = slice.actions;
 
 /** True on a demo server, and for the app stores' reviewer, who is rarely in New York. */
 export function selectMayStandAnywhere({ serverConfig, session }: RootState): boolean {
@@ -70,7 +91,7 @@ export function selectLocationOff(state: RootState): boolean {
   return !selectStandIn(state) && (failure === 'notAllowed' || failure === 'servicesOff');
 }
 
-/** The last known position, for distances. A write asks `locateUser` instead. */
+/** For distances, on a screen that calls `useFollowPosition`. A write asks `locateUser` instead. */
 export const usePosition = (): Fix | null => useAppSelector(selectPosition);
 
 /** Has no effect unless the user may stand anywhere. */
@@ -97,6 +118,17 @@ export const locateUser = (): AppThunk<Promise<LocateResult>> => async (dispatch
   return result;
 };
 
+const forgetIfOld = (): AppThunk => (dispatch, getState) => {
+  const { fix, followers, rightAt } = getState().position;
+  if (fix && followers === 0 && Date.now() - rightAt > GOOD_FOR) dispatch(outdated());
+};
+
+/** No screen can then pass off where the user was as where they are. */
+export const forgetOldPositions: Service = ({ dispatch }) => {
+  const timer = setInterval(() => dispatch(forgetIfOld()), AGE_CHECK_MS);
+  return () => clearInterval(timer);
+};
+
 /** Keeps `usePosition` current while `active`. The GPS rests when no screen asks. */
 export function useFollowPosition(active = true): void {
   const dispatch = useAppDispatch();
@@ -104,10 +136,17 @@ export function useFollowPosition(active = true): void {
   const foreground = useForeground();
   useEffect(() => {
     if (!active || !foreground || !permission) return undefined;
-    return location.watch(
+    // Timers do not run while the app is away.
+    dispatch(forgetIfOld());
+    dispatch(followed());
+    const stop = location.watch(
       (fix) => dispatch(located(fix)),
       (cause) => dispatch(lost(cause)),
     );
+    return () => {
+      stop();
+      dispatch(unfollowed(Date.now()));
+    };
   }, [active, foreground, permission, dispatch]);
 }
 

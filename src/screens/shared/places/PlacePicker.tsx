@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../component/theme/tokens';
@@ -5,6 +6,7 @@ import { Button } from '../../../component/ui/Button';
 import { Card } from '../../../component/ui/Card';
 import { FieldError } from '../../../component/ui/FieldError';
 import { Text } from '../../../component/ui/Text';
+import { useFollowPosition } from '../../../store/device/position';
 import { DroppedPinEditor } from './DroppedPinEditor';
 import type { PlaceChoice } from './placeChoice';
 import { PlaceFinder } from './PlaceFinder';
@@ -19,6 +21,7 @@ interface Props {
 
 /** The "Where is it?" field of a form. */
 export function PlacePicker({ value, onChange, errors = {} }: Props): ReactElement {
+  useFollowPosition(useIsFocused());
   const error = errors.place ?? errors.placeId;
   if (!value) return <PlaceFinder onChoose={onChange} error={error} />;
 

@@ -1,0 +1,14 @@
+import { act } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+/** Sends the app to the background, or brings it back. */
+export function moveApp(state: AppStateStatus) {
+  AppState.currentState = state;
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  act(() =>
+    [...calls].forEach(([event, listener], index) => {
+      const isRemoved = results[index]!.value.remove.mock.calls.length > 0;
+      if (event === 'change' && !isRemoved) listener(state);
+    }),
+  );
+}
