@@ -14,12 +14,15 @@ import type { LineRowProps } from './LineRow';
 
 interface Props extends Omit<LineRowProps, 'now' | 'large' | 'hideCategory'> {
   usual: UsualHour | null;
+  /** Shown when `usual` is null. */
+  whyNone?: string;
 }
 
 /** A line with its usual wait at some hour: dashed and without a wait's colour, as it is not live. */
 export function UsualRow({
   line,
   usual,
+  whyNone = 'Too few reports for that hour',
   distanceMeters = null,
   extra,
   spokenExtra,
@@ -28,9 +31,7 @@ export function UsualRow({
   const { colors } = useTheme();
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
   const range = usual && `Usually ${formatRange(usual)}`;
-  const basis = usual
-    ? `From ${formatCount(usual.reportCount, 'past report')}`
-    : 'Too few reports for that hour';
+  const basis = usual ? `From ${formatCount(usual.reportCount, 'past report')}` : whyNone;
   const bullet = (
     <View aria-hidden testID="bullet-usual" style={styles.bullet}>
       <BulletShape

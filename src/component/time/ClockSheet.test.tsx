@@ -5,8 +5,8 @@ import { ClockSheet } from './ClockSheet';
 
 test("a time that New York's clocks skip can't be chosen", async () => {
   const onChoose = jest.fn();
-  const initial = { day: '2027-03-14', clock: '12:30' };
-  render(<ClockSheet title="Start" initial={initial} onChoose={onChoose} onClose={jest.fn()} />, {
+  const time = { initial: '12:30', dayOf: () => '2027-03-14' };
+  render(<ClockSheet title="Start" {...time} onChoose={onChoose} onClose={jest.fn()} />, {
     wrapper: ThemeProvider,
   });
   await userEvent.press(screen.getByRole('radio', { name: 'am' }));

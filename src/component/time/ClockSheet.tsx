@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { fromNewYorkClock, newYorkDayBounds } from '../../../core/time/newYork';
 import { formatDay } from '../../utils/days';
 import { formatFacts } from '../../utils/formatFacts';
-import { formatWallClock, SKIPPED_TIME, type WallTime, zoneNote } from '../../utils/wallTime';
+import { formatWallClock, SKIPPED_TIME, zoneNote } from '../../utils/wallTime';
 import { type Action, Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { FieldError } from '../ui/FieldError';
@@ -11,17 +11,27 @@ import { ClockPicker } from './ClockPicker';
 
 interface Props {
   title: string;
-  initial: WallTime;
+  /** HH:mm. */
+  initial: string;
+  /** The New York date on which a time of day falls. */
+  dayOf: (clock: string) => string;
   /** Never gets a time that the clocks skip. */
   onChoose: (time: number) => void;
   onClose: () => void;
   secondary?: Action;
 }
 
-/** Chooses a time of day on one New York date. */
-export function ClockSheet({ title, initial, onChoose, onClose, secondary }: Props): ReactElement {
-  const { day } = initial;
-  const [clock, setClock] = useState(initial.clock);
+/** Chooses a time of day in New York. */
+export function ClockSheet({
+  title,
+  initial,
+  dayOf,
+  onChoose,
+  onClose,
+  secondary,
+}: Props): ReactElement {
+  const [clock, setClock] = useState(initial);
+  const day = dayOf(clock);
   const time = fromNewYorkClock(day, clock);
   const confirm = {
     label: `Set ${formatWallClock(clock)}`,

@@ -66,7 +66,8 @@ export function WallTimeField({ label, value, range, error, onChange }: Props): 
       {open === 'time' && (
         <ClockSheet
           title={`${label} time`}
-          initial={value}
+          initial={value.clock}
+          dayOf={() => value.day}
           onChoose={(time) => onChange(toWallTime(time))}
           onClose={close}
         />

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ItineraryPage } from '../../../core/contract/itineraries';
 import type { LineDetail } from '../../../core/contract/lines';
-import { HOUR } from '../../../core/time/durations';
+import { HOUR, toIso } from '../../../core/time/durations';
+import { fromNewYorkClock } from '../../../core/time/newYork';
 import { Plans } from '../../../e2e/support/Plans';
 import { addDays, formatDay } from '../../utils/days';
 import { device } from '../../utils/testing/nativeModules/device';
-import { fill, press, restartApp, setUpApp } from '../testing/renderApp';
+import { choose, fill, press, restartApp, setUpApp } from '../testing/renderApp';
 
 // Metro bundles these from source. In their compiled copies, Babel finds no gesture callbacks.
 jest.mock('react-native-draggable-flatlist', () =>
@@ -94,13 +95,17 @@ test('stops follow a merge, an ending, a removal and the clock', async () => {
   await moderate('merge', duplicate!.id, original!.id);
   await moderate('end', ending!.id);
   await moderate('hide', hidden!.id);
-  const settled = [`${B}.*Checked in.*Review`, `${C}.*This line has ended`, 'No longer available'];
+  const settled = [
+    `${B}.*Checked in.*Review`,
+    `${C}.*This line has ended`,
+    'A line near .*No longer available',
+  ];
   await expectStops([...settled, 'Night market.*Happening now']);
   const { viewer } = await city.call<LineDetail>(`GET /lines/${original!.id}`, me);
   expect(viewer?.canReview).toBe(true);
 
   await server.advance(HOUR);
-  await press('Move or remove No longer available');
+  await press(/^Move or remove A line near /);
   await press(/Remove stop/);
   await expectStops([...settled.slice(0, 2), 'Night market.*This event is past']);
 });
@@ -155,10 +160,46 @@ test('a check-in unlocks the review form that was left open for it', async () =>
   expect(await screen.findByRole('button', { name: 'Post review' })).toBeOnTheScreen();
 });
 
-test("a stop planned for another day says that its wait is today's", async () => {
-  const { me, itinerary } = await openItinerary([A]);
-  expect(screen.queryByText(/^The wait now/)).toBeNull();
+test("a stop on another day does not show today's wait, and Undo returns its check-in", async () => {
+  const { me, itinerary, expectSaved } = await openItinerary([A]);
+  await press(`Check in at ${A}`, 'checkbox');
+  await screen.findByRole('button', { name: `Review ${A}` });
   const date = addDays(itinerary.date, 3);
-  await city.call(`PUT /itineraries/${itinerary.id}`, me, { ...itinerary, date });
-  await expectStops([`${A}.*The wait now, not on ${formatDay(date, 'ddd, MMM D')}`]);
+  const moved = { ...(await plans.itinerary(me, itinerary)), date };
+  await city.call(`PUT /itineraries/${itinerary.id}`, me, moved);
+  await expectStops([`${A}.*Too few reports for a usual wait.*${formatDay(date, 'dddd')}s`]);
+  expect(screen.getByTestId('stop')).not.toHaveTextContent(/30/);
+
+  await press(`Move or remove ${A}`);
+  await press(/Remove stop/);
+  await expectSaved([]);
+  await press('Undo');
+  await expectSaved([A]);
+  await expectStops([`${A}.*Checked in`]);
+});
+
+test('1 am at a 10 pm party is after midnight, and a time outside its hours is warned of', async () => {
+  const me = await city.person();
+  const [day, nextDay] = [addDays(plans.today(), 1), addDays(plans.today(), 2)];
+  const at = (date: string, clock: string) => toIso(fromNewYorkClock(date, clock)!);
+  const party = await plans.createEvent(spot, {
+    startAt: at(day, '22:00'),
+    endAt: at(nextDay, '02:00'),
+  });
+  const itinerary = await plans.createItinerary(me, [party]);
+  await city.call(`PUT /itineraries/${itinerary.id}`, me, { ...itinerary, date: day });
+  await openApp({ as: me, link: `nyclinetracker://itinerary/${itinerary.id}` });
+
+  await press('Set time for Night market');
+  await choose("1 o'clock");
+  await press('Set 1:00 pm');
+  await screen.findByText('Planned before the event starts');
+  await press(/^1:00 pm.* for Night market/);
+  await choose('am');
+  await press('Set 1:00 am');
+  await expectStops([`${formatDay(nextDay, 'ddd')} 1:00 am`]);
+  expect(screen.queryByText(/^Planned /)).toBeNull();
+  await waitFor(async () =>
+    expect((await plans.itinerary(me, itinerary)).stops[0]?.plannedAt).toBe(at(nextDay, '01:00')),
+  );
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteItineraryMutation } from '../../api/itineraries';
@@ -5,6 +6,7 @@ import { space } from '../../component/theme/tokens';
 import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
+import { useFollowPosition } from '../../store/device/position';
 import { showToast } from '../../store/device/toasts';
 import { useItinerary } from '../../store/itineraries/useItinerary';
 import type { ScreenProps } from '../../types/navigation';
@@ -24,6 +26,7 @@ export function ItineraryDetailScreen({
 }: ScreenProps<'ItineraryDetail'>): ReactElement {
   const { itineraryId } = route.params;
   const { itinerary, saved, refusal, refetch, now } = useItinerary(itineraryId);
+  useFollowPosition(useIsFocused());
   const [deleteItinerary] = useDeleteItineraryMutation();
   const [open, setOpen] = useState<'rename' | 'delete' | null>(null);
   const close = (): void => setOpen(null);

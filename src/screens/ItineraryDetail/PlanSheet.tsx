@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import type { Itinerary, Stop } from '../../../core/contract/itineraries';
 import { toIso } from '../../../core/time/durations';
 import { ClockSheet } from '../../component/time/ClockSheet';
+import { titleOf } from '../../utils/formatGone';
+import { dayOfStop, latestPlannedAt } from '../../utils/stopTime';
 import { toWallTime } from '../../utils/wallTime';
-import { titleOf } from './stopWords';
 
 interface Props {
   itinerary: Itinerary;
@@ -12,10 +13,9 @@ interface Props {
   onClose: () => void;
 }
 
-/** Starts from the stop's time, or else from the last one planned before it. */
+/** Starts from the stop's time, its event's start or the last time planned before it. */
 export function PlanSheet({ itinerary, stop, onPlan, onClose }: Props): ReactElement {
-  const soFar = itinerary.stops.slice(0, stop.order + 1);
-  const latest = soFar.flatMap(({ plannedAt }) => plannedAt ?? []).at(-1);
+  const latest = stop.plannedAt ?? stop.event?.startAt ?? latestPlannedAt(itinerary, stop);
   function clear(): void {
     onPlan(null);
     onClose();
@@ -23,7 +23,8 @@ export function PlanSheet({ itinerary, stop, onPlan, onClose }: Props): ReactEle
   return (
     <ClockSheet
       title={titleOf(stop)}
-      initial={{ day: itinerary.date, clock: latest ? toWallTime(latest).clock : '12:00' }}
+      initial={latest ? toWallTime(latest).clock : '12:00'}
+      dayOf={(clock) => dayOfStop(itinerary, stop, clock)}
       secondary={stop.plannedAt ? { label: 'Clear time', onPress: clear } : undefined}
       onChoose={(time) => onPlan(toIso(time))}
       onClose={onClose}

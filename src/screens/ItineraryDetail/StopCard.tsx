@@ -10,10 +10,12 @@ import { Card } from '../../component/ui/Card';
 import { Icon } from '../../component/ui/Icon';
 import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
+import { formatDay } from '../../utils/days';
+import { titleOf } from '../../utils/formatGone';
 import { formatClock } from '../../utils/formatTime';
-import { withZone } from '../../utils/wallTime';
+import { toWallTime, withZone } from '../../utils/wallTime';
 import { StopSummary } from './StopSummary';
-import { titleOf, warningOf } from './stopWords';
+import { warningOf } from './stopWarning';
 
 interface Props {
   stop: Stop;
@@ -29,13 +31,20 @@ interface Props {
   onMore: () => void;
 }
 
+/** "9:00 pm", or after midnight "Sun 1:00 am". */
+function formatPlanned(plannedAt: string, date: string): string {
+  const { day } = toWallTime(plannedAt);
+  const weekday = day === date ? '' : `${formatDay(day, 'ddd')} `;
+  return withZone(weekday + formatClock(plannedAt), plannedAt);
+}
+
 export function StopCard({ stop, date, now, lifted, ...on }: Props): ReactElement {
   const styles = useStyles();
   const { plannedAt, checkedIn } = stop;
   const title = titleOf(stop);
   const warning = warningOf(stop, date);
   const isAvailable = !!(stop.line ?? stop.event);
-  const time = plannedAt ? withZone(formatClock(plannedAt), plannedAt) : 'Set time';
+  const time = plannedAt ? formatPlanned(plannedAt, date) : 'Set time';
   return (
     <Card rows testID="stop" style={[styles.card, lifted && styles.lifted]}>
       <StopSummary stop={stop} date={date} now={now} trailing={<Grip onGrab={on.onGrab} />} />

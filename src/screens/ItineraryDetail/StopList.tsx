@@ -11,6 +11,7 @@ import { space } from '../../component/theme/tokens';
 import { Text } from '../../component/ui/Text';
 import { showToast } from '../../store/device/toasts';
 import { formatDay } from '../../utils/days';
+import { titleOf } from '../../utils/formatGone';
 import { findStop } from '../../utils/itineraryEdit';
 import { haptics } from '../../utils/platform/haptics';
 import { PlanSheet } from './PlanSheet';
@@ -39,8 +40,7 @@ export function StopList({ itinerary, saved, now }: Props): ReactElement {
   function remove(stop: Stop): void {
     edit({ kind: 'remove', targetId: stop.targetId });
     const undo = { label: 'Undo', onPress: () => edit({ kind: 'add', stop }) };
-    // What is no longer available can't be added again.
-    showToast('Stop removed', (stop.line ?? stop.event) && undo);
+    showToast(`Removed ${titleOf(stop)}`, undo);
   }
 
   function renderStop({ item: stop, drag, isActive }: RenderItemParams<Stop>): ReactElement {

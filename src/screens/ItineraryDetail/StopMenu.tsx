@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Stop } from '../../../core/contract/itineraries';
 import { ListRow } from '../../component/ui/ListRow';
 import { Sheet } from '../../component/ui/Sheet';
-import { titleOf } from './stopWords';
+import { titleOf } from '../../utils/formatGone';
 
 interface Props {
   stop: Stop;

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { Stop } from '../../../core/contract/itineraries';
-import { isLive } from '../../../core/rules/lineStatus';
 import { newYorkDay } from '../../../core/time/newYork';
 import { EventRow } from '../../component/event/EventRow';
-import { Fact } from '../../component/line/Fact';
 import { LineRow } from '../../component/line/LineRow';
 import { ListRow } from '../../component/ui/ListRow';
-import { formatDay } from '../../utils/days';
+import { formatGone } from '../../utils/formatGone';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
-import { GONE } from './stopWords';
+import { UsualStopRow } from './UsualStopRow';
 
 interface Props {
   stop: Stop;
@@ -19,28 +17,22 @@ interface Props {
   trailing: ReactNode;
 }
 
-/** The line or event that a stop is for, as it is now. */
+/** The line or event that a stop is for. */
 export function StopSummary({ stop, date, now, trailing }: Props): ReactElement {
   const navigation = useNavigation();
   const distanceTo = useDistanceTo();
   const { line, event } = stop;
   const row = { trailing, last: true };
   if (line) {
-    const isForAnotherDay = isLive(line.status) && date !== newYorkDay(now);
-    const caveat = isForAnotherDay
-      ? `The wait now, not on ${formatDay(date, 'ddd, MMM D')}`
-      : undefined;
-    return (
-      <LineRow
-        line={line}
-        now={now}
-        distanceMeters={distanceTo(line)}
-        extra={<Fact icon="time-outline" text={caveat ?? null} />}
-        spokenExtra={caveat}
-        onPress={() => navigation.navigate('LineDetail', { lineId: line.id })}
-        {...row}
-      />
-    );
+    const lineRow = {
+      ...row,
+      line,
+      distanceMeters: distanceTo(line),
+      onPress: () => navigation.navigate('LineDetail', { lineId: line.id }),
+    };
+    const days = [date, stop.plannedAt && newYorkDay(Date.parse(stop.plannedAt))];
+    if (days.includes(newYorkDay(now))) return <LineRow now={now} {...lineRow} />;
+    return <UsualStopRow stop={stop} date={date} {...lineRow} />;
   }
   if (event) {
     return (
@@ -53,12 +45,5 @@ export function StopSummary({ stop, date, now, trailing }: Props): ReactElement 
       />
     );
   }
-  return (
-    <ListRow
-      icon="ban-outline"
-      title={GONE}
-      detail={`This ${stop.targetType} was removed`}
-      {...row}
-    />
-  );
+  return <ListRow icon="ban-outline" {...formatGone(stop)} {...row} />;
 }

@@ -15,6 +15,7 @@ import { IconButton } from '../../component/ui/IconButton';
 import { ListRow } from '../../component/ui/ListRow';
 import { useAppSelector } from '../../store/hooks';
 import { selectSavesById } from '../../store/saved/saved';
+import { formatGone } from '../../utils/formatGone';
 import { SaveButton } from '../shared/saving/SaveButton';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
 import { useReviewPrompt } from '../shared/reviews/useReviewPrompt';
@@ -103,12 +104,7 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
       </View>
     );
     return (
-      <ListRow
-        title="No longer available"
-        detail={`This ${item.targetType} was removed`}
-        leading={mark}
-        {...shared}
-      >
+      <ListRow {...formatGone(item)} leading={mark} {...shared}>
         {extra}
       </ListRow>
     );
