@@ -4,6 +4,7 @@ import { ThemeProvider } from './src/component/theme/ThemeProvider';
 import { InputRoot } from './src/component/ui/InputRoot';
 import { Navigation } from './src/screens/navigation/Navigation';
 import { RecoveryBoundary } from './src/screens/navigation/RecoveryBoundary';
+import { UpdateGate } from './src/screens/navigation/UpdateGate';
 import { StoreProvider } from './src/store/StoreProvider';
 
 interface Props {
@@ -18,7 +19,9 @@ export function App({ launchUrl }: Props): ReactElement {
         <ThemeProvider>
           <RecoveryBoundary>
             <StoreProvider>
-              <Navigation launchUrl={launchUrl} />
+              <UpdateGate>
+                <Navigation launchUrl={launchUrl} />
+              </UpdateGate>
             </StoreProvider>
           </RecoveryBoundary>
         </ThemeProvider>

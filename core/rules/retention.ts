@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '../time/durations';
 
-/** How long the server keeps each kind of personal data. The app's data page quotes these. */
+/** How long the server keeps each kind of personal data. The privacy policy quotes these. */
 export const KEPT_FOR = {
   signInCode: DAY,
   networkAddress: HOUR,
@@ -8,4 +8,6 @@ export const KEPT_FOR = {
   reportPosition: DAY,
   notification: 30 * DAY,
   receipt: 30 * DAY,
+  /** Outlasts a daily limit, even on the day when the clocks go back. */
+  formerPerson: 25 * HOUR,
 } as const;

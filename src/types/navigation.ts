@@ -39,7 +39,8 @@ export type RootStackParams = {
   ItineraryDetail: { itineraryId: string };
   Moderation: undefined;
   Blocked: undefined;
-  DataKept: undefined;
+  Terms: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -98,6 +98,20 @@ test('a refused message keeps its text and reason, until the user signs out', as
   expect(screen.queryByText('Private')).toBeNull();
 });
 
+test('a message that the word filter refuses waits to be reworded', async () => {
+  const line = await city.createLine(spot);
+  await openChat(line, await city.person());
+  await send('Move it, f4ggot');
+  await see('“f4ggot” is not allowed here');
+  await press(/Not sent, tap to edit/);
+  await press('Edit');
+  expect(await screen.findByLabelText('Your message')).toHaveDisplayValue('Move it, f4ggot');
+  await fill('Your message', 'Move it, please');
+  await press('Send again');
+  await seeNo(/Sending…|Not sent/);
+  expect(await storedTexts(city, line)).toEqual(['Move it, please']);
+});
+
 test('a flagged author can be blocked and unblocked', async () => {
   const line = await city.createLine(spot);
   const { id } = await say(city, await named(city, 'Pest'), line, 'Hey you');

@@ -14,10 +14,15 @@ export function HelpSection(): ReactElement {
       <SectionHeading title="Help" />
       <Card rows>
         <ListRow
+          icon="document-text-outline"
+          title="Terms of use"
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <ListRow
           last={!supportEmail}
           icon="lock-closed-outline"
-          title="What data is kept"
-          onPress={() => navigation.navigate('DataKept')}
+          title="Privacy policy"
+          onPress={() => navigation.navigate('Privacy')}
         />
         {!!supportEmail && <SupportRow email={supportEmail} />}
       </Card>

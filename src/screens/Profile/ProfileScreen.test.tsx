@@ -7,7 +7,10 @@ import { secureToken } from '../../utils/platform/secureToken';
 import { device } from '../../utils/testing/nativeModules/device';
 import { fill, press, setUpApp } from '../testing/renderApp';
 
-const { city, spot, openApp, signIn } = setUpApp({ SUPPORT_EMAIL: 'help@example.com' });
+const { city, spot, openApp, signIn } = setUpApp({
+  OPERATOR_NAME: 'Lines LLC',
+  SUPPORT_EMAIL: 'help@example.com',
+});
 const me = (person: Person) => city.call<User>('GET /me', person);
 afterEach(() => jest.restoreAllMocks());
 
@@ -81,6 +84,7 @@ test('a guest reads what is kept, finds support, and can sign in there to delete
   jest.replaceProperty(process, 'env', { ...process.env, ...build });
   await openApp({ link: 'nyclinetracker://privacy' });
   expect(await screen.findByText(/Erased after 24 hours/)).toBeOnTheScreen();
+  expect(await screen.findByText(/is run by Lines LLC/)).toBeOnTheScreen();
   await press(/Contact support/);
   expect(openUrl).toHaveBeenCalledWith('mailto:help@example.com');
 

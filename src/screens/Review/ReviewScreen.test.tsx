@@ -67,7 +67,11 @@ test('the draft outlasts bad values, a failure, a restart and a sign-in', async 
 
   await choose('2 stars, Poor');
   await fill(WAIT, '0');
+  await fill(TEXT, 'Sold out, f4ggots');
+  await press('Post review');
+  await expectText('“f4ggots” is not allowed here');
   await fill(TEXT, 'Sold out');
+  await waitForGone(() => screen.queryAllByText(/is not allowed here/));
   act(() => device.setOnline(false));
   await press('Post review');
   await expectText('No connection');

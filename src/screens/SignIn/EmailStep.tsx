@@ -5,6 +5,7 @@ import { Button } from '../../component/ui/Button';
 import { Field, type FieldHandle } from '../../component/ui/Field';
 import { Screen } from '../../component/ui/Screen';
 import { useServerConfig } from '../../store/connection/serverConfig';
+import { Agreement } from './Agreement';
 import { Prompt } from './Prompt';
 import { ProviderButtons, useProviders } from './ProviderButtons';
 import { useAttempt } from '../shared/writing/useAttempt';
@@ -61,6 +62,7 @@ export function EmailStep({
             : 'No password. Been here before? Use the same way in, since each has its own account.'
         }
       />
+      <Agreement />
       {!isEmailOnly && <ProviderButtons providers={providers} onVerified={onVerified} />}
       <Field
         ref={field}

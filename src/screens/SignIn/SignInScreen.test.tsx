@@ -39,6 +39,19 @@ test('a wrong code is refused beside the field, and a pasted right one signs in'
   expect(screen.getByText(email)).toBeOnTheScreen();
 });
 
+test('the terms and the privacy policy can be read without losing the address', async () => {
+  await openSignIn();
+  await fill('E-mail', 'ana@example.com');
+  await press('Terms of use');
+  expect(await screen.findByText('Objectionable content')).toBeOnTheScreen();
+  await press('Back');
+  await press('Privacy policy');
+  expect(await screen.findByText('A fingerprint of your mailbox')).toBeOnTheScreen();
+  expect(screen.queryByText('Sign in to delete your account')).toBeNull();
+  await press('Back');
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('ana@example.com');
+});
+
 test('a mistyped address and a lost connection each keep what was typed', async () => {
   await askForCode('ana@');
   expect(await screen.findByText(/Enter an e-mail address/)).toBeOnTheScreen();

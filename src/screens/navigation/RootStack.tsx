@@ -53,7 +53,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Chat" getComponent={deferred('Chat')} />
       <Stack.Screen name="Moderation" getComponent={deferred('Moderation')} />
       <Stack.Screen name="Blocked" getComponent={deferred('Blocked')} />
-      <Stack.Screen name="DataKept" getComponent={deferred('DataKept')} />
+      <Stack.Screen name="Terms" getComponent={deferred('Terms')} />
+      <Stack.Screen name="Privacy" getComponent={deferred('Privacy')} />
       <Stack.Screen name="EventDetail" getComponent={deferred('EventDetail')} />
       <Stack.Screen name="EventForm" getComponent={deferred('EventForm')} />
       <Stack.Screen name="ItineraryDetail" getComponent={getItineraryScreen} />

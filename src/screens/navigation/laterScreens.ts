@@ -1,11 +1,12 @@
 import { BlockedScreen } from '../Blocked/BlockedScreen';
 import { CalendarScreen } from '../Calendar/CalendarScreen';
 import { ChatScreen } from '../Chat/ChatScreen';
-import { DataKeptScreen } from '../DataKept/DataKeptScreen';
 import { EventDetailScreen } from '../EventDetail/EventDetailScreen';
 import { EventFormScreen } from '../EventForm/EventFormScreen';
 import { InboxScreen } from '../Inbox/InboxScreen';
 import { ItinerariesScreen } from '../Itineraries/ItinerariesScreen';
+import { PrivacyScreen } from '../Legal/PrivacyScreen';
+import { TermsScreen } from '../Legal/TermsScreen';
 import { LineDetailScreen } from '../LineDetail/LineDetailScreen';
 import { ModerationScreen } from '../Moderation/ModerationScreen';
 import { MyReviewsScreen } from '../MyReviews/MyReviewsScreen';
@@ -40,7 +41,8 @@ export const laterScreens = {
   Inbox: InboxScreen,
   ReportWait: ReportWaitScreen,
   SignIn: SignInScreen,
-  DataKept: DataKeptScreen,
+  Terms: TermsScreen,
+  Privacy: PrivacyScreen,
 };
 
 export type LaterScreens = typeof laterScreens;

@@ -21,7 +21,8 @@ const screens = {
   Chat: 'line/:lineId/chat',
   Moderation: 'moderation',
   Blocked: 'blocked',
-  DataKept: 'privacy',
+  Terms: 'terms',
+  Privacy: 'privacy',
 };
 
 /** Params come from the path alone: a query string from outside could hold anything. */

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { LegalPage } from './LegalPage';
+import { terms } from './terms';
+
+export function TermsScreen(): ReactElement {
+  return <LegalPage text={terms} />;
+}
