@@ -6,6 +6,7 @@ import { fromNewYorkClock } from '../../../core/time/newYork';
 import { Plans } from '../../../e2e/support/Plans';
 import { addDays, formatDay } from '../../utils/days';
 import { device } from '../../utils/testing/nativeModules/device';
+import { loseNextAnswer } from '../testing/loseAnswer';
 import { choose, fill, press, restartApp, setUpApp } from '../testing/renderApp';
 
 // Metro bundles these from source. In their compiled copies, Babel finds no gesture callbacks.
@@ -110,7 +111,7 @@ test('stops follow a merge, an ending, a removal and the clock', async () => {
   await expectStops([...settled.slice(0, 2), 'Night market.*This event is past']);
 });
 
-test('an itinerary is created, given an event once, renamed and deleted', async () => {
+test('an itinerary is created once despite a lost answer, given an event once, renamed and deleted', async () => {
   const me = await city.person();
   await plans.createEvent(spot);
   await openApp({ as: me });
@@ -118,6 +119,10 @@ test('an itinerary is created, given an event once, renamed and deleted', async 
   await press('Create itinerary');
   await press('Create');
   await screen.findByText('Write something first');
+  await fill('Name', 'Dya out');
+  loseNextAnswer();
+  await press('Create');
+  await screen.findByText('No connection');
   await fill('Name', 'Day out');
   await press('Create');
   await press('Browse the map');

@@ -1,9 +1,18 @@
 import type { Itinerary, ItineraryInput } from '../../../../core/contract/itineraries';
-import { usePutItineraryMutation } from '../../../api/itineraries';
-import { useDraftId } from '../../../utils/useDraftId';
+import { fetchItinerary, usePutItineraryMutation } from '../../../api/itineraries';
+import { useAppDispatch } from '../../../store/hooks';
+import { useCreateOnce } from '../writing/useCreateOnce';
 
 export function useCreateItinerary(): (draft: ItineraryInput) => Promise<Itinerary> {
+  const dispatch = useAppDispatch();
   const [putItinerary] = usePutItineraryMutation();
-  const idFor = useDraftId();
-  return (draft) => putItinerary({ ...draft, id: idFor(draft), version: 0 }).unwrap();
+  const createOnce = useCreateOnce();
+  return (draft) =>
+    createOnce({
+      create: (id) => putItinerary({ ...draft, id }).unwrap(),
+      async amend(id) {
+        const { version } = await dispatch(fetchItinerary(id));
+        return putItinerary({ ...draft, id, version }).unwrap();
+      },
+    });
 }
