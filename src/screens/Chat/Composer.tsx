@@ -10,7 +10,9 @@ import { Text } from '../../component/ui/Text';
 import { FieldError } from '../../component/ui/FieldError';
 import { useAppDispatch } from '../../store/hooks';
 import { messageQueued } from '../../store/chat/outbox';
+import { useUser } from '../../store/session/session';
 import { formatCounter } from '../../utils/formatCounter';
+import { SuspendedNotice } from '../shared/account/SuspendedNotice';
 import { useLeaveGuard } from '../shared/writing/useLeaveGuard';
 import { useWrite } from '../shared/writing/useWrite';
 
@@ -22,10 +24,11 @@ interface Props {
 export function Composer({ lineId, onSent }: Props): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const isSuspended = useUser()?.suspended;
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
   const counter = formatCounter(text, LIMITS.message);
-  const { leaveDialog } = useLeaveGuard(hasText, 'Discard your message?');
+  const { leaveDialog } = useLeaveGuard(hasText && !isSuspended, 'Discard your message?');
 
   const readDraft = (): { text: string } => messageEditSchema.parse({ text });
   const { run, refusal, clearRefusal } = useWrite(
@@ -37,6 +40,7 @@ export function Composer({ lineId, onSent }: Props): ReactElement {
     { reason: 'Sign in to send your message', check: readDraft },
   );
 
+  if (isSuspended) return <SuspendedNotice />;
   return (
     <View style={styles.composer}>
       <FieldError message={refusal?.message} />

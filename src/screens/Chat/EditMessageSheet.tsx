@@ -5,12 +5,12 @@ import { LIMITS } from '../../../core/contract/limits';
 import { useEditMessageMutation } from '../../api/messages';
 import { Button } from '../../component/ui/Button';
 import { Field } from '../../component/ui/Field';
-import { Sheet } from '../../component/ui/Sheet';
 import { messageQueued } from '../../store/chat/outbox';
 import { useAppDispatch } from '../../store/hooks';
 import { formatCounter } from '../../utils/formatCounter';
 import { useWrite } from '../shared/writing/useWrite';
 import { type Entry, isSent } from './entries';
+import { WriteSheet } from '../shared/writing/WriteSheet';
 
 interface Props {
   /** One that is in the chat, or one that the server refused for its wording. */
@@ -31,7 +31,7 @@ export function EditMessageSheet({ message, onClose }: Props): ReactElement {
   const isChanged = text !== message.text;
   const firstRefusal = isSent(message) || isChanged ? null : message.refusal;
   return (
-    <Sheet
+    <WriteSheet
       visible={useIsFocused()}
       title="Edit message"
       dirty={isChanged}
@@ -53,6 +53,6 @@ export function EditMessageSheet({ message, onClose }: Props): ReactElement {
         error={refusal?.message ?? firstRefusal ?? undefined}
         onChangeText={setText}
       />
-    </Sheet>
+    </WriteSheet>
   );
 }

@@ -5,7 +5,6 @@ import { ItineraryRow } from '../../component/itinerary/ItineraryRow';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
-import { Sheet } from '../../component/ui/Sheet';
 import { SignBand } from '../../component/ui/SignBand';
 import { useNow } from '../../store/connection/clock';
 import { useUser } from '../../store/session/session';
@@ -13,6 +12,7 @@ import { PagedList } from '../shared/loading/PagedList';
 import { useCreateItinerary } from '../shared/itineraries/useCreateItinerary';
 import { useItineraryForm } from '../shared/itineraries/useItineraryForm';
 import { useWrite } from '../shared/writing/useWrite';
+import { WriteSheet } from '../shared/writing/WriteSheet';
 
 export function ItinerariesScreen(): ReactElement {
   const navigation = useNavigation();
@@ -81,5 +81,5 @@ function NewItinerarySheet({ onCreated, onClose }: SheetProps): ReactElement {
       onCreated(id);
     },
   });
-  return <Sheet visible={useIsFocused()} title="New itinerary" onClose={onClose} {...form} />;
+  return <WriteSheet visible={useIsFocused()} title="New itinerary" onClose={onClose} {...form} />;
 }

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Itinerary } from '../../../core/contract/itineraries';
-import { Sheet } from '../../component/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
 import { editItinerary } from '../../store/itineraries/itineraries';
 import { useItineraryForm } from '../shared/itineraries/useItineraryForm';
+import { WriteSheet } from '../shared/writing/WriteSheet';
 
 interface Props {
   itinerary: Itinerary;
@@ -21,5 +21,5 @@ export function RenameSheet({ itinerary, onClose }: Props): ReactElement {
       onClose();
     },
   });
-  return <Sheet visible={useIsFocused()} title="Name and date" onClose={onClose} {...form} />;
+  return <WriteSheet visible={useIsFocused()} title="Name and date" onClose={onClose} {...form} />;
 }

@@ -7,12 +7,12 @@ import { useEditLineMutation } from '../../api/lines';
 import { LineFields, type LineWords } from '../../component/line/LineFields';
 import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
-import { Sheet } from '../../component/ui/Sheet';
 import { showToast } from '../../store/device/toasts';
 import { type PlaceChoice, toWhere } from '../shared/places/placeChoice';
 import { PlacePicker } from '../shared/places/PlacePicker';
 import { changesTo } from '../shared/writing/changesTo';
 import { useWrite } from '../shared/writing/useWrite';
+import { WriteSheet } from '../shared/writing/WriteSheet';
 
 interface Props {
   line: LineDetail;
@@ -36,7 +36,7 @@ export function EditLineSheet({ line, onClose }: Props): ReactElement {
     onClose();
   });
   return (
-    <Sheet
+    <WriteSheet
       visible={useIsFocused()}
       title="Edit line"
       dirty={isMoved || !shallowEqual(draft, saved)}
@@ -56,6 +56,6 @@ export function EditLineSheet({ line, onClose }: Props): ReactElement {
         errors={refusal?.fields}
         onChange={(change) => setDraft({ ...draft, ...change })}
       />
-    </Sheet>
+    </WriteSheet>
   );
 }

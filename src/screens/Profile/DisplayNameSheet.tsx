@@ -5,10 +5,10 @@ import { LIMITS } from '../../../core/contract/limits';
 import { useUpdateMeMutation } from '../../api/me';
 import { Button } from '../../component/ui/Button';
 import { Field } from '../../component/ui/Field';
-import { Sheet } from '../../component/ui/Sheet';
 import { showToast } from '../../store/device/toasts';
 import { formatCounter } from '../../utils/formatCounter';
 import { useWrite } from '../shared/writing/useWrite';
+import { WriteSheet } from '../shared/writing/WriteSheet';
 
 interface Props {
   current: string;
@@ -24,7 +24,7 @@ export function DisplayNameSheet({ current, onClose }: Props): ReactElement {
     onClose();
   });
   return (
-    <Sheet
+    <WriteSheet
       visible={useIsFocused()}
       title="Change your name"
       dirty={displayName !== current}
@@ -47,6 +47,6 @@ export function DisplayNameSheet({ current, onClose }: Props): ReactElement {
         }}
         onSubmitEditing={() => run()}
       />
-    </Sheet>
+    </WriteSheet>
   );
 }

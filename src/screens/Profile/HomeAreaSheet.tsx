@@ -6,7 +6,6 @@ import { isInsideCity } from '../../../core/rules/cityLimit';
 import type { Point } from '../../../core/rules/geo';
 import { useUpdateMeMutation } from '../../api/me';
 import { ListRow } from '../../component/ui/ListRow';
-import { Sheet } from '../../component/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
 import { locateUser, useFollowPosition } from '../../store/device/position';
 import { showToast } from '../../store/device/toasts';
@@ -15,6 +14,7 @@ import { SearchField } from '../shared/places/SearchField';
 import { usePlaceSearch } from '../shared/places/usePlaceSearch';
 import { coarse } from '../shared/places/useSearch';
 import { useWrite } from '../shared/writing/useWrite';
+import { WriteSheet } from '../shared/writing/WriteSheet';
 
 const MATCHES_SHOWN = 3;
 const NO_POSITION = "We can't tell where you are. Search for a place instead";
@@ -46,7 +46,12 @@ export function HomeAreaSheet({ isSet, onClose }: Props): ReactElement {
   });
 
   return (
-    <Sheet visible={useIsFocused()} title="Home area" subtitle="Only you see it" onClose={onClose}>
+    <WriteSheet
+      visible={useIsFocused()}
+      title="Home area"
+      subtitle="Only you see it"
+      onClose={onClose}
+    >
       <SearchField
         label="Neighborhood or place"
         placeholder="Astoria, Union Square…"
@@ -81,7 +86,7 @@ export function HomeAreaSheet({ isSet, onClose }: Props): ReactElement {
           />
         )}
       </View>
-    </Sheet>
+    </WriteSheet>
   );
 }
 

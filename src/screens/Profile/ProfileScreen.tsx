@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useGetMeQuery } from '../../api/me';
-import { Banner } from '../../component/ui/Banner';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useUser } from '../../store/session/session';
+import { SuspendedNotice } from '../shared/account/SuspendedNotice';
 import { DeleteAccountButton } from '../shared/account/DeleteAccountButton';
 import { AccountSection } from './AccountSection';
 import { ActivityLinks } from './ActivityLinks';
@@ -42,13 +42,7 @@ export function ProfileScreen(): ReactElement {
       onRefresh={refetch}
       header={<SignBand title="Profile" subtitle={user.displayName} />}
     >
-      {user.suspended && (
-        <Banner
-          tone="danger"
-          message="A moderator has suspended this account"
-          detail="You can still read everything, sign out or delete the account. You can't post, save or change settings."
-        />
-      )}
+      {user.suspended && <SuspendedNotice />}
       <Counts counts={user.counts} />
       <ActivityLinks isModerator={user.role === 'moderator' && !user.suspended} />
       <NotificationsSection user={user} />

@@ -4,7 +4,6 @@ import type { Report } from '../../../core/contract/reports';
 import { distanceMeters } from '../../../core/rules/geo';
 import { WaitPicker } from '../../component/line/WaitPicker';
 import { Button } from '../../component/ui/Button';
-import { Sheet } from '../../component/ui/Sheet';
 import { usePosition } from '../../store/device/position';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatFacts } from '../../utils/formatFacts';
@@ -15,6 +14,7 @@ import { draftFor, type ReportDraft } from './draft';
 import { ReportExtras } from './ReportExtras';
 import { isCoolingDown, ReportNotice } from './ReportNotice';
 import { useSendReport } from './useSendReport';
+import { WriteSheet } from '../shared/writing/WriteSheet';
 
 interface Props {
   pin: Pin;
@@ -57,7 +57,7 @@ export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props)
 
   const distance = position && `${formatDistance(distanceMeters(position, pin))} away`;
   return (
-    <Sheet
+    <WriteSheet
       asScreen
       visible={visible}
       title="How long if you join now?"
@@ -91,7 +91,7 @@ export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props)
         error={errors.waitMin}
         onChange={choose}
       />
-    </Sheet>
+    </WriteSheet>
   );
 }
 

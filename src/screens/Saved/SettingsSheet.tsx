@@ -11,13 +11,13 @@ import { ActionButton } from '../../component/ui/ActionButton';
 import { Button } from '../../component/ui/Button';
 import { Field } from '../../component/ui/Field';
 import { FieldError } from '../../component/ui/FieldError';
-import { Sheet } from '../../component/ui/Sheet';
 import { askForAlertsOnce } from '../../store/alerts/alerts';
 import { useAppDispatch } from '../../store/hooks';
 import { formatCounter } from '../../utils/formatCounter';
 import { shareLine } from '../shared/lines/shareLine';
 import { useWrite } from '../shared/writing/useWrite';
 import { AlertFields } from './AlertFields';
+import { WriteSheet } from '../shared/writing/WriteSheet';
 
 /** Only what was changed is sent, so a change made on another device meanwhile stays. */
 type Changes = Pick<Save, 'note' | 'muted' | 'alertUnderMin'>;
@@ -63,7 +63,7 @@ export function SettingsSheet({ item, title, onItinerary, onClose }: Props): Rea
     </>
   );
   return (
-    <Sheet
+    <WriteSheet
       visible={useIsFocused()}
       title={title}
       subtitle={line?.placeName ?? event?.place.name}
@@ -102,7 +102,7 @@ export function SettingsSheet({ item, title, onItinerary, onClose }: Props): Rea
         error={refusal?.fields?.note}
         onChangeText={(text) => change({ note: text })}
       />
-    </Sheet>
+    </WriteSheet>
   );
 }
 

@@ -8,6 +8,7 @@ import { useTheme } from '../../component/theme/ThemeProvider';
 import { useAppSelector } from '../../store/hooks';
 import type { RootStackParams } from '../../types/navigation';
 import { OnboardingScreen } from '../Onboarding/OnboardingScreen';
+import { WriteScreen } from '../shared/writing/WriteScreen';
 import { deferred, getItineraryScreen } from './deferred';
 import { Tabs } from './Tabs';
 
@@ -20,6 +21,10 @@ const asSheet: NativeStackNavigationOptions = {
 };
 
 const useOnboarded = (): boolean => useAppSelector(({ preferences }) => preferences.onboarded);
+
+const asForm = ({ children }: { children: ReactElement }): ReactElement => (
+  <WriteScreen>{children}</WriteScreen>
+);
 
 /** The intro stands in for the tabs, so a link opens over it even on a first visit. */
 function Home(): ReactElement {
@@ -46,7 +51,7 @@ export function RootStack(): ReactElement {
         options={{ animation: 'fade' }}
       />
       <Stack.Screen name="LineDetail" getComponent={deferred('LineDetail')} />
-      <Stack.Screen name="Review" getComponent={deferred('Review')} />
+      <Stack.Screen name="Review" getComponent={deferred('Review')} layout={asForm} />
       <Stack.Screen name="Reviews" getComponent={deferred('Reviews')} />
       <Stack.Screen name="WaitedLines" getComponent={deferred('WaitedLines')} />
       <Stack.Screen name="MyReviews" getComponent={deferred('MyReviews')} />
@@ -56,9 +61,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Terms" getComponent={deferred('Terms')} />
       <Stack.Screen name="Privacy" getComponent={deferred('Privacy')} />
       <Stack.Screen name="EventDetail" getComponent={deferred('EventDetail')} />
-      <Stack.Screen name="EventForm" getComponent={deferred('EventForm')} />
+      <Stack.Screen name="EventForm" getComponent={deferred('EventForm')} layout={asForm} />
       <Stack.Screen name="ItineraryDetail" getComponent={getItineraryScreen} />
-      <Stack.Screen name="NewLine" getComponent={deferred('NewLine')} />
+      <Stack.Screen name="NewLine" getComponent={deferred('NewLine')} layout={asForm} />
       <Stack.Screen name="Inbox" getComponent={deferred('Inbox')} />
       <Stack.Screen name="ReportWait" getComponent={deferred('ReportWait')} options={asSheet} />
       <Stack.Screen

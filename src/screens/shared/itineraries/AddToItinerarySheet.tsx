@@ -12,7 +12,6 @@ import { refusalOf } from '../../../api/refusal';
 import { ItineraryRow } from '../../../component/itinerary/ItineraryRow';
 import { Button } from '../../../component/ui/Button';
 import { FieldError } from '../../../component/ui/FieldError';
-import { Sheet } from '../../../component/ui/Sheet';
 import { useNow } from '../../../store/connection/clock';
 import { useAppDispatch } from '../../../store/hooks';
 import { editItinerary } from '../../../store/itineraries/itineraries';
@@ -26,6 +25,7 @@ import { visitSignIn } from '../account/signInGate';
 import { useCreateItinerary } from './useCreateItinerary';
 import { useItineraryForm } from './useItineraryForm';
 import { useWrite } from '../writing/useWrite';
+import { WriteSheet } from '../writing/WriteSheet';
 
 interface Props {
   target: Destination;
@@ -90,7 +90,7 @@ function Chooser({ target: { targetType, targetId }, title, onClose }: Props): R
 
   const sheet = { visible: focused, subtitle: title, onClose };
   if (isCreating || itineraries?.length === 0) {
-    return <Sheet title="Add to a new itinerary" {...sheet} {...form} />;
+    return <WriteSheet title="Add to a new itinerary" {...sheet} {...form} />;
   }
   const footer = (
     <>
@@ -105,7 +105,7 @@ function Chooser({ target: { targetType, targetId }, title, onClose }: Props): R
     </>
   );
   return (
-    <Sheet title="Add to itinerary" footer={footer} {...sheet}>
+    <WriteSheet title="Add to itinerary" footer={footer} {...sheet}>
       {!itineraries && (
         <Placeholder refusal={refusalOf(list.error)} heights={[56, 56]} onRetry={list.refetch} />
       )}
@@ -124,6 +124,6 @@ function Chooser({ target: { targetType, targetId }, title, onClose }: Props): R
       {list.hasNextPage && (
         <Button variant="link" label="Show earlier ones" onPress={() => list.fetchNextPage()} />
       )}
-    </Sheet>
+    </WriteSheet>
   );
 }

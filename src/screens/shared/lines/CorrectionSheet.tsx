@@ -7,10 +7,10 @@ import { useCorrectReportMutation } from '../../../api/reports';
 import { WaitPicker } from '../../../component/line/WaitPicker';
 import { Banner } from '../../../component/ui/Banner';
 import { Button } from '../../../component/ui/Button';
-import { Sheet } from '../../../component/ui/Sheet';
 import { showToast } from '../../../store/device/toasts';
 import { haptics } from '../../../utils/platform/haptics';
 import { useWrite } from '../writing/useWrite';
+import { WriteSheet } from '../writing/WriteSheet';
 
 /** The user's own wait report on this line, while it can still be corrected. */
 export function correctableReport({ reports }: Line, now: number): Report | undefined {
@@ -37,7 +37,7 @@ export function CorrectionSheet({ report, onCorrected, ...sheet }: Props): React
     onCorrected();
   });
   return (
-    <Sheet
+    <WriteSheet
       visible={useIsFocused()}
       title="Correct your report"
       subtitle={`You reported ${report.waitMin} min`}
@@ -50,6 +50,6 @@ export function CorrectionSheet({ report, onCorrected, ...sheet }: Props): React
       }
     >
       <WaitPicker value={waitMin} onChange={setWaitMin} />
-    </Sheet>
+    </WriteSheet>
   );
 }

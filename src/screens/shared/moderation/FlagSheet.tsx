@@ -18,13 +18,13 @@ import { Excerpt } from '../../../component/ui/Excerpt';
 import { FieldError } from '../../../component/ui/FieldError';
 import { ListRow } from '../../../component/ui/ListRow';
 import { SectionHeading } from '../../../component/ui/SectionHeading';
-import { Sheet } from '../../../component/ui/Sheet';
 import { useUser } from '../../../store/session/session';
 import { showToast } from '../../../store/device/toasts';
 import { ConfirmWrite } from '../writing/ConfirmWrite';
 import { useModeration } from './useModeration';
 import { reasonLabels } from './words';
 import { useWrite } from '../writing/useWrite';
+import { WriteSheet } from '../writing/WriteSheet';
 
 const reasonOptions = FLAG_REASONS.map((value) => ({ value, label: reasonLabels[value] }));
 
@@ -82,7 +82,7 @@ export function FlagSheet({ target, authorName, excerpt, onClose }: Props): Reac
   const canBlock =
     !!authorName && authorName !== FORMER_USER && newBlockSchema.safeParse(target).success;
   return (
-    <Sheet
+    <WriteSheet
       visible={focused}
       title={`Flag this ${target.targetType}`}
       subtitle="Only moderators see flags"
@@ -116,6 +116,6 @@ export function FlagSheet({ target, authorName, excerpt, onClose }: Props): Reac
           {moderation.rows}
         </View>
       )}
-    </Sheet>
+    </WriteSheet>
   );
 }
