@@ -11,6 +11,7 @@ import type { Created } from '../../http/api';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { namesPlace, resolvePlace } from '../../records/places/resolvePlace';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { screenWords } from '../../records/cases/screenWords';
 import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
 import { keepFormerName } from '../../records/destinations/formerNames';
 import { notifyNeighbors, notifyOfDeletion } from './eventAlerts';
@@ -53,6 +54,7 @@ export function createEvent(
       })
       .returningAll()
       .executeTakeFirstOrThrow();
+    await screenWords(tx.db, { targetType: 'event', targetId: id }, content, now);
     await notifyNeighbors(tx, event);
     tx.announce({ kind: 'event', id });
     return { value: toEventDetail(event, viewer, now), isNew: true };
@@ -89,6 +91,7 @@ export function editEvent(
       expectedLine: expectedLine || type === 'forecast',
       announcedLive: event.announcedLive && startAt <= now,
     });
+    await screenWords(tx.db, { targetType: 'event', targetId: id }, edit, now);
     await allowFlagsAgain(tx.db, id);
     return toEventDetail(edited, viewer, now);
   });

@@ -298,6 +298,23 @@ describe('the word filter', () => {
 
   const writes: [TargetType, string, string, Post][] = [
     [
+      'event',
+      'new',
+      'title',
+      (title, person) => bodyOf(person.post('/events', city.newEvent({ title }))),
+    ],
+    [
+      'event',
+      'edited',
+      'place.address',
+      async (address, person) => {
+        const { id } = await city.event({}, person);
+        return bodyOf(
+          person.patch(`/events/${id}`, { place: { name: 'The lot', address, ...city.spot() } }),
+        );
+      },
+    ],
+    [
       'message',
       'new',
       'text',
@@ -330,7 +347,7 @@ describe('the word filter', () => {
     ],
   ];
 
-  it.each(writes)('screens a %s, %s, by its %s', async (targetType, _, field, post) => {
+  it.each(writes)('screens each %s, %s, by its %s', async (targetType, _, field, post) => {
     const [refusal] = await post(`You ${SLUR}`, await city.person());
     expect(refusal.fields).toEqual({ [field]: `“${SLUR}” is not allowed here` });
 
