@@ -5,8 +5,8 @@ alter table "moderationCases" add cause text, add wordings text[] not null defau
 
 update "moderationCases" set wordings = array[item.excerpt]
 from (
-  select id, concat_ws(' · ', title, place ->> 'name', description) from lines
-  union all select id, concat_ws(' · ', title, place ->> 'name', description) from events
+  select id, concat_ws(' · ', title, place ->> 'name', nullif(place ->> 'address', ''), description) from lines
+  union all select id, concat_ws(' · ', title, place ->> 'name', nullif(place ->> 'address', ''), description) from events
   union all select id, text from messages
   union all select id, concat_ws(' · ', stars || ' of 5 stars', text) from reviews
   union all select id, concat_ws(' · ', case when ended then 'Line ended' else "waitMin" || ' min' end, note) from reports

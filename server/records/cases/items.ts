@@ -16,9 +16,9 @@ export interface Item extends Target {
 }
 
 const ITEM_QUERIES: Record<TargetType, RawBuilder<unknown>> = {
-  line: sql`select id, "createdBy", id, hidden, concat_ws(' · ', title, place ->> 'name', description)
+  line: sql`select id, "createdBy", id, hidden, concat_ws(' · ', title, place ->> 'name', nullif(place ->> 'address', ''), description)
     from lines where not deleted and "mergedInto" is null`,
-  event: sql`select id, "createdBy", null::uuid, hidden, concat_ws(' · ', title, place ->> 'name', description) from events`,
+  event: sql`select id, "createdBy", null::uuid, hidden, concat_ws(' · ', title, place ->> 'name', nullif(place ->> 'address', ''), description) from events`,
   message: sql`select id, "userId", "lineId", hidden, text from messages`,
   review: sql`select id, "userId", "lineId", hidden, concat_ws(' · ', stars || ' of 5 stars', text)
     from reviews where not superseded`,

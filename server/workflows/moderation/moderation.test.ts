@@ -37,7 +37,7 @@ describe('flags', () => {
       count: 3,
       reasons: ['wrong', 'duplicate'],
       reasonCounts: { wrong: 2, duplicate: 1 },
-      excerpt: 'Croissant drop · Corner Bakery',
+      excerpt: expect.stringMatching(/^Croissant drop · Corner Bakery · Near /),
     });
   });
 
