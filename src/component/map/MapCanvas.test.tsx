@@ -1,10 +1,13 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { bboxContains, MIDTOWN } from '../../../core/rules/geo';
 import type { MapCanvasProps, MapHandle, MapLine } from '../../types/map';
 import { buildSettings } from '../../utils/platform/buildSettings';
+import { device } from '../../utils/testing/nativeModules/device';
 import { lightBands } from '../theme/colors';
 import { BulletShape } from '../ui/BulletShape';
 import { MapCanvas } from './MapCanvas';
@@ -30,6 +33,7 @@ const line = (index: number, changes: Partial<MapLine> = {}): MapLine => ({
 const map = (props: Partial<MapCanvasProps>) => (
   <MapCanvas initialCenter={MIDTOWN} initialZoom={ZOOM} now={NOW} {...props} />
 );
+const finishMoves = () => act(() => jest.advanceTimersByTime(1000));
 const fillOf = (id: string) =>
   within(screen.getByTestId(`pin-${id}`)).UNSAFE_getByType(BulletShape).props.fill;
 const pressMap = () =>
@@ -102,6 +106,7 @@ it('reports a pressed pin, and not the same tap again as a press on the map', ()
 it('zooms into a cluster until it comes apart', () => {
   render(map({ lines: [line(0), line(1)], initialZoom: 13 }));
   fireEvent.press(screen.getByRole('button', { name: '2 lines, zoom in' }));
+  finishMoves();
   expect(screen.getAllByTestId(/^pin-/)).toHaveLength(2);
 });
 
@@ -122,9 +127,69 @@ it('keeps the zoom of a move that is under way when another follows', () => {
     ref.current!.moveTo(lines[0]!, 16);
     ref.current!.moveTo(lines[0]!);
   });
+  finishMoves();
   const viewport = onViewportChange.mock.lastCall[0];
   expect(viewport.zoom).toBeCloseTo(16);
   expect(bboxContains(viewport.bbox, lines[0]!)).toBe(true);
+});
+
+describe('a move to a place', () => {
+  const SOHO = { lat: 40.7252, lon: -74.003 };
+  const HARLEM = { lat: 40.8116, lon: -73.9465 };
+  const [ref, onViewportChange] = [createRef<MapHandle>(), jest.fn()];
+  const moveToSoho = () => act(() => ref.current!.moveTo(SOHO, 15));
+  const restingPlace = () => (finishMoves(), onViewportChange.mock.lastCall[0]);
+  const atSoho = { center: SOHO, zoom: expect.closeTo(15) };
+
+  function renderUnderSearch() {
+    const Stack = createNativeStackNavigator();
+    const navigation = createNavigationContainerRef<{ Search: undefined }>();
+    render(
+      <NavigationContainer ref={navigation}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Map">{() => map({ ref, onViewportChange })}</Stack.Screen>
+          <Stack.Screen name="Search">{() => null}</Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+    return {
+      open: () => act(() => navigation.navigate('Search')),
+      close: () => act(() => navigation.goBack()),
+    };
+  }
+
+  it('arrives when it is made as Search closes', () => {
+    const search = renderUnderSearch();
+    search.open();
+    search.close();
+    moveToSoho();
+    expect(restingPlace()).toMatchObject(atSoho);
+  });
+
+  it('is not made again once the user has panned away', () => {
+    const search = renderUnderSearch();
+    moveToSoho();
+    finishMoves();
+    act(() => device.panMap(HARLEM));
+    search.open();
+    search.close();
+    expect(restingPlace().center).toEqual(HARLEM);
+  });
+
+  it('arrives when a card opens on the way', () => {
+    render(map({ ref, onViewportChange }));
+    moveToSoho();
+    screen.rerender(map({ ref, onViewportChange, insets: { top: 0, bottom: 200 } }));
+    expect(restingPlace()).toMatchObject(atSoho);
+  });
+
+  it('arrives when the header and the card are taller than the map', () => {
+    render(map({ ref, onViewportChange, insets: { top: 700, bottom: 700 } }));
+    moveToSoho();
+    expect(restingPlace()).toMatchObject(atSoho);
+    const { top, bottom } = screen.UNSAFE_getByType(MapView).props.mapPadding;
+    expect(top + bottom).toBeLessThan(Dimensions.get('window').height);
+  });
 });
 
 it('says so, instead of crashing, when an Android build has no Maps key', () => {

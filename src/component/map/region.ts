@@ -1,4 +1,4 @@
-import type { Region } from 'react-native-maps';
+import type { Camera, Region } from 'react-native-maps';
 import type { Point } from '../../../core/rules/geo';
 import type { MapInsets, MapViewport } from '../../types/map';
 import { WORLD_WIDTH } from '../../utils/zoom';
@@ -8,6 +8,29 @@ export interface Frame {
   height: number;
   insets: MapInsets;
 }
+
+export type Target = Pick<MapViewport, 'center' | 'zoom'>;
+
+/** The height, in points, that insets always leave to the map. */
+const LEAST_CLEAR_HEIGHT = 48;
+
+/** On a small screen with large text, what covers the map can be taller than the map. */
+export function frameOf(
+  { width, height }: Pick<Frame, 'width' | 'height'>,
+  { top, bottom }: MapInsets,
+): Frame {
+  const room = Math.max(0, height - LEAST_CLEAR_HEIGHT);
+  const scale = top + bottom > room ? room / (top + bottom) : 1;
+  return { width, height, insets: { top: top * scale, bottom: bottom * scale } };
+}
+
+/** Google's world is half as wide as ours at the same zoom. */
+export const googleCamera = ({ center, zoom }: Target): Camera => ({
+  center: { latitude: center.lat, longitude: center.lon },
+  zoom: zoom + 1,
+  heading: 0,
+  pitch: 0,
+});
 
 const latitudeShrink = (lat: number): number => Math.cos((lat * Math.PI) / 180);
 

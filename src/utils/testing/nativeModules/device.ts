@@ -57,6 +57,10 @@ function createDevice() {
       device.position = position;
       events.emit('position');
     },
+    /** Drags the map that is showing. */
+    panMap(center: Position) {
+      events.emit('pan', center);
+    },
     /** Going offline also fails HTTP requests and drops sockets, as airplane mode does. */
     setOnline(online: boolean) {
       device.online = online;
