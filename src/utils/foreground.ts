@@ -11,4 +11,13 @@ export function onForegroundChange(listener: (foreground: boolean) => void): () 
   return () => subscription.remove();
 }
 
+export const nextForeground = (): Promise<void> =>
+  new Promise((resolve) => {
+    const stop = onForegroundChange((foreground) => {
+      if (!foreground) return;
+      stop();
+      resolve();
+    });
+  });
+
 export const useForeground = (): boolean => useSyncExternalStore(onForegroundChange, isForeground);

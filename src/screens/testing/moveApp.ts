@@ -1,14 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import type { AppStateStatus } from 'react-native';
+import { setAppState } from '../../utils/testing/nativeModules/appState';
 
-/** Sends the app to the background, or brings it back. */
 export function moveApp(state: AppStateStatus) {
-  AppState.currentState = state;
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  act(() =>
-    [...calls].forEach(([event, listener], index) => {
-      const isRemoved = results[index]!.value.remove.mock.calls.length > 0;
-      if (event === 'change' && !isRemoved) listener(state);
-    }),
-  );
+  act(() => setAppState(state));
 }

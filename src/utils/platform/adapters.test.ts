@@ -1,4 +1,5 @@
 import { NativeModules, Platform, Share } from 'react-native';
+import { setAppState } from '../testing/nativeModules/appState';
 import { device } from '../testing/nativeModules/device';
 import { haptics } from './haptics';
 import { isMapsKeyMissing } from './mapsKey';
@@ -27,6 +28,17 @@ test('the network reports its state, then only changes', () => {
   stop();
   device.setOnline(false);
   expect(states).toEqual([true, false, true]);
+});
+
+test('the network catches up with a change that happened in the background', () => {
+  const states: boolean[] = [];
+  device.setOnline(false);
+  const stop = network.subscribe((online) => states.push(online));
+  setAppState('background');
+  device.setOnline(true);
+  setAppState('active');
+  stop();
+  expect(states).toEqual([false, true]);
 });
 
 test('haptics use the system patterns', () => {

@@ -27,7 +27,20 @@ test('a token left in the keychain by an earlier install is not used', async () 
   expect(await startApp().get()).toBeNull();
 });
 
-test('a locked keychain means a guest, until it opens', async () => {
+test('an app that starts behind the lock screen is still signed in once it is opened', async () => {
+  await startApp().set('secret');
+  const token = startApp();
+  const { setAppState } = require('../testing/nativeModules/appState');
+  setAppState('background');
+  device.keychainLocked = true;
+  const answer = token.get();
+  await new Promise(setImmediate);
+  device.keychainLocked = false;
+  setAppState('active');
+  expect(await answer).toBe('secret');
+});
+
+test('a keychain that fails in the foreground means a guest, until it opens', async () => {
   await startApp().set('secret');
   const token = startApp();
   device.keychainLocked = true;

@@ -1,5 +1,6 @@
 import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
 import type { SecureToken } from '../../types/platform';
+import { isForeground, nextForeground } from '../foreground';
 import { storage } from './storage';
 
 const KEY = 'sessionToken';
@@ -15,7 +16,9 @@ async function read(): Promise<string | null> {
     if (!(await storage.getItem(SIGNED_IN_MARK))) return null;
     return (await getItem(KEY, OPTIONS))?.value ?? null;
   } catch {
-    // A locked or reset keystore must not stop the app. Go on as a guest and try again next time.
+    // The phone may be locked, and answering "no token" would end the session.
+    if (!isForeground()) return nextForeground().then(read);
+    // A broken keystore must not stop the app. Go on as a guest and try again next time.
     token = undefined;
     return null;
   }

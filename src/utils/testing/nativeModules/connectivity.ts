@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { device } from './device';
 
 const NodeWebSocket = require('ws');
@@ -5,8 +6,11 @@ const nodeFetch = globalThis.fetch;
 
 export const netInfo = {
   configure: () => undefined,
+  refresh: async () => void device.events.emit('online'),
   addEventListener(listener: (state: { isConnected: boolean }) => void) {
-    const report = () => listener({ isConnected: device.online });
+    // A change that happens in the background is never reported.
+    const report = () =>
+      AppState.currentState !== 'background' && listener({ isConnected: device.online });
     device.events.on('online', report);
     report();
     return () => device.events.off('online', report);
