@@ -1,7 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { classicLaunchPlugin } from './classicLaunchPlugin.mjs';
 import { gzipPlugin } from './gzipPlugin.mjs';
 import { workletsPlugin } from './workletsPlugin.mjs';
 
@@ -33,7 +32,7 @@ const offline = VitePWA({
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
-  plugins: [workletsPlugin(), react(), classicLaunchPlugin(), offline, gzipPlugin()],
+  plugins: [workletsPlugin(), react(), offline, gzipPlugin()],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin()] } },
