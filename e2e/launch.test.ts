@@ -56,3 +56,31 @@ test('a screen whose script cannot be fetched says so, and loads on a retry', as
   await app.press('Try again');
   await expect(app.text('Browsing as a guest')).toBeVisible();
 });
+
+const forgetfulBrowsers = {
+  'answers "prompt" every time': `navigator.permissions.query = async () => ({ state: 'prompt' })`,
+  'has no permissions API': 'delete Navigator.prototype.permissions',
+};
+for (const [flaw, script] of Object.entries(forgetfulBrowsers)) {
+  test(`location stays on after a reload in a browser that ${flaw}`, async ({ openApp }) => {
+    const app = await openApp({ prepare: (context) => context.addInitScript(script) });
+    await expect(app.byId('user-position')).toBeVisible();
+    await app.page.reload();
+    await expect(app.byId('user-position')).toBeVisible();
+    await expect(app.button('Turn on')).toBeHidden();
+  });
+}
+
+test('a deploy offers a reload and leaves what is being typed', async ({ openApp }) => {
+  const app = await openApp();
+  await app.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await app.press('Search places');
+  const field = app.page.locator('input');
+  await field.fill('croissant');
+
+  // To the browser, a worker at another address is a new version.
+  await app.page.evaluate(() => navigator.serviceWorker.register('/app/sw.js?next'));
+  await expect(app.text('A new version is ready')).toBeVisible();
+  await expect(field).toHaveValue('croissant');
+  await Promise.all([app.page.waitForEvent('load'), app.press('Reload')]);
+});

@@ -1,25 +1,36 @@
 import type { LocationPermission } from '../../types/platformLocation';
 import { createLocation } from './createLocation';
+import { storage } from './storage.web';
 
-// Safari keeps saying "prompt" after the user has answered.
-let lastAnswer: LocationPermission = 'undetermined';
+// Safari says "prompt" whatever the user answered, so a yes is remembered across visits.
+const ALLOWED_MARK = 'locationAllowed';
+let wasRefused = false;
+
+async function remember(isAllowed: boolean): Promise<void> {
+  wasRefused = !isAllowed;
+  await (isAllowed ? storage.setItem(ALLOWED_MARK, 'yes') : storage.removeItem(ALLOWED_MARK));
+}
 
 async function permission(): Promise<LocationPermission> {
-  const { state } = await navigator.permissions.query({ name: 'geolocation' });
-  return ({ granted: 'granted', denied: 'blocked', prompt: lastAnswer } as const)[state];
+  // The browsers inside other apps, where shared links open, have no `permissions`.
+  const status = await navigator.permissions?.query({ name: 'geolocation' });
+  if (status?.state === 'denied') return 'blocked';
+  if (status?.state === 'granted' || (await storage.getItem(ALLOWED_MARK))) return 'granted';
+  return wasRefused ? 'denied' : 'undetermined';
 }
 
 export const location = createLocation({
   permission,
   async requestPermission() {
-    lastAnswer = await new Promise((resolve) =>
+    const isAllowed = await new Promise<boolean>((resolve) =>
       navigator.geolocation.getCurrentPosition(
-        () => resolve('granted'),
-        (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+        () => resolve(true),
+        (error) => resolve(error.code !== error.PERMISSION_DENIED),
         // Only the answer matters here, not the position.
         { maximumAge: Infinity, timeout: 1000 },
       ),
     );
+    await remember(isAllowed);
     return permission();
   },
   openSettings: null,
@@ -28,7 +39,9 @@ export const location = createLocation({
       ({ coords: { latitude, longitude, accuracy } }) =>
         onReading({ lat: latitude, lon: longitude, accuracy, at: Date.now() }),
       (error) => {
-        if (error.code === error.PERMISSION_DENIED) onFailure('notAllowed');
+        if (error.code !== error.PERMISSION_DENIED) return;
+        void remember(false);
+        onFailure('notAllowed');
       },
       { enableHighAccuracy: true, maximumAge: 0 },
     );
