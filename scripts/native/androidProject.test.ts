@@ -2,6 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { name as componentName } from '../../app.json';
+import { version } from '../../package.json';
 import { darkColors, lightColors } from '../../src/component/theme/colors';
 import {
   APP_ID,
@@ -57,6 +58,10 @@ test('the classes that the manifest names exist and start the app', () => {
   const activity = read(SOURCES, 'MainActivity.kt');
   expect(activity).toContain(`getMainComponentName(): String = "${componentName}"`);
   expect(activity).toMatch(/fragmentFactory = RNScreensFragmentFactory\(\)\s+super\.onCreate/);
+});
+
+test('the store shows the version that the app compares with the oldest supported', () => {
+  expect(gradle).toContain(`versionName "${version}"`);
 });
 
 test('links open the running app', () => {

@@ -4,6 +4,7 @@ import { parse as parseProject } from '@bacons/xcode/json';
 import plist from 'plist';
 import { expect, test } from 'vitest';
 import { name as componentName } from '../../app.json';
+import { version } from '../../package.json';
 import {
   APP_ID,
   elements,
@@ -47,10 +48,11 @@ test('every object and file that the Xcode project refers to exists', () => {
   expect(missing).toEqual([]);
 });
 
-test('debug and release both have the id, entitlements and settings', () => {
+test('debug and release both have the id, version, entitlements and settings', () => {
   const configurations = all('XCBuildConfiguration');
   const app = {
     PRODUCT_BUNDLE_IDENTIFIER: APP_ID,
+    MARKETING_VERSION: version,
     INFOPLIST_FILE: 'NycLineTracker/Info.plist',
     CODE_SIGN_ENTITLEMENTS: 'NycLineTracker/NycLineTracker.entitlements',
   };
