@@ -4,13 +4,17 @@ import { smtpMailer, terminalMailer, type Mailer } from './adapters/mailer';
 import type { Config } from './config';
 import { ChangeBus } from './db/changeBus';
 import { openDatabase, type Database, type Opening } from './db/database';
+import { GroupCommit } from './db/groupCommit';
 import type { Db } from './db/tables';
+import type { Submission } from './features/reports/acceptReport';
+import { fileReports } from './features/reports/fileReports';
+import type { Created } from './http/api';
+import type { LineRow } from './records/lines/pin';
 import { Sessions } from './records/people/sessions';
 import { createProviders, type Providers } from './features/identity/providers';
 import { LiveMap } from './records/liveMap/liveMap';
 import { PlaceDirectory } from './features/places/placeDirectory';
 import { ReportLogs } from './records/lines/reportLog';
-import { ReportQueue } from './features/reports/reportQueue';
 import { AlertQueue } from './features/saved/alertQueue';
 import { alertSavers } from './features/saved/alerts';
 import { createLogger } from './log';
@@ -31,7 +35,7 @@ export interface AppContext {
   liveMap: LiveMap;
   places: PlaceDirectory;
   reportLogs: ReportLogs;
-  reportQueue: ReportQueue;
+  reportQueue: GroupCommit<Submission, Created<LineRow>>;
   alerts: AlertQueue;
 }
 
@@ -61,8 +65,8 @@ export async function createContext(
     sessions: new Sessions(database.db, clock),
     liveMap: new LiveMap(clock),
     places: new PlaceDirectory(),
-    reportLogs: new ReportLogs(),
-    reportQueue: new ReportQueue(() => context, database.embedded !== null),
+    reportLogs: new ReportLogs(database.db),
+    reportQueue: new GroupCommit((group) => fileReports(context, group)),
     alerts: new AlertQueue((lineId) => alertSavers(context, lineId), log),
   };
   return context;

@@ -1,8 +1,8 @@
 import { buildApp } from './app';
 import type { AppContext } from './context';
 import { HeartbeatLost } from './db/changeBus';
+import { followLines } from './records/liveMap/followLines';
 import { followAccounts } from './records/people/sessions';
-import { followLines } from './records/lines/lineStore';
 import { createMetrics } from './features/meta/metrics';
 import { followPlaces } from './features/places/placeStore';
 import { followSavedLines } from './features/saved/alerts';

@@ -11,7 +11,7 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { placeSchema, whereSchema } from './places';
-import { reportedWaitSchema, reportSchema } from './reports';
+import { peopleCountSchema, reportedWaitSchema, reportSchema } from './reports';
 import { reviewSchema, verdictSchema } from './reviews';
 
 export const CATEGORIES = [
@@ -85,7 +85,8 @@ export const lineDetailSchema = lineSchema.extend({
   viewer: z
     .object({
       isOwner: z.boolean(),
-      canDelete: z.boolean().describe('Nobody else has reported, so the place can change too'),
+      canMove: z.boolean().describe('Nobody else has reported'),
+      canDelete: z.boolean().describe("It holds nobody else's words, and no open case"),
       saved: z.boolean(),
       canReview: z.boolean(),
       review: reviewSchema.nullable(),
@@ -117,11 +118,15 @@ const lineFieldsSchema = whereSchema.extend({
 export const newLineSchema = lineFieldsSchema.extend({
   id: idSchema.optional(),
   waitMin: reportedWaitSchema,
+  peopleCount: peopleCountSchema,
   lat: latSchema,
   lon: lonSchema,
   notDuplicate: z.boolean().optional(),
 });
 export type NewLine = z.output<typeof newLineSchema>;
 
-export const lineEditSchema = lineFieldsSchema.partial();
+/** A move is checked like a new line: by `lat` and `lon`, or else by where the owner last reported. */
+export const lineEditSchema = newLineSchema
+  .omit({ id: true, waitMin: true, peopleCount: true })
+  .partial();
 export type LineEdit = z.output<typeof lineEditSchema>;

@@ -14,6 +14,11 @@ export const reportedWaitSchema = minutesSchema.multipleOf(
   `Give the wait in steps of ${LIMITS.waitStepMin} minutes`,
 );
 
+export const endedReasonSchema = z.enum(['sold_out', 'closed']);
+export type EndedReason = z.infer<typeof endedReasonSchema>;
+
+export const peopleCountSchema = wholeNumber(0, LIMITS.peopleCount).nullish();
+
 /** A report as anyone may see it: never a user id or a position. */
 export const reportSchema = z.object({
   id: idSchema,
@@ -21,25 +26,37 @@ export const reportSchema = z.object({
   waitMin: z.int().nullable(),
   peopleCount: z.int().nullable(),
   ended: z.boolean(),
+  endedReason: endedReasonSchema.nullable(),
   note: z.string().nullable(),
   createdAt: timeSchema,
   mine: z.boolean(),
 });
 export type Report = z.infer<typeof reportSchema>;
 
-export const newReportSchema = pointSchema
-  .extend({
-    id: idSchema.optional(),
-    waitMin: reportedWaitSchema.nullish(),
-    peopleCount: wholeNumber(0, LIMITS.peopleCount).nullish(),
-    ended: z.boolean().optional(),
-    note: optionalText(LIMITS.note),
-    restart: z.boolean().optional(),
-  })
-  .refine((report) => report.ended || typeof report.waitMin === 'number', {
+/** Fields that are left out stay as they are. */
+export const reportCorrectionSchema = z.object({
+  waitMin: reportedWaitSchema.nullish(),
+  peopleCount: peopleCountSchema,
+  ended: z.boolean().optional(),
+  endedReason: endedReasonSchema.nullish(),
+  note: optionalText(LIMITS.note),
+});
+export type ReportCorrection = z.output<typeof reportCorrectionSchema>;
+
+/** What a report says, once it is whole. */
+export const reportContentSchema = reportCorrectionSchema
+  .refine(({ ended, waitMin }) => ended || typeof waitMin === 'number', {
     path: ['waitMin'],
     error: 'Choose a wait',
+  })
+  .refine(({ ended, endedReason }) => ended || !endedReason, {
+    path: ['endedReason'],
+    error: 'Only a report that the line has ended has a reason',
   });
-export type NewReport = z.output<typeof newReportSchema>;
 
-export const reportCorrectionSchema = z.object({ waitMin: reportedWaitSchema });
+export const newReportSchema = reportContentSchema.safeExtend({
+  ...pointSchema.shape,
+  id: idSchema.optional(),
+  restart: z.boolean().optional(),
+});
+export type NewReport = z.output<typeof newReportSchema>;

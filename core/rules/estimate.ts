@@ -1,9 +1,10 @@
 import { HOUR } from '../time/durations';
+import { isAhead } from './clockSkew';
 import { median } from './median';
 
 export const FRESH_WINDOW = HOUR;
 export const ROUGH_WINDOW = 3 * HOUR;
-const ROUGH_REPORTS = 3;
+export const ROUGH_REPORTS = 3;
 const TREND_STEP_MIN = 5;
 
 /** A report that gave a wait. Lists of them run oldest first. */
@@ -30,7 +31,7 @@ export function estimateWait(waits: readonly Wait[], now: number): Estimate | nu
   const oldest = basis[0];
   const newest = basis[basis.length - 1];
   const middle = median(minutes);
-  if (!oldest || !newest || middle === null) return null;
+  if (!oldest || !newest || middle === null || isAhead(newest[0], now)) return null;
 
   const rough = now - newest[0] > FRESH_WINDOW;
   return {

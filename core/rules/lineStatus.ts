@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '../time/durations';
+import { CLOCK_SKEW, isAhead } from './clockSkew';
 
 export const STALE_AFTER = 2 * HOUR;
 export const ENDS_AFTER = 8 * HOUR;
@@ -15,7 +16,7 @@ export type ClockStatus = 'active' | 'stale' | 'ended';
 export function lineStatus(line: LineTimes, now: number): ClockStatus {
   const silence = now - line.lastReportAt;
   if (line.endedAt !== null || silence >= ENDS_AFTER) return 'ended';
-  return silence > STALE_AFTER ? 'stale' : 'active';
+  return silence > STALE_AFTER || isAhead(line.lastReportAt, now) ? 'stale' : 'active';
 }
 
 /** When the line ended, or will end if nobody reports. */
@@ -27,6 +28,7 @@ export function lineEndsAt(line: LineTimes): number {
 export function statusChangesAt(line: LineTimes, now: number): number | null {
   const status = lineStatus(line, now);
   if (status === 'ended') return null;
+  if (isAhead(line.lastReportAt, now)) return line.lastReportAt - CLOCK_SKEW;
   return status === 'active' ? line.lastReportAt + STALE_AFTER + 1 : lineEndsAt(line);
 }
 

@@ -1,84 +1,64 @@
 import { Refusal } from '../contract/errors';
-import { MINUTE, SECOND } from '../time/durations';
+import { HOUR, MINUTE, SECOND } from '../time/durations';
+import { isAhead } from './clockSkew';
 import { isNearEnoughToReport, type Point } from './geo';
+import type { PastReport } from './lineState';
 import { lineStatus, needsRestart, type LineTimes } from './lineStatus';
 
 export const REPORT_COOLDOWN = 10 * MINUTE;
 export const CORRECTION_WINDOW = 2 * MINUTE;
-const END_VOTE_WINDOW = 30 * MINUTE;
-
-/** What the rules need of an earlier report. Lists of them run oldest first. */
-export interface PastReport {
-  userId: string | null;
-  createdAt: number;
-  ended: boolean;
-  /** This report brought an ended line back. */
-  reopened: boolean;
-  hidden: boolean;
-}
+export const WITHDRAWAL_WINDOW = HOUR;
 
 export interface ReportAttempt extends Point {
-  userId: string;
-  ended: boolean;
-  restart: boolean;
+  personId: string;
+  ended?: boolean;
+  restart?: boolean;
 }
 
-/** `restarts` reopens a line that ended over a day ago, and counts as a new line. */
-export type ReportEffect = 'updates' | 'ends' | 'reopens' | 'restarts';
-
-/** Decides what a report does to a line, or throws the refusal. */
+/** Throws the refusal, unless the line takes this report now. */
 export function judgeReport(
-  line: LineTimes & Point,
+  line: LineTimes & { place: Point },
   earlier: readonly PastReport[],
   attempt: ReportAttempt,
   now: number,
-): ReportEffect {
-  if (!isNearEnoughToReport(attempt, line)) throw new Refusal('TOO_FAR');
+): void {
+  if (!isNearEnoughToReport(attempt, line.place)) throw new Refusal('TOO_FAR');
+  if (attempt.ended && lineStatus(line, now) === 'ended') throw new Refusal('LINE_ALREADY_ENDED');
+  if (!attempt.restart && needsRestart(line, now)) throw new Refusal('LINE_CLOSED');
 
-  const hasEnded = lineStatus(line, now) === 'ended';
-  const isClosed = needsRestart(line, now);
-  if (hasEnded && attempt.ended) throw new Refusal('LINE_ALREADY_ENDED');
-  if (isClosed && !attempt.restart) throw new Refusal('LINE_CLOSED');
-
-  const allowedAt = nextReportAt(earlier, attempt.userId, now);
+  const allowedAt = nextReportAt(earlier, attempt.personId, now);
   if (allowedAt !== null) {
     const retryAfterSec = Math.ceil((allowedAt - now) / SECOND);
     throw new Refusal('RATE_LIMITED', { message: cooldownMessage(allowedAt, now), retryAfterSec });
   }
-
-  if (hasEnded) return isClosed ? 'restarts' : 'reopens';
-  const isSeconded = attempt.ended && endVoters(earlier, now).some((id) => id !== attempt.userId);
-  return isSeconded ? 'ends' : 'updates';
 }
 
 /** When this person may report on the line again; null if they may now. */
 export function nextReportAt(
   earlier: readonly PastReport[],
-  userId: string,
+  personId: string,
   now: number,
 ): number | null {
-  const own = earlier.find(
-    (report) => now - report.createdAt < REPORT_COOLDOWN && report.userId === userId,
-  );
-  return own ? own.createdAt + REPORT_COOLDOWN : null;
+  let mayReplace = true;
+  for (let index = earlier.length - 1; index >= 0; index -= 1) {
+    const report = earlier[index] as PastReport;
+    if (now - report.createdAt >= REPORT_COOLDOWN) break;
+    if (report.personId !== personId || isAhead(report.createdAt, now)) continue;
+    // One withdrawn report may be replaced at once.
+    if (!report.withdrawn || !mayReplace) return report.createdAt + REPORT_COOLDOWN;
+    mayReplace = false;
+  }
+  return null;
 }
 
 export function cooldownMessage(allowedAt: number, now: number): string {
   return `You can report again in ${Math.ceil((allowedAt - now) / MINUTE)} min`;
 }
 
-/** The people whose "ended" report is still waiting for a second one. */
-export function endVoters(earlier: readonly PastReport[], now: number): (string | null)[] {
-  const voters = new Set<string | null>();
-  for (const report of earlier) {
-    if (report.reopened) voters.clear();
-    if (report.ended && !report.hidden && now - report.createdAt <= END_VOTE_WINDOW) {
-      voters.add(report.userId);
-    }
-  }
-  return [...voters];
-}
-
 export function canCorrectReport(createdAt: number, now: number): boolean {
   return now - createdAt <= CORRECTION_WINDOW;
+}
+
+export function canWithdrawReport(createdAt: number, now: number): boolean {
+  return now - createdAt <= WITHDRAWAL_WINDOW;
 }

@@ -13,6 +13,7 @@ export type Change =
   | { kind: 'line'; id: string; version: number }
   | { kind: 'event'; id: string }
   | { kind: 'message'; id: string }
+  | { kind: 'review'; id: string }
   | ({ kind: 'removed'; lineId: string | null } & Target)
   | { kind: 'account'; userId: string }
   | { kind: 'own'; userId: string; resource: OwnResource }

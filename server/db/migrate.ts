@@ -1,6 +1,7 @@
 import { Migrator, type Migration } from 'kysely';
 import { OperatorError, reasonOf } from '../operatorError';
 import * as initial from './migrations/0001-initial';
+import * as lineState from './migrations/0002-line-state';
 import * as plans from './migrations/0003-plans';
 import * as moderation from './migrations/0004-moderation';
 import * as names from './migrations/0005-names';
@@ -9,6 +10,7 @@ import type { Db } from './tables';
 /** Imported by name so that the bundle holds them. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-initial': initial,
+  '0002-line-state': lineState,
   '0003-plans': plans,
   '0004-moderation': moderation,
   '0005-names': names,

@@ -15,6 +15,33 @@ export function rowsOf<Table extends keyof Tables>(
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
 }
 
+/** Inserts many rows that have the same columns. Those that they leave out get their defaults. */
+export function insertionOf<Table extends keyof Tables>(
+  table: Table,
+  rows: readonly Partial<Row<Table>>[],
+): RawBuilder<unknown> {
+  const columns = columnList(Object.keys(rows[0] ?? {}));
+  return sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${rowsOf(table, rows)}`;
+}
+
+/** Gives many rows, found by id, each its own values for the same columns. */
+export function updateOf<Table extends keyof Tables>(
+  table: Table,
+  rows: readonly (Partial<Row<Table>> & { id: string })[],
+): RawBuilder<unknown> {
+  const names = Object.keys(rows[0] ?? {}).filter((name) => name !== 'id');
+  const id = sql.ref(`${table}.id`);
+  // The list of ids keeps the planner on the index.
+  return sql`update ${sql.table(table)}
+    set (${columnList(names)}) = row(${columnList(names.map((name) => `given.${name}`))})
+    from ${rowsOf(table, rows)} given
+    where ${id} = given.id and ${id} = ${anyOf(rows.map((row) => row.id))}`;
+}
+
+function columnList(names: readonly string[]): RawBuilder<unknown> {
+  return sql.join(names.map((name) => sql.ref(name)));
+}
+
 /** A query's rows, fetched as one JSON value: far cheaper to decode, on the embedded database most. */
 export async function fetchInBulk<T>(db: Db, query: Expression<T>): Promise<T[]> {
   const { rows } = await sql<{

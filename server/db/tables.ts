@@ -4,10 +4,11 @@ import type { Category } from '../../core/contract/lines';
 import type { CaseCause, FlagReason } from '../../core/contract/moderation';
 import type { NotificationKind } from '../../core/contract/notifications';
 import type { Place } from '../../core/contract/places';
+import type { EndedReason } from '../../core/contract/reports';
 import type { Destination, TargetType } from '../../core/contract/targets';
 import type { Habits } from '../../core/forecast/habits';
-import type { Wait } from '../../core/rules/estimate';
 import type { Point } from '../../core/rules/geo';
+import type { RecentReport } from '../../core/rules/lineState';
 import type { ReviewTally } from '../../core/rules/reviewTally';
 
 // Every time is milliseconds since the epoch, as in `core/`.
@@ -17,6 +18,8 @@ type Json<T> = ColumnType<T, string, string>;
 
 interface Users {
   id: string;
+  /** Who is behind the account. Limits, votes and voices go by it. */
+  personId: Generated<string>;
   email: string | null;
   displayName: string;
   /** The display name as chat mentions match it. */
@@ -91,10 +94,12 @@ interface Lines {
   category: Category;
   createdBy: string | null;
   createdAt: number;
+  /** When its owner or a moderator last ended it. */
+  endedByHandAt: number | null;
+  /** These three are derived from the reports, so that a pin never needs the reports table. */
   lastReportAt: number;
   endedAt: number | null;
-  /** All that the estimate can depend on, so a pin never needs the reports table. */
-  recentWaits: Json<Wait[]>;
+  recentReports: Json<RecentReport[]>;
   ratingCount: Generated<number>;
   starTotal: Generated<number>;
   worthItCount: Generated<number>;
@@ -107,6 +112,7 @@ interface Lines {
   wasSaved: Generated<boolean>;
   /** Rises when reports already filed are corrected, hidden or moved here. */
   historyVersion: Generated<number>;
+  reviewsVersion: Generated<number>;
   version: Generated<number>;
 }
 
@@ -115,14 +121,20 @@ interface Reports {
   seq: Generated<number>;
   lineId: string;
   userId: string | null;
+  /** Outlives the account, so that its reports still count as one person's. */
+  personId: string;
   waitMin: number | null;
   peopleCount: number | null;
   ended: boolean;
-  reopened: boolean;
+  endedReason: EndedReason | null;
   note: string | null;
   lat: number | null;
   lon: number | null;
+  /** It counts nowhere. A withdrawn report is hidden too. */
   hidden: Generated<boolean>;
+  withdrawn: Generated<boolean>;
+  /** The version of its line at which it was last written. */
+  version: Generated<number>;
   createdAt: number;
 }
 

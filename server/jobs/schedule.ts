@@ -3,6 +3,7 @@ import type { AppContext } from '../context';
 import { announceLiveEvents } from '../features/events/eventAlerts';
 import { learnSavedLines } from '../features/forecast/savedLines';
 import { eraseExpired } from './eraseExpired';
+import { followClock } from './followClock';
 import { guardDiskSpace } from './guardDiskSpace';
 import { tidyEmbedded } from './tidyEmbedded';
 
@@ -13,7 +14,7 @@ interface Job {
 
 /** Every instance runs every job, so each must be safe to run twice at once. */
 const JOBS: Record<string, Job> = {
-  sweepPins: { every: SECOND, run: ({ liveMap }) => liveMap.sweep() },
+  followClock: { every: SECOND, run: followClock },
   retryAlerts: { every: SECOND, run: ({ alerts }) => alerts.drain() },
   guardDiskSpace: { every: SECOND, run: guardDiskSpace },
   announceLiveEvents: { every: 5 * SECOND, run: announceLiveEvents },

@@ -9,15 +9,21 @@ import { screenEvents } from './answer';
 import { feedChat } from './chatFeed';
 import { feedEvents } from './eventFeed';
 import { FanOut } from './fanOut';
+import { greetSockets } from './greeting';
 import { feedLines } from './lineFeed';
+import { keepLineRooms } from './lineRooms';
 import { feedModeration } from './moderationFeed';
 import { feedNotifications } from './notificationFeed';
+import { feedReviews } from './reviewFeed';
 import { feedSaved } from './savedFeed';
 import type { ClientSocket, Io } from './types';
 
 const FEEDS = [
   feedAccounts,
+  greetSockets,
+  keepLineRooms,
   feedLines,
+  feedReviews,
   feedSaved,
   feedNotifications,
   feedChat,

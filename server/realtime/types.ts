@@ -18,10 +18,17 @@ export type ClientSocket = Socket<RawClientEvents, ServerEvents, never, SocketDa
 export const rooms = {
   user: (userId: string): string => `user:${userId}`,
   line: (lineId: string): string => `line:${lineId}`,
+  /** Those who were refused the line while it was hidden. */
+  awaiting: (lineId: string): string => `awaiting:${lineId}`,
   savers: (lineId: string): string => `savers:${lineId}`,
 };
 
+export function socketIdsIn(io: Io, room: string): string[] {
+  return [...(io.sockets.adapter.rooms.get(room) ?? [])];
+}
+
 export function socketsIn(io: Io, room: string): ClientSocket[] {
-  const { adapter, sockets } = io.sockets;
-  return [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id) ?? []);
+  return socketIdsIn(io, room)
+    .map((id) => io.sockets.sockets.get(id))
+    .filter((socket) => socket !== undefined);
 }

@@ -5,7 +5,7 @@ import { transact, type Tx } from '../../db/transact';
 import { OperatorError } from '../../operatorError';
 import { screenWords } from '../../records/cases/screenWords';
 import type { Viewer } from '../../records/people/viewer';
-import { refreshLinesReportedBy } from '../../records/lines/refreshReported';
+import { refreshReportsBy } from '../../records/lines/reportWrites';
 import { requoteMentions } from '../../records/notifications/mentions';
 import { redrawMessagesBy } from '../../records/people/redrawMessages';
 import { loadUser, nameColumns } from '../../records/people/users';
@@ -65,7 +65,7 @@ export function setRole(context: AppContext, email: string, role: User['role']):
 
 /** A name and a moderator's badge stand beside all that the user wrote. */
 async function redrawBylines(context: AppContext, tx: Tx, userId: string): Promise<void> {
-  await refreshLinesReportedBy(context, tx, userId);
+  await refreshReportsBy(context, tx, userId);
   await redrawMessagesBy(tx, userId);
   announceAccountChange(tx, userId);
 }

@@ -3,9 +3,10 @@ import { beforeAll, describe, expect, test, vi } from 'vitest';
 import type { Forecast } from '../../../core/contract/forecast';
 import type { Line } from '../../../core/contract/lines';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '../../../core/time/durations';
+import { insertionOf } from '../../db/sql';
 import { ok } from '../../testing/client';
 import { useCity, type Person } from '../../testing/testCity';
-import { insertReports, toReportRow } from '../../records/lines/reportRows';
+import { toReportRow } from '../../records/lines/reportRows';
 
 const city = useCity();
 const FRIDAY = Date.parse('2027-01-15T00:00:00-05:00');
@@ -18,6 +19,11 @@ beforeAll(async () => {
   moderator = await city.moderator();
 });
 
+function regular(turn: number) {
+  const { id } = regulars[turn % regulars.length];
+  return { id, personId: id };
+}
+
 /** A line with three weeks of half-hourly reports from 09:00 to 17:00. It is now Friday at 10:00. */
 async function lineWithHistory(waitAt: (hour: number) => number, ended = false): Promise<Line> {
   city.clock.set(FRIDAY + 10 * HOUR);
@@ -25,18 +31,12 @@ async function lineWithHistory(waitAt: (hour: number) => number, ended = false):
   const reports = [];
   for (let day = -21; day < 0; day++) {
     for (let hour = 9; hour < 17; hour += 0.5) {
-      const filing = {
-        lineId: line.id,
-        userId: regulars[reports.length % regulars.length].id,
-        createdAt: FRIDAY + day * DAY + hour * HOUR,
-        reopened: false,
-      };
-      reports.push(
-        toReportRow({ waitMin: waitAt(hour), ended, lat: line.lat, lon: line.lon }, filing),
-      );
+      const filing = { lineId: line.id, createdAt: FRIDAY + day * DAY + hour * HOUR, version: 0 };
+      const report = { waitMin: waitAt(hour), ended, lat: line.lat, lon: line.lon };
+      reports.push(toReportRow(report, regular(reports.length), filing));
     }
   }
-  await insertReports(city.context.db, reports);
+  await insertionOf('reports', reports).execute(city.context.db);
   return line;
 }
 
@@ -141,10 +141,10 @@ describe('GET /lines/:id/forecast', () => {
     const reports = Array.from({ length: 7 * 8 * 3 * 7 }, (_, n) => {
       const hour = Math.floor(n / 7);
       const createdAt = FRIDAY - (1 + Math.floor(hour / 8)) * DAY + (9.5 + (hour % 8)) * HOUR;
-      const filing = { lineId: source.id, userId: regulars[n % 7].id, createdAt, reopened: false };
-      return toReportRow({ waitMin: 30, lat: source.lat, lon: source.lon }, filing);
+      const filing = { lineId: source.id, createdAt, version: 0 };
+      return toReportRow({ waitMin: 30, lat: source.lat, lon: source.lon }, regular(n), filing);
     });
-    await insertReports(city.context.db, reports);
+    await insertionOf('reports', reports).execute(city.context.db);
     await moderate('merge', 'line', source.id, target.id);
     const { usual } = await forecast(target);
     expect(usual.map(({ reportCount }) => reportCount)).toEqual(Array(7 * 8).fill(3 * 7));

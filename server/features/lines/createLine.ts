@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '../../../core/contract/errors';
 import type { Line, NewLine } from '../../../core/contract/lines';
-import { isNearEnoughToReport } from '../../../core/rules/geo';
 import type { AppContext } from '../../context';
-import { lockKey } from '../../db/sql';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
-import type { Viewer } from '../../records/people/viewer';
-import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
-import { insertReports, toReportRow } from '../../records/lines/reportRows';
-import { findLine, publishLine } from '../../records/lines/lineStore';
-import { findSimilarLines } from './nearbyLines';
+import { findLine } from '../../records/lines/lineStore';
+import { FIRST_VERSION, insertLine } from '../../records/lines/lineWrites';
 import { presentLine } from '../../records/lines/presentLine';
-import { resolvePlace } from '../../records/places/resolvePlace';
+import { toReportRow } from '../../records/lines/reportRows';
+import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
+import type { Viewer } from '../../records/people/viewer';
+import { siteLine } from './siteLine';
 
 export async function createLine(
   context: AppContext,
@@ -25,42 +22,15 @@ export async function createLine(
 
   const created = await transact(context, async (tx) => {
     if (await isReplay(tx.db, write)) return null;
-    const place = await resolvePlace(context, tx.db, content);
-    if (!isNearEnoughToReport({ lat, lon }, place)) throw new Refusal('TOO_FAR');
+    const place = await siteLine(context, tx.db, { ...content, id, notDuplicate }, { lat, lon });
+    const createdAt = context.clock.now();
+    await recordWrite(tx.db, write, createdAt);
 
-    const now = context.clock.now();
-    if (!notDuplicate) {
-      // When a line forms, several people add it at once; the second must see the first.
-      await lockKey(tx.db, 'new line');
-      const candidates = await findSimilarLines(tx.db, place, content.title, now);
-      if (candidates.length > 0) throw new Refusal('DUPLICATE_LINE', { candidates });
-    }
-    await recordWrite(tx.db, write, now);
-
-    const { title, category, description, waitMin } = content;
-    const line = await tx.db
-      .insertInto('lines')
-      .values({
-        id,
-        title,
-        category,
-        description,
-        place: JSON.stringify(place),
-        createdBy: viewer.id,
-        createdAt: now,
-        lastReportAt: now,
-        recentWaits: JSON.stringify([[now, waitMin]]),
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await insertReports(tx.db, [
-      toReportRow(
-        { waitMin, lat, lon },
-        { lineId: id, userId: viewer.id, createdAt: now, reopened: false },
-      ),
-    ]);
-    publishLine(context, tx, line);
-    return line;
+    const { title, category, description, waitMin, peopleCount } = content;
+    const fields = { id, title, category, description, createdBy: viewer.id, createdAt };
+    const filing = { lineId: id, createdAt, version: FIRST_VERSION };
+    const firstReport = toReportRow({ waitMin, peopleCount, lat, lon }, viewer, filing);
+    return insertLine(context, tx, { ...fields, place: JSON.stringify(place) }, firstReport);
   });
 
   const line = created ?? (await findLine(context, id, viewer));

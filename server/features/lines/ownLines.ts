@@ -1,16 +1,22 @@
 import { Refusal } from '../../../core/contract/errors';
 import type { Line, LineEdit } from '../../../core/contract/lines';
+import type { Place } from '../../../core/contract/places';
+import { stampAfter } from '../../../core/rules/clockSkew';
+import type { Point } from '../../../core/rules/geo';
 import { lineStatus } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
+import type { Db } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
+import { recountLine, updateLine } from '../../records/lines/lineWrites';
+import { loadOwnerRights } from '../../records/lines/ownerRights';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
-import { hasOtherReporters } from '../../records/lines/reportRows';
 import { recountReviews } from '../../records/reviews/tallies';
-import { lineNotFound, lockAnyLine, updateLine } from '../../records/lines/lineStore';
+import { lineNotFound, lockAnyLine } from '../../records/lines/lineStore';
 import type { LineRow } from '../../records/lines/pin';
 import { presentLine } from '../../records/lines/presentLine';
-import { namesPlace, resolvePlace } from '../../records/places/resolvePlace';
+import { namesPlace } from '../../records/places/resolvePlace';
+import { siteLine } from './siteLine';
 
 export async function editLine(
   context: AppContext,
@@ -21,17 +27,45 @@ export async function editLine(
   const edited = await transact(context, async (tx) => {
     const line = await lockOwnLine(context, tx, viewer, id);
     const isMoving = namesPlace(edit) && edit.placeId !== line.place.id;
-    if (isMoving && (await hasOtherReporters(tx.db, line.id, viewer.id))) {
-      throw new Refusal('FORBIDDEN', {
-        message: 'Others have reported here, so the place cannot change',
-      });
-    }
-    const place = isMoving ? JSON.stringify(await resolvePlace(context, tx.db, edit)) : undefined;
+    const place = isMoving
+      ? JSON.stringify(await move(context, tx, viewer, line, edit))
+      : undefined;
     const { title, category, description } = edit;
     await allowFlagsAgain(tx.db, line.id);
     return updateLine(context, tx, line.id, { title, category, description, place });
   });
   return presentLine(context, edited, viewer);
+}
+
+async function move(
+  context: AppContext,
+  { db }: Tx,
+  owner: Viewer,
+  line: LineRow,
+  edit: LineEdit,
+): Promise<Place> {
+  if (!(await loadOwnerRights(db, line.id, owner.id)).canMove) {
+    throw new Refusal('FORBIDDEN', {
+      message: 'Others have reported here, so the place cannot change',
+    });
+  }
+  const { lat, lon, title = line.title } = edit;
+  const standingAt =
+    lat === undefined || lon === undefined ? await lastStoodAt(db, line.id) : { lat, lon };
+  return siteLine(context, db, { ...edit, id: line.id, title }, standingAt);
+}
+
+async function lastStoodAt(db: Db, lineId: string): Promise<Point | null> {
+  const report = await db
+    .selectFrom('reports')
+    .select(['lat', 'lon'])
+    .where('lineId', '=', lineId)
+    .where('lat', 'is not', null)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .$castTo<Point>()
+    .executeTakeFirst();
+  return report ?? null;
 }
 
 export async function endOwnLine(context: AppContext, viewer: Viewer, id: string): Promise<Line> {
@@ -44,16 +78,17 @@ export async function endOwnLine(context: AppContext, viewer: Viewer, id: string
 export function endLine(context: AppContext, tx: Tx, line: LineRow, by: Viewer): Promise<LineRow> {
   const now = context.clock.now();
   if (lineStatus(line, now) === 'ended') throw new Refusal('LINE_ALREADY_ENDED');
-  return updateLine(context, tx, line.id, { endedAt: now, changedBy: by.id });
+  const endedByHandAt = stampAfter([line.lastReportAt], now);
+  return recountLine(context, tx, line, { endedByHandAt, changedBy: by.id });
 }
 
 /** The row stays, emptied, so that saves and stops can say that it is no longer available. */
 export function deleteLine(context: AppContext, viewer: Viewer, id: string): Promise<void> {
   return transact(context, async (tx) => {
     const line = await lockOwnLine(context, tx, viewer, id);
-    if (await hasOtherReporters(tx.db, line.id, viewer.id)) {
+    if (!(await loadOwnerRights(tx.db, line.id, viewer.id)).canDelete) {
       throw new Refusal('FORBIDDEN', {
-        message: 'Others have reported here, so the line can only be ended',
+        message: 'Others have reported, written or flagged here, so the line can only be ended',
       });
     }
     for (const table of ['reports', 'messages', 'reviews'] as const) {
@@ -65,12 +100,11 @@ export function deleteLine(context: AppContext, viewer: Viewer, id: string): Pro
       await dropFlags(tx.db, deleted);
     }
     await dropFlags(tx.db, [line]);
-    await updateLine(context, tx, line.id, {
-      ...(await recountReviews(tx.db, line.id)),
+    await recountLine(context, tx, line, {
+      ...(await recountReviews(tx.db, line)),
       deleted: true,
       title: '',
       description: null,
-      recentWaits: '[]',
     });
   });
 }

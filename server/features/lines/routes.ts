@@ -4,13 +4,14 @@ import {
   lineSchema,
   newLineSchema,
   pinListSchema,
+  type Viewport,
   viewportQuerySchema,
   viewportSchema,
 } from '../../../core/contract/lines';
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { answerCreated, createdResponse, NO_CONTENT, noContent, type Api } from '../../http/api';
-import { gatherRequests, sendJsonParts } from '../../http/hotPath';
+import { asJson, gatherRequests } from '../../http/hotPath';
 import { createLine } from './createLine';
 import { findLinesAtPlace } from './nearbyLines';
 import { deleteLine, editLine, endOwnLine } from './ownLines';
@@ -29,7 +30,7 @@ export function lineRoutes(api: Api, context: AppContext): void {
       },
     },
     ({ query }, reply) =>
-      sendJsonParts(reply, context.liveMap.viewport(query.bbox, query.category)),
+      asJson<Viewport>(reply, context.liveMap.viewport(query.bbox, query.category)),
   );
 
   api.get(
@@ -88,7 +89,7 @@ export function lineRoutes(api: Api, context: AppContext): void {
     {
       config: { access: 'contributor' },
       schema: {
-        summary: 'Delete your line, if nobody else has reported on it',
+        summary: 'Delete your line, if nobody else has reported, written or flagged there',
         params,
         response: NO_CONTENT,
       },

@@ -48,6 +48,7 @@ describe('a report', () => {
     { waitMin: 5, peopleCount: 2001 },
     { waitMin: 5, note: 'x'.repeat(141) },
     { waitMin: 5, lat: 91 },
+    { waitMin: 5, endedReason: 'sold_out' },
   ])('is refused as %j, with nothing written', async (fields) => {
     const line = await city.line();
     expect((await city.report(line, fields)).body.code).toBe('VALIDATION');
@@ -149,6 +150,51 @@ describe('a report', () => {
     expect((await person.patch(`/reports/${id}`, { waitMin: 35 })).status).toBe(403);
   });
 
+  it('can have any field corrected, but must still say something', async () => {
+    const [line, person] = [await city.line({ waitMin: 10 }), await city.person()];
+    const id = randomUUID();
+    const correct = (fields: object) => person.patch(`/reports/${id}`, fields);
+    await ok(city.report(line, { id, ended: true, endedReason: 'closed', note: 'Oops' }, person));
+    expect((await ok(correct({ endedReason: 'sold_out' }))).reports[0]).toMatchObject({
+      endedReason: 'sold_out',
+      note: 'Oops',
+    });
+    expect((await correct({ ended: false })).body.fields).toEqual({ waitMin: 'Choose a wait' });
+    const corrected = await ok(correct({ ended: false, waitMin: 20, peopleCount: 9, note: null }));
+    expect(corrected).toMatchObject({ estimateMin: 15, endedVotes: 0 });
+    expect(corrected.reports[0]).toMatchObject({ endedReason: null, peopleCount: 9, note: null });
+  });
+
+  it('can be withdrawn for an hour, as if it had never been made', async () => {
+    const [line, person] = [await city.line({ waitMin: 10 }), await city.person()];
+    const [id, late] = [randomUUID(), randomUUID()];
+    await ok(city.report(line, { id, waitMin: 300, note: 'Wrong line' }, person));
+    city.clock.advance(HOUR);
+    expect((await (await city.person()).delete(`/reports/${id}`)).status).toBe(403);
+    const withdrawn = await ok(person.delete(`/reports/${id}`));
+    expect(withdrawn).toMatchObject({
+      estimateMin: 10,
+      lastReportAt: line.lastReportAt,
+      reports: [{ waitMin: 10 }],
+    });
+    expect(await ok(person.delete(`/reports/${id}`))).toEqual(withdrawn);
+    expect((await city.read(line, person)).viewer.canReview).toBe(false);
+    expect((await ok(person.get('/me'))).counts.reports).toBe(0);
+
+    await ok(city.report(line, { id: late, waitMin: 5 }, person));
+    city.clock.advance(HOUR + 1);
+    expect((await person.delete(`/reports/${late}`)).status).toBe(403);
+  });
+
+  it('can be replaced at once after a withdrawal, but only once', async () => {
+    const [line, person] = [await city.line(), await city.person()];
+    for (const id of [randomUUID(), randomUUID()]) {
+      await ok(city.report(line, { id, waitMin: 5 }, person));
+      await ok(person.delete(`/reports/${id}`));
+    }
+    expect((await city.report(line, { waitMin: 5 }, person)).status).toBe(429);
+  });
+
   it('shows a new display name at once', async () => {
     const owner = await city.person('Old Name');
     const line = await city.line({}, owner);
@@ -227,6 +273,28 @@ describe("a line's ending", () => {
     expect((await ok(city.report(line, { ended: true }))).status).toBe('active');
   });
 
+  it('closes the book, which withdrawing the comeback opens again', async () => {
+    const [owner, person, id] = [await city.person(), await city.person(), randomUUID()];
+    const line = await city.line({ waitMin: 90 }, owner);
+    const { endedAt } = await ok(owner.post(`/lines/${line.id}/end`));
+    expect(await ok(city.report(line, { id, waitMin: 5 }, person))).toMatchObject({
+      estimateMin: 5,
+      reportCount: 1,
+    });
+    expect(await ok(person.delete(`/reports/${id}`))).toMatchObject({ status: 'ended', endedAt });
+  });
+
+  it.each(['withdrawn', 'hidden'])('is undone when a vote for it is %s', async (how) => {
+    const [line, voter, id] = [await city.line(), await city.person(), randomUUID()];
+    await ok(city.report(line, { ended: true }));
+    await ok(city.report(line, { id, ended: true }, voter));
+    city.clock.advance(20 * MINUTE);
+    const hide = { action: 'hide', targetType: 'report', targetId: id };
+    if (how === 'hidden') await ok((await city.moderator()).post('/moderation', hide));
+    else await ok(voter.delete(`/reports/${id}`));
+    expect(await city.pinsAround(line)).toMatchObject([{ status: 'active', estimateMin: 30 }]);
+  });
+
   it("after a day needs a restart, which keeps the line and is one of the day's five", async () => {
     const [onTime, late] = [await city.line(), await city.line()];
     await city.pass(8 * HOUR + DAY);
@@ -244,5 +312,41 @@ describe("a line's ending", () => {
       estimateMin: 5,
       reportCount: 1,
     });
+  });
+});
+
+describe('a clock that jumps a day ahead and is put right', () => {
+  async function jumpAndReturn(meanwhile: () => Promise<unknown>) {
+    await city.pass(DAY);
+    await city.pass(2 * MINUTE);
+    await meanwhile();
+    await city.pass(-DAY);
+  }
+
+  it('brings the map back, at a version that phones will take', async () => {
+    const line = await city.line();
+    await jumpAndReturn(async () => expect(await city.pinsAround(line)).toEqual([]));
+    const [pin] = await city.pinsAround(line);
+    expect(pin).toMatchObject({ status: 'active', estimateMin: 30 });
+    expect(pin.version).toBeGreaterThan(line.version);
+  });
+
+  it('leaves no report that looks fresh, now or when its time comes', async () => {
+    const [quiet, busy, person] = [await city.line(), await city.line(), await city.person()];
+    await jumpAndReturn(async () => {
+      for (const line of [quiet, busy]) await ok(city.report(line, { waitMin: 90 }, person));
+    });
+    expect(await city.read(quiet)).toMatchObject({
+      status: 'stale',
+      estimateMin: null,
+      reports: [{ waitMin: 30 }],
+    });
+    expect(await ok(city.report(busy, { waitMin: 10 }, person))).toMatchObject({
+      estimateMin: 20,
+      lastReportAt: toIso(city.clock.now()),
+    });
+    await city.pass(HOUR);
+    await city.pass(DAY - HOUR);
+    expect(await city.pinsAround(quiet)).toEqual([]);
   });
 });

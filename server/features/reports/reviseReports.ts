@@ -1,74 +1,61 @@
-import type { Updateable } from 'kysely';
 import { Refusal } from '../../../core/contract/errors';
 import type { Line } from '../../../core/contract/lines';
-import { pruneWaits, ROUGH_WINDOW, type Wait } from '../../../core/rules/estimate';
-import { canCorrectReport } from '../../../core/rules/reporting';
+import { reportContentSchema, type ReportCorrection } from '../../../core/contract/reports';
+import { canCorrectReport, canWithdrawReport } from '../../../core/rules/reporting';
 import type { AppContext } from '../../context';
-import type { Db, Tables } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
-import { requireAuthor, type Viewer } from '../../records/people/viewer';
-import { lockAnyLine, lockLine, updateLine } from '../../records/lines/lineStore';
-import type { LineRow } from '../../records/lines/pin';
+import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { lineNotFound, lockAnyLine } from '../../records/lines/lineStore';
+import { isListed, type LineRow } from '../../records/lines/pin';
 import { presentLine } from '../../records/lines/presentLine';
-import { refreshLinesReportedBy } from '../../records/lines/refreshReported';
+import { contentOf, readReports, type ReportRow } from '../../records/lines/reportRows';
+import { refreshReportsBy, reviseReports } from '../../records/lines/reportWrites';
+import { requireAuthor, type Viewer } from '../../records/people/viewer';
+
+interface LockedReport {
+  line: LineRow;
+  report: ReportRow;
+}
 
 export async function correctReport(
   context: AppContext,
   viewer: Viewer,
   id: string,
-  waitMin: number,
+  correction: ReportCorrection,
 ): Promise<Line> {
   const corrected = await transact(context, async (tx) => {
-    const report = await tx.db
-      .selectFrom('reports')
-      .selectAll()
-      .where((eb) => eb.and({ id, hidden: false }))
-      .executeTakeFirstOrThrow(() => new Refusal('NOT_FOUND'));
-    requireAuthor(viewer, report.userId);
-    if (report.ended)
-      throw new Refusal('FORBIDDEN', { message: 'An "ended" report has no wait to correct' });
-    const now = context.clock.now();
-    if (!canCorrectReport(report.createdAt, now)) {
+    const { line, report } = await lockOwnReport(context, tx, viewer, id);
+    if (report.hidden) throw reportNotFound();
+    if (!canCorrectReport(report.createdAt, context.clock.now()))
       throw new Refusal('FORBIDDEN', { message: 'A report can be corrected for 2 minutes only' });
-    }
-    const line = await lockLine(context, tx, report.lineId);
-    await tx.db.updateTable('reports').set({ waitMin }).where('id', '=', id).execute();
-    return updateLine(context, tx, line.id, {
-      ...(await recountReports(tx.db, line, now)),
-      changedBy: viewer.id,
-    });
+
+    // A report that no longer says "ended" loses its reason.
+    const kept = contentOf({ ...report, ended: correction.ended ?? report.ended });
+    const content = contentOf(reportContentSchema.parse({ ...kept, ...correction }));
+    await allowFlagsAgain(tx.db, id);
+    return reviseReports(context, tx, line, { ids: [id], changedBy: viewer.id }, content);
   });
   return presentLine(context, corrected, viewer);
 }
 
-/** Works out afresh what a locked line's row holds of its reports, after they changed in place. */
-export async function recountReports(
-  db: Db,
-  line: LineRow,
-  now: number,
-): Promise<Updateable<Tables['lines']>> {
-  const visible = db
-    .selectFrom('reports')
-    .where((eb) => eb.and({ lineId: line.id, hidden: false }));
-  const latest = await visible
-    .select('createdAt')
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  const recent = await visible
-    .select(['createdAt', 'waitMin'])
-    .where('ended', '=', false)
-    .where('createdAt', '>=', now - ROUGH_WINDOW)
-    .orderBy('createdAt')
-    .orderBy('seq')
-    .$narrowType<{ waitMin: number }>()
-    .execute();
-  const waits = recent.map(({ createdAt, waitMin }): Wait => [createdAt, waitMin]);
-  return {
-    lastReportAt: latest?.createdAt ?? line.createdAt,
-    recentWaits: JSON.stringify(pruneWaits(waits, now)),
-    historyVersion: line.historyVersion + 1,
-  };
+/** The row stays, hidden and without its note, as the cooldown lets only one replacement through. */
+export async function withdrawReport(
+  context: AppContext,
+  viewer: Viewer,
+  id: string,
+): Promise<Line> {
+  const withdrawn = await transact(context, async (tx) => {
+    const { line, report } = await lockOwnReport(context, tx, viewer, id);
+    if (report.withdrawn) return line;
+    if (report.hidden) throw reportNotFound();
+    if (!canWithdrawReport(report.createdAt, context.clock.now()))
+      throw new Refusal('FORBIDDEN', { message: 'A report can be withdrawn for an hour only' });
+
+    await dropFlags(tx.db, [report]);
+    const emptied = { hidden: true, withdrawn: true, note: null, lat: null, lon: null };
+    return reviseReports(context, tx, line, { ids: [id], changedBy: viewer.id }, emptied);
+  });
+  return presentLine(context, withdrawn, viewer);
 }
 
 export async function setReportHidden(
@@ -77,22 +64,44 @@ export async function setReportHidden(
   id: string,
   hidden: boolean,
 ): Promise<void> {
-  const { lineId } = await tx.db
-    .updateTable('reports')
-    .set({ hidden })
-    .where('id', '=', id)
-    .returning('lineId')
-    .executeTakeFirstOrThrow();
-  const line = await lockAnyLine(context, tx, lineId);
-  await updateLine(context, tx, line.id, await recountReports(tx.db, line, context.clock.now()));
+  const { line, report } = await lockReport(context, tx, id);
+  if (report.withdrawn) throw reportNotFound();
+  await reviseReports(context, tx, line, { ids: [id] }, { hidden });
 }
 
-/** The reports still count, but nothing ties them to the person or to where they stood. */
+/** The reports still count as one person's, but nothing ties them to the account or a position. */
 export async function anonymizeReports(context: AppContext, tx: Tx, userId: string): Promise<void> {
-  await refreshLinesReportedBy(context, tx, userId);
+  await refreshReportsBy(context, tx, userId);
   await tx.db
     .updateTable('reports')
     .set({ userId: null, lat: null, lon: null })
     .where('userId', '=', userId)
     .execute();
+}
+
+async function lockOwnReport(
+  context: AppContext,
+  tx: Tx,
+  viewer: Viewer,
+  id: string,
+): Promise<LockedReport> {
+  const locked = await lockReport(context, tx, id);
+  requireAuthor(viewer, locked.report.userId);
+  if (!isListed(locked.line)) throw lineNotFound();
+  return locked;
+}
+
+/** A line's lock covers its reports, so the report is read again once that is held. */
+async function lockReport(context: AppContext, tx: Tx, id: string): Promise<LockedReport> {
+  const read = async (): Promise<ReportRow> => {
+    const [report] = await readReports(tx.db, [id]);
+    if (!report) throw reportNotFound();
+    return report;
+  };
+  const line = await lockAnyLine(context, tx, (await read()).lineId);
+  return { line, report: await read() };
+}
+
+function reportNotFound(): Refusal {
+  return new Refusal('NOT_FOUND', { message: 'This report is no longer available' });
 }

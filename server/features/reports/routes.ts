@@ -4,7 +4,8 @@ import { newReportSchema, reportCorrectionSchema } from '../../../core/contract/
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { answerCreated, createdResponse, type Api } from '../../http/api';
-import { correctReport } from './reviseReports';
+import { presentLine } from '../../records/lines/presentLine';
+import { correctReport, withdrawReport } from './reviseReports';
 
 export function reportRoutes(api: Api, context: AppContext): void {
   api.post(
@@ -19,12 +20,10 @@ export function reportRoutes(api: Api, context: AppContext): void {
       },
     },
     async (request, reply) => {
-      const submission = {
-        viewer: caller(request),
-        lineId: request.params.id,
-        report: request.body,
-      };
-      return answerCreated(reply, await context.reportQueue.submit(submission));
+      const viewer = caller(request);
+      const submission = { viewer, lineId: request.params.id, report: request.body };
+      const { isNew, value: line } = await context.reportQueue.submit(submission);
+      return answerCreated(reply, { isNew, value: await presentLine(context, line, viewer) });
     },
   );
 
@@ -39,6 +38,19 @@ export function reportRoutes(api: Api, context: AppContext): void {
         response: { 200: lineSchema },
       },
     },
-    (request) => correctReport(context, caller(request), request.params.id, request.body.waitMin),
+    (request) => correctReport(context, caller(request), request.params.id, request.body),
+  );
+
+  api.delete(
+    '/reports/:id',
+    {
+      config: { access: 'contributor' },
+      schema: {
+        summary: 'Withdraw your report within an hour',
+        params: idParamsSchema,
+        response: { 200: lineSchema },
+      },
+    },
+    (request) => withdrawReport(context, caller(request), request.params.id),
   );
 }

@@ -6,6 +6,7 @@ import type { AppContext } from '../../context';
 import type { Db, Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import type { Created } from '../../http/api';
+import type { LineRow } from '../../records/lines/pin';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { lockAnyLine, lockLine } from '../../records/lines/lineStore';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
@@ -14,6 +15,11 @@ import { isReplay, recordWrite, type Write } from '../../records/people/accepted
 import { mayReview } from '../../records/reviews/eligibility';
 import { findOwnReview, selectReviews, toReview } from './readReviews';
 import { tallyReview } from '../../records/reviews/tallies';
+
+interface LockedReview {
+  line: LineRow;
+  review: Row<'reviews'>;
+}
 
 export function createReview(
   context: AppContext,
@@ -25,7 +31,8 @@ export function createReview(
   return transact(context, async (tx) => {
     if (await isReplay(tx.db, write))
       return { value: await showReview(tx.db, id, viewer), isNew: false };
-    const { id: lineId } = await lockLine(context, tx, content.lineId);
+    const line = await lockLine(context, tx, content.lineId);
+    const lineId = line.id;
     if (await findOwnReview(tx.db, viewer, lineId)) throw new Refusal('ALREADY_REVIEWED');
     if (!(await mayReview(tx.db, viewer.id, lineId))) throw new Refusal('NOT_ELIGIBLE');
 
@@ -36,7 +43,7 @@ export function createReview(
       .values({ ...content, id, lineId, userId: viewer.id, createdAt })
       .execute();
     await screenWords(tx.db, { targetType: 'review', targetId: id }, content, createdAt);
-    await tallyReview(context, tx, lineId, { after: { ...content, hidden: false } });
+    await tallyReview(context, tx, line, { after: { ...content, id, hidden: false } });
     return { value: await showReview(tx.db, id, viewer), isNew: true };
   });
 }
@@ -48,7 +55,7 @@ export function editReview(
   edit: ReviewEdit,
 ): Promise<Review> {
   return transact(context, async (tx) => {
-    const before = await lockReview(context, tx, id);
+    const { line, review: before } = await lockReview(context, tx, id);
     requireAuthor(viewer, before.userId);
     const after = { ...before, ...edit };
     if (JSON.stringify(after) !== JSON.stringify(before)) {
@@ -59,7 +66,7 @@ export function editReview(
         .where('id', '=', id)
         .execute();
       await screenWords(tx.db, { targetType: 'review', targetId: id }, edit, editedAt);
-      await tallyReview(context, tx, before.lineId, { before, after });
+      await tallyReview(context, tx, line, { before, after });
       await allowFlagsAgain(tx.db, id);
     }
     return showReview(tx.db, id, viewer);
@@ -68,9 +75,9 @@ export function editReview(
 
 export function deleteReview(context: AppContext, viewer: Viewer, id: string): Promise<void> {
   return transact(context, async (tx) => {
-    const review = await lockReview(context, tx, id);
-    requireAuthor(viewer, review.userId);
-    await removeReview(context, tx, review);
+    const locked = await lockReview(context, tx, id);
+    requireAuthor(viewer, locked.review.userId);
+    await removeReview(context, tx, locked);
   });
 }
 
@@ -90,9 +97,9 @@ export async function setReviewHidden(
   id: string,
   hidden: boolean,
 ): Promise<void> {
-  const before = await lockReview(context, tx, id);
+  const { line, review: before } = await lockReview(context, tx, id);
   await tx.db.updateTable('reviews').set({ hidden }).where('id', '=', id).execute();
-  await tallyReview(context, tx, before.lineId, { before, after: { ...before, hidden } });
+  await tallyReview(context, tx, line, { before, after: { ...before, hidden } });
 }
 
 /**
@@ -112,24 +119,28 @@ export async function moveReviews(db: Db, fromId: string, intoId: string): Promi
   await db.updateTable('reviews').set({ lineId: intoId }).where('lineId', '=', fromId).execute();
 }
 
-async function removeReview(context: AppContext, tx: Tx, review: Row<'reviews'>): Promise<void> {
+async function removeReview(
+  context: AppContext,
+  tx: Tx,
+  { line, review }: LockedReview,
+): Promise<void> {
   const { id, lineId } = review;
   await tx.db.deleteFrom('reviews').where('id', '=', id).execute();
-  await tallyReview(context, tx, lineId, { before: review });
+  await tallyReview(context, tx, line, { before: review });
   await dropFlags(tx.db, [review]);
   tx.announce({ kind: 'removed', targetType: 'review', targetId: id, lineId });
 }
 
 /** A line's lock covers its reviews, so the review is read again once that is held. */
-async function lockReview(context: AppContext, tx: Tx, id: string): Promise<Row<'reviews'>> {
+async function lockReview(context: AppContext, tx: Tx, id: string): Promise<LockedReview> {
   const read = (): Promise<Row<'reviews'>> =>
     tx.db
       .selectFrom('reviews')
       .selectAll()
       .where('id', '=', id)
       .executeTakeFirstOrThrow(reviewNotFound);
-  await lockAnyLine(context, tx, (await read()).lineId);
-  return read();
+  const line = await lockAnyLine(context, tx, (await read()).lineId);
+  return { line, review: await read() };
 }
 
 async function showReview(db: Db, id: string, viewer: Viewer): Promise<Review> {

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { estimateWait, ROUGH_WINDOW } from '../../../core/rules/estimate';
+import { waitsOf } from '../../../core/rules/lineState';
 import { lineStatus } from '../../../core/rules/lineStatus';
 import { decideAlert, type LineReading } from '../../../core/rules/savedAlerts';
 import type { AppContext } from '../../context';
@@ -7,7 +8,8 @@ import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { inBatches } from '../../inBatches';
-import { readLines, updateLine } from '../../records/lines/lineStore';
+import { readLines } from '../../records/lines/lineStore';
+import { updateLine } from '../../records/lines/lineWrites';
 import { isListed, type LineRow } from '../../records/lines/pin';
 import {
   storeNotifications,
@@ -84,7 +86,7 @@ export function alertSavers(context: AppContext, lineId: string): Promise<void> 
 
 export function alertStateOf(line: LineRow, now: number): { state: AlertState; isRough: boolean } {
   const ended = lineStatus(line, now) === 'ended';
-  const estimate = ended ? null : estimateWait(line.recentWaits, now);
+  const estimate = ended ? null : estimateWait(waitsOf(line.recentReports), now);
   return {
     state: {
       lineId: line.id,

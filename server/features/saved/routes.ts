@@ -2,8 +2,6 @@ import { savedListSchema, saveResultSchema, saveSchema } from '../../../core/con
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import type { Api } from '../../http/api';
-import { sendJsonParts } from '../../http/hotPath';
-import { savedListParts } from './savedJson';
 import { listSaved, setSaved } from './saves';
 
 export function savedRoutes(api: Api, context: AppContext): void {
@@ -18,11 +16,7 @@ export function savedRoutes(api: Api, context: AppContext): void {
         response: { 200: savedListSchema },
       },
     },
-    async (request, reply) => {
-      const list = await listSaved(context, caller(request).id);
-      sendJsonParts(reply, savedListParts(list, context.liveMap));
-      return reply;
-    },
+    (request) => listSaved(context, caller(request).id),
   );
 
   api.put(

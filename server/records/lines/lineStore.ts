@@ -1,41 +1,14 @@
-import { sql, type RawBuilder, type Updateable } from 'kysely';
+import { sql } from 'kysely';
 import { Refusal } from '../../../core/contract/errors';
-import { ENDS_AFTER } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
-import type { Change } from '../../db/changeBus';
 import { prepared } from '../../db/prepared';
 import { anyOf, fetchInBulk } from '../../db/sql';
-import type { Db, Tables } from '../../db/tables';
+import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
-import { inBatches } from '../../inBatches';
 import { seesHidden, type Viewer } from '../people/viewer';
 import { isListed, type LineRow } from './pin';
 
-// Every read and write of a line's row goes through here, which keeps the live map equal to the table.
-
-type LineVersion = Pick<LineRow, 'id' | 'version'>;
-
-const LINES_PER_TURN = 500;
-
-export function followLines({ changes, liveMap, db, clock }: AppContext): void {
-  const catchUp = (lines: readonly LineVersion[]): Promise<void> =>
-    inBatches(lines, LINES_PER_TURN, async (batch) => {
-      const unseen = batch.filter(({ id, version }) => (liveMap.line(id)?.version ?? 0) < version);
-      const ids = unseen.map(({ id }) => id);
-      for (const line of await readLines(db, ids)) liveMap.put(line);
-    });
-
-  changes.on('line', catchUp);
-  changes.onResync(async () => {
-    const wanted = db
-      .selectFrom('lines')
-      .select(['id', 'version'])
-      .where((eb) =>
-        eb('lastReportAt', '>', clock.now() - ENDS_AFTER).or('id', '=', anyOf(liveMap.ids())),
-      );
-    await catchUp(await fetchInBulk(db, wanted));
-  });
-}
+export type LineVersion = Pick<LineRow, 'id' | 'version'>;
 
 export async function readLines(db: Db, ids: readonly string[]): Promise<LineRow[]> {
   if (ids.length === 0) return [];
@@ -56,16 +29,25 @@ export async function loadLines(
   return new Map([...live, ...stored].map((line) => [line.id, line]));
 }
 
+/** The line under an id, following a merge. It may be hidden. */
+export async function resolveLine(context: AppContext, id: string): Promise<LineRow> {
+  const line = (await loadLines(context, [id])).get(id);
+  if (!line || line.deleted) throw lineNotFound();
+  return line.mergedInto ? resolveLine(context, line.mergedInto) : line;
+}
+
+export function isVisibleTo(viewer: Viewer | null, line: LineRow): boolean {
+  return !line.deleted && (!line.hidden || seesHidden(viewer, line.createdBy));
+}
+
 /** The line that this viewer finds under an id, following a merge. */
 export async function findLine(
   context: AppContext,
   id: string,
   viewer: Viewer | null,
 ): Promise<LineRow> {
-  const line = (await loadLines(context, [id])).get(id);
-  if (line?.mergedInto) return findLine(context, line.mergedInto, viewer);
-  if (!line || line.deleted || (line.hidden && !seesHidden(viewer, line.createdBy)))
-    throw lineNotFound();
+  const line = await resolveLine(context, id);
+  if (!isVisibleTo(viewer, line)) throw lineNotFound();
   return line;
 }
 
@@ -105,59 +87,6 @@ export async function lockLine(context: AppContext, tx: Tx, id: string): Promise
   const line = await lockAnyLine(context, tx, id);
   if (!isListed(line)) throw lineNotFound();
   return line;
-}
-
-/** With no changes it still raises the version, which makes every cache and open screen reload. */
-export async function updateLine(
-  context: AppContext,
-  tx: Tx,
-  id: string,
-  changes: Updateable<Tables['lines']> = {},
-): Promise<LineRow> {
-  const line = await tx.db
-    .updateTable('lines')
-    .set({ changedBy: null, ...changes, version: sql`version + 1` })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  publishLine(context, tx, line);
-  return line;
-}
-
-/**
- * Writes what reports change, for many lines, and returns the ids of those it wrote. It never waits:
- * a line that someone else has locked, or has changed since version `basedOn`, is left as it is.
- */
-export function updateOfReported(
-  drafts: readonly { line: LineRow; basedOn: number }[],
-): RawBuilder<{ id: string }> {
-  const changes = drafts.map(({ line, basedOn }) => {
-    const { id, lastReportAt, endedAt, recentWaits, changedBy, version } = line;
-    return { id, lastReportAt, endedAt, recentWaits, changedBy, version, basedOn };
-  });
-  return sql`
-    update lines
-    set ("lastReportAt", "endedAt", "recentWaits", "changedBy", version)
-      = (given."lastReportAt", given."endedAt", given."recentWaits", given."changedBy", given.version)
-    from json_to_recordset(${JSON.stringify(changes)}) as given (
-      id uuid, "lastReportAt" bigint, "endedAt" bigint, "recentWaits" json, "changedBy" uuid,
-      version int, "basedOn" int
-    )
-    where lines.id = given.id and lines.version = given."basedOn" and lines.id = any(array(
-      select id from lines where id = ${anyOf(changes.map(({ id }) => id))}
-      for no key update skip locked
-    ))
-    returning lines.id
-  `;
-}
-
-export function lineChange({ id, version }: LineVersion): Change {
-  return { kind: 'line', id, version };
-}
-
-export function publishLine({ liveMap }: AppContext, tx: Tx, line: LineRow): void {
-  tx.afterCommit(() => liveMap.put(line));
-  tx.announce(lineChange(line));
 }
 
 export function lineNotFound(): Refusal {

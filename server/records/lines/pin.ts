@@ -1,5 +1,6 @@
 import type { Pin } from '../../../core/contract/lines';
 import { estimateWait } from '../../../core/rules/estimate';
+import { waitsOf } from '../../../core/rules/lineState';
 import { lineStatus, statusChangesAt } from '../../../core/rules/lineStatus';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
 import type { Row } from '../../db/tables';
@@ -14,7 +15,7 @@ export function isListed(line: LineRow): boolean {
 /** The line as it stands at `now`. Status and estimate are never stored, so they cannot go stale. */
 export function toPin(line: LineRow, now: number): Pin {
   const status = lineStatus(line, now);
-  const estimate = status === 'ended' ? null : estimateWait(line.recentWaits, now);
+  const estimate = status === 'ended' ? null : estimateWait(waitsOf(line.recentReports), now);
   const statusUntil = statusChangesAt(line, now);
   return {
     id: line.id,

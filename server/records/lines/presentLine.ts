@@ -1,43 +1,61 @@
-import type { Line } from '../../../core/contract/lines';
+import type { Line, Pin } from '../../../core/contract/lines';
 import { FRESH_WINDOW } from '../../../core/rules/estimate';
+import { countEndVotes } from '../../../core/rules/lineState';
 import { lineEndsAt, lineStatus, needsRestart } from '../../../core/rules/lineStatus';
-import { endVoters, nextReportAt } from '../../../core/rules/reporting';
+import { nextReportAt } from '../../../core/rules/reporting';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import type { Viewer } from '../people/viewer';
+import type { LineRow } from './pin';
 import { presentReports } from './presentReports';
-import type { ReportLog } from './reportLog';
-import { toPin, type LineRow } from './pin';
+import type { LoggedReport, ReportLog } from './reportLog';
 
-export function toLine(line: LineRow, log: ReportLog, viewer: Viewer | null, now: number): Line {
-  const pin = toPin(line, now);
-  const hasEnded = lineStatus(line, now) === 'ended';
-  const waits = log.filter((report) => !report.ended && !report.hidden);
-  const behindEstimate = waits.slice(waits.length - pin.reportCount);
-  return Object.assign(pin, {
-    place: line.place,
-    description: line.description,
-    reportCount1h: waits.filter((report) => now - report.createdAt <= FRESH_WINDOW).length,
-    // Former users cannot be told apart, so each of their reports counts as a person.
-    reporterCount: new Set(behindEstimate.map((report) => report.userId ?? report.id)).size,
-    endedVotes: hasEnded ? 0 : endVoters(log, now).length,
-    endedAt: hasEnded ? toIso(lineEndsAt(line)) : null,
-    needsRestart: needsRestart(line, now),
-    ratingAvg: line.ratingCount === 0 ? null : line.starTotal / line.ratingCount,
-    reviewsVersion: line.version,
-    reports: presentReports(log, viewer, now),
-    nextReportAt: toIsoOrNull(viewer && nextReportAt(log, viewer.id, now)),
-    now: toIso(now),
-  });
+/** A line and what is known of it at one moment. */
+export interface LineView {
+  line: LineRow;
+  pin: Pin;
+  log: ReportLog;
+  now: number;
 }
 
 /** Call outside a transaction: it may read the line's reports. */
+export async function viewLine(context: AppContext, line: LineRow): Promise<LineView> {
+  const now = context.clock.now();
+  const log = await context.reportLogs.load(line, now);
+  return { line, pin: context.liveMap.pinOf(line, now), log, now };
+}
+
+/** Call outside a transaction. */
 export async function presentLine(
   context: AppContext,
   line: LineRow,
   viewer: Viewer | null,
 ): Promise<Line> {
-  const now = context.clock.now();
-  const logs = await context.reportLogs.load(context.db, [line], now);
-  return toLine(line, logs.get(line.id) ?? [], viewer, now);
+  return toLine(await viewLine(context, line), viewer);
+}
+
+/** `listed` narrows the answer's reports to some of the log's. */
+export function toLine(
+  { line, pin, log, now }: LineView,
+  viewer: Viewer | null,
+  listed: readonly LoggedReport[] = log.reports,
+): Line {
+  const hasEnded = lineStatus(line, now) === 'ended';
+  const waits = line.recentReports.filter(([, , said]) => typeof said === 'number');
+  const behindEstimate = waits.slice(waits.length - pin.reportCount);
+  return {
+    ...pin,
+    place: line.place,
+    description: line.description,
+    reportCount1h: waits.filter(([at]) => now - at <= FRESH_WINDOW).length,
+    reporterCount: new Set(behindEstimate.map(([, voice]) => voice)).size,
+    endedVotes: hasEnded ? 0 : countEndVotes(line.recentReports, now),
+    endedAt: hasEnded ? toIso(lineEndsAt(line)) : null,
+    needsRestart: needsRestart(line, now),
+    ratingAvg: line.ratingCount === 0 ? null : line.starTotal / line.ratingCount,
+    reviewsVersion: line.reviewsVersion,
+    reports: presentReports(listed, viewer, now),
+    nextReportAt: toIsoOrNull(viewer && nextReportAt(log.reports, viewer.personId, now)),
+    now: toIso(now),
+  };
 }

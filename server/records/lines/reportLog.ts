@@ -1,12 +1,12 @@
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { HOUR } from '../../../core/time/durations';
-import { anyOf } from '../../db/sql';
+import { SHOWN_WINDOW } from '../../../core/rules/shownReports';
+import { fetchInBulk } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import { authorName } from '../people/users';
-import type { LineRow } from './pin';
+import type { LineVersion } from './lineStore';
 import type { ReportRow } from './reportRows';
 
-export const LOG_WINDOW = 6 * HOUR;
 const MAX_REPORTS_IN_MEMORY = 200_000;
 
 export interface LoggedReport extends Omit<ReportRow, 'lineId' | 'lat' | 'lon'> {
@@ -16,77 +16,106 @@ export interface LoggedReport extends Omit<ReportRow, 'lineId' | 'lat' | 'lon'> 
   createdAtIso?: string;
 }
 
-/** A line's reports of the last six hours, oldest first. It may also hold older ones. */
-export type ReportLog = readonly LoggedReport[];
-
-export function toLoggedReport(
-  report: Omit<LoggedReport, 'authorName'>,
-  authorName: string | null,
-): LoggedReport {
-  const { id, userId, waitMin, peopleCount, ended, reopened, note, hidden, createdAt } = report;
-  return {
-    id,
-    userId,
-    waitMin,
-    peopleCount,
-    ended,
-    reopened,
-    note,
-    hidden,
-    createdAt,
-    authorName,
-    createdAtIso: undefined,
-  };
+/** A line's reports since `from`, hidden ones too, as of one version of the line. */
+export interface ReportLog {
+  version: number;
+  from: number;
+  /** Oldest first. */
+  reports: readonly LoggedReport[];
 }
 
-/** Remembers each busy line's log for one version of the line, so that any write outdates it. */
+type StoredReport = ReportRow & { seq?: number; authorName: string | null };
+
+/** Where the reporter stood is left out, so that it cannot outlive its day in memory. */
+export function toLoggedReport({ lineId, lat, lon, seq, ...report }: StoredReport): LoggedReport {
+  return report;
+}
+
+/** The log with later versions of some reports, and with new ones. */
+export function amendLog(
+  log: ReportLog,
+  changed: readonly LoggedReport[],
+  { version, from }: Omit<ReportLog, 'reports'>,
+): ReportLog {
+  const unplaced = new Map(changed.map((report) => [report.id, report]));
+  const reports: LoggedReport[] = [];
+  for (const report of log.reports) {
+    const later = unplaced.get(report.id);
+    if (later) unplaced.delete(report.id);
+    if (report.createdAt >= from) reports.push(later ?? report);
+  }
+  const inOrder = [...reports, ...unplaced.values()].sort((a, b) => a.createdAt - b.createdAt);
+  return { version, from, reports: inOrder };
+}
+
+/**
+ * Keeps busy lines' logs in memory. Each report holds the version of the line at which it was last
+ * written, so an outdated log is brought up to date by reading only what changed.
+ */
 export class ReportLogs {
-  private readonly cache = new LRUCache<string, { version: number; log: ReportLog }>({
+  private readonly cache = new LRUCache<string, ReportLog>({
     maxSize: MAX_REPORTS_IN_MEMORY,
-    sizeCalculation: ({ log }) => log.length + 1,
+    sizeCalculation: ({ reports }) => reports.length + 1,
   });
+  private readonly loading = new Map<string, Promise<ReportLog>>();
 
-  remember({ id, version }: LineRow, log: ReportLog): void {
-    this.cache.set(id, { version, log });
+  constructor(private readonly db: Db) {}
+
+  /** Only for what has been committed. */
+  remember(lineId: string, log: ReportLog): ReportLog {
+    if (log.version >= (this.cache.get(lineId)?.version ?? 0)) this.cache.set(lineId, log);
+    return log;
   }
 
-  /** The lines must be committed rows. */
-  async load(db: Db, lines: readonly LineRow[], now: number): Promise<Map<string, ReportLog>> {
-    const logs = new Map<string, ReportLog>();
-    const missing = new Map<string, { line: LineRow; log: LoggedReport[] }>();
-    for (const line of lines) {
+  /** For use outside a transaction. A crowd that asks at once shares one read. */
+  load(line: LineVersion, now: number): Promise<ReportLog> {
+    const key = `${line.id}/${line.version}`;
+    const loading =
+      this.loading.get(key) ??
+      this.read(this.db, [line], now - SHOWN_WINDOW)
+        .then(([log]) => this.remember(line.id, log as ReportLog))
+        .finally(() => this.loading.delete(key));
+    this.loading.set(key, loading);
+    return loading;
+  }
+
+  /** Each line's log since `from` or earlier, in the order given. Nothing is remembered. */
+  async read(db: Db, lines: readonly LineVersion[], from: number): Promise<ReportLog[]> {
+    const held = lines.map((line) => {
       const cached = this.cache.get(line.id);
-      if (cached?.version === line.version) logs.set(line.id, cached.log);
-      else missing.set(line.id, { line, log: [] });
-    }
-    if (missing.size === 0) return logs;
-
-    const reports = await db
-      .selectFrom('reports')
-      .select([
-        'id',
-        'lineId',
-        'userId',
-        'waitMin',
-        'peopleCount',
-        'ended',
-        'reopened',
-        'note',
-        'hidden',
-        'createdAt',
-      ])
-      .select(authorName('reports.userId'))
-      .where('lineId', '=', anyOf([...missing.keys()]))
-      .where('createdAt', '>=', now - LOG_WINDOW)
-      .orderBy('createdAt')
-      .orderBy('seq')
-      .execute();
-    for (const report of reports)
-      missing.get(report.lineId)?.log.push(toLoggedReport(report, report.authorName));
-    for (const { line, log } of missing.values()) {
-      this.remember(line, log);
-      logs.set(line.id, log);
-    }
-    return logs;
+      const log = cached && cached.from <= from ? cached : { version: -1, from, reports: [] };
+      return { line, log };
+    });
+    const outdated = held.filter(({ line, log }) => log.version < line.version);
+    const changes = await readChanges(db, outdated, from);
+    return held.map(({ line: { id, version }, log }) =>
+      log.version < version ? amendLog(log, changes.get(id) ?? [], { version, from }) : log,
+    );
   }
+}
+
+async function readChanges(
+  db: Db,
+  outdated: readonly { line: LineVersion; log: ReportLog }[],
+  from: number,
+): Promise<Map<string, LoggedReport[]>> {
+  const changes = new Map(outdated.map(({ line }): [string, LoggedReport[]] => [line.id, []]));
+  if (outdated.length === 0) return changes;
+  const ids = outdated.map(({ line }) => line.id);
+  const versions = outdated.map(({ log }) => log.version);
+  const held = sql<LineVersion>`(select * from unnest(${ids}::uuid[], ${versions}::int[]) held (id, version))`;
+  const reports = await fetchInBulk(
+    db,
+    db
+      .selectFrom('reports')
+      .innerJoin(held.as('held'), 'held.id', 'reports.lineId')
+      .selectAll('reports')
+      .select(authorName('reports.userId'))
+      .where('createdAt', '>=', from)
+      .whereRef('reports.version', '>', 'held.version')
+      .orderBy('createdAt')
+      .orderBy('seq'),
+  );
+  for (const report of reports) changes.get(report.lineId)?.push(toLoggedReport(report));
+  return changes;
 }

@@ -39,7 +39,7 @@ it('shows what the rows and the clock say, through any writes and moves of the c
             ...write,
             place: { id: write.id, lat: write.lat, lon: write.lon },
             lastReportAt: now,
-            recentWaits: [[now, 15]],
+            recentReports: [[now, 0, 15]],
             endedAt: null,
             mergedInto: null,
             version,
@@ -54,7 +54,7 @@ it('shows what the rows and the clock say, through any writes and moves of the c
           .map((row) => toPin(row, now))
           .filter((pin) => isLive(pin.status) && bboxContains(box, pin))
           .filter((pin) => !filter || pin.category === filter);
-        const { lines } = JSON.parse(Buffer.concat(liveMap.viewport(box, filter)).toString());
+        const { lines } = JSON.parse(liveMap.viewport(box, filter).toString());
         expect(lines).toEqual(expected);
       });
     }),

@@ -1,12 +1,13 @@
 import { LIMITS } from '../../../core/contract/limits';
 import type { Category, Pin } from '../../../core/contract/lines';
+import { isAhead } from '../../../core/rules/clockSkew';
 import type { Bbox } from '../../../core/rules/geo';
 import { MINUTE, toIso } from '../../../core/time/durations';
 import type { Clock } from '../../adapters/clock';
-import { snapshot, type MapEntry } from './mapEntry';
+import { holdsAt, snapshot, type MapEntry } from './mapEntry';
 import { CityGrid } from './cityGrid';
 import { NewestFew } from './newestFew';
-import type { LineRow } from '../lines/pin';
+import { toPin, type LineRow } from '../lines/pin';
 import { PinPack } from './pinPack';
 
 /** A line that has left the map is remembered this long, so a slow read cannot bring it back. */
@@ -20,8 +21,11 @@ export class LiveMap {
   private readonly byPlace = new Map<string, Set<MapEntry>>();
   private readonly grid = new CityGrid(() => new PinPack());
   private readonly listeners: ((entry: MapEntry, previous?: MapEntry) => void)[] = [];
+  private sweptAt: number;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(private readonly clock: Clock) {
+    this.sweptAt = clock.now();
+  }
 
   /** Hears of each pin that is here now, then of every change by a write or by the clock, as it happens. */
   onChange(listener: (entry: MapEntry, previous?: MapEntry) => void): void {
@@ -43,10 +47,10 @@ export class LiveMap {
     return entry && this.isOnMapAt(entry, this.clock.now()) ? entry.pin : undefined;
   }
 
-  /** A pin's JSON, which is ready-made if the pin came from this board. */
-  jsonOf(pin: Pin): Uint8Array {
-    const entry = this.entries.get(pin.id);
-    return entry?.pin === pin ? entry.encodedPin.subarray(1) : Buffer.from(JSON.stringify(pin));
+  /** The pin of any row, which is ready-made for the row that is here. */
+  pinOf(line: LineRow, now: number): Pin {
+    const entry = this.entries.get(line.id);
+    return entry?.line === line && holdsAt(entry, now) ? entry.pin : toPin(line, now);
   }
 
   hasLiveLineAt(placeId: string): boolean {
@@ -70,8 +74,8 @@ export class LiveMap {
     for (const listener of this.listeners) listener(entry, previous);
   }
 
-  /** The body of `GET /lines`, as each pin's ready-made bytes. */
-  viewport(box: Bbox, category: Category | undefined): Uint8Array[] {
+  /** The body of `GET /lines`, joined from each pin's ready-made bytes. */
+  viewport(box: Bbox, category: Category | undefined): Buffer {
     const now = this.clock.now();
     const found = new NewestFew<Uint8Array>(LIMITS.pinsPerViewport);
     for (const pack of this.grid.cellsTouching(box)) {
@@ -81,19 +85,33 @@ export class LiveMap {
     const pins = found.take();
     if (pins[0]) pins[0] = pins[0].subarray(1);
     const closing = `],"truncated":${found.offered > pins.length},"now":"${toIso(now)}"}`;
-    return [OPENING, ...pins, Buffer.from(closing)];
+    return Buffer.concat([OPENING, ...pins, Buffer.from(closing)]);
   }
 
   /** Tells listeners what the clock has changed. Reads are right without it. */
   sweep(): void {
-    const now = this.clock.now();
+    const now = (this.sweptAt = this.clock.now());
     for (const entry of this.entries.values()) {
       if (!this.isOnMapAt(entry, now) && now - entry.computedAt > DEPARTED_MEMORY) this.drop(entry);
     }
   }
 
+  /** Whether the clock has gone back since the last sweep, which may have dropped lines too early. */
+  wasClockPutBack(): boolean {
+    return isAhead(this.sweptAt, this.clock.now());
+  }
+
+  /** The lines whose latest report has been in the future for at least this long. */
+  aheadFor(duration: number): string[] {
+    const now = this.clock.now();
+    const ids: string[] = [];
+    for (const { line, computedAt } of this.entries.values())
+      if (isAhead(line.lastReportAt, now) && now - computedAt >= duration) ids.push(line.id);
+    return ids;
+  }
+
   private isOnMapAt(entry: MapEntry, now: number): boolean {
-    if (now >= entry.expiresAt || now < entry.computedAt) this.renew(entry, now);
+    if (!holdsAt(entry, now)) this.renew(entry, now);
     return entry.isOnMap;
   }
 
@@ -102,7 +120,8 @@ export class LiveMap {
     const pack = this.grid.cellAt(entry);
     pack.delete(entry);
     pack.add(Object.assign(entry, snapshot(entry.line, now)));
-    if (entry.pin.validUntil !== validUntil) for (const listener of this.listeners) listener(entry);
+    if (entry.pin.validUntil !== validUntil)
+      for (const listener of this.listeners) listener(entry, entry);
   }
 
   private drop(entry: MapEntry): void {

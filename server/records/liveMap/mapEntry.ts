@@ -20,6 +20,10 @@ export interface MapEntry extends Point, Snapshot {
 // A small Buffer that is kept would hold on to the whole pooled block that it was cut from.
 const utf8 = new TextEncoder();
 
+export function holdsAt({ computedAt, expiresAt }: Snapshot, now: number): boolean {
+  return now >= computedAt && now < expiresAt;
+}
+
 export function snapshot(line: LineRow, now: number): Snapshot {
   const pin = toPin(line, now);
   const isOnMap = isListed(line) && isLive(pin.status);

@@ -61,7 +61,7 @@ export class Sessions {
     const row = await this.db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['users.id', 'displayName', 'role', 'suspended', 'lastUsedAt'])
+      .select(['users.id', 'personId', 'displayName', 'role', 'suspended', 'lastUsedAt'])
       .select(
         sql<string[]>`array(select "blockedId"::text from blocks where "userId" = users.id)`.as(
           'blockedIds',
@@ -81,6 +81,7 @@ export class Sessions {
     }
     return {
       id: row.id,
+      personId: row.personId,
       displayName: row.displayName,
       isModerator: row.role === 'moderator',
       suspended: row.suspended,

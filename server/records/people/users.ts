@@ -42,7 +42,7 @@ export async function loadUser(db: Db, id: string): Promise<User> {
     )
     .select(
       sql<User['counts']>`json_build_object(
-        'reports', (select count(*) from reports where "userId" = ${id}),
+        'reports', (select count(*) from reports where "userId" = ${id} and not withdrawn),
         'reviews', (select count(*) from reviews where "userId" = ${id}),
         'lines', (select count(*) from lines where "createdBy" = ${id} and not deleted)
       )`.as('counts'),

@@ -3,6 +3,7 @@ import { Refusal } from '../../../core/contract/errors';
 /** The signed-in person behind a request or a socket. */
 export interface Viewer {
   id: string;
+  personId: string;
   displayName: string;
   isModerator: boolean;
   suspended: boolean;

@@ -12,12 +12,25 @@ import {
 import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
-import { updateLine } from '../lines/lineStore';
+import { updateLine } from '../lines/lineWrites';
+import type { LineRow } from '../lines/pin';
 
-type CountedReview = Rating & { hidden: boolean };
+type CountedReview = Rating & { id: string; hidden: boolean };
 
-export async function loadVerdict(db: Db, pin: Pin): Promise<Verdict> {
-  const tally = pin.ratingCount === 0 ? EMPTY_TALLY : await loadTally(db, pin.id);
+type Reviewed = Pick<LineRow, 'id' | 'reviewsVersion'>;
+type ReviewColumns = RatingTotals & Pick<LineRow, 'reviewsVersion'>;
+
+/** The live map holds one row for each version of a line, so a crowd shares one read of its tally. */
+const tallyOfRow = new WeakMap<LineRow, Promise<ReviewTally>>();
+
+/** Call outside a transaction. */
+export async function loadVerdict(db: Db, line: LineRow, pin: Pin): Promise<Verdict> {
+  if (line.ratingCount > 0 && !tallyOfRow.has(line)) {
+    const loading = loadTally(db, line.id);
+    tallyOfRow.set(line, loading);
+    loading.catch(() => tallyOfRow.delete(line));
+  }
+  const tally = (await tallyOfRow.get(line)) ?? EMPTY_TALLY;
   return toVerdict(tally, pin.status === 'active' ? pin.estimateMin : null);
 }
 
@@ -25,22 +38,23 @@ export async function loadVerdict(db: Db, pin: Pin): Promise<Verdict> {
 export async function tallyReview(
   context: AppContext,
   tx: Tx,
-  lineId: string,
+  line: LineRow,
   { before, after }: { before?: CountedReview; after?: CountedReview },
 ): Promise<void> {
   const counted = (review?: CountedReview): Rating[] => (review && !review.hidden ? [review] : []);
-  const tally = adjustTally(await loadTally(tx.db, lineId), counted(after), counted(before));
-  await updateLine(context, tx, lineId, await storeTally(tx.db, lineId, tally));
+  const tally = adjustTally(await loadTally(tx.db, line.id), counted(after), counted(before));
+  await updateLine(context, tx, line.id, await storeTally(tx.db, line, tally));
+  if (after) tx.announce({ kind: 'review', id: after.id });
 }
 
 /** Counts a locked line's reviews afresh, and gives the totals for its row. */
-export async function recountReviews(db: Db, lineId: string): Promise<RatingTotals> {
+export async function recountReviews(db: Db, line: Reviewed): Promise<ReviewColumns> {
   const ratings = await db
     .selectFrom('reviews')
     .select(['stars', 'worthIt', 'actualWaitMin'])
-    .where((eb) => eb.and({ lineId, hidden: false }))
+    .where((eb) => eb.and({ lineId: line.id, hidden: false }))
     .execute();
-  return storeTally(db, lineId, adjustTally(EMPTY_TALLY, ratings, []));
+  return storeTally(db, line, adjustTally(EMPTY_TALLY, ratings, []));
 }
 
 async function loadTally(db: Db, lineId: string): Promise<ReviewTally> {
@@ -52,12 +66,12 @@ async function loadTally(db: Db, lineId: string): Promise<ReviewTally> {
   return row?.tally ?? EMPTY_TALLY;
 }
 
-async function storeTally(db: Db, lineId: string, counts: ReviewTally): Promise<RatingTotals> {
+async function storeTally(db: Db, line: Reviewed, counts: ReviewTally): Promise<ReviewColumns> {
   const tally = JSON.stringify(counts);
   await db
     .insertInto('reviewTallies')
-    .values({ lineId, tally })
+    .values({ lineId: line.id, tally })
     .onConflict((conflict) => conflict.column('lineId').doUpdateSet({ tally }))
     .execute();
-  return ratingTotals(counts);
+  return { ...ratingTotals(counts), reviewsVersion: line.reviewsVersion + 1 };
 }

@@ -1,33 +1,33 @@
 import type { LineDetail } from '../../../core/contract/lines';
 import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
+import { loadOwnerRights } from '../../records/lines/ownerRights';
 import { isAuthor, type Viewer } from '../../records/people/viewer';
-import { hasOtherReporters } from '../../records/lines/reportRows';
 import { mayReview } from '../../records/reviews/eligibility';
 import { findOwnReview } from '../../features/reviews/readReviews';
 import { loadVerdict } from '../../records/reviews/tallies';
 import { findLine } from '../../records/lines/lineStore';
 import type { LineRow } from '../../records/lines/pin';
-import { presentLine } from '../../records/lines/presentLine';
+import { toLine, viewLine } from '../../records/lines/presentLine';
 
 export async function loadLineDetail(
   context: AppContext,
   id: string,
   viewer: Viewer | null,
 ): Promise<LineDetail> {
-  const row = await findLine(context, id, viewer);
-  const line = await presentLine(context, row, viewer);
+  const line = await findLine(context, id, viewer);
+  const view = await viewLine(context, line);
   const [verdict, standing] = await Promise.all([
-    loadVerdict(context.db, line),
-    viewer && loadStanding(context.db, row, viewer),
+    loadVerdict(context.db, line, view.pin),
+    viewer && loadStanding(context.db, line, viewer),
   ]);
-  return { ...line, verdict, viewer: standing };
+  return { ...toLine(view, viewer), verdict, viewer: standing };
 }
 
 async function loadStanding(db: Db, line: LineRow, viewer: Viewer): Promise<LineDetail['viewer']> {
   const isOwner = isAuthor(viewer, line.createdBy);
-  const [isShared, save, isEligible, review] = await Promise.all([
-    isOwner && hasOtherReporters(db, line.id, viewer.id),
+  const [rights, save, isEligible, review] = await Promise.all([
+    isOwner ? loadOwnerRights(db, line.id, viewer.id) : { canMove: false, canDelete: false },
     db
       .selectFrom('saves')
       .select('targetId')
@@ -38,7 +38,7 @@ async function loadStanding(db: Db, line: LineRow, viewer: Viewer): Promise<Line
   ]);
   return {
     isOwner,
-    canDelete: isOwner && !isShared,
+    ...rights,
     saved: save !== undefined,
     canReview: isEligible || review !== null,
     review,

@@ -7,9 +7,9 @@ import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { batchLimit } from '../../inBatches';
 import { moveStops } from '../../features/itineraries/writeItineraries';
-import { lineNotFound, lockLines, updateLine } from '../../records/lines/lineStore';
+import { lineNotFound, lockLines } from '../../records/lines/lineStore';
+import { nextVersion, recountLine, updateLine } from '../../records/lines/lineWrites';
 import { isListed } from '../../records/lines/pin';
-import { recountReports } from '../../features/reports/reviseReports';
 import { recountReviews } from '../../records/reviews/tallies';
 import { moveReviews } from '../../features/reviews/writeReviews';
 import { trackLine } from '../../features/saved/alerts';
@@ -30,8 +30,11 @@ export async function mergeLines(
   if (source?.id !== fromId || !target || !isListed(target)) throw lineNotFound();
   if (target.id === fromId) throw invalidFields({ intoId: 'A line cannot be merged into itself' });
 
-  await moveHistory(db, 'reports', 'createdAt', fromId, target.id);
-  await moveHistory(db, 'messages', 'seq', fromId, target.id);
+  await moveHistory(db, 'reports', 'createdAt', fromId, {
+    lineId: target.id,
+    version: nextVersion(target),
+  });
+  await moveHistory(db, 'messages', 'seq', fromId, { lineId: target.id });
   await db
     .updateTable('notifications')
     .set({ targetId: target.id })
@@ -51,11 +54,14 @@ export async function mergeLines(
   for (const { id } of [...redirects, source])
     await updateLine(context, tx, id, { mergedInto: target.id });
 
-  const merged = await updateLine(context, tx, target.id, {
-    ...(await recountReports(db, target, context.clock.now())),
-    ...(await recountReviews(db, target.id)),
-    // The target's state stands, unless the other line was reported on after the target ended.
-    endedAt: source.lastReportAt > lineEndsAt(target) ? source.endedAt : target.endedAt,
+  const merged = await recountLine(context, tx, target, {
+    ...(await recountReviews(db, target)),
+    historyVersion: target.historyVersion + 1,
+    // Ending a duplicate by hand says nothing of the target, unless that had ended before it.
+    endedByHandAt:
+      source.lastReportAt > lineEndsAt(target)
+        ? (source.endedByHandAt ?? target.endedByHandAt)
+        : target.endedByHandAt,
   });
   if (hadSavers) await trackLine(context, tx, merged);
 }
@@ -66,7 +72,7 @@ async function moveHistory(
   table: 'reports' | 'messages',
   order: 'createdAt' | 'seq',
   fromId: string,
-  intoId: string,
+  destination: { lineId: string; version?: number },
 ): Promise<void> {
   for (let reached = 0; ; await nextTurn()) {
     const part = await db
@@ -81,7 +87,7 @@ async function moveHistory(
     if (!last) return;
     await db
       .updateTable(table)
-      .set({ lineId: intoId })
+      .set(destination)
       .where('id', '=', anyOf(part.map(({ id }) => id)))
       .execute();
     reached = last[order];

@@ -3,7 +3,7 @@ import type { Tx } from '../../db/transact';
 import { rename } from '../../features/account/editAccount';
 import { setMessageHidden } from '../../features/chat/writeMessages';
 import { updateEvent } from '../../features/events/writeEvents';
-import { updateLine } from '../../records/lines/lineStore';
+import { updateLine } from '../../records/lines/lineWrites';
 import { setReportHidden } from '../../features/reports/reviseReports';
 import { setReviewHidden } from '../../features/reviews/writeReviews';
 import type { Item } from '../../records/cases/items';

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { Refusal } from '../../../core/contract/errors';
+import { needsRestart } from '../../../core/rules/lineStatus';
+import { SHOWN_WINDOW } from '../../../core/rules/shownReports';
+import type { AppContext } from '../../context';
+import type { Db } from '../../db/tables';
+import { transact } from '../../db/transact';
+import type { Created } from '../../http/api';
+import { lineNotFound, lockLines } from '../../records/lines/lineStore';
+import { addReports } from '../../records/lines/lineWrites';
+import { isListed, type LineRow } from '../../records/lines/pin';
+import type { ReportLog } from '../../records/lines/reportLog';
+import { contentOf, readReports, type ReportRow } from '../../records/lines/reportRows';
+import { lockUser, recordWrite, reusedId } from '../../records/people/acceptedWrites';
+import { acceptReport, toPendingLine, type PendingLine, type Submission } from './acceptReport';
+
+/** The work of one transaction. */
+interface Group {
+  db: Db;
+  now: number;
+  /** By id. A report that names a merged line goes to its target. */
+  lines: Map<string, PendingLine>;
+  /** Stored reports whose ids the group repeats, and those that it has accepted so far. */
+  known: Map<string, ReportRow>;
+}
+
+type Outcome = Created<LineRow> | Refusal;
+
+/** Locks a group's lines, judges its reports in order and stores those accepted. */
+export function fileReports(context: AppContext, submissions: Submission[]): Promise<Outcome[]> {
+  return transact(context, async (tx) => {
+    const namedIds = submissions.map(({ lineId }) => lineId);
+    const locked = await lockLines(context, tx, namedIds);
+    const group = await openGroup(context, tx.db, [...locked.values()], submissions);
+
+    const outcomes: Outcome[] = [];
+    for (const submission of submissions) {
+      const line = group.lines.get(locked.get(submission.lineId)?.id ?? '');
+      outcomes.push(line ? await file(group, line, submission).catch(asRefusal) : lineNotFound());
+    }
+
+    const changed = [...group.lines.values()].filter(({ reports }) => reports.length > 0);
+    const stored = new Map((await addReports(context, tx, changed)).map((line) => [line.id, line]));
+    return outcomes.map((outcome) =>
+      outcome instanceof Refusal
+        ? outcome
+        : { ...outcome, value: stored.get(outcome.value.id) ?? outcome.value },
+    );
+  });
+}
+
+async function openGroup(
+  { clock, reportLogs }: AppContext,
+  db: Db,
+  locked: LineRow[],
+  submissions: Submission[],
+): Promise<Group> {
+  const now = clock.now();
+  const listed = locked.filter(isListed);
+  const logs = await reportLogs.read(db, listed, now - SHOWN_WINDOW);
+  const reportIds = submissions.flatMap(({ report }) => report.id ?? []);
+  const repeated = await readReports(db, reportIds);
+  return {
+    db,
+    now,
+    lines: new Map(
+      listed.map((line, index) => [line.id, toPendingLine(line, logs[index] as ReportLog)]),
+    ),
+    known: new Map(repeated.map((report) => [report.id, report])),
+  };
+}
+
+async function file(group: Group, line: PendingLine, submission: Submission): Promise<Outcome> {
+  if (isRepeat(group, line, submission)) return { isNew: false, value: line.stored };
+
+  const accepted = acceptReport(line, submission, group.now);
+  if (needsRestart(line.state, group.now)) await countAsNewLine(group, submission);
+  group.lines.set(line.lineId, accepted);
+  const report = accepted.reports.at(-1) as ReportRow;
+  group.known.set(report.id, report);
+  return { isNew: true, value: line.stored };
+}
+
+async function countAsNewLine({ db, now }: Group, { viewer, lineId }: Submission): Promise<void> {
+  await lockUser(db, viewer.id);
+  await recordWrite(
+    db,
+    { id: randomUUID(), userId: viewer.id, kind: 'line', content: lineId },
+    now,
+  );
+}
+
+/** The position is left out of the comparison: a retry may come from a few steps away. */
+function isRepeat(
+  { known }: Group,
+  { lineId }: PendingLine,
+  { viewer, report }: Submission,
+): boolean {
+  const first = known.get(report.id ?? '');
+  if (!first) return false;
+  const isSame =
+    first.lineId === lineId &&
+    first.userId === viewer.id &&
+    isDeepStrictEqual(contentOf(first), contentOf(report));
+  if (!isSame) throw reusedId();
+  return true;
+}
+
+function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
