@@ -144,7 +144,7 @@ test('offline, saves are readable and an old wait is never shown as live', async
   await app.openTab('Saved');
   await expect(row(app, line).getByTestId('bullet-short')).toHaveText('5min');
   const stored = () => app.page.evaluate(() => localStorage.getItem('persist:saved'));
-  await expect.poll(stored).toContain('Bagels');
+  await expect.poll(stored).toContain(line.id);
 
   await app.goOffline();
   for (const [age, shown] of [
@@ -160,7 +160,7 @@ test('offline, saves are readable and an old wait is never shown as live', async
 
   await app.openTab('Profile');
   await app.press('Sign out');
-  await expect.poll(stored).not.toContain('Bagels');
+  await expect.poll(stored).not.toContain(line.id);
 });
 
 test('an alert arrives, waits in the inbox and opens its line', async ({ openApp, city, spot }) => {

@@ -14,6 +14,7 @@ const pin = {
 } as Pin;
 
 it.each([
+  [-HOUR, { status: 'stale', estimateMin: null }],
   [61 * MINUTE, { status: 'active', estimateMin: 5, rough: true }],
   [125 * MINUTE, { status: 'stale', estimateMin: 5, rough: true }],
   [181 * MINUTE, { status: 'stale', estimateMin: null }],

@@ -1,4 +1,5 @@
 import type { Pin } from '../contract/lines';
+import { isAhead } from './clockSkew';
 import { FRESH_WINDOW, ROUGH_WINDOW } from './estimate';
 import { isLive, lineStatus } from './lineStatus';
 
@@ -19,7 +20,10 @@ export function hasExpired(pin: Pin, now: number): boolean {
  * an estimate, then ended. Returns the same object while nothing has changed.
  */
 export function agePin<T extends Pin>(pin: T, now: number): T {
-  if (!isLive(pin.status) || !hasExpired(pin, now)) return pin;
+  if (!isLive(pin.status)) return pin;
+  if (isAhead(Date.parse(pin.lastReportAt), now))
+    return { ...pin, ...NO_ESTIMATE, status: 'stale' };
+  if (!hasExpired(pin, now)) return pin;
 
   const status = lineStatus({ lastReportAt: Date.parse(pin.lastReportAt), endedAt: null }, now);
   const age = pin.estimateAt === null ? Infinity : now - Date.parse(pin.estimateAt);

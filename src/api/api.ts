@@ -9,6 +9,7 @@ const createApi = buildCreateApi(coreModule(), reactHooksModule(), toleranceModu
 /** Each resource adds its endpoints and tags from its own file. */
 export const api = createApi({
   baseQuery,
+  // Only `refetchEverything` sets this off. After a gap in the connection, see `useCatchUp`.
   refetchOnReconnect: true,
   // A screen that opens shows what is cached and asks again, since waits go out of date quickly.
   refetchOnMountOrArgChange: true,
@@ -20,8 +21,8 @@ export const api = createApi({
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- the store's type is not known at this layer
 export type ApiThunk<Result = void> = ThunkAction<Result, any, unknown, UnknownAction>;
 
-/** Fetches again everything that is on screen, and forgets what is not. */
-export const catchUp = (): ApiThunk<Promise<void>> => async (dispatch) => {
+/** Fetches again what every open screen shows, in front or not, and forgets the rest. */
+export const refetchEverything = (): ApiThunk<Promise<void>> => async (dispatch) => {
   // A query under way would be skipped, though its answer may predate what was missed.
   await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   dispatch(api.internalActions.onOnline());

@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import * as z from 'zod';
 import { timeSchema } from '../../core/contract/fields';
@@ -7,7 +8,14 @@ import { secureToken } from '../utils/platform/secureToken';
 import { type HttpRequest, send } from './http';
 import { knownPart } from './knownValues';
 import { type ApiRefusal, isRefusal, NO_CONNECTION, OUTDATED, UNEXPECTED } from './refusal';
-import { clockCompared, serverAnswered, serverUnreachable, sessionExpired } from './signals';
+import {
+  clockCompared,
+  type Moment,
+  nextMoment,
+  serverAnswered,
+  serverUnreachable,
+  sessionExpired,
+} from './signals';
 
 const timedSchema = z.object({ now: timeSchema });
 /** What a refusal can carry besides words. */
@@ -16,11 +24,21 @@ const enclosedSchema = z.object({ candidates: z.array(pinSchema), current: itine
 const TRUSTED_ROUND_TRIP_MS = 2000;
 const GATEWAY_FAILURES = [502, 503, 504];
 
-export const baseQuery: BaseQueryFn<string | HttpRequest, unknown, ApiRefusal> = async (
-  request,
-  { dispatch },
-) => {
+/** Lets an endpoint's `transformResponse` pass part of its answer to the store. */
+export interface Exchange {
+  askedAt: Moment;
+  dispatch: (action: UnknownAction) => void;
+}
+
+export const baseQuery: BaseQueryFn<
+  string | HttpRequest,
+  unknown,
+  ApiRefusal,
+  object,
+  Exchange
+> = async (request, { dispatch }) => {
   const token = await secureToken.get();
+  const meta: Exchange = { askedAt: nextMoment(), dispatch };
   const sentAt = Date.now();
   const response = await send(typeof request === 'string' ? { url: request } : request, token);
   if (!response || (GATEWAY_FAILURES.includes(response.status) && !isRefusal(response.data))) {
@@ -40,8 +58,8 @@ export const baseQuery: BaseQueryFn<string | HttpRequest, unknown, ApiRefusal> =
     if (token) await secureToken.clear();
     dispatch(sessionExpired());
   }
-  if (status < 400) return { data };
+  if (status < 400) return { data, meta };
   if (!isRefusal(data)) return { error: UNEXPECTED };
   const refusal = knownPart(enclosedSchema, data);
-  return { error: isRefusal(refusal) ? refusal : OUTDATED };
+  return { error: isRefusal(refusal) ? refusal : OUTDATED, meta };
 };

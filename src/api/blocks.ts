@@ -5,10 +5,10 @@ import {
   blockSchema,
 } from '../../core/contract/moderation';
 import type { Target } from '../../core/contract/targets';
-import { afterAnswer, api, catchUp } from './api';
+import { afterAnswer, api, refetchEverything } from './api';
 
 /** For a write that can hide or reveal things on any open screen. */
-export const changesWhatIsVisible = { onQueryStarted: afterAnswer(catchUp) };
+export const changesWhatIsVisible = { onQueryStarted: afterAnswer(refetchEverything) };
 
 const blocksApi = api.injectEndpoints({
   endpoints: (build) => ({

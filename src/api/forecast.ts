@@ -1,11 +1,12 @@
 import { type Forecast, forecastSchema } from '../../core/contract/forecast';
-import { api } from './api';
+import { linesApi } from './lines';
 
-const forecastApi = api.injectEndpoints({
+const forecastApi = linesApi.injectEndpoints({
   endpoints: (build) => ({
     getForecast: build.query<Forecast, string>({
       query: (lineId) => `/lines/${lineId}/forecast`,
       responseSchema: forecastSchema,
+      providesTags: (_forecast, _error, id) => [{ type: 'Forecast', id }],
     }),
   }),
 });

@@ -6,13 +6,24 @@ import {
   itinerarySchema,
 } from '../../core/contract/itineraries';
 import { api, type ApiThunk } from './api';
+import type { Exchange } from './baseQuery';
 import { eventTag } from './events';
+import { keepLinesOf } from './lineIds';
 import { lineTag } from './lines';
 import { byCursor, type Cursor } from './paging';
 
 /** A slow answer must not undo a save that overtook it. */
 const newerOf = (shown: Itinerary, answer: Itinerary): Itinerary =>
   answer.version < shown.version ? shown : answer;
+
+/** The stops' lines go to the store's table, where `useItinerary` finds them. */
+const answersWithItinerary = {
+  rawResponseSchema: itinerarySchema,
+  transformResponse: (itinerary: Itinerary, exchange?: Exchange): Itinerary => ({
+    ...itinerary,
+    stops: keepLinesOf(itinerary.stops, exchange),
+  }),
+};
 
 export const itinerariesApi = api
   .enhanceEndpoints({ addTagTypes: ['Itinerary', 'ItineraryList', 'Line', 'Event'] })
@@ -26,7 +37,7 @@ export const itinerariesApi = api
       }),
       getItinerary: build.query<Itinerary, string>({
         query: (id) => `/itineraries/${encodeURIComponent(id)}`,
-        responseSchema: itinerarySchema,
+        ...answersWithItinerary,
         merge: newerOf,
         providesTags: (itinerary) => [
           'Itinerary',
@@ -38,7 +49,7 @@ export const itinerariesApi = api
       /** Version 0 creates one. To change one, use `editItinerary` from the store. */
       putItinerary: build.mutation<Itinerary, ItineraryInput & { id: string }>({
         query: ({ id, ...body }) => ({ url: `/itineraries/${id}`, method: 'PUT', body }),
-        responseSchema: itinerarySchema,
+        ...answersWithItinerary,
         invalidatesTags: (saved) => (saved ? ['ItineraryList'] : []),
       }),
       deleteItinerary: build.mutation<void, string>({

@@ -6,103 +6,108 @@ import {
   type LineEdit,
   lineSchema,
   type NewLine,
-  type Pin,
   type PinList,
   pinListSchema,
-  pinSchema,
   type Viewport,
   viewportSchema,
 } from '../../core/contract/lines';
 import type { Bbox } from '../../core/rules/geo';
-import { isOlderPin } from '../../core/rules/pinAge';
-import { afterAnswer, answerOf, api, type ApiThunk } from './api';
+import { afterAnswer, api, type ApiThunk } from './api';
+import type { Exchange } from './baseQuery';
+import { keepLines } from './lineIds';
 import type { Search } from './places';
-import { lineRemoved, pinReceived, viewportLoaded } from './signals';
+import { isGone } from './refusal';
+import { lineAnswered, lineRemoved, viewportLoaded } from './signals';
+
+// The lines themselves are read from the store's table. What is cached here only names them.
 
 export const lineTag = (id: string): { type: 'Line'; id: string } => ({ type: 'Line', id });
 
-const tagsOfList = (list?: PinList): ReturnType<typeof lineTag>[] =>
-  list?.lines.map(({ id }) => lineTag(id)) ?? [];
+/** The line that was asked for, or the one it was merged into, and what the user may do with it. */
+export type Standing = Pick<LineDetail, 'id' | 'viewer'>;
 
-/** For an endpoint that answers with a line: the map and Line detail show the answer at once. */
-export const answersWithLine = {
-  responseSchema: lineSchema,
-  onQueryStarted: afterAnswer(lineChanged),
+const answersWithPins = {
+  rawResponseSchema: pinListSchema,
+  transformResponse: ({ lines }: PinList, exchange?: Exchange): string[] =>
+    keepLines(lines, exchange),
 };
 
-export const linesApi = api.enhanceEndpoints({ addTagTypes: ['Line'] }).injectEndpoints({
-  endpoints: (build) => ({
-    /** The pins themselves are read from the store, where socket events and the offline copy meet. */
-    getPins: build.query<Viewport, { bbox: Bbox; category?: Category }>({
-      query: ({ bbox, category }) => ({ url: '/lines', params: { bbox: bbox.join(), category } }),
-      responseSchema: viewportSchema,
-      keepUnusedDataFor: 0,
-      async onQueryStarted(asked, { dispatch, queryFulfilled }) {
-        const askedAt = Date.now();
-        const answer = await answerOf(queryFulfilled);
-        if (answer) dispatch(viewportLoaded({ ...answer.data, ...asked, askedAt }));
-      },
-    }),
-    getLine: build.query<LineDetail, string>({
-      query: (id) => `/lines/${encodeURIComponent(id)}`,
-      responseSchema: lineDetailSchema,
-      // A merged line answers with its target, so the two ids can differ.
-      providesTags: (line, _error, id) => [lineTag(id), lineTag(line?.id ?? id)],
-      merge: (shown, line) => (line.id === shown.id && isOlderPin(line, shown) ? shown : line),
-      async onQueryStarted(id, { dispatch, queryFulfilled }) {
-        const answer = await answerOf(queryFulfilled);
-        if (!answer) return;
-        if (answer.data.id !== id) dispatch(lineRemoved(id));
-        dispatch(pinReceived(pinSchema.parse(answer.data)));
-      },
-    }),
-    searchLines: build.query<PinList, Search>({
-      query: (params) => ({ url: '/lines/search', params }),
-      responseSchema: pinListSchema,
-      providesTags: tagsOfList,
-    }),
-    getPlaceLines: build.query<PinList, string>({
-      query: (placeId) => `/places/${placeId}/lines`,
-      responseSchema: pinListSchema,
-      providesTags: tagsOfList,
-    }),
-    createLine: build.mutation<Line, NewLine>({
-      query: (body) => ({ url: '/lines', method: 'POST', body }),
-      ...answersWithLine,
-    }),
-    editLine: build.mutation<Line, LineEdit & { lineId: string }>({
-      query: ({ lineId, ...body }) => ({ url: `/lines/${lineId}`, method: 'PATCH', body }),
-      ...answersWithLine,
-    }),
-    endLine: build.mutation<Line, string>({
-      query: (id) => ({ url: `/lines/${id}/end`, method: 'POST' }),
-      ...answersWithLine,
-    }),
-    deleteLine: build.mutation<void, string>({
-      query: (id) => ({ url: `/lines/${id}`, method: 'DELETE' }),
-      onQueryStarted: afterAnswer((_answer, id) => lineGone(id)),
-    }),
-  }),
-});
+/** For a write that answers with its line. The caller gets the line too. */
+export const answersWithLine = {
+  rawResponseSchema: lineSchema,
+  transformResponse(line: Line, exchange?: Exchange): Line {
+    exchange?.dispatch(lineAnswered({ line, askedAt: exchange.askedAt }));
+    return line;
+  },
+  invalidatesTags: (line?: Line): { type: 'Forecast'; id: string }[] =>
+    line ? [{ type: 'Forecast', id: line.id }] : [],
+};
 
-/** Shows the news at once, then fetches what it does not carry for whatever has the line open. */
-export function lineChanged(line: Pin | Line): ApiThunk {
-  return (dispatch) => {
-    dispatch(pinReceived(pinSchema.parse(line)));
-    dispatch(
-      linesApi.util.updateQueryData('getLine', line.id, (shown) => {
-        if (!isOlderPin(line, shown)) Object.assign(shown, line);
+export const linesApi = api
+  .enhanceEndpoints({ addTagTypes: ['Line', 'Forecast'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getPins: build.query<Pick<Viewport, 'truncated'>, { bbox: Bbox; category?: Category }>({
+        query: ({ bbox, category }) => ({ url: '/lines', params: { bbox: bbox.join(), category } }),
+        rawResponseSchema: viewportSchema,
+        transformResponse(viewport: Viewport, exchange, asked) {
+          exchange?.dispatch(viewportLoaded({ ...viewport, ...asked, askedAt: exchange.askedAt }));
+          return { truncated: viewport.truncated };
+        },
+        keepUnusedDataFor: 0,
       }),
-    );
-    dispatch(linesApi.util.invalidateTags([lineTag(line.id)]));
-  };
-}
+      getLine: build.query<Standing, string>({
+        query: (id) => `/lines/${encodeURIComponent(id)}`,
+        rawResponseSchema: lineDetailSchema,
+        transformResponse({ viewer, ...line }: LineDetail, exchange, id) {
+          exchange?.dispatch(lineAnswered({ line, askedAt: exchange.askedAt }));
+          if (line.id !== id) exchange?.dispatch(lineRemoved({ id, intoId: line.id }));
+          return { id: line.id, viewer };
+        },
+        transformErrorResponse(refusal, exchange, id) {
+          if (isGone(refusal)) keepLines([], exchange, [id]);
+          return refusal;
+        },
+        providesTags: (standing, _error, id) => [lineTag(id), lineTag(standing?.id ?? id)],
+      }),
+      searchLines: build.query<string[], Search>({
+        query: (params) => ({ url: '/lines/search', params }),
+        ...answersWithPins,
+      }),
+      getPlaceLines: build.query<string[], string>({
+        query: (placeId) => `/places/${placeId}/lines`,
+        ...answersWithPins,
+      }),
+      createLine: build.mutation<Line, NewLine>({
+        query: (body) => ({ url: '/lines', method: 'POST', body }),
+        ...answersWithLine,
+      }),
+      editLine: build.mutation<Line, LineEdit & { lineId: string }>({
+        query: ({ lineId, ...body }) => ({ url: `/lines/${lineId}`, method: 'PATCH', body }),
+        ...answersWithLine,
+      }),
+      endLine: build.mutation<Line, string>({
+        query: (id) => ({ url: `/lines/${id}/end`, method: 'POST' }),
+        ...answersWithLine,
+      }),
+      deleteLine: build.mutation<void, string>({
+        query: (id) => ({ url: `/lines/${id}`, method: 'DELETE' }),
+        onQueryStarted: afterAnswer((_answer, id) => lineGone(id)),
+      }),
+    }),
+  });
 
-/** The line was deleted, hidden or merged. */
-export function lineGone(id: string): ApiThunk {
+/** Fetches the line again wherever it is open, and the itineraries that stop at it. */
+export const refetchLine =
+  (id: string): ApiThunk =>
+  (dispatch) =>
+    void dispatch(linesApi.util.invalidateTags([lineTag(id)]));
+
+/** The line was deleted, hidden or merged. It is fetched again, as its owner may still see it. */
+export function lineGone(id: string, intoId?: string): ApiThunk {
   return (dispatch) => {
-    dispatch(lineRemoved(id));
-    dispatch(linesApi.util.invalidateTags([lineTag(id)]));
+    dispatch(lineRemoved({ id, intoId }));
+    dispatch(refetchLine(id));
   };
 }
 

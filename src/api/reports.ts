@@ -1,9 +1,8 @@
 import type { Line } from '../../core/contract/lines';
 import type { NewReport } from '../../core/contract/reports';
-import { api } from './api';
-import { answersWithLine } from './lines';
+import { answersWithLine, linesApi } from './lines';
 
-export const reportsApi = api.injectEndpoints({
+export const reportsApi = linesApi.injectEndpoints({
   endpoints: (build) => ({
     reportWait: build.mutation<Line, NewReport & { lineId: string }>({
       query: ({ lineId, ...body }) => ({ url: `/lines/${lineId}/reports`, method: 'POST', body }),
@@ -16,4 +15,4 @@ export const reportsApi = api.injectEndpoints({
   }),
 });
 
-export const { useReportWaitMutation, useCorrectReportMutation } = reportsApi;
+export const { useCorrectReportMutation } = reportsApi;

@@ -13,11 +13,21 @@ import {
   type ReviewQuery,
   reviewSchema,
 } from '../../core/contract/reviews';
+import { keepLines } from './lineIds';
 import { linesApi, lineTag } from './lines';
 import { byCursor, type Cursor } from './paging';
 
 export type ReviewFilter = Omit<ReviewQuery, 'cursor'>;
 type OwnReview = Pick<Review, 'id' | 'lineId'>;
+
+/** A line that the user waited in. The line itself is in the store's table. */
+export type Visit = Omit<WaitedLinePage['items'][number], 'line'> & { lineId: string };
+type VisitPage = Omit<WaitedLinePage, 'items'> & { items: Visit[] };
+
+export const reviewsTag = (id: string): { type: 'Reviews'; id: string } => ({
+  type: 'Reviews',
+  id,
+});
 
 const TAGS = ['Reviews', 'Saved', 'Me'] as const;
 type Tag = (typeof TAGS)[number] | ReturnType<typeof lineTag>;
@@ -27,7 +37,7 @@ function changedByReview(_answer: unknown, _error: unknown, review: { lineId: st
   return [lineTag(review.lineId), ...TAGS];
 }
 
-const reviewsApi = linesApi.enhanceEndpoints({ addTagTypes: TAGS }).injectEndpoints({
+export const reviewsApi = linesApi.enhanceEndpoints({ addTagTypes: TAGS }).injectEndpoints({
   endpoints: (build) => ({
     getReviews: build.infiniteQuery<ReviewPage, ReviewFilter & { lineId: string }, Cursor>({
       query: ({ queryArg: { lineId, ...filter }, pageParam: cursor }) => ({
@@ -36,12 +46,22 @@ const reviewsApi = linesApi.enhanceEndpoints({ addTagTypes: TAGS }).injectEndpoi
       }),
       infiniteQueryOptions: byCursor,
       responseSchema: reviewPageSchema,
-      providesTags: ['Reviews'],
+      providesTags: (_list, _error, { lineId }) => [reviewsTag(lineId)],
     }),
-    getWaitedLines: build.infiniteQuery<WaitedLinePage, void, Cursor>({
+    getWaitedLines: build.infiniteQuery<VisitPage, void, Cursor>({
       query: ({ pageParam: cursor }) => ({ url: '/me/lines', params: { cursor } }),
       infiniteQueryOptions: byCursor,
-      responseSchema: waitedLinePageSchema,
+      rawResponseSchema: waitedLinePageSchema,
+      transformResponse({ items, nextCursor }: WaitedLinePage, exchange) {
+        keepLines(
+          items.map(({ line }) => line),
+          exchange,
+        );
+        return {
+          items: items.map(({ line, ...visit }) => ({ ...visit, lineId: line.id })),
+          nextCursor,
+        };
+      },
       providesTags: ['Reviews'],
     }),
     getOwnReviews: build.infiniteQuery<OwnReviewPage, void, Cursor>({

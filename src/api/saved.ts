@@ -1,19 +1,27 @@
 import { type SavedUsual, savedUsualSchema } from '../../core/contract/forecast';
 import {
   type Save,
+  type SavedItem,
   type SavedList,
   savedListSchema,
   type SaveResult,
   saveResultSchema,
 } from '../../core/contract/saved';
 import { api } from './api';
+import { keepLinesOf, type WithoutLine } from './lineIds';
+
+export type HeldSave = WithoutLine<SavedItem>;
 
 export const savedApi = api.enhanceEndpoints({ addTagTypes: ['Saved'] }).injectEndpoints({
   endpoints: (build) => ({
     /** The saves themselves are read from the store, where live news and the offline copy meet. */
-    getSaved: build.query<SavedList, void>({
+    getSaved: build.query<{ items: HeldSave[]; now: string }, void>({
       query: () => '/saved',
-      responseSchema: savedListSchema,
+      rawResponseSchema: savedListSchema,
+      transformResponse: ({ items, now }: SavedList, exchange) => ({
+        items: keepLinesOf(items, exchange),
+        now,
+      }),
       providesTags: ['Saved'],
       structuralSharing: false,
     }),
@@ -22,9 +30,11 @@ export const savedApi = api.enhanceEndpoints({ addTagTypes: ['Saved'] }).injectE
       responseSchema: savedUsualSchema,
       providesTags: ['Saved'],
     }),
-    putSaved: build.mutation<SaveResult, Save>({
+    putSaved: build.mutation<HeldSave | null, Save>({
       query: (body) => ({ url: '/saved', method: 'PUT', body }),
-      responseSchema: saveResultSchema,
+      rawResponseSchema: saveResultSchema,
+      transformResponse: ({ item }: SaveResult, exchange) =>
+        keepLinesOf(item ? [item] : [], exchange)[0] ?? null,
     }),
   }),
 });

@@ -11,8 +11,6 @@ const ACK_TIMEOUT_MS = 5000;
 
 let current: AppSocket | undefined;
 let watchedBox: Bbox | undefined;
-/** How many screens follow each line. */
-const joinedLines = new Map<string, number>();
 const listeners = new Set<{ name: keyof ServerEvents; listener: (payload: never) => void }>();
 
 /** The socket while it is connected. Nothing should be emitted otherwise: it would be queued. */
@@ -29,43 +27,22 @@ export function onServerEvent<Name extends keyof ServerEvents>(
   return () => listeners.delete(entry);
 }
 
-const ignoreAck = (): void => undefined;
+export const ignoreAck = (): void => undefined;
 
 export function watchBox(bbox: Bbox): void {
   watchedBox = bbox;
   connectedSocket()?.emit('watch', { bbox }, ignoreAck);
 }
 
-/**
- * Receives a line's changes and chat until the returned function is called. `onJoined` is called
- * if this call is what joins the line: until then, its events were missed.
- */
-export function joinLine(lineId: string, onJoined: () => void = ignoreAck): () => void {
-  const followers = joinedLines.get(lineId) ?? 0;
-  joinedLines.set(lineId, followers + 1);
-  if (followers === 0) connectedSocket()?.emit('join line', { lineId }, onJoined);
-  return () => {
-    const remaining = (joinedLines.get(lineId) ?? 1) - 1;
-    if (remaining > 0) return void joinedLines.set(lineId, remaining);
-    joinedLines.delete(lineId);
-    connectedSocket()?.emit('leave line', { lineId }, ignoreAck);
-  };
+interface SocketHandlers {
+  /** The socket has connected, and watches the map's box again. */
+  onConnected: () => void;
+  /** An attempt to connect failed. `isRefused` if the server itself turned the socket away. */
+  onFailed: (isRefused: boolean) => void;
 }
 
-function rejoin(socket: AppSocket): Promise<unknown> {
-  const ask = (): ReturnType<AppSocket['timeout']> => socket.timeout(ACK_TIMEOUT_MS);
-  return Promise.allSettled([
-    watchedBox && ask().emitWithAck('watch', { bbox: watchedBox }),
-    ...[...joinedLines.keys()].map((lineId) => ask().emitWithAck('join line', { lineId })),
-  ]);
-}
-
-/**
- * Connects, and keeps reconnecting until the returned function is called. `onGap` is called
- * whenever events may have been missed: after each connection, and after each failed attempt, so
- * that the app still updates on a network that blocks WebSockets.
- */
-export function openSocket(onGap: () => void): () => void {
+/** Connects, and keeps reconnecting until the returned function is called. */
+export function openSocket({ onConnected, onFailed }: SocketHandlers): () => void {
   const socket: AppSocket = io(serverUrl(), {
     transports: ['websocket'],
     forceNew: true,
@@ -76,12 +53,18 @@ export function openSocket(onGap: () => void): () => void {
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   function onLost(): void {
-    onGap();
     // Socket.IO gives up when the server itself turns it away.
-    if (!socket.active) retry = setTimeout(() => socket.connect(), RETRY_MAX_MS);
+    const isRefused = !socket.active;
+    if (isRefused) retry = setTimeout(() => socket.connect(), RETRY_MAX_MS);
+    onFailed(isRefused);
   }
 
-  socket.on('connect', () => void rejoin(socket).then(() => socket.connected && onGap()));
+  socket.on('connect', () => {
+    if (!watchedBox) return onConnected();
+    socket
+      .timeout(ACK_TIMEOUT_MS)
+      .emit('watch', { bbox: watchedBox }, () => socket.connected && onConnected());
+  });
   socket.on('connect_error', onLost);
   socket.on('disconnect', (reason) => reason === 'io server disconnect' && onLost());
   socket.onAny((name, payload) =>

@@ -17,13 +17,15 @@ export const toleranceModule: Module<typeof name> = {
   name,
   init: () => ({
     injectEndpoint(_name, definition) {
-      const schema = definition.responseSchema;
-      if (!(schema instanceof z.ZodType)) return;
-      definition.responseSchema = z.preprocess((answer, context) => {
-        const part = knownPart(schema, answer);
-        if (part === UNKNOWN) context.addIssue(OUTDATED.message);
-        return part;
-      }, schema);
+      for (const key of ['rawResponseSchema', 'responseSchema'] as const) {
+        const schema = definition[key];
+        if (!(schema instanceof z.ZodType)) continue;
+        definition[key] = z.preprocess((answer, context) => {
+          const part = knownPart(schema, answer);
+          if (part === UNKNOWN) context.addIssue(OUTDATED.message);
+          return part;
+        }, schema);
+      }
     },
   }),
 };

@@ -6,7 +6,7 @@ import { connectionReducer } from './connection/connection';
 import { itineraryEditsReducer } from './itineraries/itineraryEdits';
 import { lineTimerReducer } from './reviews/lineTimer';
 import { outboxReducer } from './chat/outbox';
-import { pinsReducer } from './lines/pins';
+import { linesReducer } from './lines/lines';
 import { positionReducer } from './device/position';
 import { preferencesReducer } from './device/preferences';
 import { reviewDraftsReducer } from './reviews/reviewDrafts';
@@ -20,9 +20,9 @@ export const rootReducer = combineReducers({
   clock: clockReducer,
   connection: connectionReducer,
   itineraryEdits: itineraryEditsReducer,
+  lines: linesReducer,
   lineTimer: lineTimerReducer,
   outbox: outboxReducer,
-  pins: pinsReducer,
   position: positionReducer,
   preferences: preferencesReducer,
   reviewDrafts: reviewDraftsReducer,

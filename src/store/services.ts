@@ -1,11 +1,13 @@
 import { followAlertPermissions } from './alerts/alerts';
 import { raiseAlerts, registerForPush } from './alerts/alertService';
 import { deliverOutbox, followChats } from './chat/chatService';
+import { followClock } from './connection/clockService';
 import { stayConnected } from './connection/connectionService';
 import { remindOfEvents } from './events/eventReminders';
 import { followEvents } from './events/events';
 import { followItineraries } from './itineraries/itineraries';
-import { followPins } from './lines/pins';
+import { followLines } from './lines/followLines';
+import { nameStoredLines } from './lines/nameStoredLines';
 import { followLocationPermission } from './device/position';
 import { followSaves } from './saved/saved';
 import { followSession } from './session/session';
@@ -15,7 +17,9 @@ import type { Service } from './store';
 export const services: readonly Service[] = [
   followSession,
   followLocationPermission,
-  followPins,
+  followClock,
+  nameStoredLines,
+  followLines,
   followSaves,
   followAlertPermissions,
   registerForPush,

@@ -3,6 +3,7 @@ export interface Paged<Page> {
   currentData?: { pages: Page[] };
   error?: unknown;
   isFetching: boolean;
+  isUninitialized: boolean;
   hasNextPage: boolean;
   /** The error is that of a further page, not of a refresh. */
   isFetchNextPageError: boolean;

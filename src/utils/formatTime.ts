@@ -1,6 +1,9 @@
 import moment from 'moment';
+import { isAhead } from '../../core/rules/clockSkew';
 import { inNewYork, newYorkDay } from '../../core/time/newYork';
 import { formatCount } from './formatCount';
+
+const DATE_AND_TIME = 'MMM D, h:mm a';
 
 function elapsed(
   since: string | number,
@@ -14,8 +17,9 @@ function elapsed(
   };
 }
 
-/** "just now", "4 min ago", "2 h ago", "3 days ago". */
+/** "just now", "4 min ago", "2 h ago", "3 days ago". A time in the future has no age, only a date. */
 export function formatAge(since: string | number, now: number): string {
+  if (isAhead(new Date(since).getTime(), now)) return inNewYork(since).format(DATE_AND_TIME);
   const { minutes, hours, days } = elapsed(since, now);
   if (days > 0) return `${formatCount(days, 'day')} ago`;
   if (hours > 0) return `${hours} h ago`;
@@ -44,5 +48,5 @@ export function formatClock(time: string | number): string {
 /** "9:05 pm", or "Jan 15, 9:05 pm": a time alone would pass last week's copy off as today's. */
 export function formatSince(time: string, now: number): string {
   const isEarlierDay = newYorkDay(Date.parse(time)) < newYorkDay(now);
-  return isEarlierDay ? inNewYork(time).format('MMM D, h:mm a') : formatClock(time);
+  return isEarlierDay ? inNewYork(time).format(DATE_AND_TIME) : formatClock(time);
 }

@@ -7,7 +7,7 @@ import { daysBetween } from './days';
 /** What the user meant rather than its result, so it can be applied again to a newer copy. */
 export const itineraryEditSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('rename'), name: z.string().optional(), date: daySchema.optional() }),
-  z.object({ kind: z.literal('add'), stop: stopSchema }),
+  z.object({ kind: z.literal('add'), stop: stopSchema.omit({ line: true }) }),
   z.object({ kind: z.literal('remove'), targetId: idSchema }),
   z.object({ kind: z.literal('move'), targetId: idSchema, order: z.int() }),
   z.object({

@@ -6,6 +6,7 @@ import { EmptyState } from '../../component/ui/EmptyState';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { Text } from '../../component/ui/Text';
+import { useCatchUp } from '../../store/connection/useCatchUp';
 import type { ScreenProps } from '../../types/navigation';
 import { Placeholder } from '../shared/loading/Placeholder';
 import { BlockedRow } from './BlockedRow';
@@ -22,7 +23,9 @@ export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>): ReactElem
 }
 
 function BlockedPeople(): ReactElement {
-  const { data, error, refetch } = useGetBlocksQuery();
+  const query = useGetBlocksQuery();
+  const { data, error, refetch } = query;
+  useCatchUp(query);
   if (error || !data) {
     return <Placeholder refusal={refusalOf(error)} heights={[56, 56]} onRetry={refetch} />;
   }

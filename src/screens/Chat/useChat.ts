@@ -1,8 +1,11 @@
 import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { newestFirst, refetchChat, useGetMessagesInfiniteQuery } from '../../api/messages';
 import { type ApiRefusal, refusalOf } from '../../api/refusal';
-import { joinLine } from '../../api/socket';
+import { useCatchUp } from '../../store/connection/useCatchUp';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { followLine } from '../../store/lines/followLines';
+import { selectLineId } from '../../store/lines/selectLines';
 import { selectUnsent } from '../../store/chat/outbox';
 import type { Entry } from './entries';
 
@@ -19,19 +22,25 @@ interface Chat {
 
 export function useChat(lineId: string): Chat {
   const dispatch = useAppDispatch();
-  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useGetMessagesInfiniteQuery(lineId);
-  const outbox = useAppSelector(selectUnsent);
+  const query = useGetMessagesInfiniteQuery(lineId);
+  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  useCatchUp(query);
+  const outbox = useAppSelector(
+    (state) =>
+      selectUnsent(state).filter((unsent) => selectLineId(state, unsent.lineId) === lineId),
+    shallowEqual,
+  );
   // A message posted between the first fetch and the join would be in neither.
-  useEffect(() => joinLine(lineId, () => dispatch(refetchChat(lineId))), [lineId, dispatch]);
+  useEffect(
+    () => dispatch(followLine(lineId, () => dispatch(refetchChat(lineId)))),
+    [lineId, dispatch],
+  );
 
   const entries = useMemo(() => {
     const sent = newestFirst(currentData?.pages ?? []);
-    const unsent = outbox.filter(
-      (message) => message.lineId === lineId && !sent.some(({ id }) => id === message.id),
-    );
+    const unsent = outbox.filter((message) => !sent.some(({ id }) => id === message.id));
     return [...unsent.reverse(), ...sent];
-  }, [currentData, outbox, lineId]);
+  }, [currentData, outbox]);
 
   return {
     entries,

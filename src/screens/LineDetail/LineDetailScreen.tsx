@@ -62,7 +62,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
           {!!line.description && <Text selectable>{formatProse(line.description)}</Text>}
           <TrendSection key={line.id} usualAt={usualAt} line={line} now={now} />
           <ReportsSection line={line} now={now} />
-          {line.ratingCount > 0 && <ReviewsSection line={line} now={now} />}
+          <ReviewsSection line={line} now={now} />
           {line.viewer?.isOwner && <OwnerSection line={line} onDeleted={navigation.goBack} />}
         </>
       ) : (

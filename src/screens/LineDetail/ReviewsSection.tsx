@@ -13,10 +13,18 @@ import { LineReviewRow } from '../shared/reviews/LineReviewRow';
 const SHOWN = 3;
 const TEXT_LINES = 4;
 
-/** The verdict in full and the first few reviews, for a line that has some. */
-export function ReviewsSection({ line, now }: { line: LineDetail; now: number }): ReactElement {
+/** The verdict in full and the first few reviews, once the line has any. */
+export function ReviewsSection({
+  line,
+  now,
+}: {
+  line: LineDetail;
+  now: number;
+}): ReactElement | null {
   const navigation = useNavigation();
-  const { currentData } = useReviews(line, { sort: 'newest' });
+  // Fetched even while there are none, so that the first review costs its readers no request.
+  const { currentData } = useReviews(line.id, { sort: 'newest' });
+  if (line.ratingCount === 0) return null;
   const shown = currentData?.pages[0]?.reviews.slice(0, SHOWN) ?? [];
   return (
     <View style={styles.section}>

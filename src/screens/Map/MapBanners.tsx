@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../component/ui/Banner';
 import { useOffline } from '../../store/connection/connection';
 import { useAppSelector } from '../../store/hooks';
-import { selectPinsLoadedAt } from '../../store/lines/pins';
+import { selectMapLoadedAt } from '../../store/lines/selectLines';
 import { selectLocationOff } from '../../store/device/position';
 import { OfflineBanner } from '../shared/loading/OfflineBanner';
 
@@ -13,7 +13,7 @@ interface Props {
 
 export function MapBanners({ floating, onEnableLocation }: Props): ReactElement {
   const offline = useOffline();
-  const loadedAt = useAppSelector(selectPinsLoadedAt);
+  const loadedAt = useAppSelector(selectMapLoadedAt);
   const locationOff = useAppSelector(selectLocationOff);
   return (
     <>

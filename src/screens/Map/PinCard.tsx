@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { agePin } from '../../../core/rules/pinAge';
 import { LineCard } from '../../component/line/LineCard';
-import { useAppSelector } from '../../store/hooks';
-import { selectPinsById } from '../../store/lines/pins';
-import { selectSavesById } from '../../store/saved/saved';
+import { useLines } from '../../store/lines/selectLines';
 import { SaveButton } from '../shared/saving/SaveButton';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
 
@@ -17,9 +15,7 @@ interface Props {
 export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
   const navigation = useNavigation();
   const distanceTo = useDistanceTo();
-  const pin = useAppSelector(
-    (state) => selectPinsById(state)[lineId] ?? selectSavesById(state)[lineId]?.line,
-  );
+  const [pin] = useLines([lineId]);
   useEffect(() => {
     if (!pin) onClose();
   }, [pin, onClose]);
@@ -30,10 +26,10 @@ export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
       now={now}
       distanceMeters={distanceTo(pin)}
       trailing={
-        <SaveButton variant="icon" target={{ targetType: 'line', targetId: lineId, line: pin }} />
+        <SaveButton variant="icon" target={{ targetType: 'line', targetId: pin.id, line: pin }} />
       }
-      onDetails={() => navigation.navigate('LineDetail', { lineId })}
-      onReport={() => navigation.navigate('ReportWait', { lineId })}
+      onDetails={() => navigation.navigate('LineDetail', { lineId: pin.id })}
+      onReport={() => navigation.navigate('ReportWait', { lineId: pin.id })}
     />
   );
 }

@@ -9,7 +9,8 @@ import { useGetPinsQuery } from '../../api/lines';
 import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { watchBox } from '../../api/socket';
 import { useAppSelector } from '../../store/hooks';
-import { selectPinsById } from '../../store/lines/pins';
+import { useCatchUp } from '../../store/connection/useCatchUp';
+import { selectMapPins } from '../../store/lines/selectLines';
 import { selectSaves } from '../../store/saved/saved';
 import { useRefetchAt } from '../../store/connection/useRefetchAt';
 import { nextExpiry } from '../../utils/nextExpiry';
@@ -31,25 +32,27 @@ export interface MapLines {
 /** The map's pins: fetched for the box, changed by the socket and aged to `now`. */
 export function useMapLines(bbox: Bbox | null, filter: MapFilter, now: number): MapLines {
   const category = categoryOf(filter);
-  const { currentData, error, refetch } = useGetPinsQuery(bbox ? { bbox, category } : skipToken);
+  const query = useGetPinsQuery(bbox ? { bbox, category } : skipToken);
+  const { currentData, error, refetch } = query;
+  useCatchUp(query);
   useEffect(() => {
     if (bbox) watchBox(bbox);
   }, [bbox]);
 
   // Under another screen the map would redraw its markers for every report, with nobody to see it.
   const focused = useIsFocused();
-  const byId = useAppSelector(selectPinsById, (shown, heard) => !focused || shown === heard);
-  // Saves carry their own pins, so they all show even where the box holds too many lines.
+  const onMap = useAppSelector(selectMapPins, (shown, heard) => !focused || shown === heard);
+  // Every saved line shows, even where the box holds more lines than one answer does.
   const saves = useAppSelector((state) => (filter === 'saved' ? selectSaves(state) : null));
   const all = useMemo(() => {
-    const pins = saves?.flatMap(({ line }) => line ?? []) ?? Object.values(byId);
+    const pins = saves?.flatMap(({ line }) => line ?? []) ?? onMap;
     return pins
       .filter((pin) => !category || pin.category === category)
       .map((pin) => agePin(pin, now))
       .filter(({ status }) => isLive(status));
-  }, [byId, saves, category, now]);
+  }, [onMap, saves, category, now]);
   const inView = useMemo(() => all.filter((pin) => bbox && bboxContains(bbox, pin)), [all, bbox]);
-  useRefetchAt(nextExpiry(inView, EXPIRY_STEP_MS), refetch);
+  useRefetchAt(focused ? nextExpiry(inView, EXPIRY_STEP_MS) : null, refetch);
 
   return {
     all,

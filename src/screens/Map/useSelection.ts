@@ -4,8 +4,6 @@ import { useEffect, useState } from 'react';
 import type { Pin } from '../../../core/contract/lines';
 import type { Place } from '../../../core/contract/places';
 import type { Point } from '../../../core/rules/geo';
-import { pinReceived } from '../../api/signals';
-import { useAppDispatch } from '../../store/hooks';
 import type { MapTarget } from '../../types/map';
 import type { TabParams } from '../../types/navigation';
 import { takeBackButton } from '../../utils/platform/backButton';
@@ -25,7 +23,6 @@ interface SelectionControls {
 
 /** `onArrival` runs when another screen sends the map something to show. */
 export function useSelection(camera: Camera, onArrival: () => void): SelectionControls {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Map'>>();
   const sent = useRoute<RouteProp<TabParams, 'Map'>>().params?.show;
   const [selection, select] = useState<Selection | null>(null);
@@ -39,11 +36,10 @@ export function useSelection(camera: Camera, onArrival: () => void): SelectionCo
   const arrive = useLatestCallback(onArrival);
   useEffect(() => {
     if (!sent) return;
-    if ('line' in sent) dispatch(pinReceived(sent.line));
     arrive();
     show(sent);
     navigation.setParams({ show: undefined });
-  }, [sent, arrive, show, dispatch, navigation]);
+  }, [sent, arrive, show, navigation]);
 
   const isOpen = useIsFocused() && selection !== null;
   useEffect(() => (isOpen ? takeBackButton(() => select(null)) : undefined), [isOpen]);

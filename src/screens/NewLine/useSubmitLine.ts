@@ -1,7 +1,7 @@
 import type { Line, Pin } from '../../../core/contract/lines';
 import { useCreateLineMutation } from '../../api/lines';
-import { useReportWaitMutation } from '../../api/reports';
 import { useAppDispatch } from '../../store/hooks';
+import { reportWait } from '../../store/lines/reportWait';
 import { showToast } from '../../store/device/toasts';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
@@ -15,7 +15,6 @@ export type SameAs = Pin | 'none';
 export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, SameAs?]> {
   const dispatch = useAppDispatch();
   const [createLine] = useCreateLineMutation();
-  const [reportWait] = useReportWaitMutation();
   const idFor = useDraftId();
 
   async function create(draft: LineDraft, notDuplicate: boolean): Promise<Line> {
@@ -34,7 +33,7 @@ export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, S
   async function addWait({ waitMin }: LineDraft, existing: Pin): Promise<Line> {
     const report = { lineId: existing.id, waitMin, restart: existing.status === 'ended' };
     const here = await dispatch(locateNear(existing));
-    const line = await reportWait({ ...report, ...here, id: idFor(report) }).unwrap();
+    const line = await dispatch(reportWait({ ...report, ...here, id: idFor(report) }));
     showToast('Your wait was added to this line');
     return line;
   }

@@ -1,6 +1,6 @@
 import type { Pin } from '../../../core/contract/lines';
-import { useReportWaitMutation } from '../../api/reports';
 import { useAppDispatch } from '../../store/hooks';
+import { reportWait } from '../../store/lines/reportWait';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
 import { checkGuestIsNear, locateNear } from '../shared/lines/locateNear';
@@ -12,13 +12,12 @@ type SendReport = Write<[draft: ReportDraft, restart: boolean]>;
 /** Checks the draft and the position before asking a guest to sign in, and the position again after. */
 export function useSendReport(pin: Pin, onSent: () => void): SendReport {
   const dispatch = useAppDispatch();
-  const [reportWait] = useReportWaitMutation();
   const idFor = useDraftId();
 
   async function send(draft: ReportDraft, restart: boolean): Promise<void> {
     const here = await dispatch(locateNear(pin));
     const report = { ...parseDraft(draft, pin), ...here, restart };
-    await reportWait({ ...report, id: idFor(draft), lineId: pin.id }).unwrap();
+    await dispatch(reportWait({ ...report, id: idFor(draft), lineId: pin.id }));
     haptics.success();
     onSent();
   }

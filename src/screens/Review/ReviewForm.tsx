@@ -7,11 +7,7 @@ import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useAppDispatch } from '../../store/hooks';
-import {
-  reviewDraftDropped,
-  reviewDrafted,
-  useReviewDraft,
-} from '../../store/reviews/reviewDrafts';
+import { dropReviewDraft, draftReview, useReviewDraft } from '../../store/reviews/reviewDrafts';
 import { DeleteReview } from '../shared/reviews/DeleteReview';
 import { draftFor, errorsOf } from './draft';
 import { NotEligibleNotice, WaysToQualify } from './NotEligible';
@@ -49,7 +45,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
     void run(draft);
   }
   function discard(): void {
-    dispatch(reviewDraftDropped(pin.id));
+    dispatch(dropReviewDraft(pin.id));
     setRestored(false);
   }
 
@@ -102,7 +98,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
         errors={errors}
         measured={draft.wait === waitedMin?.toString()}
         disabled={locked}
-        onChange={(change) => dispatch(reviewDrafted({ lineId: pin.id, ...draft, ...change }))}
+        onChange={(change) => dispatch(draftReview(pin.id, { ...draft, ...change }))}
       />
       {own && deleting && (
         <DeleteReview review={own} onDeleted={onLeave} onClose={() => setDeleting(false)} />

@@ -2,7 +2,7 @@ import { Keyboard } from 'react-native';
 import type { Review } from '../../../core/contract/reviews';
 import { useEditReviewMutation, usePostReviewMutation } from '../../api/reviews';
 import { useAppDispatch } from '../../store/hooks';
-import { type ReviewDraft, reviewDraftDropped } from '../../store/reviews/reviewDrafts';
+import { type ReviewDraft, dropReviewDraft } from '../../store/reviews/reviewDrafts';
 import { showToast } from '../../store/device/toasts';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
@@ -29,7 +29,7 @@ export function useSendReview(
     haptics.success();
     showToast(own ? 'Changes saved' : 'Thanks. Your review is in');
     onSent();
-    dispatch(reviewDraftDropped(lineId));
+    dispatch(dropReviewDraft(lineId));
   }
 
   function onRefused(): void {

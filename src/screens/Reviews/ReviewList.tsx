@@ -26,10 +26,22 @@ const verdicts: ChipOption<boolean | undefined>[] = [
 export function ReviewList({ line, now }: { line: LineDetail; now: number }): ReactElement {
   const [sort, setSort] = useState<ReviewSort>('newest');
   const [worthIt, setWorthIt] = useState<boolean>();
-  const query = useReviews(line, { sort, worthIt });
+  const query = useReviews(line.id, { sort, worthIt });
   const showAll = { label: 'Show all', onPress: () => setWorthIt(undefined) };
+  if (line.ratingCount === 0 && !line.viewer?.review) {
+    return (
+      <EmptyState
+        message="No reviews yet"
+        detail="Waited here? Tell the next person if it was worth it."
+      />
+    );
+  }
+
+  const counts = { yes: line.worthItCount, no: line.ratingCount - line.worthItCount };
+  const isNobody = worthIt !== undefined && counts[worthIt ? 'yes' : 'no'] === 0;
   return (
     <PagedList
+      catchesUpItself
       query={query}
       itemsOf={({ reviews }) => reviews}
       keyOf={({ id }) => id}
@@ -51,15 +63,16 @@ export function ReviewList({ line, now }: { line: LineDetail; now: number }): Re
         </View>
       }
       empty={
-        worthIt === undefined ? (
-          <EmptyState
-            message="No reviews to show"
-            detail="Reviews by people you blocked are left out."
-          />
-        ) : (
+        isNobody ? (
           <EmptyState
             message={`Nobody says it's ${worthIt ? '' : 'not '}worth it`}
             action={showAll}
+          />
+        ) : (
+          <EmptyState
+            message="No reviews to show"
+            detail="Reviews by people you blocked are left out."
+            action={worthIt === undefined ? undefined : showAll}
           />
         )
       }

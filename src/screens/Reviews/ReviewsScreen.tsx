@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../component/ui/Button';
-import { EmptyState } from '../../component/ui/EmptyState';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useLine } from '../../store/lines/useLine';
@@ -19,8 +18,7 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): Re
     );
   }
 
-  const own = line.viewer?.review;
-  const writeButton = !own && (
+  const writeButton = !line.viewer?.review && (
     <Button
       label="Write a review"
       onPress={() => navigation.navigate('Review', { lineId: line.id })}
@@ -28,14 +26,7 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): Re
   );
   return (
     <Screen testID="reviews" scroll={false} header={header} footer={writeButton}>
-      {line.ratingCount > 0 || own ? (
-        <ReviewList line={line} now={now} />
-      ) : (
-        <EmptyState
-          message="No reviews yet"
-          detail="Waited here? Tell the next person if it was worth it."
-        />
-      )}
+      <ReviewList line={line} now={now} />
     </Screen>
   );
 }

@@ -174,7 +174,7 @@ test('of many missed alerts three are shown, silently at night, and sign-out rem
   expect(device.notifications.map(isSilent)).toEqual([true, true, true]);
 
   const storage = () => [...device.storage.values()].join();
-  await waitFor(() => expect(device.storage.get('persist:saved')).toContain('Bagels'));
+  await waitFor(() => expect(device.storage.get('persist:saved')).toContain('alertUnderMin'));
   await openTab('Profile');
   await press('Sign out');
   await screen.findByText('Browsing as a guest');

@@ -5,6 +5,7 @@ import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { useGetSavedQuery } from '../../api/saved';
 import { useAppSelector } from '../../store/hooks';
 import { selectSaves } from '../../store/saved/saved';
+import { useAfterGap } from '../../store/connection/useCatchUp';
 import { useRefetchAt } from '../../store/connection/useRefetchAt';
 import { useForeground } from '../../utils/foreground';
 import { nextExpiry } from '../../utils/nextExpiry';
@@ -22,7 +23,8 @@ export interface Refresh {
 
 /** Refreshes the board each time it comes into view, and as its waits expire. */
 export function useRefresh(): Refresh {
-  const { error, refetch } = useGetSavedQuery();
+  const query = useGetSavedQuery();
+  const { error, refetch } = query;
   const [round, nextRound] = useReducer((count: number) => count + 1, 0);
   const isTouched = useRef(false);
 
@@ -41,6 +43,9 @@ export function useRefresh(): Refresh {
   useEffect(() => {
     if (inView) void refresh();
   }, [inView, refresh]);
+
+  // Coming into view refreshes the board anyway, so only a gap while it is in view needs a fetch.
+  useAfterGap(query, () => inView && refetch());
 
   const lines = useAppSelector(selectSaves).flatMap(({ line }) => line ?? []);
   useRefetchAt(inView ? nextExpiry(lines, MINUTE) : null, refetch);

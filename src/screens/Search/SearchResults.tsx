@@ -9,6 +9,8 @@ import { refusalOf } from '../../api/refusal';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { useNow } from '../../store/connection/clock';
+import { useCatchUp } from '../../store/connection/useCatchUp';
+import { useLines } from '../../store/lines/selectLines';
 import { LiveLineRow } from '../shared/lines/LiveLineRow';
 import { Placeholder } from '../shared/loading/Placeholder';
 import { PlaceRow } from '../shared/places/PlaceRow';
@@ -27,6 +29,9 @@ export function SearchResults({ search, onLinePress, onPlacePress }: Props): Rea
   const now = useNow();
   const foundLines = useSearchLinesQuery(search);
   const foundPlaces = useSearchPlacesQuery(search);
+  useCatchUp(foundLines);
+  useCatchUp(foundPlaces);
+  const lines = useLines(foundLines.data).slice(0, LINES_SHOWN);
 
   const refusal = refusalOf(foundLines.error ?? foundPlaces.error);
   if (refusal || !foundLines.data || !foundPlaces.data) {
@@ -34,7 +39,6 @@ export function SearchResults({ search, onLinePress, onPlacePress }: Props): Rea
     return <Placeholder refusal={refusal} heights={[64, 64, 64]} onRetry={retry} />;
   }
 
-  const lines = foundLines.data.lines.slice(0, LINES_SHOWN);
   const { places } = foundPlaces.data;
   if (lines.length + places.length === 0) {
     return (

@@ -1,24 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { WaitedLinePage } from '../../../core/contract/history';
+import type { Visit } from '../../api/reviews';
 import { categories } from '../../component/line/categories';
 import { ListRow } from '../../component/ui/ListRow';
 import { Text } from '../../component/ui/Text';
+import { useLines } from '../../store/lines/selectLines';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatReviewDate } from '../../utils/formatVerdict';
 import { useReviewPrompt } from '../shared/reviews/useReviewPrompt';
 
 interface Props {
-  visit: WaitedLinePage['items'][number];
+  visit: Visit;
   now: number;
   last: boolean;
 }
 
 /** Opens the form while there is a review to write, and the line once there is not. */
-export function WaitedLineRow({ visit, now, last }: Props): ReactElement {
-  const { line, waitedAt, reviewed } = visit;
+export function WaitedLineRow({ visit, now, last }: Props): ReactElement | null {
+  const { lineId, waitedAt, reviewed } = visit;
   const navigation = useNavigation();
-  const prompt = useReviewPrompt(line.id);
+  const prompt = useReviewPrompt(lineId);
+  const [line] = useLines([lineId]);
+  if (!line) return null;
   return (
     <ListRow
       testID="waited-line"

@@ -23,7 +23,7 @@ export function WaitedLinesScreen({ navigation }: ScreenProps<'WaitedLines'>): R
       <PagedList
         query={query}
         itemsOf={({ items }) => items}
-        keyOf={({ line }) => line.id}
+        keyOf={({ lineId }) => lineId}
         renderRow={(visit, { previous, next }) => (
           <>
             {previous?.reviewed !== visit.reviewed && (

@@ -1,16 +1,14 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
-import { useGetConfigQuery } from '../../api/config';
-import { useGetMeQuery } from '../../api/me';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
-import { useUser } from '../../store/session/session';
 import { AlertHost } from '../Inbox/AlertHost';
 import { LineTimerFrame } from '../shared/reviews/LineTimerFrame';
 import { navigationRef } from '../shared/navigationRef';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
 import { SampleDataLabel } from './SampleDataLabel';
+import { StandingQueries } from './StandingQueries';
 import { ToastHost } from './ToastHost';
 
 const documentTitle = { enabled: false };
@@ -32,13 +30,6 @@ function useNavigationTheme(): Theme {
     }),
     [scheme, colors],
   );
-}
-
-/** The store copies both answers. Asking here refreshes them after every reconnection. */
-function StandingQueries(): null {
-  useGetConfigQuery();
-  useGetMeQuery(undefined, { skip: useUser() === null });
-  return null;
 }
 
 export function Navigation({ launchUrl }: { launchUrl?: string }): ReactElement {

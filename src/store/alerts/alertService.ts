@@ -6,7 +6,7 @@ import { push } from '../../utils/platform/push';
 import { secureToken } from '../../utils/platform/secureToken';
 import { stopAll } from '../../utils/stopAll';
 import { alertShown } from './alerts';
-import { selectClockOffset } from '../connection/clock';
+import { selectServerNow } from '../connection/clock';
 import { yieldToReminder } from '../events/eventReminders';
 import type { AppThunk, RootState, Service } from '../store';
 import { whileSignedIn } from '../session/whileSignedIn';
@@ -27,7 +27,7 @@ function raise(notification: AppNotification): AppThunk<Promise<void>> {
     if (!isDue(notification, getState())) return;
     dispatch(alertShown(id));
     if (kind === 'event_live' && (await dispatch(yieldToReminder(targetId)))) return;
-    await push.show(toAlertMessage(notification, Date.now() + selectClockOffset(getState())));
+    await push.show(toAlertMessage(notification, selectServerNow(getState())));
   };
 }
 
@@ -48,6 +48,10 @@ export const raiseAlerts: Service = whileSignedIn(({ dispatch, getState, subscri
   return stopAll([
     dispatch(getLatestNotifications.initiate()).unsubscribe,
     subscribe(raiseMissed),
+    onServerEvent('hello', ({ newestNotificationId }) => {
+      const [newest] = getState().alerts.latest?.notifications ?? [];
+      if (newestNotificationId !== (newest?.id ?? null)) refetch();
+    }),
     onServerEvent('changed', (resource) => resource === 'notifications' && refetch()),
     onServerEvent('notification', (notification) => {
       void dispatch(raise(notification));

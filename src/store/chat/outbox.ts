@@ -2,7 +2,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
 import { type NewMessage, newMessageSchema } from '../../../core/contract/chat';
-import { linesApi } from '../../api/lines';
 import { messagesApi, newestFirst } from '../../api/messages';
 import { persisted } from '../persistence/persisted';
 import { signedOut } from '../session/session';
@@ -57,12 +56,6 @@ const slice = createSlice({
       // A message whose acknowledgement was lost turns up in the history.
       .addMatcher(messagesApi.endpoints.getMessages.matchFulfilled, (outbox, { payload }) => {
         for (const { id, mine } of newestFirst(payload.pages)) if (mine) drop(outbox, id);
-      })
-      // A merged line answers with its target.
-      .addMatcher(linesApi.endpoints.getLine.matchFulfilled, (outbox, { payload, meta }) => {
-        for (const message of outbox.messages) {
-          if (message.lineId === meta.arg.originalArgs) message.lineId = payload.id;
-        }
       }),
 });
 

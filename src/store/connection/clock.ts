@@ -28,6 +28,8 @@ export const clockReducer = persisted(slice, {
 
 export const selectClockOffset = (state: RootState): number => state.clock.offsetMs;
 
+export const selectServerNow = (state: RootState): number => Date.now() + selectClockOffset(state);
+
 /** The server's time in milliseconds, whatever the device's clock says. */
 export function useNow(tickMs = TICK_MS): number {
   const offsetMs = useAppSelector(selectClockOffset);

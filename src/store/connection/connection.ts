@@ -4,8 +4,12 @@ import { useAppSelector } from '../hooks';
 
 const slice = createSlice({
   name: 'connection',
-  initialState: { deviceOnline: true, serverReachable: true },
+  initialState: { deviceOnline: true, serverReachable: true, gaps: 0 },
   reducers: {
+    /** The server can be reached, but news may have been missed. */
+    gapFound(state) {
+      state.gaps += 1;
+    },
     networkChanged(state, { payload: online }: PayloadAction<boolean>) {
       state.deviceOnline = online;
     },
@@ -21,7 +25,7 @@ const slice = createSlice({
 });
 
 export const connectionReducer = slice.reducer;
-export const { networkChanged } = slice.actions;
+export const { gapFound, networkChanged } = slice.actions;
 
 /** True in airplane mode, and when the last request did not reach the server. */
 export const useOffline = (): boolean =>

@@ -1,46 +1,94 @@
 import { SECOND } from '../../../core/time/durations';
-import { catchUp } from '../../api/api';
+import { refetchEverything } from '../../api/api';
+import { configApi } from '../../api/config';
+import { meApi } from '../../api/me';
+import { serverAnswered } from '../../api/signals';
 import { connectedSocket, openSocket } from '../../api/socket';
 import { isForeground, onForegroundChange } from '../../utils/foreground';
 import { network } from '../../utils/platform/network';
+import { steadyNow } from '../../utils/steadyNow';
 import { stopAll } from '../../utils/stopAll';
-import { networkChanged } from './connection';
 import type { Service } from '../store';
+import { gapFound, networkChanged } from './connection';
 
 const RETRY_EVERY_MS = 5 * SECOND;
+/** Without a socket, the app asks over HTTP at most this often, however many attempts fail. */
+const POLL_EVERY_MS = 15 * SECOND;
+/** After a restart every phone reconnects at once, so each waits for a random part of this. */
+const JITTER_MS = 2 * SECOND;
 
-/** Opens the socket, and asks again for what is on screen whenever something may have been missed. */
+const AFRESH = { subscribe: false, forceRefetch: true };
+
+/** Opens the socket, and tells the screens whenever they may have missed something. */
 const connect: Service = ({ dispatch, getState }) => {
-  const askAgain = (): void => void dispatch(catchUp());
-  // A socket can outlast the dead spot in which a request failed, and then reports no gap.
+  let jitter: ReturnType<typeof setTimeout> | undefined;
+  let isFirstAttempt = true;
+  let lastPollAt = -Infinity;
+
+  /** One small request shows whether the server is there, before any screen asks it. */
+  async function poll(): Promise<void> {
+    lastPollAt = steadyNow();
+    const { isSuccess } = await dispatch(configApi.endpoints.getConfig.initiate(undefined, AFRESH));
+    if (isSuccess) dispatch(gapFound());
+  }
+
+  function onConnected(): void {
+    clearTimeout(jitter);
+    jitter = setTimeout(
+      () => [serverAnswered(), gapFound()].forEach((action) => dispatch(action)),
+      isFirstAttempt ? 0 : Math.random() * JITTER_MS,
+    );
+    isFirstAttempt = false;
+    lastPollAt = -Infinity;
+  }
+
+  function onFailed(isRefused: boolean): void {
+    isFirstAttempt = false;
+    // The session may have ended, which only a request can tell.
+    if (isRefused && getState().session.user) {
+      void dispatch(meApi.endpoints.getMe.initiate(undefined, AFRESH));
+    }
+    if (steadyNow() - lastPollAt >= POLL_EVERY_MS) void poll();
+  }
+
+  // A socket can outlast the dead spot in which a request failed.
   const retry = setInterval(() => {
-    if (connectedSocket() && !getState().connection.serverReachable) askAgain();
+    if (connectedSocket() && !getState().connection.serverReachable) void poll();
   }, RETRY_EVERY_MS);
-  const closeSocket = openSocket(askAgain);
-  return () => {
-    clearInterval(retry);
-    closeSocket();
-  };
+  return stopAll([
+    openSocket({ onConnected, onFailed }),
+    () => clearInterval(retry),
+    () => clearTimeout(jitter),
+  ]);
 };
 
 /** Holds a socket open, as the current user, while the app is in front and has a network. */
 export const stayConnected: Service = (store) => {
-  let open: { identity: string; close: () => void } | undefined;
+  const currentUserId = (): string | undefined => store.getState().session.user?.id;
+  let userId = currentUserId();
+  let close: (() => void) | undefined;
+
+  function disconnect(): void {
+    close?.();
+    close = undefined;
+  }
 
   function reconcile(): void {
-    const { connection, session } = store.getState();
-    const identity =
-      connection.deviceOnline && isForeground() ? (session.user?.id ?? 'guest') : undefined;
-    if (identity === open?.identity) return;
-    open?.close();
-    open = identity ? { identity, close: connect(store) } : undefined;
+    if (userId !== currentUserId()) {
+      userId = currentUserId();
+      disconnect();
+      // Almost every answer depends on who asks.
+      void store.dispatch(refetchEverything());
+    }
+    if (store.getState().connection.deviceOnline && isForeground()) close ??= connect(store);
+    else disconnect();
   }
 
   const stop = stopAll([
     network.subscribe((online) => store.dispatch(networkChanged(online))),
     store.subscribe(reconcile),
     onForegroundChange(reconcile),
-    () => open?.close(),
+    disconnect,
   ]);
   reconcile();
   return stop;

@@ -3,6 +3,7 @@ import { useGetEventQuery } from '../../api/events';
 import { type ApiRefusal, isGone, refusalOf } from '../../api/refusal';
 import { ageEvent } from '../../utils/eventTime';
 import { useNow } from '../connection/clock';
+import { useCatchUp } from '../connection/useCatchUp';
 
 interface LiveEvent {
   /** Undefined while loading, and once the event is no longer available. */
@@ -15,7 +16,9 @@ interface LiveEvent {
 
 /** One event, kept current by the socket and by the clock. */
 export function useEvent(eventId: string): LiveEvent {
-  const { currentData, error, refetch } = useGetEventQuery(eventId);
+  const query = useGetEventQuery(eventId);
+  const { currentData, error, refetch } = query;
+  useCatchUp(query);
   const now = useNow();
   const refusal = refusalOf(error);
   const event = isGone(refusal) ? undefined : currentData;

@@ -5,10 +5,13 @@ import type { Bbox } from '../../../core/rules/geo';
 import { useGetLiveForecastsQuery } from '../../api/events';
 import { ageEvent } from '../../utils/eventTime';
 import { useNow } from '../connection/clock';
+import { useCatchUp } from '../connection/useCatchUp';
 
 /** The forecast events under way in a box. The last box's stay until the next one is answered. */
 export function useLiveForecasts(bbox: Bbox | null): CityEvent[] {
-  const { data } = useGetLiveForecastsQuery(bbox ?? skipToken);
+  const query = useGetLiveForecastsQuery(bbox ?? skipToken);
+  const { data } = query;
+  useCatchUp(query);
   const now = useNow();
   return useMemo(
     () => data?.events.filter((event) => ageEvent(event, now).status === 'live') ?? [],

@@ -63,9 +63,8 @@ function putEdited(
     try {
       return await dispatch(endpoints.putItinerary.initiate(request, { track: false })).unwrap();
     } catch (error) {
-      const { current } = toRefusal(error);
-      if (!current || retries === 0) throw error;
-      dispatch(itinerarySaved(current));
+      if (!toRefusal(error).current || retries === 0) throw error;
+      const current = await dispatch(fetchItinerary(base.id));
       return dispatch(putEdited(current, edit, retries - 1));
     }
   };

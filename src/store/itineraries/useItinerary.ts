@@ -1,22 +1,22 @@
 import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { Itinerary, Stop } from '../../../core/contract/itineraries';
 import { agePin } from '../../../core/rules/pinAge';
-import { SECOND } from '../../../core/time/durations';
 import { useGetItineraryQuery } from '../../api/itineraries';
 import { type ApiRefusal, isGone, refusalOf } from '../../api/refusal';
-import { joinLine } from '../../api/socket';
 import { ageEvent } from '../../utils/eventTime';
 import { applyEdit } from '../../utils/itineraryEdit';
-import { nextExpiry } from '../../utils/nextExpiry';
 import { stopAll } from '../../utils/stopAll';
 import { useNow } from '../connection/clock';
-import { useAppSelector } from '../hooks';
-import { useRefetchAt } from '../connection/useRefetchAt';
+import { useCatchUp } from '../connection/useCatchUp';
+import { useAppDispatch, useAppSelector } from '../hooks';
+import { followLine } from '../lines/followLines';
+import { selectLines, withLine } from '../lines/selectLines';
 
 interface LiveItinerary {
   /** With the edits still being saved. Undefined while loading, and once it is deleted. */
   itinerary: Itinerary | undefined;
-  /** As the server has it. */
+  /** As the server has it, without the stops' lines. */
   saved: Itinerary | undefined;
   /** Why the last fetch failed. */
   refusal: ApiRefusal | null;
@@ -30,26 +30,36 @@ function ageStop({ line, event, ...stop }: Stop, now: number): Stop {
 
 /** One itinerary, with its waits kept current by the socket and by the clock. */
 export function useItinerary(id: string): LiveItinerary {
-  const { currentData, error, refetch } = useGetItineraryQuery(id);
+  const dispatch = useAppDispatch();
+  const query = useGetItineraryQuery(id);
+  const { currentData, error, refetch } = query;
+  useCatchUp(query);
   const pending = useAppSelector(({ itineraryEdits }) => itineraryEdits.pending);
   const now = useNow();
   const refusal = refusalOf(error);
   const saved = isGone(refusal) ? undefined : currentData;
 
-  const lines = saved?.stops.flatMap(({ line }) => line ?? []) ?? [];
-  const lineIds = lines.map((line) => line.id).sort();
-  const joinKey = lineIds.join();
+  const lineStops = saved?.stops.filter(({ targetType }) => targetType === 'line') ?? [];
+  const joinKey = lineStops
+    .map(({ targetId }) => targetId)
+    .sort()
+    .join();
   useEffect(() => {
-    const joinedIds = joinKey.split(',').filter(Boolean);
-    return stopAll(joinedIds.map((lineId) => joinLine(lineId)));
-  }, [joinKey]);
-  useRefetchAt(nextExpiry(lines, SECOND), refetch);
+    const lineIds = joinKey.split(',').filter(Boolean);
+    return stopAll(lineIds.map((lineId) => dispatch(followLine(lineId))));
+  }, [joinKey, dispatch]);
 
-  const itinerary = useMemo(() => {
-    if (!saved) return undefined;
+  const edited = useMemo(() => {
     const edits = pending.filter(({ itineraryId }) => itineraryId === id).map(({ edit }) => edit);
-    const edited = edits.reduce(applyEdit, saved);
-    return { ...edited, stops: edited.stops.map((stop) => ageStop(stop, now)) };
-  }, [saved, pending, id, now]);
+    return saved && edits.reduce(applyEdit, saved);
+  }, [saved, pending, id]);
+  const stops = useAppSelector(
+    (state) => edited?.stops.map((stop) => withLine(selectLines(state), stop)) ?? [],
+    shallowEqual,
+  );
+  const itinerary = useMemo(
+    () => edited && { ...edited, stops: stops.map((stop) => ageStop(stop, now)) },
+    [edited, stops, now],
+  );
   return { itinerary, saved, refusal, refetch, now };
 }

@@ -1,18 +1,20 @@
 import { useEffect, useMemo } from 'react';
 import type { LineDetail, Pin } from '../../../core/contract/lines';
 import { agePin } from '../../../core/rules/pinAge';
-import { useGetLineQuery } from '../../api/lines';
+import { type Standing, useGetLineQuery } from '../../api/lines';
 import { type ApiRefusal, isGone, refusalOf } from '../../api/refusal';
-import { joinLine } from '../../api/socket';
+import { connectedSocket } from '../../api/socket';
 import { useNow } from '../connection/clock';
-import { useAppSelector } from '../hooks';
-import { selectPinsById } from './pins';
-import { useRefetchAt } from '../connection/useRefetchAt';
+import { useAfterGap } from '../connection/useCatchUp';
+import { useAppDispatch, useAppSelector } from '../hooks';
+import { followLine } from './followLines';
+import type { Detail } from './lineTable';
+import { selectLineId, selectPin } from './selectLines';
 
 interface LiveLine {
   /** Undefined while loading, and once the line is no longer available. */
   line: LineDetail | undefined;
-  /** The line, or else the map's copy of it, which is there at once and offline too. */
+  /** There at once if the map or a list has shown the line, and offline too. */
   pin: Pin | undefined;
   /** Why the last fetch failed. */
   refusal: ApiRefusal | null;
@@ -20,21 +22,43 @@ interface LiveLine {
   now: number;
 }
 
-/** One line, kept current by the socket and by the clock. */
+/** Pushes do not say what the user may do, but the reports and reviews in them tell. */
+function assemble(pin: Pin, detail: Detail, { viewer }: Standing): LineDetail {
+  const { reports } = detail;
+  const isAllOwn = reports.every(({ mine }) => mine) && pin.ratingCount <= (viewer?.review ? 1 : 0);
+  return {
+    ...detail,
+    ...pin,
+    viewer: viewer && {
+      ...viewer,
+      canDelete: viewer.canDelete && isAllOwn,
+      canReview: viewer.canReview || reports.some(({ mine }) => mine),
+    },
+  };
+}
+
+/** One line, fetched once and then kept current by the socket and by the clock. */
 export function useLine(lineId: string): LiveLine {
-  const { currentData, error, refetch } = useGetLineQuery(lineId);
-  const cached = useAppSelector((state) => selectPinsById(state)[lineId]);
+  const dispatch = useAppDispatch();
+  const id = useAppSelector((state) => selectLineId(state, lineId));
+  const query = useGetLineQuery(id);
+  // `data` outlasts a change of id, so a merge leaves the line on screen while its target loads.
+  const { data: standing, error, refetch } = query;
+  const held = useAppSelector((state) => selectPin(state, lineId));
+  const detail = useAppSelector(({ lines }) => held && lines.details[held.id]);
   const now = useNow();
 
-  const followedId = currentData?.id ?? lineId;
-  useEffect(() => joinLine(followedId), [followedId]);
-  useRefetchAt(currentData?.validUntil, refetch);
+  // Joining after the fetch brings in whatever happened while it was under way.
+  const hasSettled = query.currentData !== undefined || error !== undefined;
+  useEffect(() => (hasSettled ? dispatch(followLine(id)) : undefined), [hasSettled, id, dispatch]);
+  useAfterGap(query, () => (error || !connectedSocket()) && refetch());
 
   const shown = useMemo(() => {
     const refusal = refusalOf(error);
-    if (isGone(refusal)) return { line: undefined, pin: undefined, refusal };
-    const line = currentData && agePin(currentData, now);
-    return { line, pin: line ?? (cached && agePin(cached, now)), refusal };
-  }, [currentData, cached, error, now]);
+    if (isGone(refusal) || !held) return { line: undefined, pin: undefined, refusal };
+    const pin = agePin(held, now);
+    const line = detail && standing?.id === pin.id ? assemble(pin, detail, standing) : undefined;
+    return { line, pin, refusal };
+  }, [held, detail, standing, error, now]);
   return { ...shown, refetch, now };
 }

@@ -1,15 +1,15 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { createTransform, persistReducer } from 'redux-persist';
+import { createTransform, getStoredState, persistReducer } from 'redux-persist';
 import * as z from 'zod';
 import { storage } from '../../utils/platform/storage';
 
-type Stored = Record<string, unknown>;
+export type Stored = Record<string, unknown>;
 
 interface Options<State> {
   /** Raise it, and add an upgrade, when stored values change their shape or meaning. */
   version: number;
   /** By version: turns what the version before it stored into what this one stores. */
-  upgrades?: Record<number, (older: Stored) => Stored>;
+  upgrades?: Record<number, (older: Stored) => Stored | Promise<Stored>>;
   /** Only these keys are stored. One that is missing or damaged starts afresh, and the rest load. */
   schema: z.ZodObject & z.ZodType<Partial<State>>;
   /** For state that changes often: the least time between writes. */
@@ -26,6 +26,10 @@ function soundKeys(stored: Stored, { shape }: z.ZodObject): Stored {
     }),
   );
 }
+
+/** For an upgrade that moves something from another slice: what that slice stored, not yet upgraded. */
+export const readStored = (sliceName: string): Promise<unknown> =>
+  getStoredState({ key: sliceName, storage }).catch(() => undefined);
 
 /** Makes part of a slice outlive a restart, and every later release. */
 export function persisted<State>(
@@ -44,9 +48,10 @@ export function persisted<State>(
       timeout: 0,
       async migrate(stored) {
         if (!stored?._persist) return undefined;
-        const upgraded = Object.entries(upgrades)
-          .filter(([to]) => Number(to) > stored._persist.version)
-          .reduce<Stored>((older, [, upgrade]) => upgrade(older), stored);
+        let upgraded: Stored = stored;
+        for (const [to, upgrade] of Object.entries(upgrades)) {
+          if (Number(to) > stored._persist.version) upgraded = await upgrade(upgraded);
+        }
         return { ...soundKeys(upgraded, schema), _persist: stored._persist };
       },
     },

@@ -1,11 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
-import { linesApi } from '../../api/lines';
-import { reportsApi } from '../../api/reports';
-import { confirmTimer, type LineTimer, lineTimerSchema } from '../../utils/lineTimer';
+import { type LineTimer, lineTimerSchema } from '../../utils/lineTimer';
 import { useAppSelector } from '../hooks';
+import { selectLineId, selectPin } from '../lines/selectLines';
 import { persisted } from '../persistence/persisted';
 import { signedOut } from '../session/session';
+import type { RootState } from '../store';
 
 const stateSchema = z.object({ timer: lineTimerSchema.nullable() });
 const initialState: z.infer<typeof stateSchema> = { timer: null };
@@ -17,24 +17,21 @@ const slice = createSlice({
     timerStarted: (_state, { payload: timer }: PayloadAction<LineTimer>) => ({ timer }),
     timerStopped: () => initialState,
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(signedOut, () => initialState)
-      .addMatcher(linesApi.endpoints.getLine.matchFulfilled, ({ timer }, { payload, meta }) => {
-        // Follows a new title, and a merge.
-        if (timer?.lineId !== meta.arg.originalArgs) return;
-        Object.assign(timer, { lineId: payload.id, title: payload.title });
-      })
-      .addMatcher(reportsApi.endpoints.reportWait.matchFulfilled, (state, { payload, meta }) => {
-        if (state.timer?.lineId !== payload.id) return;
-        const waitMin = meta.arg.originalArgs.waitMin ?? 0;
-        state.timer = confirmTimer(state.timer, waitMin, Date.parse(payload.now));
-      }),
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
 export const lineTimerReducer = persisted(slice, { version: 1, schema: stateSchema });
 export const { timerStarted, timerStopped } = slice.actions;
 
+/** Follows a merge and a new title. The timer's own title is for a line that has been removed. */
+export const selectLineTimer = createSelector(
+  ({ lineTimer }: RootState) => lineTimer.timer,
+  (state: RootState) => state.lineTimer.timer && selectLineId(state, state.lineTimer.timer.lineId),
+  (state: RootState) =>
+    state.lineTimer.timer && selectPin(state, state.lineTimer.timer.lineId)?.title,
+  (timer, lineId, title): LineTimer | null =>
+    timer && lineId ? { ...timer, lineId, title: title ?? timer.title } : null,
+);
+
 /** The line that the user is standing in. */
-export const useLineTimer = (): LineTimer | null =>
-  useAppSelector(({ lineTimer }) => lineTimer.timer);
+export const useLineTimer = (): LineTimer | null => useAppSelector(selectLineTimer);

@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
-import { linesApi } from '../../api/lines';
 import { useAppSelector } from '../hooks';
+import { selectLineId } from '../lines/selectLines';
 import { persisted } from '../persistence/persisted';
 import { signedOut } from '../session/session';
+import type { AppThunk, RootState } from '../store';
 
 const draftSchema = z.object({
   worthIt: z.boolean().nullable(),
@@ -22,29 +23,35 @@ const slice = createSlice({
   name: 'reviewDrafts',
   initialState,
   reducers: {
-    reviewDrafted({ byLine }, action: PayloadAction<{ lineId: string } & Partial<ReviewDraft>>) {
-      const { lineId, ...change } = action.payload;
-      byLine[lineId] = { ...byLine[lineId], ...change };
+    drafted({ byLine }, { payload }: PayloadAction<{ key: string; change: Partial<ReviewDraft> }>) {
+      byLine[payload.key] = { ...byLine[payload.key], ...payload.change };
     },
-    reviewDraftDropped({ byLine }, { payload: lineId }: PayloadAction<string>) {
-      Reflect.deleteProperty(byLine, lineId);
+    dropped({ byLine }, { payload: key }: PayloadAction<string>) {
+      Reflect.deleteProperty(byLine, key);
     },
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(signedOut, () => initialState)
-      .addMatcher(linesApi.endpoints.getLine.matchFulfilled, ({ byLine }, { payload, meta }) => {
-        // A merged line answers as its target, and its draft goes with it.
-        const askedId = meta.arg.originalArgs;
-        const draft = byLine[askedId];
-        if (!draft || askedId === payload.id) return;
-        byLine[payload.id] = draft;
-        Reflect.deleteProperty(byLine, askedId);
-      }),
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
 export const reviewDraftsReducer = persisted(slice, { version: 1, schema: stateSchema });
-export const { reviewDrafted, reviewDraftDropped } = slice.actions;
+
+/** A draft stays under the id that it was begun with, even after that line is merged. */
+function keyOf(state: RootState, lineId: string): string {
+  const id = selectLineId(state, lineId);
+  return (
+    Object.keys(state.reviewDrafts.byLine).find((key) => selectLineId(state, key) === id) ?? id
+  );
+}
+
+export const draftReview =
+  (lineId: string, change: Partial<ReviewDraft>): AppThunk =>
+  (dispatch, getState) =>
+    void dispatch(slice.actions.drafted({ key: keyOf(getState(), lineId), change }));
+
+export const dropReviewDraft =
+  (lineId: string): AppThunk =>
+  (dispatch, getState) =>
+    void dispatch(slice.actions.dropped(keyOf(getState(), lineId)));
 
 export const useReviewDraft = (lineId: string): Partial<ReviewDraft> | undefined =>
-  useAppSelector(({ reviewDrafts }) => reviewDrafts.byLine[lineId]);
+  useAppSelector((state) => state.reviewDrafts.byLine[keyOf(state, lineId)]);

@@ -1,14 +1,16 @@
 import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { shallowEqual } from 'react-redux';
 import * as z from 'zod';
 import type { CityEvent } from '../../../core/contract/events';
-import { type SavedItem, savedItemSchema, type SavedList } from '../../../core/contract/saved';
-import { isOlderPin } from '../../../core/rules/pinAge';
-import { savedApi } from '../../api/saved';
-import { pinReceived } from '../../api/signals';
+import { type SavedItem, savedItemSchema } from '../../../core/contract/saved';
+import { type HeldSave, savedApi } from '../../api/saved';
+import { linePushed } from '../../api/signals';
 import { onServerEvent } from '../../api/socket';
 import { stopAll } from '../../utils/stopAll';
+import { gapFound } from '../connection/connection';
 import { useAppSelector } from '../hooks';
+import { selectLines, withLine } from '../lines/selectLines';
 import { persisted } from '../persistence/persisted';
 import { signedOut } from '../session/session';
 import type { RootState, Service } from '../store';
@@ -16,54 +18,53 @@ import { whileSignedIn } from '../session/whileSignedIn';
 
 const listSchema = z.object({
   /** What the server has confirmed, by target id. */
-  byId: z.record(z.string(), savedItemSchema),
-  /** The server's time at the last list it answered. */
+  byId: z.record(z.string(), savedItemSchema.omit({ line: true })),
+  /** The server's time when the list was last known to be right. */
   loadedAt: z.string().nullable(),
 });
 
 /** A save or a removal that is shown before the server has answered. */
-export interface Wish {
+export interface PendingSave {
   targetId: string;
   /** Null for a removal. */
-  item: SavedItem | null;
+  item: HeldSave | null;
 }
 
 interface SavedState {
   list: z.infer<typeof listSchema>;
-  /** The latest wish for each target. Dropping one rolls it back. */
-  wishes: Record<string, Wish>;
-  /** Targets written since the list was asked for, of which its answer may not know. */
+  /** Nothing has been missed since the list was last fetched. */
+  isCurrent: boolean;
+  /** The latest unanswered change for each target. Dropping one rolls it back. */
+  pending: Record<string, PendingSave>;
+  /** Targets saved or removed since the list was asked for. Its answer may predate those writes. */
   writtenIds: string[];
   /** Kept so that a stray second tap on a bookmark costs no note. */
-  lastRemoved: SavedItem | null;
+  lastRemoved: HeldSave | null;
 }
 
 const initialState: SavedState = {
   list: { byId: {}, loadedAt: null },
-  wishes: {},
+  isCurrent: false,
+  pending: {},
   writtenIds: [],
   lastRemoved: null,
 };
 
-function put(byId: Record<string, SavedItem>, id: string, item?: SavedItem | null): void {
+function put(byId: Record<string, HeldSave>, id: string, item?: HeldSave | null): void {
   if (item) byId[id] = item;
   else Reflect.deleteProperty(byId, id);
 }
 
-/** A socket event can overtake the answer that carries the same line. */
-function withNewerPin(item: SavedItem, known?: SavedItem): SavedItem {
-  const isOvertaken = item.line && known?.line && isOlderPin(item.line, known.line);
-  return isOvertaken ? { ...item, line: known.line } : item;
-}
-
-function applyList(state: SavedState, { payload }: PayloadAction<SavedList>): void {
+function applyList(
+  state: SavedState,
+  { payload }: PayloadAction<{ items: HeldSave[]; now: string }>,
+): void {
   const known = (original(state.list) ?? state.list).byId;
-  const byId = Object.fromEntries(
-    payload.items.map((item) => [item.targetId, withNewerPin(item, known[item.targetId])]),
-  );
+  const byId = Object.fromEntries(payload.items.map((item) => [item.targetId, item]));
   for (const id of state.writtenIds) put(byId, id, known[id]);
   // An unchanged save keeps its identity, so that its row does not render again.
   state.list = { byId: copyWithStructuralSharing(known, byId), loadedAt: payload.now };
+  state.isCurrent = true;
 }
 
 const { getSaved, putSaved } = savedApi.endpoints;
@@ -72,12 +73,12 @@ const slice = createSlice({
   name: 'saved',
   initialState,
   reducers: {
-    wishMade(state, { payload: wish }: PayloadAction<Wish>) {
-      if (!wish.item) state.lastRemoved = state.list.byId[wish.targetId] ?? state.lastRemoved;
-      state.wishes[wish.targetId] = wish;
+    saveRequested(state, { payload: change }: PayloadAction<PendingSave>) {
+      if (!change.item) state.lastRemoved = state.list.byId[change.targetId] ?? state.lastRemoved;
+      state.pending[change.targetId] = change;
     },
-    wishSettled(state, { payload: targetId }: PayloadAction<string>) {
-      Reflect.deleteProperty(state.wishes, targetId);
+    saveSettled(state, { payload: targetId }: PayloadAction<string>) {
+      Reflect.deleteProperty(state.pending, targetId);
     },
     eventReceived(state, { payload: event }: PayloadAction<CityEvent>) {
       const item = state.list.byId[event.id];
@@ -87,19 +88,20 @@ const slice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(signedOut, () => initialState)
-      .addCase(pinReceived, (state, { payload: { pin } }) => {
-        const item = state.list.byId[pin.id];
-        if (!item || pin.status === 'hidden') return;
-        if (!item.line || !isOlderPin(pin, item.line)) item.line = pin;
+      .addCase(gapFound, (state) => {
+        state.isCurrent = false;
+      })
+      .addCase(linePushed, (state, { payload: { line, at } }) => {
+        if (state.isCurrent && line.id in state.list.byId) state.list.loadedAt = at;
       })
       .addMatcher(getSaved.matchPending, (state) => {
         state.writtenIds = [];
       })
       .addMatcher(getSaved.matchFulfilled, applyList)
-      .addMatcher(putSaved.matchFulfilled, (state, { payload: { item }, meta }) => {
+      .addMatcher(putSaved.matchFulfilled, (state, { payload: item, meta }) => {
         // Saving a line that was merged saves its target.
         const id = item?.targetId ?? meta.arg.originalArgs.targetId;
-        put(state.list.byId, id, item && withNewerPin(item, state.list.byId[id]));
+        put(state.list.byId, id, item);
         state.writtenIds.push(id);
       }),
 });
@@ -107,22 +109,31 @@ const slice = createSlice({
 export const savedReducer = persisted(slice, {
   version: 1,
   schema: z.object({ list: listSchema }),
-  // A full list is over half a megabyte. It is also written when the app leaves the foreground.
+  // A full list is large. It is also written when the app leaves the foreground.
   throttleMs: 3000,
 });
-export const { wishMade, wishSettled } = slice.actions;
+export const { saveRequested, saveSettled } = slice.actions;
 
-/** The user's saves as they were last asked for. A guest has none. */
-export const selectSavesById = createSelector(
+/** The user's saves, with the changes that are not yet answered. A guest has none. */
+const selectHeldSaves = createSelector(
   ({ saved }: RootState) => saved.list.byId,
-  ({ saved }: RootState) => saved.wishes,
+  ({ saved }: RootState) => saved.pending,
   ({ session }: RootState) => session.user !== null,
-  (confirmed, wishes, isSignedIn): Record<string, SavedItem> => {
+  (confirmed, pending, isSignedIn): Record<string, HeldSave> => {
     if (!isSignedIn) return {};
     const byId = { ...confirmed };
-    for (const { targetId, item } of Object.values(wishes)) put(byId, targetId, item);
+    for (const { targetId, item } of Object.values(pending)) put(byId, targetId, item);
     return byId;
   },
+);
+
+export const selectSavesById = createSelector(
+  selectHeldSaves,
+  selectLines,
+  (saves, lines): Record<string, SavedItem> =>
+    Object.fromEntries(Object.values(saves).map((save) => [save.targetId, withLine(lines, save)])),
+  // News of a line that is not saved then renders nothing.
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** As last heard: pass their lines through `agePin` before showing them. */
@@ -130,7 +141,7 @@ export const selectSaves = createSelector(selectSavesById, (byId) => Object.valu
 export const selectSavesLoadedAt = (state: RootState): string | null => state.saved.list.loadedAt;
 
 export const useIsSaved = (targetId: string): boolean =>
-  useAppSelector((state) => targetId in selectSavesById(state));
+  useAppSelector((state) => targetId in selectHeldSaves(state));
 
 export const followSaves: Service = whileSignedIn(({ dispatch, getState }) => {
   const isSaved = (id: string): boolean => id in getState().saved.list.byId;

@@ -1,10 +1,11 @@
 import type { Save, SavedItem } from '../../../core/contract/saved';
 import type { Destination, ShownDestination } from '../../../core/contract/targets';
 import { toIso } from '../../../core/time/durations';
+import { withoutLine } from '../../api/lineIds';
 import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { savedApi } from '../../api/saved';
-import { selectClockOffset } from '../connection/clock';
-import { type Wish, wishMade, wishSettled } from './saved';
+import { selectServerNow } from '../connection/clock';
+import { type PendingSave, saveRequested, saveSettled } from './saved';
 import type { AppThunk } from '../store';
 
 /** Resolves with the reason if the write was rolled back. */
@@ -13,12 +14,12 @@ export type SavedWrite = AppThunk<Promise<ApiRefusal | null>>;
 /** The last write queued for each target. Requests sent side by side could arrive in any order. */
 const queues = new Map<string, Promise<unknown>>();
 
-/** Shows `item` at once. Of several quick wishes for one target, the last is the one that holds. */
-function wishFor(item: SavedItem | null, request: Save): SavedWrite {
+/** Shows `item` at once. Of several quick changes for one target, the last is the one that holds. */
+function write(item: SavedItem | null, request: Save): SavedWrite {
   return (dispatch, getState) => {
     const { targetId } = request;
-    const wish: Wish = { targetId, item };
-    const isLatest = (): boolean => getState().saved.wishes[targetId] === wish;
+    const change: PendingSave = { targetId, item: item && withoutLine(item) };
+    const isLatest = (): boolean => getState().saved.pending[targetId] === change;
 
     async function send(): Promise<ApiRefusal | null> {
       if (!isLatest()) return null;
@@ -27,11 +28,11 @@ function wishFor(item: SavedItem | null, request: Save): SavedWrite {
       sent.reset();
       if (!isLatest()) return null;
       queues.delete(targetId);
-      dispatch(wishSettled(targetId));
+      dispatch(saveSettled(targetId));
       return refusalOf(error);
     }
 
-    dispatch(wishMade(wish));
+    dispatch(saveRequested(change));
     const turn = Promise.resolve(queues.get(targetId)).then(send);
     queues.set(targetId, turn);
     return turn;
@@ -47,24 +48,24 @@ export function addSave(target: ShownDestination): SavedWrite {
       return dispatch(restoreSave({ ...lastRemoved, ...target }));
     const item = {
       ...target,
-      createdAt: toIso(Date.now() + selectClockOffset(getState())),
+      createdAt: toIso(selectServerNow(getState())),
       note: null,
       muted: false,
       alertUnderMin: null,
       awaitsReview: false,
     };
-    return dispatch(wishFor(item, { targetType, targetId, saved: true }));
+    return dispatch(write(item, { targetType, targetId, saved: true }));
   };
 }
 
 export function removeSave({ targetType, targetId }: Destination): SavedWrite {
-  return wishFor(null, { targetType, targetId, saved: false });
+  return write(null, { targetType, targetId, saved: false });
 }
 
 /** Undoes a removal, settings and date included. */
 export function restoreSave(item: SavedItem): SavedWrite {
   const { targetType, targetId, note, muted, alertUnderMin, createdAt } = item;
-  return wishFor(item, {
+  return write(item, {
     targetType,
     targetId,
     saved: true,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { Banner } from '../../../component/ui/Banner';
 import { Button } from '../../../component/ui/Button';
 import { LIST_WINDOW } from '../../../component/ui/listWindow';
 import { PullToRefresh } from '../../../component/ui/PullToRefresh';
+import { useAfterGap } from '../../../store/connection/useCatchUp';
 import type { Paged } from '../../../types/paging';
 import { Placeholder } from './Placeholder';
 import { RefreshNotice } from './RefreshNotice';
@@ -18,6 +20,8 @@ interface Props<Page, Item> {
   renderRow: (item: Item, neighbours: { previous?: Item; next?: Item }) => ReactElement;
   header?: ReactElement;
   empty: ReactElement;
+  /** The query's own hook decides whether a gap in the connection needs a fetch. */
+  catchesUpItself?: boolean;
 }
 
 /** A screen-high list that loads its next page as its end comes near. */
@@ -28,9 +32,11 @@ export function PagedList<Page, Item>({
   renderRow,
   header,
   empty,
+  catchesUpItself = false,
 }: Props<Page, Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  useAfterGap(query, refetch, useIsFocused() && !catchesUpItself);
   const refusal = refusalOf(error);
   // A private list is not shown once its session has ended.
   const pages = refusal?.code === 'UNAUTHENTICATED' ? undefined : query.currentData?.pages;

@@ -8,6 +8,7 @@ import { useGetMergeTargetsQuery } from '../../../api/moderation';
 import { refusalOf } from '../../../api/refusal';
 import { LineRow } from '../../../component/line/LineRow';
 import { EmptyState } from '../../../component/ui/EmptyState';
+import { useLines } from '../../../store/lines/selectLines';
 import { Placeholder } from '../loading/Placeholder';
 import { useSearch } from '../places/useSearch';
 
@@ -27,12 +28,13 @@ export function MergeTargets({ source, text, now, onChoose }: Props): ReactEleme
   const search = useSearch(text, source);
   const nearby = useGetMergeTargetsQuery(bboxAround(source, NEARBY_M));
   const found = useSearchLinesQuery(search, { skip: !search.q });
+  const foundLines = useLines(found.data);
   const { data, error, refetch } = search.q ? found : nearby;
 
   if (error || !data) {
     return <Placeholder refusal={refusalOf(error)} heights={[64, 64]} onRetry={refetch} />;
   }
-  const targets = data.lines
+  const targets = (search.q ? foundLines : (nearby.data?.lines ?? []))
     .filter(({ id }) => id !== source.id)
     .map((line) => ({ line, meters: distanceMeters(source, line) }))
     .sort((a, b) => a.meters - b.meters)

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Review } from '../../../../core/contract/reviews';
 import { useDeleteReviewMutation } from '../../../api/reviews';
 import { useAppDispatch } from '../../../store/hooks';
-import { reviewDraftDropped } from '../../../store/reviews/reviewDrafts';
+import { dropReviewDraft } from '../../../store/reviews/reviewDrafts';
 import { showToast } from '../../../store/device/toasts';
 import { ConfirmWrite } from '../writing/ConfirmWrite';
 
@@ -18,7 +18,7 @@ export function DeleteReview({ review, onDeleted, onClose }: Props): ReactElemen
 
   async function remove(): Promise<void> {
     await deleteReview(review).unwrap();
-    dispatch(reviewDraftDropped(review.lineId));
+    dispatch(dropReviewDraft(review.lineId));
     showToast('Review deleted');
     onDeleted?.();
   }

@@ -5,7 +5,7 @@ import { TimerBar } from '../../../component/review/TimerBar';
 import { useNow } from '../../../store/connection/clock';
 import { useAppDispatch } from '../../../store/hooks';
 import { timerStarted, timerStopped } from '../../../store/reviews/lineTimer';
-import { reviewDrafted } from '../../../store/reviews/reviewDrafts';
+import { draftReview } from '../../../store/reviews/reviewDrafts';
 import { showToast } from '../../../store/device/toasts';
 import { useLine } from '../../../store/lines/useLine';
 import { elapsedMs, isForgotten, type LineTimer, measuredWait } from '../../../utils/lineTimer';
@@ -38,7 +38,7 @@ export function RunningTimer({ timer }: { timer: LineTimer }): ReactElement {
 
   function finish(): void {
     const waitedMin = measuredWait(timer, now);
-    if (waitedMin !== undefined) dispatch(reviewDrafted({ lineId, wait: String(waitedMin) }));
+    if (waitedMin !== undefined) dispatch(draftReview(lineId, { wait: String(waitedMin) }));
     stop(() => navigationRef.getCurrentRoute()?.name === 'Review' && navigationRef.goBack());
     navigationRef.navigate('Review', { lineId, waitedMin });
   }

@@ -1,0 +1,114 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { randomUUID } from 'node:crypto';
+import { DAY } from '../../../core/time/durations';
+import { say } from '../../../e2e/support/chat';
+import { north } from '../../../e2e/support/City';
+import { addReview } from '../../../e2e/support/reviews';
+import { save } from '../../../e2e/support/saves';
+import { connectedSocket } from '../../api/socket';
+import { device } from '../../utils/testing/nativeModules/device';
+import { findPin, press, pressPin, setUpApp } from '../testing/renderApp';
+import { waitForGone } from '../testing/waitForGone';
+
+const { server, city, spot, openApp } = setUpApp();
+afterEach(() => jest.restoreAllMocks());
+
+const expectWait = (shown: RegExp) =>
+  waitFor(() => expect(screen.getByTestId('wait-tile')).toHaveTextContent(shown));
+
+/** Records the path of each request that the app makes from now on. */
+function watchRequests() {
+  const spy = jest.spyOn(axios, 'request');
+  spy.mockClear();
+  return () => spy.mock.calls.map(([{ url }]) => url);
+}
+
+async function whileOffline(meanwhile: () => Promise<unknown>) {
+  await act(async () => device.setOnline(false));
+  await meanwhile();
+  await act(async () => device.setOnline(true));
+}
+
+test('reports and reviews reach an open line without a request, and so does a reconnection', async () => {
+  const me = await city.person();
+  const line = await city.createLine(spot, { waitMin: 10 });
+  await save(city, me, line);
+  await openApp({ as: me });
+  await pressPin(line);
+  await press('Details');
+  await screen.findByText('Last 6 hours');
+  await city.report(line, { waitMin: 20, note: 'Joined' });
+  await screen.findByText('Joined');
+
+  const requests = watchRequests();
+  await city.report(line, { waitMin: 20, note: 'Round the corner' });
+  await screen.findByText('Round the corner');
+  const author = await city.person();
+  const review = await addReview(city, line, { text: 'Flaky', actualWaitMin: 20 }, author);
+  await screen.findByText('Flaky');
+  await city.call(`PATCH /reviews/${review.id}`, author, { text: 'Buttery' });
+  await screen.findByText('Buttery');
+  await whileOffline(() => city.report(line, { waitMin: 20, note: 'Missed' }));
+  await screen.findByText('Missed');
+  expect(requests()).toEqual([]);
+
+  await whileOffline(() => city.call(`DELETE /reviews/${review.id}`, author));
+  await waitForGone(() => screen.queryAllByText('Buttery'));
+  await waitFor(() => expect(requests()).toEqual([`/lines/${line.id}/reviews`]));
+});
+
+test('after a reconnection the map asks twice, and a map behind waits until it is shown', async () => {
+  const line = await city.createLine(spot);
+  await openApp({ as: await city.person() });
+  await pressPin(line);
+  await press('Details');
+  await screen.findByText('Last 6 hours');
+  let added = line;
+  const addLine = async (title: string, meters: number) =>
+    void (added = await city.createLine(north(spot, meters), { title }));
+  await whileOffline(() => addLine('Bagels', 100).then(() => city.report(line, 50)));
+  await expectWait(/40 min/);
+  await press('Back');
+  await findPin(added);
+
+  await act(async () => device.setOnline(false));
+  await addLine('Tacos', -100);
+  const requests = watchRequests();
+  await act(async () => device.setOnline(true));
+  await findPin(added);
+  expect(requests().sort()).toEqual(['/events/live', '/lines']);
+});
+
+test('a chat opened while its line is hidden comes alive when the line is restored', async () => {
+  const line = await city.createLine(spot);
+  const moderator = await city.moderator();
+  const moderate = (action: string) =>
+    city.call('POST /moderation', moderator, { action, targetType: 'line', targetId: line.id });
+  await moderate('hide');
+  await openApp({ link: `nyclinetracker://line/${line.id}/chat` });
+  await screen.findByText('No longer available');
+  // The server answers a socket in order, so by this answer the join has been refused.
+  await waitFor(() => connectedSocket()!.emitWithAck('leave line', { lineId: randomUUID() }));
+
+  await moderate('restore');
+  await screen.findByLabelText('Message');
+  await say(city, moderator, line, 'Back on');
+  expect(await screen.findByText('Back on')).toBeOnTheScreen();
+});
+
+test("a wait stays live when the phone's clock or the server's jumps", async () => {
+  const line = await city.createLine(spot, { waitMin: 10 });
+  await openApp({ link: `nyclinetracker://line/${line.id}` });
+  await city.report(line, 20);
+  await expectWait(/15 min.*just now/);
+
+  const realNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + DAY);
+  await city.report(line, 90);
+  await expectWait(/20 min.*just now/);
+
+  await server.advance(DAY / 12);
+  await city.report(line, 5);
+  await expectWait(/^How long\?5 min.*just now/);
+});
