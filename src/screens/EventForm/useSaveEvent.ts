@@ -44,6 +44,8 @@ export function useSaveEvent(
     } catch (error) {
       if (toRefusal(error).code !== 'CONFLICT') throw error;
       const newer = await getEvent(original.id).unwrap();
+      // It may be this very edit, from a try whose answer was lost.
+      if (Object.keys(changesTo(newer, content)).length === 0) return newer;
       onNewer(newer);
       if (clashesWith(draft, newer)) throw new Refusal('CONFLICT', { message: CLASH });
       return save(rebaseDraft(draft, newer));
