@@ -8,7 +8,7 @@ import { followEvents } from './events/events';
 import { followItineraries } from './itineraries/itineraries';
 import { followLines } from './lines/followLines';
 import { nameStoredLines } from './lines/nameStoredLines';
-import { followLocationPermission } from './device/position';
+import { followLocationPermission, forgetOldPositions } from './device/position';
 import { followSaves } from './saved/saved';
 import { followSession } from './session/session';
 import type { Service } from './store';
@@ -17,6 +17,7 @@ import type { Service } from './store';
 export const services: readonly Service[] = [
   followSession,
   followLocationPermission,
+  forgetOldPositions,
   followClock,
   nameStoredLines,
   followLines,
