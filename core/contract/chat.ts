@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { bylineSchema } from './byline';
 import { idSchema, timeSchema, userText } from './fields';
 import { LIMITS } from './limits';
 
@@ -6,7 +7,7 @@ export const messageSchema = z.object({
   id: idSchema,
   lineId: idSchema,
   seq: z.int().describe("The message's place in the server's order"),
-  authorName: z.string(),
+  ...bylineSchema.shape,
   text: z.string(),
   createdAt: timeSchema,
   editedAt: timeSchema.nullable(),

@@ -17,7 +17,12 @@ export const stopSchema = shownDestinationSchema.extend({
 });
 export type Stop = z.infer<typeof stopSchema>;
 
-const headingSchema = z.object({ id: idSchema, name: z.string(), date: daySchema });
+const headingSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  date: daySchema,
+  stopCount: z.int(),
+});
 
 export const itinerarySchema = headingSchema.extend({
   version: z.int(),
@@ -46,7 +51,7 @@ export type ItineraryInput = z.output<typeof itineraryInputSchema>;
 
 /** `GET /itineraries`, latest date first. */
 export const itineraryPageSchema = z.object({
-  itineraries: z.array(headingSchema.extend({ stopCount: z.int() })),
+  itineraries: z.array(headingSchema),
   nextCursor: z.string().nullable(),
 });
 export type ItineraryPage = z.infer<typeof itineraryPageSchema>;

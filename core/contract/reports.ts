@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { bylineSchema } from './byline';
 import {
   idSchema,
   minutesSchema,
@@ -22,7 +23,7 @@ export const peopleCountSchema = wholeNumber(0, LIMITS.peopleCount).nullish();
 /** A report as anyone may see it: never a user id or a position. */
 export const reportSchema = z.object({
   id: idSchema,
-  authorName: z.string(),
+  ...bylineSchema.shape,
   waitMin: z.int().nullable(),
   peopleCount: z.int().nullable(),
   ended: z.boolean(),

@@ -1,11 +1,12 @@
 import * as z from 'zod';
+import { bylineSchema } from './byline';
 import { cursorQuerySchema, idSchema, minutesSchema, optionalText, timeSchema } from './fields';
 import { LIMITS } from './limits';
 
 export const reviewSchema = z.object({
   id: idSchema,
   lineId: idSchema,
-  authorName: z.string(),
+  ...bylineSchema.shape,
   stars: z.int(),
   worthIt: z.boolean(),
   actualWaitMin: z.int(),

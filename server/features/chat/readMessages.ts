@@ -1,15 +1,14 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { FORMER_USER } from '../../../core/contract/account';
 import type { Message, MessagePage, MessageQuery } from '../../../core/contract/chat';
 import { invalidFields, Refusal } from '../../../core/contract/errors';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
 import { orderByKey, toPage } from '../../db/paging';
 import { anyOf } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
-import { authorName } from '../../records/people/users';
+import { bylineOf, toByline, type StoredByline } from '../../records/people/byline';
 import { isAuthor, type Viewer } from '../../records/people/viewer';
 
-export type ShownMessage = Row<'messages'> & { authorName: string | null };
+export type ShownMessage = Row<'messages'> & StoredByline;
 
 export async function listMessages(
   db: Db,
@@ -55,7 +54,7 @@ export function toMessage(message: ShownMessage, viewer: Viewer | null): Message
     seq,
     text,
     hidden,
-    authorName: message.authorName ?? FORMER_USER,
+    ...toByline(message),
     createdAt: toIso(message.createdAt),
     editedAt: toIsoOrNull(message.editedAt),
     mine: isAuthor(viewer, message.userId),
@@ -63,5 +62,5 @@ export function toMessage(message: ShownMessage, viewer: Viewer | null): Message
 }
 
 function selectMessages(db: Db): SelectQueryBuilder<Tables, 'messages', ShownMessage> {
-  return db.selectFrom('messages').selectAll().select(authorName('messages.userId'));
+  return db.selectFrom('messages').selectAll().select(bylineOf('messages.userId'));
 }

@@ -79,6 +79,7 @@ export async function toItinerary(
     name,
     date,
     version,
+    stopCount: stops.length,
     stops: stops.map((stop, order) => ({
       ...show(stop),
       order,

@@ -3,6 +3,7 @@ import type { Line, NewLine } from '../../../core/contract/lines';
 import type { AppContext } from '../../context';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
+import { screenWords } from '../../records/cases/screenWords';
 import { findLine } from '../../records/lines/lineStore';
 import { FIRST_VERSION, insertLine } from '../../records/lines/lineWrites';
 import { presentLine } from '../../records/lines/presentLine';
@@ -30,7 +31,14 @@ export async function createLine(
     const fields = { id, title, category, description, createdBy: viewer.id, createdAt };
     const filing = { lineId: id, createdAt, version: FIRST_VERSION };
     const firstReport = toReportRow({ waitMin, peopleCount, lat, lon }, viewer, filing);
-    return insertLine(context, tx, { ...fields, place: JSON.stringify(place) }, firstReport);
+    const line = await insertLine(
+      context,
+      tx,
+      { ...fields, place: JSON.stringify(place) },
+      firstReport,
+    );
+    await screenWords(tx.db, { targetType: 'line', targetId: id }, content, createdAt);
+    return line;
   });
 
   const line = created ?? (await findLine(context, id, viewer));

@@ -11,6 +11,7 @@ import { recountLine, updateLine } from '../../records/lines/lineWrites';
 import { loadOwnerRights } from '../../records/lines/ownerRights';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { screenWords } from '../../records/cases/screenWords';
 import { recountReviews } from '../../records/reviews/tallies';
 import { lineNotFound, lockAnyLine } from '../../records/lines/lineStore';
 import type { LineRow } from '../../records/lines/pin';
@@ -32,7 +33,9 @@ export async function editLine(
       : undefined;
     const { title, category, description } = edit;
     await allowFlagsAgain(tx.db, line.id);
-    return updateLine(context, tx, line.id, { title, category, description, place });
+    const updated = await updateLine(context, tx, line.id, { title, category, description, place });
+    await screenWords(tx.db, { targetType: 'line', targetId: line.id }, edit, context.clock.now());
+    return updated;
   });
   return presentLine(context, edited, viewer);
 }

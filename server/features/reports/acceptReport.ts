@@ -38,7 +38,11 @@ export function acceptReport(
   const createdAt = stampAfter([lastReportAt, (stored.endedByHandAt ?? 0) + 1], now);
   const version = nextVersion(stored);
   const row = toReportRow(report, viewer, { lineId, createdAt, version });
-  const logged = toLoggedReport({ ...row, authorName: viewer.displayName });
+  const logged = toLoggedReport({
+    ...row,
+    authorName: viewer.displayName,
+    authorIsModerator: viewer.isModerator,
+  });
   const amended = amendLog(log, [logged], { version, from: now - SHOWN_WINDOW });
   return {
     lineId,

@@ -7,12 +7,14 @@ import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
+import { askForReview } from '../../records/cases/screenWords';
 import { lineNotFound, lockLines } from '../../records/lines/lineStore';
 import { addReports } from '../../records/lines/lineWrites';
 import { isListed, type LineRow } from '../../records/lines/pin';
 import type { ReportLog } from '../../records/lines/reportLog';
 import { contentOf, readReports, type ReportRow } from '../../records/lines/reportRows';
 import { lockUser, recordWrite, reusedId } from '../../records/people/acceptedWrites';
+import { filterWords } from '../../text/wordFilter';
 import { acceptReport, toPendingLine, type PendingLine, type Submission } from './acceptReport';
 
 /** The work of one transaction. */
@@ -23,6 +25,8 @@ interface Group {
   lines: Map<string, PendingLine>;
   /** Stored reports whose ids the group repeats, and those that it has accepted so far. */
   known: Map<string, ReportRow>;
+  /** The accepted reports whose notes a moderator should read. */
+  doubtfulIds: string[];
 }
 
 type Outcome = Created<LineRow> | Refusal;
@@ -42,6 +46,8 @@ export function fileReports(context: AppContext, submissions: Submission[]): Pro
 
     const changed = [...group.lines.values()].filter(({ reports }) => reports.length > 0);
     const stored = new Map((await addReports(context, tx, changed)).map((line) => [line.id, line]));
+    for (const targetId of group.doubtfulIds)
+      await askForReview(tx.db, { targetType: 'report', targetId }, group.now);
     return outcomes.map((outcome) =>
       outcome instanceof Refusal
         ? outcome
@@ -68,17 +74,20 @@ async function openGroup(
       listed.map((line, index) => [line.id, toPendingLine(line, logs[index] as ReportLog)]),
     ),
     known: new Map(repeated.map((report) => [report.id, report])),
+    doubtfulIds: [],
   };
 }
 
 async function file(group: Group, line: PendingLine, submission: Submission): Promise<Outcome> {
   if (isRepeat(group, line, submission)) return { isNew: false, value: line.stored };
 
+  const isDoubtful = filterWords(submission.report) === 'review';
   const accepted = acceptReport(line, submission, group.now);
   if (needsRestart(line.state, group.now)) await countAsNewLine(group, submission);
   group.lines.set(line.lineId, accepted);
   const report = accepted.reports.at(-1) as ReportRow;
   group.known.set(report.id, report);
+  if (isDoubtful) group.doubtfulIds.push(report.id);
   return { isNew: true, value: line.stored };
 }
 

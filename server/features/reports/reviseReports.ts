@@ -5,6 +5,7 @@ import { canCorrectReport, canWithdrawReport } from '../../../core/rules/reporti
 import type { AppContext } from '../../context';
 import { transact, type Tx } from '../../db/transact';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { screenWords } from '../../records/cases/screenWords';
 import { lineNotFound, lockAnyLine } from '../../records/lines/lineStore';
 import { isListed, type LineRow } from '../../records/lines/pin';
 import { presentLine } from '../../records/lines/presentLine';
@@ -26,14 +27,23 @@ export async function correctReport(
   const corrected = await transact(context, async (tx) => {
     const { line, report } = await lockOwnReport(context, tx, viewer, id);
     if (report.hidden) throw reportNotFound();
-    if (!canCorrectReport(report.createdAt, context.clock.now()))
+    const now = context.clock.now();
+    if (!canCorrectReport(report.createdAt, now))
       throw new Refusal('FORBIDDEN', { message: 'A report can be corrected for 2 minutes only' });
 
     // A report that no longer says "ended" loses its reason.
     const kept = contentOf({ ...report, ended: correction.ended ?? report.ended });
     const content = contentOf(reportContentSchema.parse({ ...kept, ...correction }));
     await allowFlagsAgain(tx.db, id);
-    return reviseReports(context, tx, line, { ids: [id], changedBy: viewer.id }, content);
+    const revised = await reviseReports(
+      context,
+      tx,
+      line,
+      { ids: [id], changedBy: viewer.id },
+      content,
+    );
+    await screenWords(tx.db, { targetType: 'report', targetId: id }, correction, now);
+    return revised;
   });
   return presentLine(context, corrected, viewer);
 }

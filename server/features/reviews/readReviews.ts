@@ -1,16 +1,15 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
-import { FORMER_USER } from '../../../core/contract/account';
 import { idSchema } from '../../../core/contract/fields';
 import type { Review, ReviewPage, ReviewQuery, ReviewSort } from '../../../core/contract/reviews';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
 import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
-import { authorName } from '../../records/people/users';
+import { bylineOf, toByline, type StoredByline } from '../../records/people/byline';
 import { isAuthor, type Viewer } from '../../records/people/viewer';
 
-type ShownReview = Row<'reviews'> & { authorName: string | null; reportedFromLine: boolean };
+type ShownReview = Row<'reviews'> & StoredByline & { reportedFromLine: boolean };
 
 interface Order {
   columns: RawBuilder<unknown>[];
@@ -75,7 +74,7 @@ export function selectReviews(db: Db): SelectQueryBuilder<Tables, 'reviews', Sho
     .selectFrom('reviews')
     .selectAll()
     .select([
-      authorName('reviews.userId'),
+      ...bylineOf('reviews.userId'),
       // A scalar subquery: with EXISTS the planner may hash the whole reports table for one page.
       sql<boolean>`(
         select true from reports
@@ -90,7 +89,7 @@ export function toReview(review: ShownReview, viewer: Viewer | null): Review {
   return {
     id,
     lineId,
-    authorName: review.authorName ?? FORMER_USER,
+    ...toByline(review),
     stars,
     worthIt,
     actualWaitMin,

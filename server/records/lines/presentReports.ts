@@ -1,7 +1,7 @@
-import { FORMER_USER } from '../../../core/contract/account';
 import type { Report } from '../../../core/contract/reports';
 import { pickShown } from '../../../core/rules/shownReports';
 import { toIso } from '../../../core/time/durations';
+import { toByline } from '../people/byline';
 import { hasBlocked, isAuthor, type Viewer } from '../people/viewer';
 import type { LoggedReport } from './reportLog';
 
@@ -14,7 +14,7 @@ export function presentReports(
   const visible = reports.filter(({ hidden }) => !hidden).reverse();
   return pickShown(visible, ({ createdAt }) => createdAt, now).map((report) => ({
     id: report.id,
-    authorName: report.authorName ?? FORMER_USER,
+    ...toByline(report),
     waitMin: report.ended ? null : report.waitMin,
     peopleCount: report.peopleCount,
     ended: report.ended,

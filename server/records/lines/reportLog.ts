@@ -3,15 +3,13 @@ import { LRUCache } from 'lru-cache';
 import { SHOWN_WINDOW } from '../../../core/rules/shownReports';
 import { fetchInBulk } from '../../db/sql';
 import type { Db } from '../../db/tables';
-import { authorName } from '../people/users';
+import { bylineOf, type StoredByline } from '../people/byline';
 import type { LineVersion } from './lineStore';
 import type { ReportRow } from './reportRows';
 
 const MAX_REPORTS_IN_MEMORY = 200_000;
 
-export interface LoggedReport extends Omit<ReportRow, 'lineId' | 'lat' | 'lon'> {
-  /** Null once the account is deleted. */
-  authorName: string | null;
+export interface LoggedReport extends Omit<ReportRow, 'lineId' | 'lat' | 'lon'>, StoredByline {
   /** Kept from the first answer that shows the report, as formatting is slow. */
   createdAtIso?: string;
 }
@@ -24,7 +22,7 @@ export interface ReportLog {
   reports: readonly LoggedReport[];
 }
 
-type StoredReport = ReportRow & { seq?: number; authorName: string | null };
+type StoredReport = ReportRow & StoredByline & { seq?: number };
 
 /** Where the reporter stood is left out, so that it cannot outlive its day in memory. */
 export function toLoggedReport({ lineId, lat, lon, seq, ...report }: StoredReport): LoggedReport {
@@ -110,7 +108,7 @@ async function readChanges(
       .selectFrom('reports')
       .innerJoin(held.as('held'), 'held.id', 'reports.lineId')
       .selectAll('reports')
-      .select(authorName('reports.userId'))
+      .select(bylineOf('reports.userId'))
       .where('createdAt', '>=', from)
       .whereRef('reports.version', '>', 'held.version')
       .orderBy('createdAt')

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { User } from '../../../core/contract/account';
 import { Refusal } from '../../../core/contract/errors';
 import { mentionKey } from '../../../core/rules/mentions';
@@ -50,11 +50,4 @@ export async function loadUser(db: Db, id: string): Promise<User> {
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('UNAUTHENTICATED'));
   return { ...user, createdAt: toIso(createdAt) };
-}
-
-/** Selects the display name for a user id column; null once the account is deleted. */
-export function authorName(column: string): AliasedRawBuilder<string | null, 'authorName'> {
-  return sql<
-    string | null
-  >`(select "displayName" from users where users.id = ${sql.ref(column)})`.as('authorName');
 }

@@ -4,6 +4,7 @@ import { moderationPageSchema } from '../../../core/contract/moderation';
 import type { TargetType } from '../../../core/contract/targets';
 import { HOUR, MINUTE } from '../../../core/time/durations';
 import * as namesMigration from '../../db/migrations/0005-names';
+import { setRole } from '../../features/account/editAccount';
 import { plan, review, save, savedItems, say, target } from '../../testing/actions';
 import { ok, type Answer, type Client } from '../../testing/client';
 import { boxAround, useCity, type Person } from '../../testing/testCity';
@@ -298,6 +299,43 @@ describe('the word filter', () => {
 
   const writes: [TargetType, string, string, Post][] = [
     [
+      'line',
+      'new',
+      'place.name',
+      (name, person) => {
+        const at = city.spot();
+        return bodyOf(person.post('/lines', city.newLine({ place: { name, ...at } }, at)));
+      },
+    ],
+    [
+      'line',
+      'edited',
+      'description',
+      async (description, person) =>
+        bodyOf(person.patch(`/lines/${(await city.line({}, person)).id}`, { description })),
+    ],
+    [
+      'report',
+      'new',
+      'note',
+      async (note, person) => {
+        const id = randomUUID();
+        return [
+          (await city.report(await city.line(), { id, waitMin: 5, note }, person)).body,
+          { id },
+        ];
+      },
+    ],
+    [
+      'report',
+      'edited',
+      'note',
+      async (note, person) => {
+        const [report] = (await city.line({}, person)).reports;
+        return [(await person.patch(`/reports/${report!.id}`, { note })).body, report];
+      },
+    ],
+    [
       'event',
       'new',
       'title',
@@ -361,6 +399,19 @@ describe('the word filter', () => {
     await ok(act('restore', target(targetType, item)));
   });
 
+  it('leaves no trace of a refused line, and does not judge a place picked from search', async () => {
+    const [person, at] = [await city.person(), city.spot()];
+    await person.post('/lines', city.newLine({ title: 'Shitty wait' }, at));
+    expect(await city.pinsAround(at)).toEqual([]);
+
+    const place = { id: randomUUID(), name: 'Shitty Pizza', address: '', kind: '', ...at };
+    await city.context.db
+      .insertInto('places')
+      .values({ ...place, source: 'pin' })
+      .execute();
+    await ok(person.post('/lines', city.newLine({ place: undefined, placeId: place.id }, at)));
+  });
+
   it('lets swearing into a chat, and takes a refused message again once it is reworded', async () => {
     const [line, person, id] = [await city.line(), await city.person(), randomUUID()];
     await say(person, line, SLUR, id);
@@ -411,4 +462,21 @@ describe('a display name', () => {
     expect((await ok(person.get('/me'))).displayName).toMatch(/^\w+ \w+ \d+$/);
     expect([await queued(item), await queued(item, 'hidden')]).toEqual([undefined, undefined]);
   });
+});
+
+it("marks a moderator's words for as long as they have the role", async () => {
+  const [line, moderator] = [await city.line(), await city.moderator()];
+  await ok(city.report(line, { waitMin: 30, note: 'Keep the door clear' }, moderator));
+  await ok(review(moderator, line));
+  await say(moderator, line, 'Be kind');
+  const marks = async () =>
+    [
+      ...(await city.read(line)).reports,
+      (await ok(city.guest.get(`/lines/${line.id}/reviews`))).reviews[0],
+      (await ok(city.guest.get(`/lines/${line.id}/messages`))).messages[0],
+    ].map(({ authorIsModerator }) => authorIsModerator);
+
+  expect(await marks()).toEqual([true, false, true, true]);
+  await setRole(city.context, moderator.email, 'user');
+  expect(await marks()).toEqual([false, false, false, false]);
 });

@@ -6,6 +6,7 @@ import { formatProse } from '../../utils/formatProse';
 import { formatReviewDate } from '../../utils/formatVerdict';
 import { makeStyles } from '../theme/makeStyles';
 import { space } from '../theme/tokens';
+import { Byline } from '../ui/Byline';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Stars } from './Stars';
@@ -54,13 +55,14 @@ export function ReviewRow({ review, now, action, heading, maxLines, last }: Prop
           {formatProse(text)}
         </Text>
       )}
-      <Text variant="meta" color="muted">
-        {formatFacts(
+      <Byline
+        isModerator={review.authorIsModerator}
+        facts={formatFacts(
           mine ? 'You' : authorName,
           formatReviewDate(createdAt, now),
           editedAt && 'edited',
         )}
-      </Text>
+      />
       {review.hidden && (
         <Text variant="label" color="danger">
           Hidden by a moderator. Only you can see it.

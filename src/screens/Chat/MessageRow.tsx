@@ -4,6 +4,7 @@ import type { Message } from '../../../core/contract/chat';
 import { makeStyles } from '../../component/theme/makeStyles';
 import { radius, space } from '../../component/theme/tokens';
 import { IconButton } from '../../component/ui/IconButton';
+import { ModeratorBadge } from '../../component/ui/ModeratorBadge';
 import { Text } from '../../component/ui/Text';
 import { Touchable } from '../../component/ui/Touchable';
 import { formatFacts } from '../../utils/formatFacts';
@@ -47,6 +48,7 @@ export const MessageRow = memo(function MessageRow({ entry, day, onOptions }: Pr
           {isSent(entry) && (
             <View style={styles.byline}>
               <Text variant="label">{entry.mine ? 'You' : entry.authorName}</Text>
+              {entry.authorIsModerator && <ModeratorBadge />}
               <Text variant="caption" color="muted">
                 {facts(entry)}
               </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Report } from '../../../core/contract/reports';
 import { waitBand } from '../../../core/rules/waitBand';
 import { BandMark } from '../../component/line/BandMark';
+import { Byline } from '../../component/ui/Byline';
 import { ListRow } from '../../component/ui/ListRow';
 import { Text } from '../../component/ui/Text';
 import { formatCount } from '../../utils/formatCount';
@@ -39,9 +40,13 @@ export function ReportRow({ report, now, last }: Props): ReactElement {
       last={last}
     >
       {!!note && <Text selectable>{formatProse(note)}</Text>}
-      <Text variant="meta" color="muted">
-        {formatFacts(report.mine ? 'You' : report.authorName, formatAge(report.createdAt, now))}
-      </Text>
+      <Byline
+        isModerator={report.authorIsModerator && !!note}
+        facts={formatFacts(
+          report.mine ? 'You' : report.authorName,
+          formatAge(report.createdAt, now),
+        )}
+      />
     </ListRow>
   );
 }
