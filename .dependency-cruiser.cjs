@@ -43,6 +43,7 @@ module.exports = {
       to: { circular: true },
     },
     forbid('storage-is-lowest', '^server/(db|adapters|data|search|text)/', above('records')),
+    forbid('search-has-one-face', '^server/(?!search/)', '^server/search/(?!index\\.ts)'),
     forbid('records-are-below-features', '^server/records/', above('features')),
     forbid('features-are-below-workflows', '^server/features/', above('workflows')),
     forbid('workflows-are-below-entry-points', '^server/workflows/', above('realtime')),

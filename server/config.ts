@@ -39,6 +39,10 @@ const settingsSchema = z.object({
     .optional(),
   MAIL_FROM: z.string().default('Nyc Line Tracker <no-reply@localhost>'),
   MAP_STYLE_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
+  PLACES_SYNC: z.enum(['off', 'weekly'], 'must be off or weekly').default('off'),
+  OPEN_DATA_URL: z
+    .url({ protocol: /^https?$/, error: 'must start with http:// or https://' })
+    .default('https://data.cityofnewyork.us'),
   TRUST_PROXY: proxiesSchema.optional(),
   // A carrier or a venue may put 1,000 phones behind one address. These give each a request a second,
   // a sign-in, and room to reconnect twice before its dead sockets are noticed.

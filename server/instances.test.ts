@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { MINUTE } from '../core/time/durations';
+import { transact } from './db/transact';
 import { storePlaces } from './features/places/placeStore';
 import { ok, type Client } from './testing/client';
 import { boxAround, TestCity } from './testing/testCity';
@@ -64,7 +65,7 @@ describe.skipIf(!POSTGRES_URL)('two instances on one PostgreSQL', () => {
 
   it('share imported places', async () => {
     const place = { id: randomUUID(), name: 'Zebu Tea', address: '', kind: '', ...a.spot() };
-    await storePlaces(a.context, [place]);
+    await transact(a.context, (tx) => storePlaces(tx, [place]));
     await soon(async () => (await ok(b.guest.get('/places?q=zebu'))).places).toEqual([place]);
   });
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Point } from '../rules/geo';
 import {
   idSchema,
   latSchema,
@@ -9,6 +10,15 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 
+/** What an imported file says of a place, in its own words. Each is absent when unknown. */
+const placeDetailsSchema = z.object({
+  hours: z.string().optional().describe('It may run over several lines'),
+  accessibility: z.string().optional().describe('Such as "Fully Accessible"'),
+  changingTable: z.string().optional().describe('Such as "Yes" or "No"'),
+});
+export type PlaceDetails = z.infer<typeof placeDetailsSchema>;
+export const PLACE_DETAILS = placeDetailsSchema.keyof().options;
+
 export const placeSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -16,6 +26,7 @@ export const placeSchema = z.object({
   lat: latSchema,
   lon: lonSchema,
   kind: z.string().describe('What the place is, such as "bakery"; empty when unknown'),
+  ...placeDetailsSchema.shape,
 });
 export type Place = z.infer<typeof placeSchema>;
 
@@ -33,6 +44,8 @@ export const whereSchema = z.object({
 });
 export type Where = z.output<typeof whereSchema>;
 
+export const RESULT_LIMIT = 10;
+
 export const searchQuerySchema = z.object({
   q: z.string('Type something to search for').max(LIMITS.searchChars, 'That search is too long'),
   lat: z.string().transform(queryNumber).pipe(latSchema).optional(),
@@ -40,5 +53,15 @@ export const searchQuerySchema = z.object({
 });
 export type SearchQuery = z.output<typeof searchQuerySchema>;
 
-export const placeListSchema = z.object({ places: z.array(placeSchema) });
+/** Half a position is no position. */
+export function positionOf({ lat, lon }: SearchQuery): Point | undefined {
+  return lat === undefined || lon === undefined ? undefined : { lat, lon };
+}
+
+export const weakMatchSchema = z
+  .boolean()
+  .optional()
+  .describe('Nothing matched well, so the results are guesses');
+
+export const placeListSchema = z.object({ places: z.array(placeSchema), weak: weakMatchSchema });
 export type PlaceList = z.infer<typeof placeListSchema>;

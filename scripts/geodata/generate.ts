@@ -5,6 +5,7 @@ import { join, resolve } from 'node:path';
 import type { Feature } from 'geojson';
 import { readBoroughs } from './boroughs';
 import { readDrawn } from './drawn';
+import { inferCorners } from './inferredCorners';
 import { landFeatures, parkNames, readParks } from './land';
 import { neighborhoodLabels, stationLabels } from './placeLabels';
 import { crossStreetRows, neighborhoodPlaces, stationPlaces } from './places';
@@ -34,6 +35,7 @@ const corners = crossStreetRows(stops);
 write('server/data/stations.generated.json', rows(stationPlaces(stations, boroughs)));
 write('server/data/neighborhoods.generated.json', rows(neighborhoods));
 write('server/data/crossStreets.generated.json', rows(corners));
+write('server/data/inferredCorners.generated.json', rows(inferCorners(corners)));
 
 const parks = readParks(sources);
 const streets = streetFeatures({ busPaths: readBusPaths(sources), stops, boroughs, parks });

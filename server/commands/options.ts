@@ -7,6 +7,7 @@ export interface Flags {
   databaseUrl?: string;
   port?: string;
   host?: string;
+  baseUrl?: string;
 }
 
 export function withDatabaseOptions(command: Command): Command {
@@ -27,6 +28,7 @@ export function configFrom(flags: Flags): Config {
     ...env,
     PORT: flags.port ?? env.PORT,
     HOST: flags.host ?? env.HOST,
+    OPEN_DATA_URL: flags.baseUrl ?? env.OPEN_DATA_URL,
     DATA_DIR: flags.data ?? env.DATA_DIR,
     DATABASE_URL: flags.data ? undefined : (flags.databaseUrl ?? env.DATABASE_URL),
   });

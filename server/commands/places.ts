@@ -1,16 +1,18 @@
 import { resolve } from 'node:path';
 import { type Command, Option } from 'commander';
-import * as z from 'zod';
 import type { NamedColumns } from '../features/places/import/columns';
-import { OPEN_DATA_URL } from '../features/places/import/openData';
 import { importTask, syncTask } from '../features/places/import/importTasks';
-import { OperatorError } from '../operatorError';
 import { configFrom, withDatabaseOptions, type Flags } from './options';
 import { runTask } from './tasks';
 
 export const placeTasks = [importTask, syncTask];
 
-const baseUrlSchema = z.url({ protocol: /^https?$/ });
+type ImportFlags = Flags & { complete?: boolean };
+
+const COMPLETE = [
+  '--complete',
+  'retire the places that are no longer listed, even if the list looks cut short',
+] as const;
 
 export function addPlacesCommand(program: Command): void {
   const places = program.command('places').description('add places to search');
@@ -28,22 +30,23 @@ export function addPlacesCommand(program: Command): void {
     )
     .option('--address <column>', 'street address')
     .option('--kind <column>', 'what the place is, such as "bakery"')
-    .action((files: string[], { data, databaseUrl, ...columns }: Flags & NamedColumns) => {
-      const paths = files.map((file) => resolve(file));
-      return runTask(configFrom({ data, databaseUrl }), importTask, { paths, columns });
-    });
+    .option(...COMPLETE)
+    .action(
+      (
+        files: string[],
+        { data, databaseUrl, complete, ...columns }: ImportFlags & NamedColumns,
+      ) => {
+        const paths = files.map((file) => resolve(file));
+        return runTask(configFrom({ data, databaseUrl }), importTask, { paths, columns, complete });
+      },
+    );
 
   withDatabaseOptions(places.command('sync'))
     .description("download and import the city's restaurants, restrooms and landmarks")
-    .addOption(
-      new Option('--base-url <url>', 'address of NYC Open Data')
-        .env('OPEN_DATA_URL')
-        .default(OPEN_DATA_URL),
-    )
-    .action(({ baseUrl, ...flags }: Flags & { baseUrl: string }) => {
-      if (!baseUrlSchema.safeParse(baseUrl).success) {
-        throw new OperatorError(`The base URL "${baseUrl}" must start with http:// or https://.`);
-      }
-      return runTask(configFrom(flags), syncTask, { baseUrl });
+    .option('--base-url <url>', 'address of NYC Open Data (OPEN_DATA_URL)')
+    .option(...COMPLETE)
+    .action((flags: ImportFlags) => {
+      const config = configFrom(flags);
+      return runTask(config, syncTask, { baseUrl: config.OPEN_DATA_URL, complete: flags.complete });
     });
 }

@@ -1,5 +1,7 @@
 export interface BundledPlace {
   name: string;
+  /** Other names that people call it by. */
+  nicknames?: string[];
   address: string;
   lat: number;
   lon: number;

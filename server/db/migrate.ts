@@ -5,6 +5,7 @@ import * as lineState from './migrations/0002-line-state';
 import * as plans from './migrations/0003-plans';
 import * as moderation from './migrations/0004-moderation';
 import * as names from './migrations/0005-names';
+import * as placeSources from './migrations/0006-place-sources';
 import type { Db } from './tables';
 
 /** Imported by name so that the bundle holds them. A released migration is never edited. */
@@ -14,6 +15,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0003-plans': plans,
   '0004-moderation': moderation,
   '0005-names': names,
+  '0006-place-sources': placeSources,
 };
 
 /** Safe to run from several instances at once: Kysely holds an advisory lock. */

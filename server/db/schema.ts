@@ -12,6 +12,8 @@ const CURRENT_TABLES: Record<keyof Tables, true> = {
   spentIdentityTokens: true,
   receipts: true,
   places: true,
+  placeSources: true,
+  jobTimes: true,
   lines: true,
   reports: true,
   lineHabits: true,

@@ -3,7 +3,7 @@ import type { EventType } from '../../core/contract/events';
 import type { Category } from '../../core/contract/lines';
 import type { CaseCause, FlagReason } from '../../core/contract/moderation';
 import type { NotificationKind } from '../../core/contract/notifications';
-import type { Place } from '../../core/contract/places';
+import type { Place, PlaceDetails } from '../../core/contract/places';
 import type { EndedReason } from '../../core/contract/reports';
 import type { Destination, TargetType } from '../../core/contract/targets';
 import type { Habits } from '../../core/forecast/habits';
@@ -80,9 +80,24 @@ interface Receipts {
   createdAt: number;
 }
 
-interface Places extends Place {
+interface Places extends Omit<Place, keyof PlaceDetails> {
   source: 'import' | 'pin';
   providerPlaceId: string | null;
+  details: ColumnType<PlaceDetails | null, string | null | undefined, string | null>;
+  retired: Generated<boolean>;
+}
+
+/** Each imported data set, as its last whole export showed it. */
+interface PlaceSources {
+  id: string;
+  columns: Json<string[]>;
+  placeIds: Json<string[]>;
+}
+
+/** When a job that runs seldom is next due. */
+interface JobTimes {
+  job: string;
+  dueAt: number;
 }
 
 interface Lines {
@@ -299,6 +314,8 @@ export interface Tables {
   spentIdentityTokens: SpentIdentityTokens;
   receipts: Receipts;
   places: Places;
+  placeSources: PlaceSources;
+  jobTimes: JobTimes;
   lines: Lines;
   reports: Reports;
   lineHabits: LineHabits;

@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '../../core/time/durations';
 import type { AppContext } from '../context';
 import { announceLiveEvents } from '../features/events/eventAlerts';
 import { learnSavedLines } from '../features/forecast/savedLines';
+import { syncPlacesWeekly } from '../features/places/import/weeklySync';
 import { eraseExpired } from './eraseExpired';
 import { followClock } from './followClock';
 import { guardDiskSpace } from './guardDiskSpace';
@@ -20,6 +21,7 @@ const JOBS: Record<string, Job> = {
   announceLiveEvents: { every: 5 * SECOND, run: announceLiveEvents },
   learnSavedLines: { every: MINUTE, run: learnSavedLines },
   eraseExpired: { every: MINUTE, run: eraseExpired },
+  syncPlaces: { every: MINUTE, run: syncPlacesWeekly },
   tidyEmbedded: { every: MINUTE, run: tidyEmbedded },
 };
 

@@ -32,6 +32,10 @@ export function flatten({ lat, lon }: Point): FlatPoint {
   return { north: Math.round(lat * 1e6), east: Math.round(lon * LON_SCALE * 1e6) };
 }
 
+export function flatPointOf(table: Int32Array, entry: number): FlatPoint {
+  return { north: table[entry + Field.north] as number, east: table[entry + Field.east] as number };
+}
+
 export function squaredDistance(table: Int32Array, entry: number, from: FlatPoint): number {
   const northward = (table[entry + Field.north] as number) - from.north;
   const eastward = (table[entry + Field.east] as number) - from.east;

@@ -14,10 +14,14 @@ export const Fit = {
   partOfName: 6,
   startOfAddress: 7,
   nameAndDetail: 8,
+  /** The whole name, beside a kind that the entry is not filed under. */
+  nameAndKind: 8.5,
   partOfNameAndDetail: 9,
   details: 10,
   /** The usual cost of a slip, which puts it behind every match without one. */
   slip: 11,
+  /** Some of the terms are missing. Only a name with one slip is a better guess. */
+  someWords: 15.5,
   none: Infinity,
 } as const;
 

@@ -9,7 +9,7 @@ export interface Ranking {
   readonly penalty: number;
   readonly shortlist: Shortlist;
   readonly near: FlatPoint | undefined;
-  readonly accepts: ((entry: number) => boolean) | undefined;
+  readonly accepts: (entry: number) => boolean;
 }
 
 /** One pass takes either the entries that lead or the rest. */
@@ -19,7 +19,7 @@ export interface Tier {
 }
 
 /** The best fit that a list's entries can reach. A short name has no more words than the query. */
-interface Hope {
+interface BestFits {
   readonly shortName: number;
   readonly longName: number;
 }
@@ -52,7 +52,7 @@ export function scan(matches: TermMatches, tiers: readonly Tier[], ranking: Rank
 function scanWords(
   ids: readonly number[],
   entriesByWord: EntriesByWord,
-  { shortName, longName }: Hope,
+  { shortName, longName }: BestFits,
   leads: boolean,
   ranking: Ranking,
 ): void {
@@ -67,8 +67,8 @@ function scanWords(
       if ((table[entry + Field.leads] === 1) !== leads) continue;
       const weight = table[entry + Field.weight] as number;
       const tieBreak = near ? squaredDistance(table, entry, near) : weight;
-      const hope = weight <= termCount ? shortName : longName;
-      if (shortlist.admits(hope, tieBreak)) judge(entry, tieBreak, leads, ranking);
+      const bestFit = weight <= termCount ? shortName : longName;
+      if (shortlist.admits(bestFit, tieBreak)) judge(entry, tieBreak, leads, ranking);
     }
   }
 }
@@ -78,7 +78,7 @@ function judge(entry: number, tieBreak: number, leads: boolean, ranking: Ranking
   let fit = fitOf(entry, query) + penalty;
   if (fit === Fit.none) return;
   if (leads) fit = leadingFit(fit);
-  if (shortlist.admits(fit, tieBreak) && (!accepts || accepts(entry))) {
+  if (shortlist.admits(fit, tieBreak) && accepts(entry)) {
     shortlist.offer(entry, fit, tieBreak);
   }
 }

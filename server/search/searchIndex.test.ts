@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { distanceMeters } from '../../core/rules/geo';
-import { type Searchable, SearchIndex, type SearchOptions } from './searchIndex';
+import type { Searchable } from './entries';
+import { SearchIndex, type SearchOptions } from './searchIndex';
 
 const HERE = { lat: 40.7, lon: -74 };
 
@@ -17,7 +18,7 @@ function indexOf(rows: string[], leads = (_: Searchable) => false) {
   return (query: string, options: Partial<SearchOptions<Searchable>> = {}) =>
     index
       .search(query, { limit: 10, near: HERE, ...options })
-      .map((place) => rows[places.indexOf(place)]);
+      .items.map((place) => rows[places.indexOf(place)]);
 }
 
 describe('what search forgives', () => {
@@ -62,6 +63,13 @@ describe('what search forgives', () => {
     ['14 5th ave', 4],
     ['w 14 st', 5],
     ['uhildrens child care', 8],
+    ['179 e houston st suite 1', 1],
+    ['179 e houston st #4b', 1],
+    ['14 5 th ave', 4],
+    ['line at marlowes', 2],
+    ['how long is the line at pick a pie today', 4],
+    ['pizza pick a pie', 4],
+    ['going to marlowes tomorrow', 2],
     ['东方', 9],
     ['340', 10],
   ])('%s', (query, row) => {
@@ -87,6 +95,56 @@ describe('what search forgives', () => {
       }),
       { seed: 1, numRuns: 300 },
     );
+  });
+});
+
+describe('other words beside the name', () => {
+  const [ASTORIA, WILLIAMSBURG] = [
+    { lat: 40.7665, lon: -73.921 },
+    { lat: 40.714, lon: -73.955 },
+  ];
+  const index = new SearchIndex<string>();
+  const add = (name: string, kind: string, at = HERE, label = name) =>
+    index.add(label, { name, kind, address: '1 Elm St', ...at });
+  add('Shake Hut', 'hamburgers');
+  add('Shake Hut', 'hamburgers', ASTORIA, 'in Astoria');
+  add('Shake Hut', 'hamburgers', WILLIAMSBURG, 'in Brooklyn');
+  add('Okapi', 'food');
+  add('MV Scorpion Cafe', 'coffee');
+  add('Lawn', 'restroom');
+  add('The Fine Line', 'park');
+  for (const owner of ['Ace', 'Bee', 'Cue', 'Dot']) add(`${owner} Pizza`, 'pizza');
+
+  it.each([
+    ['shake hut astoria', 'in Astoria', false],
+    ['astoria shake hut', 'in Astoria', false],
+    ['shake hut in williamsburg, brooklyn, ny', 'in Brooklyn', false],
+    ['hamburgers in queens', 'in Astoria', false],
+    ['shake hut staten island', 'Shake Hut', true],
+    ['pizza okapi', 'Okapi', false],
+    ['pizza tonight with okapi', 'Okapi', true],
+    ['line at the fine line', 'The Fine Line', false],
+    ['baño público', 'Lawn', false],
+    ['厕所', 'Lawn', false],
+    ['附近的洗手间', 'Lawn', false],
+    ['shake hutt', 'Shake Hut', false],
+    ['dmv', 'MV Scorpion Cafe', true],
+    ['bank', undefined, true],
+  ])('%s gives %s, weak: %s', (query, first, isWeak) => {
+    const { items, weak } = index.search(query, { near: HERE });
+    expect([items[0], weak]).toEqual([first, isWeak]);
+  });
+
+  it('forgets a removed entry, however it is looked for', () => {
+    const entry = add('Quokka Pizza', 'pizza');
+    index.setLeading(entry, true);
+    index.remove(entry);
+    for (const query of ['quokka', 'quoka', 'quokka menu zzz', 'pizza', 'elm st', ''])
+      expect(
+        index
+          .search(query, { near: HERE, limit: 99 })
+          .items.filter((item) => !item || item.startsWith('Quokka')),
+      ).toEqual([]);
   });
 });
 
@@ -132,7 +190,7 @@ describe('order', () => {
     for (const leads of [true, true, false, false, true]) {
       index.setLeading(far, leads);
       for (const query of ['sha', 'court']) {
-        const found = index.search(query, { limit: 10, near: HERE });
+        const found = index.search(query, { limit: 10, near: HERE }).items;
         expect(found).toEqual(leads ? ['far', 'near'] : ['near', 'far']);
       }
     }
@@ -142,9 +200,9 @@ describe('order', () => {
     const index = new SearchIndex<string>();
     const text = { lat: HERE.lat + 0.01, lon: HERE.lon, address: '', kind: '' };
     for (let count = 0; count < 100; count++) index.add('old', { ...text, name: 'Shake Hut' });
-    expect(index.search('sha', { limit: 1, near: HERE })).toEqual(['old']);
+    expect(index.search('sha', { limit: 1, near: HERE }).items).toEqual(['old']);
     index.add('new', { ...text, ...HERE, name: 'Shanty Hut' });
-    expect(index.search('sha', { limit: 1, near: HERE })).toEqual(['new']);
+    expect(index.search('sha', { limit: 1, near: HERE }).items).toEqual(['new']);
   });
 
   it('prefers the shorter name when there is no position', () => {
@@ -162,12 +220,12 @@ describe('order', () => {
         const index = new SearchIndex<number>();
         const meters = points.map((each) => distanceMeters(near, each));
         points.forEach((each, at) =>
-          index.add(meters[at]!, { ...each, name: 'Shake Hut', address: '', kind: '' }),
+          index.add(at, { ...each, name: 'Shake Hut', address: '', kind: '' }),
         );
         const nearest = meters.toSorted((a, b) => a - b).slice(0, 5);
-        const found = index.search('shake', { limit: 5, near });
+        const found = index.search('shake', { limit: 5, near }).items;
         expect(found).toHaveLength(nearest.length);
-        found.forEach((each, at) => expect(each).toBeLessThanOrEqual(nearest[at]! * 1.005));
+        found.forEach((each, at) => expect(meters[each]).toBeLessThanOrEqual(nearest[at]! * 1.005));
       }),
       { seed: 1 },
     );

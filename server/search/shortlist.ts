@@ -21,6 +21,10 @@ export class Shortlist {
     return this.best.length;
   }
 
+  get candidates(): readonly Candidate[] {
+    return this.best;
+  }
+
   get entries(): number[] {
     return this.best.map(({ entry }) => entry);
   }

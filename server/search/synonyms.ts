@@ -46,11 +46,46 @@ const GROUPS = [
   'brothers bros',
   'company co',
   'delicatessen deli',
+  'pizza pizzeria',
+  'restaurant ristorante restaurante',
   'barbecue barbeque bbq',
   'donut donuts doughnut doughnuts',
   'restroom restrooms bathroom bathrooms toilet toilets wc',
   ...NUMBER_NAMES.map((names, index) => `${names} ${index + 1}`),
 ].map((group) => group.split(' '));
+
+/** Kinds in Spanish, without accents, and in simplified and traditional Chinese. Model-written. */
+const TRANSLATIONS = {
+  restroom:
+    'bano banos aseo aseos sanitario sanitarios 厕所 廁所 公厕 公廁 洗手间 洗手間 卫生间 衛生間',
+  bakery: 'panaderia panaderias pasteleria 面包店 麵包店 饼店 餅店',
+  coffee: '咖啡',
+  tea: '奶茶 茶馆 茶館',
+  pizza: '披萨 披薩 比萨',
+  hamburgers: 'hamburguesa hamburguesas 汉堡 漢堡',
+  chicken: 'pollo 炸鸡 炸雞',
+  seafood: 'mariscos 海鲜 海鮮',
+  gelato: 'helado helados heladeria 冰淇淋',
+  chinese: '中餐',
+  restaurant: '餐厅 餐廳 餐馆 餐館 饭店',
+  food: 'comida 美食',
+  grocery: 'supermercado 超市',
+  market: 'mercado 市场 市場',
+  museum: 'museo museos 博物馆 博物館',
+  theater: 'teatro 剧院 劇院',
+  library: 'biblioteca 图书馆 圖書館',
+  park: 'parque parques 公园 公園',
+  beach: 'playa 海滩 海灘',
+  pool: 'piscina 游泳池',
+  school: 'escuela 学校 學校',
+  station: 'estacion 地铁 地鐵',
+  ferry: '渡轮 渡輪',
+};
+
+export const CHINESE_KINDS =
+  Object.values(TRANSLATIONS)
+    .join(' ')
+    .match(/\p{Script=Han}+/gu) ?? [];
 
 /** Shorter beginnings would stand for too many words. */
 const MIN_BEGINNING = 3;
@@ -72,6 +107,11 @@ for (const group of GROUPS) {
 }
 
 export const SYNONYMS: readonly string[] = [...synonyms.keys()];
+
+// These work one way, and only when typed whole: "ban" and "bank" ask for no restroom.
+for (const [kind, words] of Object.entries(TRANSLATIONS)) {
+  for (const word of words.split(' ')) extend(synonyms, word, [...spellingsOf(kind), word]);
+}
 
 /** Every spelling of a word, itself included. */
 export function spellingsOf(word: string): readonly string[] {

@@ -6,6 +6,8 @@ import { isNumber, singular } from './words';
 const MIN_SLIP_LENGTH = 3;
 const MIN_BEGUN_SLIP_LENGTH = 5;
 const MAX_SLIP_LENGTH = 24;
+/** One slip turns shorter text into too many other words to be sure of any. */
+export const MIN_SURE_SLIP_LENGTH = 6;
 
 /** Looks up the ids of words. */
 export interface Lexicon {

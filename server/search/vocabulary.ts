@@ -69,16 +69,13 @@ export class Vocabulary implements Lexicon {
     return this.alphabeticalIds.slice(from, to);
   }
 
-  /**
-   * Marks the words that each term may stand for, in place of the last query's. Returns those of
-   * the rarest term, or nothing if a term stands for no word.
-   */
-  mark(terms: readonly string[], forgiveSlips: boolean): TermMatches | undefined {
+  match(terms: readonly string[], forgiveSlips: boolean): TermMatches[] {
     this.takeInNewWords();
-    const matches = terms.map((term) => this.matchesOf(term, forgiveSlips));
-    const rarest = matches.reduce((a, b) => (b.uses < a.uses ? b : a));
-    if (rarest.uses === 0) return undefined;
+    return terms.map((term) => this.matchesOf(term, forgiveSlips));
+  }
 
+  /** Marks the words that each term may stand for, in place of the last query's. */
+  mark(matches: readonly TermMatches[]): void {
     const { marks } = this;
     for (const { groups } of this.marked) {
       for (const { ids } of groups) for (const id of ids) (marks[id] as number) &= FILLER_BIT;
@@ -90,7 +87,6 @@ export class Vocabulary implements Lexicon {
         for (const id of ids) (marks[id] as number) |= bit;
       }
     });
-    return rarest;
   }
 
   private takeInNewWords(): void {

@@ -1,4 +1,5 @@
 import { foldText } from '../../core/rules/text';
+import { spellingsOf } from './synonyms';
 
 /** Words that people add or leave out without meaning another place. */
 export const FILLER_WORDS: ReadonlySet<string> = new Set(['the', 'and', 'of', 'at', 'on', 'in']);
@@ -13,6 +14,14 @@ export function wordsOf(text: string): string[] {
     plain = plain.replace(/[&+]/g, ' and ').replace(/(\d)(?:-(?=\d)|(?:st|nd|rd|th)\b)/g, '$1');
   }
   return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** The words that tell a name from others, each in one spelling: "The Joe's Deli" gives joe, delicatessen. */
+export function keywordsOf(text: string): string[] {
+  return wordsOf(text)
+    .filter((word) => !FILLER_WORDS.has(word))
+    .map((word) => (word === 'saint' ? 'st' : word))
+    .map((word) => singular(spellingsOf(word)[0] ?? word));
 }
 
 /** Also drops a possessive "s". Short words such as "bus" keep theirs. */

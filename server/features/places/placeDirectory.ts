@@ -1,8 +1,8 @@
-import type { Place } from '../../../core/contract/places';
-import type { Point } from '../../../core/rules/geo';
+import { type Place, RESULT_LIMIT } from '../../../core/contract/places';
+import { distanceMeters, MIDTOWN, type Point } from '../../../core/rules/geo';
 import { bundledPlaces } from '../../data/bundledPlaces';
-import { SearchIndex } from '../../search/searchIndex';
-import { RESULT_LIMIT } from '../../search/searchQuery';
+import { type Found, keywordsOf, SearchIndex } from '../../search';
+import { cornersOf, cornerWithId, isOn, type Street, streetsIn } from './corners';
 import { addressNear } from './landmarks';
 import { withId } from './placeId';
 
@@ -12,51 +12,64 @@ export interface PlaceSearch {
 
 interface Listing {
   readonly place: Place;
-  entry: number;
+  /** In the index: one for the name, and one for each nickname. */
+  entries: number[];
   /** Written the first time a search finds the place. */
   json: string | undefined;
 }
 
 /** Begins thousands of addresses, and tells none of them apart. */
 const NEAR = /^Near /;
+const CORNERS_SHOWN = 3;
+/** Two streets are taken to meet where a place on each lies this close to the other. */
+const ROUND_THE_CORNER_M = 250;
+const ADDRESSES_COMPARED = 100;
 
-/** Every place that search can find: the bundled ones and those imported. Dropped pins stay out. */
+export const BUNDLED_PLACES: readonly Place[] = bundledPlaces.map(withId);
+const NICKNAMES = new Map(
+  BUNDLED_PLACES.map(({ id }, at) => [id, bundledPlaces[at]?.nicknames ?? []]),
+);
+
+/** Every place that search can find: the bundled ones, those imported, and street corners. */
 export class PlaceDirectory {
   private readonly listings = new Map<string, Listing>();
   private readonly index = new SearchIndex<Listing>();
   /** Lines can be heard of before their place has been loaded. */
   private readonly idsWithLines = new Set<string>();
-  readonly bundledCount: number;
+  readonly bundledCount = BUNDLED_PLACES.length;
 
   constructor() {
-    this.add(bundledPlaces.map(withId));
-    this.bundledCount = this.size;
+    for (const place of BUNDLED_PLACES) this.put(place);
   }
 
   get size(): number {
     return this.listings.size;
   }
 
+  /** Without the corners. */
   all(): Place[] {
     return Array.from(this.listings.values(), ({ place }) => place);
   }
 
-  /** Places that are already known are left as they are. */
-  add(places: Iterable<Place>): void {
-    for (const place of places) {
-      if (this.listings.has(place.id)) continue;
-      const listing: Listing = { place, entry: 0, json: undefined };
-      listing.entry = this.index.add(listing, {
-        ...place,
-        address: place.address.replace(NEAR, ''),
-      });
-      this.listings.set(place.id, listing);
-      if (this.idsWithLines.has(place.id)) this.index.setLeading(listing.entry, true);
-    }
+  get(id: string): Place | undefined {
+    return this.listings.get(id)?.place ?? cornerWithId(id);
   }
 
-  get(id: string): Place | undefined {
-    return this.listings.get(id)?.place;
+  /** Lists a place, or replaces the one that has its id. */
+  put(place: Place): void {
+    this.remove(place.id);
+    const listing: Listing = { place, entries: [], json: undefined };
+    const address = place.address.replace(NEAR, '');
+    listing.entries = [place.name, ...(NICKNAMES.get(place.id) ?? [])].map((name) =>
+      this.index.add(listing, { ...place, name, address }),
+    );
+    this.listings.set(place.id, listing);
+    if (this.idsWithLines.has(place.id)) this.setLeading(place.id, true);
+  }
+
+  remove(id: string): void {
+    for (const entry of this.listings.get(id)?.entries ?? []) this.index.remove(entry);
+    this.listings.delete(id);
   }
 
   addressNear(point: Point): string {
@@ -68,28 +81,68 @@ export class PlaceDirectory {
     if (hasOne === this.idsWithLines.has(placeId)) return;
     if (hasOne) this.idsWithLines.add(placeId);
     else this.idsWithLines.delete(placeId);
-    const listing = this.listings.get(placeId);
-    if (listing) this.index.setLeading(listing.entry, hasOne);
+    this.setLeading(placeId, hasOne);
   }
 
-  search(query: string, options: PlaceSearch = {}): Place[] {
-    return this.find(query, options).map(({ place }) => place);
+  search(query: string, { near }: PlaceSearch = {}): Place[] {
+    return this.find(query, near).items.map(({ place }) => place);
   }
 
-  /** The same results as a JSON array, at a fraction of the cost of serialising them. */
-  searchAsJson(query: string, options: PlaceSearch = {}): string {
-    return `[${this.find(query, options).map(jsonOf).join()}]`;
+  /** The body of `GET /places`, at a fraction of the cost of serialising the places. */
+  searchAsJson(query: string, { near }: PlaceSearch = {}): string {
+    const { items, weak } = this.find(query, near);
+    return `{"places":[${items.map(jsonOf).join()}],"weak":${weak}}`;
   }
 
-  private find(query: string, { near }: PlaceSearch): Listing[] {
-    return this.index.search(query, { limit: RESULT_LIMIT, near });
+  private setLeading(id: string, leads: boolean): void {
+    for (const entry of this.listings.get(id)?.entries ?? []) this.index.setLeading(entry, leads);
   }
+
+  private find(query: string, near: Point | undefined): Found<Listing> {
+    const found = this.index.search(query, { near });
+    const streets = streetsIn(query);
+    if (!streets || isCalled(found.items[0], query)) return found;
+
+    const corners = cornersOf(streets, near ?? MIDTOWN).slice(0, CORNERS_SHOWN);
+    const ahead =
+      corners.length > 0 || !found.weak
+        ? corners.map((place): Listing => ({ place, entries: [], json: undefined }))
+        : this.whereStreetsMeet(streets, near);
+    const items = [...new Set([...ahead, ...found.items])].slice(0, RESULT_LIMIT);
+    return { items, weak: found.weak && corners.length === 0 };
+  }
+
+  /** For a corner that is not known by name: the two places that stand closest to it. */
+  private whereStreetsMeet(streets: [Street, Street], near: Point | undefined): Listing[] {
+    const [these = [], those = []] = streets.map((street) => {
+      const accepts = ({ place }: Listing): boolean =>
+        streetsOf(place).some((each) => isOn(each, street));
+      return this.index.search(street.join(' '), { near, accepts, limit: ADDRESSES_COMPARED })
+        .items;
+    });
+    let closest: Listing[] = [];
+    let shortest = ROUND_THE_CORNER_M;
+    for (const one of these) {
+      for (const other of those) {
+        const meters = distanceMeters(one.place, other.place);
+        if (meters < shortest) [closest, shortest] = [[one, other], meters];
+      }
+    }
+    return closest;
+  }
+}
+
+/** "Russ & Daughters" is a name, whether or not two such streets meet. */
+function isCalled(listing: Listing | undefined, query: string): boolean {
+  return !!listing && keywordsOf(listing.place.name).join().startsWith(keywordsOf(query).join());
+}
+
+/** The street of "27 Prince St, Manhattan", or both of "Near Prince St & Mott St". */
+function streetsOf({ address }: Place): Street[] {
+  const streets = /^(?:\d[\d-]*|Near(?=.* & )) ([^,]+)/.exec(address)?.[1];
+  return streets?.split(' & ').map(keywordsOf) ?? [];
 }
 
 function jsonOf(listing: Listing): string {
-  return (listing.json ??= serialise(listing.place));
-}
-
-function serialise({ id, name, address, lat, lon, kind }: Place): string {
-  return JSON.stringify({ id, name, address, lat, lon, kind });
+  return (listing.json ??= JSON.stringify(listing.place));
 }

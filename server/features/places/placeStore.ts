@@ -1,15 +1,21 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type QueryResult } from 'kysely';
 import { NIL } from 'uuid';
-import type { Place } from '../../../core/contract/places';
+import { type Place, PLACE_DETAILS, type PlaceDetails } from '../../../core/contract/places';
 import type { AppContext } from '../../context';
-import { lockKey, rowsOf } from '../../db/sql';
+import { anyOf, rowsOf } from '../../db/sql';
 import type { Db } from '../../db/tables';
-import { transact } from '../../db/transact';
+import type { Tx } from '../../db/transact';
 import { inBatches } from '../../inBatches';
 
+export interface ImportedPlace {
+  place: Place;
+  /** No export lists it any more. Search leaves it out, but its id still works. */
+  retired: boolean;
+}
+
 interface Page {
-  places: Place[] | null;
+  places: (Place & { details: PlaceDetails | null; retired: boolean })[] | null;
   lastId: string | null;
 }
 
@@ -19,8 +25,14 @@ const BATCH_SIZE = 500;
 /** Keeps the directory in step with imports, whichever process makes them, and with the map. */
 export function followPlaces({ liveMap, changes, db, places }: AppContext): void {
   const load = async (): Promise<void> => {
-    const added = await groupedByBeginning(importedPlaces(db), ({ id }) => !places.get(id));
-    await inBatches(added, BATCH_SIZE, (batch) => places.add(batch));
+    const isNews = ({ place, retired }: ImportedPlace): boolean =>
+      retired ? !!places.get(place.id) : !hasSameDetails(place, places.get(place.id));
+    await inBatches(await groupedByBeginning(importedPlaces(db), isNews), BATCH_SIZE, (batch) => {
+      for (const { place, retired } of batch) {
+        if (retired) places.remove(place.id);
+        else places.put(place);
+      }
+    });
   };
   changes.onResync(load);
   changes.on('places', load);
@@ -35,15 +47,15 @@ export function followPlaces({ liveMap, changes, db, places }: AppContext): void
  * Sorting would do the same, but not without holding the event loop.
  */
 async function groupedByBeginning(
-  batches: AsyncIterable<Place[]>,
-  isWanted: (place: Place) => boolean,
-): Promise<Place[]> {
-  const groups = new Map<string, Place[]>();
+  batches: AsyncIterable<ImportedPlace[]>,
+  isWanted: (imported: ImportedPlace) => boolean,
+): Promise<ImportedPlace[]> {
+  const groups = new Map<string, ImportedPlace[]>();
   for await (const batch of batches) {
-    for (const place of batch.filter(isWanted)) {
-      const beginning = place.name.slice(0, 3).toLowerCase();
+    for (const imported of batch.filter(isWanted)) {
+      const beginning = imported.place.name.slice(0, 3).toLowerCase();
       const group = groups.get(beginning) ?? [];
-      group.push(place);
+      group.push(imported);
       groups.set(beginning, group);
     }
   }
@@ -54,31 +66,49 @@ async function groupedByBeginning(
  * Pages by id alone: with `source` in the condition, a table without statistics is sorted anew for
  * each page. A page comes as one JSON value, which halves the embedded database's time.
  */
-export async function* importedPlaces(db: Db): AsyncGenerator<Place[]> {
+export async function* importedPlaces(db: Db): AsyncGenerator<ImportedPlace[]> {
   let after: string | null | undefined = NIL;
   while (after) {
     const { rows }: QueryResult<Page> = await sql<Page>`
       select json_agg(place) filter (where source = 'import') as places,
         max(page.id::text collate "C") as "lastId"
       from (select * from places where id > ${after} order by id limit ${BATCH_SIZE}) page,
-        lateral (select id, name, address, lat, lon, kind) place`.execute(db);
-    yield rows[0]?.places ?? [];
+        lateral (select id, name, address, lat, lon, kind, details, retired) place`.execute(db);
+    yield (rows[0]?.places ?? []).map(
+      ({ id, name, address, lat, lon, kind, details, retired }) => ({
+        place: { id, name, address, lat, lon, kind, ...details },
+        retired,
+      }),
+    );
     after = rows[0]?.lastId;
     await nextTurn();
   }
 }
 
-/** Stores all of the places or none. Rows are only ever added, so no line loses its place. */
-export async function storePlaces(context: AppContext, places: readonly Place[]): Promise<void> {
-  if (places.length === 0) return;
-  await transact(context, async (tx) => {
-    await lockKey(tx.db, 'places');
-    await inBatches(places, BATCH_SIZE, (batch) =>
-      sql`
-        insert into places (id, name, address, lat, lon, kind, source)
-        select id, name, address, lat, lon, kind, 'import' from ${rowsOf('places', batch)}
-        on conflict (id) do nothing`.execute(tx.db),
-    );
-    tx.announce({ kind: 'places' });
+/** Adds places to search. One that is stored already keeps its name and position, and takes the new details. */
+export async function storePlaces(tx: Tx, places: readonly Place[]): Promise<void> {
+  await inBatches(places, BATCH_SIZE, (batch) => {
+    const rows = batch.map((place) => ({ ...place, details: detailsOf(place) }));
+    return sql`
+      insert into places (id, name, address, lat, lon, kind, details, source)
+      select id, name, address, lat, lon, kind, details, 'import' from ${rowsOf('places', rows)}
+      on conflict (id) do update set details = excluded.details, retired = false`.execute(tx.db);
   });
+  if (places.length > 0) tx.announce({ kind: 'places' });
+}
+
+/** Takes places out of search. Their rows stay, for the lines and saves that name them. */
+export async function retirePlaces(tx: Tx, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await tx.db.updateTable('places').set({ retired: true }).where('id', '=', anyOf(ids)).execute();
+  tx.announce({ kind: 'places' });
+}
+
+export function hasSameDetails(place: Place, other: Place | undefined): boolean {
+  return !!other && PLACE_DETAILS.every((detail) => place[detail] === other[detail]);
+}
+
+function detailsOf(place: Place): PlaceDetails | null {
+  const known = PLACE_DETAILS.filter((detail) => place[detail]);
+  return known.length > 0 ? Object.fromEntries(known.map((key) => [key, place[key]])) : null;
 }

@@ -4,6 +4,7 @@ import { ok } from '../../testing/client';
 import { useCity } from '../../testing/testCity';
 import { importTask } from './import/importTasks';
 import { cityFiles } from './testing/cityFiles';
+import { isMeant, phrasedQueries } from './testing/phrasings';
 import { isIntended, slipQueries } from './testing/slips';
 
 const city = useCity();
@@ -67,4 +68,19 @@ it('puts the intended place first for 95% of 200 queries with slips', () => {
     isIntended(slip, places.search(slip.query, { near: slip.near })[0]),
   );
   expect(hits.length).toBeGreaterThanOrEqual(190);
+});
+
+it('puts the place first for 95% of 300 queries with other words beside the name', () => {
+  const { places } = city.context;
+  const sorted = places.all().sort((a, b) => (a.id < b.id ? -1 : 1));
+  const hits = phrasedQueries(sorted, 300, 2027).filter((phrased) =>
+    isMeant(phrased, places.search(phrased.query, { near: phrased.near })[0]),
+  );
+  expect(hits.length).toBeGreaterThanOrEqual(285);
+});
+
+it('lists Di Fara once, and keeps the hours of restrooms', () => {
+  const all = city.context.places.all();
+  expect(all.filter(({ name }) => /^Di Fara Pizz/.test(name))).toHaveLength(1);
+  expect(all.filter(({ kind, hours }) => kind === 'restroom' && hours).length).toBeGreaterThan(700);
 });

@@ -1,11 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import { appendFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import type { Place } from '../../../core/contract/places';
-import { HOUR } from '../../../core/time/durations';
+import { DAY, HOUR } from '../../../core/time/durations';
+import { parseConfig } from '../../config';
+import { transact } from '../../db/transact';
 import { ok } from '../../testing/client';
 import { useCity } from '../../testing/testCity';
 import { importTask, syncTask } from './import/importTasks';
+import { syncPlacesWeekly } from './import/weeklySync';
 import { placesNotice } from './import/wording';
 import { PlaceDirectory } from './placeDirectory';
+import { storePlaces } from './placeStore';
 import { scratchFiles } from './testing/files';
 import { startPortal } from './testing/portal';
 
@@ -28,6 +34,38 @@ describe('GET /places', () => {
     const [found] = await search('katzs deli');
     expect(found).toMatchObject({ name: "Katz's Delicatessen" });
     expect(new PlaceDirectory().get(found!.id)).toEqual(found);
+  });
+
+  it.each([
+    ['magnolia west village', 'Magnolia Bakery'],
+    ['205 e houston st suite 1', "Katz's Delicatessen"],
+    ['1048 5 th ave', expect.stringMatching(/Sabarsky|Neue/)],
+    ['bedford & north 7th', 'Bedford Av & N 7 St'],
+    ['corner of prince and mott', 'Prince St & Mott St'],
+    ['russ & daughters', 'Russ & Daughters'],
+    ['pizza lucali', 'Lucali'],
+    ['line at veselka', 'Veselka'],
+    ['the met', 'The Metropolitan Museum of Art'],
+  ])('takes "%s" to mean %s', async (q, name) => {
+    const { places, weak } = await ok(city.guest.get(`/places?q=${encodeURIComponent(q)}`));
+    expect([places[0].name, weak]).toEqual([name, false]);
+  });
+
+  it('starts a line at a corner', async () => {
+    const [corner] = await search('w 42nd st and broadway');
+    const { lat, lon, id } = corner!;
+    expect((await city.line({ place: undefined, placeId: id, lat, lon })).place).toEqual(corner);
+  });
+
+  it('guesses at an unknown corner from the addresses on its streets', async () => {
+    const rows = [
+      'Far,9 Yak St,,40.61,-74.1',
+      'Inn,1 Yak St,,40.6,-74.1',
+      'Spa,1 Gnu St,,40.6004,-74.1',
+    ];
+    await importFiles(file(HEADER + rows.join('\n')));
+    const { places, weak } = await ok(city.guest.get('/places?q=yak+and+gnu'));
+    expect([places[0].name, places[1].name, weak]).toEqual(['Inn', 'Spa', true]);
   });
 
   it('offers the nearest restrooms though none has a line', async () => {
@@ -106,7 +144,124 @@ describe('places import', () => {
   });
 });
 
+describe('a newer export', () => {
+  const exportOf = (name: string, numbers: number[], header = HEADER) =>
+    file(header + numbers.map((n) => `${name} ${n},,cafe,${40.65 + n / 1000},-73.95`).join('\n'));
+  const upTo = (last: number) => Array.from({ length: last }, (_, at) => at + 1);
+  const named = async (name: string) =>
+    (await search(name)).filter((place) => place.name.startsWith(name));
+
+  it('retires what it no longer lists, keeps its lines, and brings it back under its id', async () => {
+    await importFiles(exportOf('Ibex', [1, 2, 3]));
+    const [closed] = await search('ibex 3');
+    const at = { place: undefined, placeId: closed!.id, lat: closed!.lat, lon: closed!.lon };
+    const line = await city.line(at);
+
+    const wider = HEADER.replace('\n', ',phone\n');
+    expect(await importFiles(exportOf('Ibex', [1, 2, 4], wider))).toContainEqual(
+      expect.stringContaining('1 retired'),
+    );
+    expect(await named('Ibex')).not.toContainEqual(closed);
+    await city.restart();
+    expect(await named('Ibex')).toHaveLength(3);
+    expect((await city.read(line)).place).toEqual(closed);
+
+    const moved = file(
+      `${wider}Ibex 1,,,40.651,-73.95\nIbex 2,,,40.652,-73.95\nIbex 3,,,40.6531,-73.95`,
+    );
+    expect(await importFiles(moved)).toContain('  1 back in search');
+    expect(await named('Ibex')).toContainEqual(closed);
+  });
+
+  it('retires nothing if it looks cut short, unless it is said to be complete', async () => {
+    await importFiles(exportOf('Tapir', upTo(10)));
+    const [short, broken] = [exportOf('Tapir', upTo(5)), exportOf('Tapir', upTo(9))];
+    appendFileSync(broken, '\nTapir 10,,ca');
+    for (const path of [short, broken])
+      expect((await importFiles(path)).join()).toContain('looks cut short');
+    expect(await named('Tapir')).toHaveLength(10);
+
+    await importTask.run(city.context, { paths: [short], columns: {}, complete: true }, () => {});
+    expect(await named('Tapir')).toHaveLength(5);
+  });
+
+  it('leaves alone other lists with its columns, what another source lists, and bundled places', async () => {
+    const katz = "\nKatz's Deli,205 E Houston St,,40.7223,-73.9874";
+    const first = exportOf('Dingo', upTo(4));
+    appendFileSync(first, katz);
+    await importFiles(
+      first,
+      exportOf('Dingo', [4], 'dba,addr,type,y,x\n'),
+      exportOf('Emu', upTo(4)),
+    );
+    await importFiles(exportOf('Dingo', upTo(3)));
+    expect([await named('Dingo'), await named('Emu')].map(({ length }) => length)).toEqual([4, 4]);
+    expect(await named("Katz's")).toHaveLength(1);
+  });
+
+  it('folds a twin that an older release stored apart', async () => {
+    const [bundled] = await search('di fara');
+    const twin = { ...bundled!, id: randomUUID(), name: 'Di Fara Pizzeria' };
+    await transact(city.context, (tx) => storePlaces(tx, [twin]));
+    await importFiles(
+      file(`${HEADER}DI FARA PIZZERIA,1424 AVENUE J,pizza,${twin.lat},${twin.lon}`),
+    );
+    expect(await named('Di Fara')).toEqual([bundled]);
+  });
+
+  it("keeps a restroom's details as the latest file writes them, also for a bundled one", async () => {
+    const [bundled] = await search('bryant park restroom');
+    const restrooms = (cells: string) =>
+      file(
+        `Facility Name,Hours of Operation,Accessibility,Changing Stations,Latitude,Longitude\nBryant Park,${cells},${bundled!.lat},${bundled!.lon}\nVole Lawn,${cells},40.62,-74.1`,
+      );
+    const found = async () => [
+      (await search('bryant park restroom'))[0],
+      (await search('vole lawn'))[0],
+    ];
+
+    await importFiles(
+      restrooms('"Sunday: Closed \nMonday: 10 am - 6 pm",Fully Accessible,"""Yes, in one"""'),
+    );
+    await city.restart();
+    const details = {
+      hours: 'Sunday: Closed\nMonday: 10 am - 6 pm',
+      accessibility: 'Fully Accessible',
+      changingTable: 'Yes, in one',
+    };
+    expect(await found()).toMatchObject([{ ...bundled, ...details }, details]);
+
+    await importFiles(restrooms('8am-4pm,,'));
+    expect((await found())[0]).toEqual({ ...bundled, hours: '8am-4pm' });
+  });
+});
+
 describe('places sync', () => {
+  it('runs weekly if that is set, sooner after a failure, and not again after a restart', async () => {
+    let [downloads, status] = [0, 200];
+    const portal = await startPortal((_, response) => {
+      downloads += 1;
+      response.writeHead(status).end('name,lat,lon\nWeekly Wallaby,40.72,-73.99');
+    });
+    const downloadsAfter = async (duration: number, PLACES_SYNC?: string) => {
+      city.clock.advance(duration);
+      downloads = 0;
+      const config = parseConfig({ PLACES_SYNC, OPEN_DATA_URL: portal.url });
+      await syncPlacesWeekly({ ...city.context, config }).catch(() => {});
+      return downloads;
+    };
+    expect([await downloadsAfter(0), await downloadsAfter(0, 'weekly')]).toEqual([0, 3]);
+    expect((await search('weekly wallaby'))[0]).toMatchObject({ name: 'Weekly Wallaby' });
+    await city.restart();
+    expect(await downloadsAfter(6 * DAY, 'weekly')).toBe(0);
+    status = 404;
+    expect([
+      await downloadsAfter(DAY, 'weekly'),
+      await downloadsAfter(HOUR, 'weekly'),
+      await downloadsAfter(5 * HOUR, 'weekly'),
+    ]).toEqual([3, 0, 3]);
+  });
+
   it('imports each data set that the portal serves, and names the one it lacks', async () => {
     const exports: Record<string, string> = {
       '/api/views/43nn-pn8j/rows.csv?accessType=DOWNLOAD':

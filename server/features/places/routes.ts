@@ -1,8 +1,12 @@
-import { placeListSchema, searchQuerySchema, type PlaceList } from '../../../core/contract/places';
+import {
+  placeListSchema,
+  positionOf,
+  searchQuerySchema,
+  type PlaceList,
+} from '../../../core/contract/places';
 import type { AppContext } from '../../context';
 import type { Api } from '../../http/api';
 import { asJson, gatherRequests } from '../../http/hotPath';
-import { positionOf } from '../../search/searchQuery';
 
 export function placeRoutes(api: Api, { places }: AppContext): void {
   api.get(
@@ -20,7 +24,7 @@ export function placeRoutes(api: Api, { places }: AppContext): void {
       // Not as a hook: an async handler lets all the searches run before the first answer is sent.
       await gatherRequests();
       const found = places.searchAsJson(query.q, { near: positionOf(query) });
-      return asJson<PlaceList>(reply, `{"places":${found}}`);
+      return asJson<PlaceList>(reply, found);
     },
   );
 }

@@ -1,49 +1,94 @@
-import type { Pin } from '../../../core/contract/lines';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import { NIL } from 'uuid';
+import type { FoundLines } from '../../../core/contract/search';
 import type { Point } from '../../../core/rules/geo';
-import type { LiveMap } from '../../records/liveMap/liveMap';
-import type { MapEntry } from '../../records/liveMap/mapEntry';
-import { type Searchable, SearchIndex } from '../../search/searchIndex';
-import { RESULT_LIMIT } from '../../search/searchQuery';
+import type { AppContext } from '../../context';
+import { fetchInBulk } from '../../db/sql';
+import { loadLines } from '../../records/lines/lineStore';
+import { isListed, type LineRow, toPin } from '../../records/lines/pin';
+import { type Searchable, SearchIndex } from '../../search';
 
-interface Listing extends Searchable {
-  readonly id: string;
+const COLUMNS = ['id', 'title', 'category', 'place', 'version'] as const;
+type LineText = Pick<LineRow, (typeof COLUMNS)[number]>;
+
+interface Listing {
+  readonly version: number;
+  readonly isLive: boolean;
+  /** Null for a line that the public cannot see. */
+  readonly text: Searchable | null;
+  entry: number | undefined;
 }
 
-/** The index cannot forget, so it is built again once this much of it, and over half, is outdated. */
-const MAX_OUTDATED = 1000;
+const LINES_PER_TURN = 500;
+/** Removed entries keep their room, so the index is built again once this many, and over half, are. */
+const MAX_REMOVED = 1000;
 
-/** Finds the lines on the map by title, category and the name of their place. */
+/** Finds lines by title, category and the name of their place. Live ones go ahead of ended ones. */
 export class LineSearch {
-  private readonly current = new Map<string, Listing>();
-  private index = new SearchIndex<Listing>();
+  private readonly listings = new Map<string, Listing>();
+  private index = new SearchIndex<string>();
 
-  constructor(private readonly liveMap: LiveMap) {
-    liveMap.onChange((entry) => this.follow(entry));
+  constructor(private readonly context: AppContext) {
+    // Every write passes through the live map, also one to a line that has ended.
+    context.liveMap.onChange(({ line, isOnMap }) =>
+      this.follow(line, { isListed: isListed(line), isLive: isOnMap }),
+    );
+    context.changes.onResync(() => this.loadAll());
   }
 
-  search(query: string, near: Point | undefined): Pin[] {
-    const accepts = (listing: Listing): boolean =>
-      this.current.get(listing.id) === listing && this.liveMap.pin(listing.id) !== undefined;
-    return this.index
-      .search(query, { limit: RESULT_LIMIT, near, accepts })
-      .flatMap(({ id }) => this.liveMap.pin(id) ?? []);
+  async search(query: string, near: Point | undefined): Promise<FoundLines> {
+    const { liveMap, clock } = this.context;
+    // A blank query asks what is going on nearby.
+    const accepts = (id: string): boolean => query.trim() !== '' || !!liveMap.pin(id);
+    const { items, weak } = this.index.search(query, { near, accepts });
+    const rows = await loadLines(this.context, items);
+    const lines = items.flatMap((id) => rows.get(id) ?? []).filter(isListed);
+    return { lines: lines.map((line) => toPin(line, clock.now())), weak };
   }
 
-  private follow({ line, lat, lon, isOnMap }: MapEntry): void {
-    const { id, title: name, category: kind } = line;
-    if (!isOnMap) return void this.current.delete(id);
-
-    const address = line.place.name;
-    const known = this.current.get(id);
-    const hasSameText = known?.name === name && known.kind === kind && known.address === address;
-    if (hasSameText && known.lat === lat && known.lon === lon) return;
-
-    const listing = { id, name, kind, address, lat, lon };
-    this.current.set(id, listing);
-    this.index.add(listing, listing);
-    if (this.index.size > 2 * this.current.size + MAX_OUTDATED) {
-      this.index = new SearchIndex();
-      for (const each of this.current.values()) this.index.add(each, each);
+  private async loadAll(): Promise<void> {
+    const { db, liveMap } = this.context;
+    const inOrder = db
+      .selectFrom('lines')
+      .select(COLUMNS)
+      .where((eb) => eb.and({ hidden: false, deleted: false, mergedInto: null }))
+      .orderBy('id')
+      .limit(LINES_PER_TURN);
+    for (let after: string | undefined = NIL; after; await nextTurn()) {
+      const lines: LineText[] = await fetchInBulk(db, inOrder.where('id', '>', after));
+      for (const line of lines)
+        this.follow(line, { isListed: true, isLive: !!liveMap.pin(line.id) });
+      after = lines.at(-1)?.id;
     }
+  }
+
+  private follow(line: LineText, state: { isListed: boolean; isLive: boolean }): void {
+    const { id, version, title, category, place } = line;
+    const known = this.listings.get(id);
+    if (known && known.version > version) return;
+
+    const { name: address, lat, lon } = place;
+    const text = state.isListed ? { name: title, kind: category, address, lat, lon } : null;
+    const listing: Listing = { version, isLive: state.isLive, text, entry: known?.entry };
+    this.listings.set(id, listing);
+    if (listing.entry !== undefined && !isDeepStrictEqual(text, known?.text)) {
+      this.index.remove(listing.entry);
+      listing.entry = undefined;
+    }
+    this.enter(id, listing);
+    if (this.index.size > 2 * this.listings.size + MAX_REMOVED) this.rebuild();
+  }
+
+  private enter(id: string, listing: Listing): void {
+    if (!listing.text) return;
+    listing.entry ??= this.index.add(id, listing.text);
+    this.index.setLeading(listing.entry, listing.isLive);
+  }
+
+  private rebuild(): void {
+    this.index = new SearchIndex();
+    for (const [id, listing] of this.listings)
+      this.enter(id, Object.assign(listing, { entry: undefined }));
   }
 }

@@ -1,22 +1,21 @@
-import { pinListSchema } from '../../../core/contract/lines';
-import { searchQuerySchema } from '../../../core/contract/places';
+import { positionOf, searchQuerySchema } from '../../../core/contract/places';
+import { foundLinesSchema } from '../../../core/contract/search';
 import type { AppContext } from '../../context';
 import type { Api } from '../../http/api';
 import { LineSearch } from './lineSearch';
-import { positionOf } from '../../search/searchQuery';
 
-export function searchRoutes(api: Api, { liveMap }: AppContext): void {
-  const lines = new LineSearch(liveMap);
+export function searchRoutes(api: Api, context: AppContext): void {
+  const lines = new LineSearch(context);
 
   api.get(
     '/lines/search',
     {
       schema: {
-        summary: 'Active and stale lines by title, category or place name, best first',
+        summary: 'Lines by title, category or place name, best first; ended ones too',
         querystring: searchQuerySchema,
-        response: { 200: pinListSchema },
+        response: { 200: foundLinesSchema },
       },
     },
-    ({ query }) => ({ lines: lines.search(query.q, positionOf(query)) }),
+    ({ query }) => lines.search(query.q, positionOf(query)),
   );
 }

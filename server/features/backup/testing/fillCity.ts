@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '../../../../core/time/durations';
+import { transact } from '../../../db/transact';
 import { ok } from '../../../testing/client';
 import type { TestCity } from '../../../testing/testCity';
 import { storePlaces } from '../../places/placeStore';
@@ -45,12 +46,16 @@ export async function fillCity(city: TestCity): Promise<void> {
   const reply = await say(bo, 'Ada, about half an hour');
   await ok(moderator.post('/blocks', { targetType: 'message', targetId: reply.id }));
   await ok(city.guest.post('/auth/code', { email: bo.email }));
-  await storePlaces(city.context, [
-    { id: randomUUID(), name: 'Zebu Tea', address: '', kind: 'cafe', ...city.spot() },
-  ]);
+  const tea = { id: randomUUID(), name: 'Zebu Tea', address: '', kind: 'cafe', ...city.spot() };
+  await transact(city.context, (tx) => storePlaces(tx, [{ ...tea, hours: '8am-4pm' }]));
   await city.pass(MINUTE);
 
   const now = city.clock.now();
+  await db
+    .insertInto('placeSources')
+    .values({ id: randomUUID(), columns: '["name"]', placeIds: `["${tea.id}"]` })
+    .execute();
+  await db.insertInto('jobTimes').values({ job: 'syncPlaces', dueAt: now }).execute();
   await db
     .insertInto('codeRequests')
     .values({ address: '192.0.2.1', hourStart: now, count: 1 })

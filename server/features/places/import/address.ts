@@ -1,4 +1,4 @@
-import { wordsOf } from '../../../search/words';
+import { wordsOf } from '../../../search';
 import { plainNumber, tidy, titleCase } from './tidyText';
 
 export interface AddressParts {

@@ -19,6 +19,9 @@ const HEADERS = {
   status: 'status businessstatus operatingstatus',
   open: 'open isopen active',
   closed: 'closed isclosed permanentlyclosed',
+  hours: 'hoursofoperation openinghours hours',
+  accessibility: 'accessibility',
+  changingTable: 'changingstations changingstation changingtable',
 };
 
 export type Role = keyof typeof HEADERS;
@@ -30,7 +33,8 @@ export type NamedColumns = Partial<
 
 export interface Columns {
   readonly at: Partial<Record<Role, number>>;
-  readonly count: number;
+  /** Every header, in the form in which headers are compared. */
+  readonly keys: readonly string[];
   /** Set when the headers show that every row is one kind of place. */
   readonly kindOfAll: string | undefined;
 }
@@ -74,13 +78,15 @@ export function recogniseColumns(row: readonly string[], named: NamedColumns): C
 
   if (at.name === undefined) lacks.push('name');
   const hasCoordinates = at.lat !== undefined && at.lon !== undefined;
+  // Older portal exports end an address with its position.
+  if (!hasCoordinates) at.point ??= at.address;
   if (!hasCoordinates && at.point === undefined) lacks.push('position');
   if (lacks.length > 0) return lacks;
 
   const telling = named.kind
     ? undefined
     : Object.entries(KIND_BY_HEADER).find(([key]) => keys.includes(key));
-  return { at, count: row.length, kindOfAll: telling?.[1] };
+  return { at, keys, kindOfAll: telling?.[1] };
 }
 
 export function missingColumnsError(header: readonly string[], lacks: string[]): ImportError {

@@ -1,5 +1,5 @@
-import { spellingsOf } from '../../../search/synonyms';
-import { FILLER_WORDS, singular, wordsOf } from '../../../search/words';
+import type { Place } from '../../../../core/contract/places';
+import { keywordsOf } from '../../../search';
 import { PointGrid } from '../pointGrid';
 import type { NewPlace } from './placeRow';
 
@@ -8,37 +8,37 @@ const SAME_NUMBER_M = 150;
 const NO_NUMBER_M = 100;
 const OTHER_NUMBER_M = 20;
 
-const IGNORED = new Set([...FILLER_WORDS, 'inc', 'corp', 'llc', 'ltd', 'company', 'public']);
+const IGNORED = new Set(['inc', 'corp', 'llc', 'ltd', 'company', 'public', 'restaurant']);
 /** A station or restroom is not the park or the street that it is named after. */
 const KINDS_APART = new Set(['restroom', 'station', 'neighborhood']);
 
 /** What places are compared by. */
-export interface Identity {
-  readonly place: NewPlace;
+export interface Identity<Of extends NewPlace = NewPlace> {
+  readonly place: Of;
   readonly words: readonly string[];
   readonly name: string;
   readonly houseNumber: string | undefined;
 }
 
-export function identityOf(place: NewPlace): Identity {
+export function identityOf<Of extends NewPlace>(place: Of): Identity<Of> {
   const family = KINDS_APART.has(place.kind) ? place.kind : '';
-  const words = wordsOf(place.name.replace(/#\s*\d+/, ''))
-    .map((word) => singular(spellingsOf(word)[0] ?? word))
-    .filter((word) => !IGNORED.has(word) && word !== family);
+  const words = keywordsOf(place.name.replace(/#\s*\d+/, '')).filter(
+    (word) => !IGNORED.has(word) && word !== family,
+  );
   const name = `${family}:${words.join('') || place.name}`;
   return { place, words, name, houseNumber: houseNumberOf(place) };
 }
 
 /** Finds a place again under another spelling of its name, close to where it was. */
 export class SameNames {
-  private readonly grid = new PointGrid<NewPlace>();
+  private readonly grid = new PointGrid<Place>();
 
-  add({ place, name }: Identity): void {
+  add({ place, name }: Identity<Place>): void {
     this.grid.add(place, name);
   }
 
-  has({ place, name, houseNumber }: Identity): boolean {
-    return !!this.grid.nearest(place, SAME_NUMBER_M, name, (known, meters) => {
+  find({ place, name, houseNumber }: Identity): Place | undefined {
+    return this.grid.nearest(place, SAME_NUMBER_M, name, (known, meters) => {
       const knownNumber = houseNumberOf(known);
       if (!houseNumber || !knownNumber) return meters <= NO_NUMBER_M;
       return houseNumber === knownNumber || meters <= OTHER_NUMBER_M;
@@ -51,19 +51,23 @@ export class SameNames {
  * "Levain Bakery Harlem", but "Joe's Deli" is not "Joe's Pizza".
  */
 export class SameAddresses {
-  private readonly grid = new PointGrid<NewPlace>();
+  private readonly grid = new PointGrid<Place>();
 
-  add({ place, words, houseNumber }: Identity): void {
+  add({ place, words, houseNumber }: Identity<Place>): void {
     if (houseNumber) this.grid.add(place, `${houseNumber} ${words[0]}`);
   }
 
-  has({ place, words, houseNumber }: Identity): boolean {
-    if (!houseNumber) return false;
-    return !!this.grid.nearest(place, SAME_NUMBER_M, `${houseNumber} ${words[0]}`, (known) => {
+  find({ place, words, houseNumber }: Identity): Place | undefined {
+    if (!houseNumber) return undefined;
+    return this.grid.nearest(place, SAME_NUMBER_M, `${houseNumber} ${words[0]}`, (known) => {
       const knownWords = identityOf(known).words;
-      return words.every((word, at) => (knownWords[at] ?? word) === word);
+      return isAmong(words, knownWords) || isAmong(knownWords, words);
     });
   }
+}
+
+function isAmong(words: readonly string[], others: readonly string[]): boolean {
+  return words.every((word) => others.includes(word));
 }
 
 function houseNumberOf({ address, kind }: NewPlace): string | undefined {

@@ -11,30 +11,37 @@ import { DATA_SETS, download, exportUrl, OfflineError } from './openData';
 import { PlaceImport } from './placeImport';
 import { count, summaryOf } from './wording';
 
-interface Source {
+interface Input {
   readonly name: string;
   readonly columns?: NamedColumns;
+  readonly complete?: boolean | undefined;
   /** Gives the path of the file, fetching it first if need be. */
   obtain(showProgress: Print): string | Promise<string>;
 }
 
-export const importTask: Task<{ paths: string[]; columns: NamedColumns }> = {
+export const importTask: Task<{ paths: string[]; columns: NamedColumns; complete?: boolean }> = {
   name: 'places import',
   opening: 'create',
-  run(context, { paths, columns }, print) {
-    const sources = paths.map((path) => ({ name: basename(path), columns, obtain: () => path }));
-    return importAll(context, sources, print);
+  run(context, { paths, columns, complete }, print) {
+    const files = paths.map((path) => ({
+      name: basename(path),
+      columns,
+      complete,
+      obtain: () => path,
+    }));
+    return importAll(context, files, print);
   },
 };
 
-export const syncTask: Task<{ baseUrl: string }> = {
+export const syncTask: Task<{ baseUrl: string; complete?: boolean }> = {
   name: 'places sync',
   opening: 'create',
-  async run(context, { baseUrl }, print) {
+  async run(context, { baseUrl, complete }, print) {
     const folder = await mkdtemp(join(tmpdir(), 'nyc-line-tracker-'));
     const path = join(folder, 'download.csv');
-    const sources = DATA_SETS.map(({ id, name }) => ({
+    const files = DATA_SETS.map(({ id, name }) => ({
       name,
+      complete,
       async obtain(showProgress: Print): Promise<string> {
         print(`${name}: downloading`);
         await download(exportUrl(baseUrl, id), path, {
@@ -46,28 +53,28 @@ export const syncTask: Task<{ baseUrl: string }> = {
       },
     }));
     try {
-      await importAll(context, sources, print);
+      await importAll(context, files, print);
     } finally {
       await rm(folder, { recursive: true, force: true });
     }
   },
 };
 
-/** A source that is refused does not stop the others, but it fails the command at the end. */
-async function importAll(context: AppContext, sources: Source[], print: Print): Promise<void> {
+/** A file that is refused does not stop the others, but it fails the command at the end. */
+async function importAll(context: AppContext, files: Input[], print: Print): Promise<void> {
   const placeImport = await PlaceImport.begin(context);
   const refusals: string[] = [];
-  for (const { name, columns, obtain } of sources) {
+  for (const { name, obtain, ...options } of files) {
     const showProgress = onceASecond(print);
     try {
       const path = await obtain(showProgress);
       print(`${name}: reading`);
-      const reading = await placeImport.addFile(path, {
-        columns,
+      const outcome = await placeImport.addFile(path, {
+        ...options,
         onProgress: (rows, fraction) =>
           showProgress(`${name}: ${count(rows, 'row')} read (${Math.floor(fraction * 100)}%)`),
       });
-      for (const line of summaryOf(name, reading)) print(line);
+      for (const line of summaryOf(name, outcome)) print(line);
     } catch (error) {
       if (!(error instanceof ImportError)) throw error;
       refusals.push(`Nothing was imported from ${name} because ${error.message}.`);

@@ -3,8 +3,6 @@ import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ImportError } from './importError';
 
-export const OPEN_DATA_URL = 'https://data.cityofnewyork.us';
-
 export const DATA_SETS = [
   { id: '43nn-pn8j', name: 'Restaurants' },
   { id: 'i7jb-7jku', name: 'Public restrooms' },

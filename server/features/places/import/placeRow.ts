@@ -1,12 +1,12 @@
 import { LIMITS } from '../../../../core/contract/limits';
-import type { Place } from '../../../../core/contract/places';
+import { type Place, PLACE_DETAILS, type PlaceDetails } from '../../../../core/contract/places';
 import { isInsideCity } from '../../../../core/rules/cityLimit';
 import { textLength } from '../../../../core/rules/text';
 import { formatAddress } from './address';
 import type { Role } from './columns';
 import type { TableRow } from './csvTable';
 import { kindOf } from './kinds';
-import { readCoordinates, readPoint } from './position';
+import { readCoordinates, readPoint, splitLocation } from './position';
 import { plainNumber, tidy, titleCase } from './tidyText';
 
 /** Why a row is left out, in the words of the import's summary. */
@@ -23,6 +23,7 @@ export const SKIP_REASONS = {
 export type SkipReason = keyof typeof SKIP_REASONS;
 export type NewPlace = Omit<Place, 'id'>;
 
+const MAX_DETAIL_LENGTH = 500;
 const CLOSED_STATUS =
   /\b(?:closed|inactive|out of business|not? ?(?:operational|operating|open|active))(?:\b|_)/i;
 const NOT_OPEN = /^(?:future|false|no|n|0)$/i;
@@ -36,11 +37,12 @@ export function placeOf({
   const text = (role: Role): string => tidy(raw(role));
 
   // An unquoted separator has moved the later cells into the wrong columns.
-  if (cells.slice(columns.count).some((cell) => cell.trim())) return 'misaligned';
+  if (cells.slice(columns.keys.length).some((cell) => cell.trim())) return 'misaligned';
 
+  const location = splitLocation(raw('point'));
   let position = readCoordinates(text('lat'), text('lon'));
   if (typeof position === 'string') {
-    const point = readPoint(text('point'));
+    const point = readPoint(tidy(location.point || location.address));
     if (typeof point !== 'string' || columns.at.lat === undefined) position = point;
   }
   if (typeof position === 'string') return position;
@@ -54,7 +56,8 @@ export function placeOf({
   const street = text('street');
   const address = formatAddress({
     houseNumber: street && raw('houseNumber'),
-    street: street || raw('address'),
+    street:
+      street || splitLocation(raw('address')).address || (location.point ? location.address : ''),
     borough: raw('borough'),
   });
   const kind =
@@ -67,6 +70,22 @@ export function placeOf({
     lon: position.lon,
     kind,
   };
+}
+
+/** The details that the file has columns for. A blank cell gives `undefined`, which clears an older value. */
+export function detailsIn({ cells, columns }: TableRow): PlaceDetails {
+  const details: PlaceDetails = {};
+  for (const detail of PLACE_DETAILS) {
+    const at = columns.at[detail];
+    if (at === undefined) continue;
+    // The city's restroom file quotes some values twice.
+    const lines = (cells[at] ?? '')
+      .replace(/^"(.*)"$/s, '$1')
+      .split(/[\r\n]/)
+      .map(tidy);
+    details[detail] = clip(lines.filter(Boolean).join('\n'), MAX_DETAIL_LENGTH) || undefined;
+  }
+  return details;
 }
 
 function clip(text: string, max: number): string {

@@ -42,6 +42,14 @@ describe('the form of a file', () => {
     ['a repeated header', CLEAN + CLEAN],
     ['decomposed accents', CLEAN.normalize('NFD')],
     ['compass points', CLEAN.replace('40.7221,-73.9951', '40.7221° N,73.9951° W')],
+    ['latitude and longitude swapped', CLEAN.replace('latitude,longitude', 'longitude,latitude')],
+    ...['address', 'Location 1'].map((header): [string, string] => [
+      `the position on the last line of ${header}`,
+      CLEAN.replace('address,kind,latitude,longitude', `${header},kind`).replace(
+        /,(\d+ \w+ St),(\w+),(.*),(.*)/g,
+        ',"$1\n($3, $4)",$2',
+      ),
+    ]),
     [
       'a point column',
       CLEAN.replace('latitude,longitude', 'the_geom').replace(/(40\.\d+),(.*)/g, 'POINT ($2 $1)'),
@@ -75,6 +83,7 @@ describe('the form of a file', () => {
   it.each<[string, string | Buffer]>([
     ['it is empty', ''],
     ['no position column (its columns are name, phone)', 'name,phone\nQuill,555'],
+    ['name their columns with --lat', 'name,address\nQuill,12 Spring St'],
     ['no name column', 'shop,lat,lon\nQuill,40.72,-73.99'],
     ['not a text file', Buffer.from([0x50, 0x4b, 3, 4, 0, 0, 8])],
     ['cut short', gzipSync(CLEAN).subarray(0, -12)],
@@ -167,6 +176,7 @@ describe('folding', () => {
     ["Quill's Deli & Grocery #12,,,40.7207", 0],
     ["Quill's Deli & Grocery,2 Side St,,40.7201", 0],
     ["Quill's,10 Main St,,40.7203", 0],
+    ["Quill's Grocery Restaurant,10 Main St,,40.7203", 0],
     ["Quill's Deli & Grocery,31 Main St,,40.7205", 1],
     ["Quill's Deli & Grocery,10 Main St,,40.7300", 1],
     ["Quill's Pizza,10 Main St,,40.7200", 1],

@@ -7,11 +7,18 @@ import type { NamedColumns } from './columns';
 import { readTable } from './csvTable';
 import { ImportError } from './importError';
 import { identityOf, SameAddresses, SameNames } from './folding';
-import { placeOf, type SkipReason } from './placeRow';
+import { detailsIn, placeOf, type SkipReason } from './placeRow';
 
 export interface Reading {
   /** The places that were not known before. */
   readonly places: Place[];
+  /** The known places that the file lists, by id, with the details that it gives them. */
+  readonly relisted: Map<string, Place>;
+  /** Known places that fold into an earlier known one, which an older release kept apart. */
+  readonly duplicates: string[];
+  /** The header's cells. */
+  columns: readonly string[];
+  endsMidRow: boolean;
   rows: number;
   alreadyKnown: number;
   /** Rows that describe the same place as an earlier row of the file. */
@@ -33,21 +40,33 @@ export async function readPlaces(
   existing: readonly Place[],
   { columns = {}, onProgress }: ReadOptions = {},
 ): Promise<Reading> {
-  const known = [new SameNames(), new SameAddresses()];
+  const [names, addresses] = [new SameNames(), new SameAddresses()];
+  const duplicates: string[] = [];
   await inBatches(existing, ROWS_PER_TURN, (batch) => {
-    for (const identity of batch.map(identityOf)) for (const each of known) each.add(identity);
+    for (const identity of batch.map(identityOf)) {
+      if (names.find(identity)) duplicates.push(identity.place.id);
+      else for (const each of [names, addresses]) each.add(identity);
+    }
   });
 
   // One file that lists "Levain" and "Levain Kitchen" at one address means two places.
   const added = new SameNames();
   const reading: Reading = {
     places: [],
+    relisted: new Map(),
+    duplicates,
+    columns: [],
+    endsMidRow: false,
     rows: 0,
     alreadyKnown: 0,
     repeated: 0,
     skipped: new Map(),
   };
+  let widest = 0;
   for await (const row of readTable(path, columns)) {
+    reading.columns = row.columns.keys;
+    reading.endsMidRow = row.cells.length < widest;
+    widest = Math.max(widest, Math.min(row.cells.length, row.columns.keys.length));
     const found = placeOf(row);
     if (typeof found === 'string') {
       const tally = reading.skipped.get(found) ?? { count: 0, firstRow: row.number };
@@ -55,10 +74,17 @@ export async function readPlaces(
       reading.skipped.set(found, tally);
     } else {
       const identity = identityOf(found);
-      if (known.some((each) => each.has(identity))) reading.alreadyKnown++;
-      else if (added.has(identity)) reading.repeated++;
+      const twin = names.find(identity) ?? addresses.find(identity);
+      if (twin) {
+        reading.alreadyKnown++;
+        if (!reading.relisted.has(twin.id))
+          reading.relisted.set(twin.id, { ...twin, ...detailsIn(row) });
+      } else if (added.find(identity)) reading.repeated++;
       else {
-        const place = withId({ ...found, address: found.address || addressNear(found) });
+        const place = {
+          ...withId({ ...found, address: found.address || addressNear(found) }),
+          ...detailsIn(row),
+        };
         added.add({ ...identity, place });
         reading.places.push(place);
       }
@@ -86,7 +112,7 @@ function refuseIfMisread({ places, alreadyKnown, skipped }: Reading): void {
   if (unreadable) {
     throw new ImportError(
       `its positions, from row ${unreadable.firstRow} on, are not decimal degrees ` +
-        'such as 40.7549 and -73.984',
+        'such as 40.7549 and -73.984; name their columns with --lat and --lon, or --point',
     );
   }
 }
