@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { TRENDS } from '../rules/estimate';
+import { DOUBTS } from '../rules/headline';
 import {
   bboxQuerySchema,
   idSchema,
@@ -11,7 +12,7 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { placeSchema, whereSchema } from './places';
-import { peopleCountSchema, reportedWaitSchema, reportSchema } from './reports';
+import { endedReasonSchema, peopleCountSchema, reportedWaitSchema, reportSchema } from './reports';
 import { reviewSchema, verdictSchema } from './reviews';
 
 export const CATEGORIES = [
@@ -33,7 +34,16 @@ export const pinSchema = z.object({
   lat: latSchema,
   lon: lonSchema,
   status: z.enum(['active', 'stale', 'ended', 'hidden']),
-  estimateMin: z.int().nullable(),
+  headlineMin: z
+    .int()
+    .nullable()
+    .describe('The wait to show: estimateMin, unless the reports contradict it'),
+  doubt: z.enum(DOUBTS).nullable().describe('Why not to trust headlineMin'),
+  otherMin: z.int().nullable().describe('The other wait that the doubt is about'),
+  endedReason: endedReasonSchema
+    .nullable()
+    .describe('Given at lastReportAt, and not yet contradicted'),
+  estimateMin: z.int().nullable().describe('The median of the recent reports'),
   rough: z.boolean(),
   reportCount: z.int().describe('Reports behind estimateMin'),
   trend: z.enum(TRENDS).nullable(),

@@ -62,6 +62,8 @@ describe('the estimate', () => {
     [[10, 30], 'rising'],
     [[40, 45, 20, 20], 'falling'],
     [[30, 35, 30], 'steady'],
+    [[20, 40, 10], 'steady'],
+    [[40, 10, 50], 'steady'],
   ])('reads %j as %s', (minutes, trend) => {
     expect(
       estimateWait(

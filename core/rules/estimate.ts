@@ -56,12 +56,13 @@ function waitsThatCount(waits: readonly Wait[], now: number): Wait[] {
   return waits.slice(-ROUGH_REPORTS).filter((wait) => now - wait[0] <= ROUGH_WINDOW);
 }
 
-/** Compares the newer half of the reports with the older half. */
+/** Compares the newer half of the reports with the older half. The newest report must bear it out. */
 function trendOf(minutes: readonly number[]): Trend | null {
   const half = minutes.length >> 1;
   const before = median(minutes.slice(0, half));
   const after = median(minutes.slice(half));
   if (before === null || after === null) return null;
-  if (Math.abs(after - before) < TREND_STEP_MIN) return 'steady';
-  return after > before ? 'rising' : 'falling';
+  const steps = [after - before, (minutes.at(-1) ?? after) - before];
+  if (steps.every((step) => step >= TREND_STEP_MIN)) return 'rising';
+  return steps.every((step) => step <= -TREND_STEP_MIN) ? 'falling' : 'steady';
 }

@@ -23,6 +23,24 @@ it.each([
   expect(agePin(pin, age)).toMatchObject(expected);
 });
 
+it('keeps a doubt as long as its wait, and a claim that the line has ended until it has', () => {
+  const disputed = { ...pin, headlineMin: 0, doubt: 'changed', otherMin: 60 } as Pin;
+  expect(agePin(disputed, 3 * HOUR)).toMatchObject({
+    headlineMin: 0,
+    doubt: 'changed',
+    otherMin: 60,
+  });
+  expect(agePin(disputed, 3 * HOUR + 1)).toMatchObject({
+    headlineMin: null,
+    doubt: null,
+    otherMin: null,
+  });
+
+  const soldOut = { ...pin, doubt: 'maybe_ended', otherMin: 5, endedReason: 'sold_out' } as Pin;
+  expect(agePin(soldOut, 4 * HOUR)).toMatchObject({ doubt: 'maybe_ended', otherMin: null });
+  expect(agePin(soldOut, 8 * HOUR)).toMatchObject({ doubt: null, endedReason: 'sold_out' });
+});
+
 it('returns the same pin while it is true, so nothing redraws', () => {
   expect(agePin(pin, HOUR)).toBe(pin);
 });

@@ -283,3 +283,48 @@ describe('an owner', () => {
     expect(await city.pinsAround(line)).toEqual([]);
   });
 });
+
+describe('the headline', () => {
+  it('counts each person once, and holds until the moment that the pin names', async () => {
+    const line = await city.line({ waitMin: 20 });
+    await ok(city.report(line, { waitMin: 20 }));
+    const pest = await city.person();
+    for (let repeat = 0; repeat < 3; repeat += 1) {
+      city.clock.advance(10 * MINUTE);
+      await ok(city.report(line, { waitMin: 600 }, pest));
+    }
+    const [pin] = await city.pinsAround(line);
+    expect(pin).toMatchObject({
+      estimateMin: 600,
+      headlineMin: 20,
+      doubt: 'one_person',
+      trend: null,
+    });
+    city.clock.set(Date.parse(pin.validUntil) - 1);
+    expect(await city.pinsAround(line)).toEqual([pin]);
+    city.clock.advance(1);
+    expect(await city.pinsAround(line)).toMatchObject([{ headlineMin: 600, doubt: null }]);
+  });
+
+  it('asks rather than shows a wait when one person says that a stale line has sold out', async () => {
+    const line = await city.line({ waitMin: 5 });
+    city.clock.advance(125 * MINUTE);
+    const soldOut = { ended: true, endedReason: 'sold_out' };
+    expect(await ok(city.report(line, soldOut))).toMatchObject({
+      status: 'active',
+      estimateMin: 5,
+      headlineMin: null,
+      doubt: 'maybe_ended',
+      endedReason: 'sold_out',
+    });
+    expect(await ok(city.report(line, soldOut))).toMatchObject({
+      status: 'ended',
+      doubt: null,
+      endedReason: 'sold_out',
+    });
+    expect(await ok(city.report(line, { waitMin: 10 }))).toMatchObject({
+      headlineMin: 10,
+      endedReason: null,
+    });
+  });
+});

@@ -1,5 +1,6 @@
 import type { Pin } from '../../../core/contract/lines';
 import { estimateWait } from '../../../core/rules/estimate';
+import { endedReasonOf, headlineOf, NO_HEADLINE, trendBeside } from '../../../core/rules/headline';
 import { waitsOf } from '../../../core/rules/lineState';
 import { lineStatus, statusChangesAt } from '../../../core/rules/lineStatus';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
@@ -16,6 +17,7 @@ export function isListed(line: LineRow): boolean {
 export function toPin(line: LineRow, now: number): Pin {
   const status = lineStatus(line, now);
   const estimate = status === 'ended' ? null : estimateWait(waitsOf(line.recentReports), now);
+  const headline = status === 'ended' ? NO_HEADLINE : headlineOf(line.recentReports, estimate);
   const statusUntil = statusChangesAt(line, now);
   return {
     id: line.id,
@@ -25,10 +27,12 @@ export function toPin(line: LineRow, now: number): Pin {
     lat: line.place.lat,
     lon: line.place.lon,
     status: line.hidden ? 'hidden' : status,
+    ...headline,
+    endedReason: endedReasonOf(line.recentReports),
     estimateMin: estimate?.minutes ?? null,
     rough: estimate?.rough ?? false,
     reportCount: estimate?.reportCount ?? 0,
-    trend: estimate?.trend ?? null,
+    trend: trendBeside(headline, estimate),
     lastReportAt: toIso(line.lastReportAt),
     estimateAt: toIsoOrNull(estimate?.at ?? null),
     validUntil: toIsoOrNull(statusUntil && Math.min(statusUntil, estimate?.changesAt ?? Infinity)),

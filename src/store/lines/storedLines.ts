@@ -4,10 +4,13 @@ import { readStored, type Stored } from '../persistence/persisted';
 
 const NO_VALUES = Object.fromEntries(Object.keys(pinSchema.shape).map((field) => [field, null]));
 
-/** A field that a later release added is null. A pin that still does not parse is left out. */
-function soundPins(stored: Record<string, object>): Record<string, Pin> {
+/**
+ * A field that a later release added is null, but a pin from before the headline leads with its
+ * estimate. A pin that still does not parse is left out.
+ */
+function soundPins(stored: Record<string, Stored>): Record<string, Pin> {
   const pins = Object.values(stored).flatMap(
-    (pin) => pinSchema.safeParse({ ...NO_VALUES, ...pin }).data ?? [],
+    (pin) => pinSchema.safeParse({ ...NO_VALUES, headlineMin: pin.estimateMin, ...pin }).data ?? [],
   );
   return Object.fromEntries(pins.map((pin) => [pin.id, pin]));
 }
