@@ -12,6 +12,8 @@ import type { Created } from './http/api';
 import type { LineRow } from './records/lines/pin';
 import { Sessions } from './records/people/sessions';
 import { createProviders, type Providers } from './features/identity/providers';
+import { Forecasts } from './records/forecasts/forecasts';
+import { SecondOpinions } from './records/forecasts/secondOpinions';
 import { LiveMap } from './records/liveMap/liveMap';
 import { PlaceDirectory } from './features/places/placeDirectory';
 import { ReportLogs } from './records/lines/reportLog';
@@ -33,6 +35,8 @@ export interface AppContext {
   changes: ChangeBus;
   sessions: Sessions;
   liveMap: LiveMap;
+  forecasts: Forecasts;
+  secondOpinions: SecondOpinions;
   places: PlaceDirectory;
   reportLogs: ReportLogs;
   reportQueue: GroupCommit<Submission, Created<LineRow>>;
@@ -50,6 +54,8 @@ export async function createContext(
   const { isDemo = false, clock = systemClock, log = createLogger(config.LOG_LEVEL) } = overrides;
   const providers = createProviders(config, { clock, log });
   const database = await openDatabase(config, log, opening);
+  const liveMap = new LiveMap(clock);
+  const forecasts = new Forecasts(database.db);
   const context: AppContext = {
     config,
     isDemo,
@@ -63,7 +69,9 @@ export async function createContext(
     db: database.db,
     changes: new ChangeBus(config.DATABASE_URL, log),
     sessions: new Sessions(database.db, clock),
-    liveMap: new LiveMap(clock),
+    liveMap,
+    forecasts,
+    secondOpinions: new SecondOpinions(forecasts, liveMap, clock),
     places: new PlaceDirectory(),
     reportLogs: new ReportLogs(database.db),
     reportQueue: new GroupCommit((group) => fileReports(context, group)),

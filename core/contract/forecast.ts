@@ -22,12 +22,23 @@ export const usualHourSchema = waitRangeSchema.extend({
 });
 export type UsualHour = z.infer<typeof usualHourSchema>;
 
+const clockSchema = z.string().describe("HH:mm on New York's clocks");
+
+export const sellOutSchema = z.object({
+  by: clockSchema,
+  joinBy: clockSchema,
+  dayCount: z.int().describe('The sold-out days that this rests on'),
+  text: z.string().describe('For example "Usually sells out by 11:30 am. Join by 10:45 am"'),
+});
+export type SellOut = z.infer<typeof sellOutSchema>;
+
 /** `GET /lines/:id/forecast`. */
 export const forecastSchema = z.object({
   points: z
     .array(forecastPointSchema)
     .describe('Now, then each half hour for a day, without the times at which too little is known'),
   advice: adviceSchema.nullable(),
+  sellOut: sellOutSchema.nullable().describe('Null unless it sells out on most days like today'),
   usual: z.array(usualHourSchema).describe('The hours of the week that have enough reports'),
   now: timeSchema,
 });

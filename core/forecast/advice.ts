@@ -13,7 +13,7 @@ const MOST_OF_THE_CHANGE = 0.75;
 
 /**
  * Names the first time from which the wait is clearly shorter than now or, failing that, clearly
- * longer. Clearly means that the ranges do not touch, that the live estimate shown beside the
+ * longer. Clearly means that the ranges do not touch, that the live wait shown beside the
  * sentence agrees, and that it still holds half an hour on.
  */
 export function adviseOn(

@@ -1,16 +1,17 @@
-import type { UsualHour } from '../contract/forecast';
+import type { SellOut, UsualHour } from '../contract/forecast';
 import { groupBy } from './groupBy';
 import { type KnownHours, learnKnownHours } from './knownHours';
+import { type EndedReport, learnSellOut } from './sellOut';
 import { type Shape, ShapeLearner } from './shape';
 import { type HeardReport, hearReports, newTracker, type Tracker } from './tracker';
 import { learnUsualWaits } from './usualWaits';
 import { type WaitReport, weighVoices } from './voices';
-import { dayStart, HALF_HOUR_MIN, MINUTES_PER_WEEK } from './wallClock';
+import { dayStart, HALF_HOUR_MIN, MINUTES_PER_WEEK, toWallMinute } from './wallClock';
 
 export const MEMORY_MIN = 8 * MINUTES_PER_WEEK;
 
 /** Raise this with any change to what `learnHabits` returns, so that stored habits are relearned. */
-export const HABITS_VERSION = 2;
+export const HABITS_VERSION = 3;
 
 /** More would teach nothing new, and this way no crowd makes a day slow to learn. */
 const MOST_PER_HALF_HOUR = 10;
@@ -23,6 +24,12 @@ export interface Habits {
   tracker: Tracker;
   hours: KnownHours;
   usual: UsualHour[];
+  sellOut: SellOut | null;
+}
+
+/** Today's reports are not, so correcting one needs no learning. The day may turn during the write. */
+export function mayBeInHabits(reportedAt: number, now: number): boolean {
+  return toWallMinute(reportedAt) < dayStart(toWallMinute(now) + 1);
 }
 
 export function learnHabits(reports: readonly WaitReport[], until: number): Habits {
@@ -40,6 +47,7 @@ export function learnHabits(reports: readonly WaitReport[], until: number): Habi
 export function* learnInSteps(
   reports: readonly WaitReport[],
   until: number,
+  endings: readonly EndedReport[] = [],
 ): Generator<void, Habits> {
   const past = thinOut(
     reports.filter(({ minute }) => minute >= until - MEMORY_MIN && minute < until),
@@ -59,7 +67,8 @@ export function* learnInSteps(
     yield;
   }
   const usual = learnUsualWaits(heard, hours, until);
-  return { until, shape: learner.shape, tracker, hours, usual };
+  const sellOut = learnSellOut(past, endings, until);
+  return { until, shape: learner.shape, tracker, hours, usual, sellOut };
 }
 
 /** Keeps the last reports of each half hour. */

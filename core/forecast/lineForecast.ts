@@ -2,25 +2,19 @@ import type { Forecast } from '../contract/forecast';
 import { MINUTE, toIso } from '../time/durations';
 import { adviseOn, type Moment } from './advice';
 import type { Habits } from './habits';
-import { outlookFor } from './outlook';
-import type { WaitReport } from './voices';
+import type { Outlook } from './outlook';
 import { HALF_HOUR_MIN, toWallMinute } from './wallClock';
 
 const HALF_HOUR = HALF_HOUR_MIN * MINUTE;
 const HALF_HOURS_AHEAD = 48;
 const HALF_HOURS_ADVISED = 16;
 
-export interface LineToday {
-  reports: readonly WaitReport[];
-  /** When people ended the line; silence does not set this. */
-  endedAt: number | null;
-  /** The live estimate. */
-  estimateMin: number | null;
-}
-
-export function forecastLine(habits: Habits, today: LineToday, now: number): Forecast {
-  const endedAt = today.endedAt === null ? null : toWallMinute(today.endedAt);
-  const outlook = outlookFor(habits, today.reports, toWallMinute(now), endedAt);
+export function forecastLine(
+  habits: Habits,
+  outlook: Outlook,
+  headlineMin: number | null,
+  now: number,
+): Forecast {
   const halfHoursFrom = (start: number, count: number): (Moment | null)[] =>
     Array.from({ length: count }, (_, index) => {
       const at = start + index * HALF_HOUR;
@@ -34,8 +28,9 @@ export function forecastLine(habits: Habits, today: LineToday, now: number): For
   return {
     points: moments.flatMap((moment) => (moment ? [{ ...moment, at: toIso(moment.at) }] : [])),
     advice: current
-      ? adviseOn(current, today.estimateMin, halfHoursFrom(nextOnTheClock, HALF_HOURS_ADVISED))
+      ? adviseOn(current, headlineMin, halfHoursFrom(nextOnTheClock, HALF_HOURS_ADVISED))
       : null,
+    sellOut: habits.sellOut,
     usual: habits.usual,
     now: toIso(now),
   };

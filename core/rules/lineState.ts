@@ -42,10 +42,24 @@ export interface LineState extends LineTimes {
  * is corrected, withdrawn, hidden or merged in needs no rule of its own.
  */
 export function deriveLineState(
-  { createdAt, endedByHandAt }: LineOrigin,
+  origin: LineOrigin,
   reports: readonly PastReport[],
   now: number,
 ): LineState {
+  const { run, endedAt } = playReports(origin, reports, now);
+  return {
+    lastReportAt: run.at(-1)?.createdAt ?? origin.createdAt,
+    endedAt,
+    recentReports: toRecent(stillCounting(run)),
+  };
+}
+
+/** The reports that count since the line last came back, and when people ended it after that. */
+export function playReports(
+  { endedByHandAt }: LineOrigin,
+  reports: readonly PastReport[],
+  now: number,
+): { run: PastReport[]; endedAt: number | null } {
   let run: PastReport[] = [];
   let endedAt: number | null = null;
   let handEnding = endedByHandAt;
@@ -69,11 +83,7 @@ export function deriveLineState(
     }
     run.push(report);
   }
-  return {
-    lastReportAt: run.at(-1)?.createdAt ?? createdAt,
-    endedAt: endedAt ?? handEnding,
-    recentReports: toRecent(stillCounting(run)),
-  };
+  return { run, endedAt: endedAt ?? handEnding };
 }
 
 export function waitsOf(recent: readonly RecentReport[]): Wait[] {

@@ -16,6 +16,7 @@ interface Job {
 /** Every instance runs every job, so each must be safe to run twice at once. */
 const JOBS: Record<string, Job> = {
   followClock: { every: SECOND, run: followClock },
+  markUnusualWaits: { every: SECOND, run: ({ secondOpinions }) => secondOpinions.catchUp() },
   retryAlerts: { every: SECOND, run: ({ alerts }) => alerts.drain() },
   guardDiskSpace: { every: SECOND, run: guardDiskSpace },
   announceLiveEvents: { every: 5 * SECOND, run: announceLiveEvents },

@@ -7,10 +7,11 @@ import {
   MEMORY_MIN,
   type Habits,
 } from '../../../core/forecast/habits';
+import { splitReports } from '../../../core/forecast/pastReports';
 import { dayStart, noLaterThan, toWallMinute } from '../../../core/forecast/wallClock';
 import type { Db } from '../../db/tables';
 import type { LineRow } from '../lines/pin';
-import { readWaits } from './readWaits';
+import { readHistory } from './readHistory';
 
 // Stored habits count only for the day, the model and the `historyVersion` they were learned from.
 // Nothing ever has to clear them, and a new report, which is part of today, leaves them valid.
@@ -48,8 +49,9 @@ export async function loadHabits(db: Db, line: LineHistory, now: number): Promis
 
 /** `line` must have been read before this call, so that a change meanwhile outdates the result. */
 export async function relearnHabits(db: Db, line: LineHistory, now: number): Promise<Habits> {
-  const reports = await readWaits(db, line.id, { from: memoryStart(now), to: now });
-  const habits = await takeTurns(learnInSteps(reports, today(now)));
+  const reports = await readHistory(db, line.id, { from: memoryStart(now), to: now });
+  const { waits, endings } = splitReports(reports);
+  const habits = await takeTurns(learnInSteps(waits, today(now), endings));
   await db
     .insertInto('lineHabits')
     .values({

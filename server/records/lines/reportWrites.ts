@@ -1,4 +1,5 @@
 import type { Updateable } from 'kysely';
+import { mayBeInHabits } from '../../../core/forecast/habits';
 import { SHOWN_WINDOW } from '../../../core/rules/shownReports';
 import type { AppContext } from '../../context';
 import { anyOf } from '../../db/sql';
@@ -16,12 +17,15 @@ export async function reviseReports(
   { ids, changedBy = null }: { ids: readonly string[]; changedBy?: string | null },
   revision: Updateable<Tables['reports']>,
 ): Promise<LineRow> {
-  await tx.db
+  const revised = await tx.db
     .updateTable('reports')
     .set({ ...revision, version: nextVersion(line) })
     .where('id', '=', anyOf(ids))
+    .returning('createdAt')
     .execute();
-  return recountLine(context, tx, line, { changedBy, historyVersion: line.historyVersion + 1 });
+  const wasLearned = revised.some(({ createdAt }) => mayBeInHabits(createdAt, context.clock.now()));
+  const historyVersion = line.historyVersion + Number(wasLearned);
+  return recountLine(context, tx, line, { changedBy, historyVersion });
 }
 
 /** Sends out again the reports that show this account's name, once the transaction has changed it. */

@@ -67,11 +67,20 @@ export class LiveMap {
     if (previous) this.drop(previous);
 
     const { id: placeId, lat, lon } = line.place;
-    const entry = { line, lat, lon, ...snapshot(line, this.clock.now()) };
+    const forecastMin = previous?.forecastMin ?? null;
+    const entry = { line, lat, lon, forecastMin, ...snapshot(line, forecastMin, this.clock.now()) };
     this.entries.set(line.id, entry);
     this.grid.cellAt(entry).add(entry);
     this.byPlace.set(placeId, (this.byPlace.get(placeId) ?? new Set<MapEntry>()).add(entry));
     for (const listener of this.listeners) listener(entry, previous);
+  }
+
+  /** Ignored if the line has been written since. */
+  setForecast({ id, version }: LineRow, forecastMin: number | null): void {
+    const entry = this.entries.get(id);
+    if (entry?.line.version !== version || entry.forecastMin === forecastMin) return;
+    entry.forecastMin = forecastMin;
+    this.renew(entry, this.clock.now());
   }
 
   /** The body of `GET /lines`, joined from each pin's ready-made bytes. */
@@ -116,11 +125,11 @@ export class LiveMap {
   }
 
   private renew(entry: MapEntry, now: number): void {
-    const { validUntil } = entry.pin;
+    const { validUntil, otherMin } = entry.pin;
     const pack = this.grid.cellAt(entry);
     pack.delete(entry);
-    pack.add(Object.assign(entry, snapshot(entry.line, now)));
-    if (entry.pin.validUntil !== validUntil)
+    pack.add(Object.assign(entry, snapshot(entry.line, entry.forecastMin, now)));
+    if (entry.pin.validUntil !== validUntil || entry.pin.otherMin !== otherMin)
       for (const listener of this.listeners) listener(entry, entry);
   }
 

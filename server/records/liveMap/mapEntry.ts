@@ -1,5 +1,6 @@
 import type { Pin } from '../../../core/contract/lines';
 import type { Point } from '../../../core/rules/geo';
+import { checkAgainstForecast } from '../../../core/rules/headline';
 import { isLive } from '../../../core/rules/lineStatus';
 import { isListed, toPin, type LineRow } from '../lines/pin';
 
@@ -15,6 +16,8 @@ interface Snapshot {
 
 export interface MapEntry extends Point, Snapshot {
   readonly line: LineRow;
+  /** The line's forecast when it was last asked for, which marks the pin as unusual if it is off. */
+  forecastMin: number | null;
 }
 
 // A small Buffer that is kept would hold on to the whole pooled block that it was cut from.
@@ -24,8 +27,8 @@ export function holdsAt({ computedAt, expiresAt }: Snapshot, now: number): boole
   return now >= computedAt && now < expiresAt;
 }
 
-export function snapshot(line: LineRow, now: number): Snapshot {
-  const pin = toPin(line, now);
+export function snapshot(line: LineRow, forecastMin: number | null, now: number): Snapshot {
+  const pin = checkAgainstForecast(toPin(line, now), forecastMin);
   const isOnMap = isListed(line) && isLive(pin.status);
   const expiresAt = isOnMap && pin.validUntil ? Date.parse(pin.validUntil) : Infinity;
   const encodedPin = utf8.encode(`,${JSON.stringify(pin)}`);

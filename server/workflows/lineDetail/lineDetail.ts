@@ -16,6 +16,7 @@ export async function loadLineDetail(
   viewer: Viewer | null,
 ): Promise<LineDetail> {
   const line = await findLine(context, id, viewer);
+  await context.secondOpinions.renew(line);
   const view = await viewLine(context, line);
   const [verdict, standing] = await Promise.all([
     loadVerdict(context.db, line, view.pin),

@@ -21,6 +21,7 @@ export async function loadLineNews(
   line: LineRow,
   heldVersion: number,
 ): Promise<LineNews> {
+  await context.secondOpinions.renew(line);
   const view = await viewLine(context, line);
   const verdict = await loadVerdict(context.db, line, view.pin);
 
