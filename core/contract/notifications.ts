@@ -14,7 +14,7 @@ export const notificationSchema = z.object({
   ]),
   targetId: idSchema.describe('The line or event that it opens'),
   title: z.string().describe('The name of that line or event'),
-  text: z.string(),
+  text: z.string().describe('A wait alert that is current quotes the present wait'),
   createdAt: timeSchema,
   read: z.boolean(),
   current: z.boolean().describe('What it says is still true, so it may be shown as an alert'),

@@ -6,6 +6,7 @@ import * as plans from './migrations/0003-plans';
 import * as moderation from './migrations/0004-moderation';
 import * as names from './migrations/0005-names';
 import * as placeSources from './migrations/0006-place-sources';
+import * as alerts from './migrations/0007-alerts';
 import type { Db } from './tables';
 
 /** Imported by name so that the bundle holds them. A released migration is never edited. */
@@ -16,6 +17,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0004-moderation': moderation,
   '0005-names': names,
   '0006-place-sources': placeSources,
+  '0007-alerts': alerts,
 };
 
 /** Safe to run from several instances at once: Kysely holds an advisory lock. */

@@ -125,7 +125,7 @@ interface Lines {
   changedBy: string | null;
   /** Lets reports on a line that nobody has saved skip the alerts. */
   wasSaved: Generated<boolean>;
-  /** Rises when reports already filed are corrected, hidden or moved here. */
+  /** Rises when reports from before today are changed, or reports are moved here. */
   historyVersion: Generated<number>;
   reviewsVersion: Generated<number>;
   version: Generated<number>;
@@ -196,8 +196,10 @@ interface Saves extends Kept {
   note: string | null;
   muted: Generated<boolean>;
   alertUnderMin: number | null;
-  /** The estimate when the line was saved or last alerted on. */
+  /** The headline when the line was saved or last alerted on. */
   baselineMin: number | null;
+  /** The saver knows that the wait came under `alertUnderMin`, and it has not clearly risen since. */
+  limitMet: Generated<boolean>;
   createdAt: number;
 }
 
@@ -205,7 +207,7 @@ interface Saves extends Kept {
 interface LineAlerts {
   lineId: string;
   version: number;
-  estimateMin: number | null;
+  headlineMin: number | null;
   estimateAt: number | null;
   ended: boolean;
 }
@@ -220,8 +222,10 @@ interface Notifications {
   targetId: string;
   title: string;
   text: string;
-  /** The estimate that a wait alert quotes. */
+  /** The headline that a wait alert quotes. */
   waitMin: number | null;
+  /** The earlier wait, or the limit, that it is compared with. */
+  againstMin: number | null;
   /** The message that a mention is in. */
   messageId: string | null;
   createdAt: number;

@@ -4,6 +4,10 @@ import type { Forecast } from '../../../core/contract/forecast';
 import type { Line } from '../../../core/contract/lines';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '../../../core/time/durations';
 import { insertionOf } from '../../db/sql';
+import { transact } from '../../db/transact';
+import * as history from '../../records/forecasts/readHistory';
+import { updateLine } from '../../records/lines/lineWrites';
+import { save } from '../../testing/actions';
 import { ok } from '../../testing/client';
 import { useCity, type Person } from '../../testing/testCity';
 import { toReportRow } from '../../records/lines/reportRows';
@@ -37,6 +41,9 @@ async function lineWithHistory(waitAt: (hour: number) => number, ended = false):
     }
   }
   await insertionOf('reports', reports).execute(city.context.db);
+  await transact(city.context, (tx) =>
+    updateLine(city.context, tx, line.id, { historyVersion: 2 }),
+  );
   return line;
 }
 
@@ -70,7 +77,12 @@ describe('GET /lines/:id/forecast', () => {
 
   test('a new line, and a history of "ended" reports, give nothing', async () => {
     for (const line of [await city.line(), await lineWithHistory(() => 30, true)]) {
-      expect(await forecast(line)).toMatchObject({ points: [], advice: null, usual: [] });
+      expect(await forecast(line)).toMatchObject({
+        points: [],
+        advice: null,
+        sellOut: null,
+        usual: [],
+      });
     }
   });
 
@@ -85,6 +97,35 @@ describe('GET /lines/:id/forecast', () => {
 
     for (let other = 0; other < 3; other++) await ok(city.report(line, { waitMin: 0 }));
     expect((await forecast(line)).points[0].waitMin).toBeLessThanOrEqual(15);
+  });
+
+  test('a line that ends and comes back is forecast as if that day had begun again', async () => {
+    const [returned, twin] = [await lineWithHistory(() => 10), await lineWithHistory(() => 10)];
+    for (let person = 0; person < 5; person++) await ok(city.report(returned, { waitMin: 90 }));
+    for (const line of [returned, twin]) {
+      for (const report of [{ ended: true }, { ended: true }, { waitMin: 5 }])
+        await ok(city.report(line, report));
+    }
+    expect(await forecast(returned)).toEqual(await forecast(twin));
+  });
+
+  test('it says when a line usually sells out, from the third day that it did', async () => {
+    const line = await city.line();
+    const sellOuts = [];
+    for (let day = 1; day <= 4; day++) {
+      city.clock.set(FRIDAY + day * DAY + 11 * HOUR);
+      await ok(city.report(line, { waitMin: 40, restart: true }));
+      sellOuts.push((await forecast(line)).sellOut?.text);
+      city.clock.advance(30 * MINUTE);
+      for (const person of regulars.slice(0, 2))
+        await ok(city.report(line, { ended: true, endedReason: 'sold_out' }, person));
+    }
+    expect(sellOuts).toEqual([
+      undefined,
+      undefined,
+      undefined,
+      'Usually sells out by 11:30 am. Join by 10:50 am',
+    ]);
   });
 
   test('a line that a moderator ends is silent until tomorrow', async () => {
@@ -163,6 +204,132 @@ describe('GET /lines/:id/forecast', () => {
   });
 });
 
+describe('a crowd that asks for one forecast', () => {
+  /** How often the line's earlier days, and today alone, were read while `work` ran. */
+  async function readsDuring(line: Line, work: () => Promise<unknown>) {
+    const spy = vi.spyOn(history, 'readHistory');
+    await work();
+    const reads = spy.mock.calls
+      .filter(([, lineId]) => lineId === line.id)
+      .map(([, , { pages }]) => pages);
+    spy.mockRestore();
+    return {
+      learning: reads.filter((pages) => !pages).length,
+      today: reads.filter(Boolean).length,
+    };
+  }
+  const askTogether = (line: Line) => Promise.all(Array.from({ length: 30 }, () => forecast(line)));
+
+  test("shares one computation, and a correction of today's report needs no learning", async () => {
+    const line = await lineWithHistory(() => 30);
+    const [author, id] = [await city.person(), randomUUID()];
+    await ok(city.report(line, { id, waitMin: 30 }, author));
+    const before = await forecast(line);
+    const reads = await readsDuring(line, async () => {
+      await ok(author.patch(`/reports/${id}`, { waitMin: 40 }));
+      expect(await askTogether(line)).not.toContainEqual(before);
+    });
+    expect(reads).toEqual({ learning: 0, today: 1 });
+  });
+
+  test('gets the last result while the first to ask learns the line again', async () => {
+    const line = await lineWithHistory(() => 30);
+    const { usual } = await forecast(line);
+    const { readHistory } = history;
+    let release = () => {};
+    const held = new Promise<void>((resolve) => (release = resolve));
+    const spy = vi.spyOn(history, 'readHistory').mockImplementation(async (db, lineId, span) => {
+      if (lineId === line.id && !span.pages) await held;
+      return readHistory(db, lineId, span);
+    });
+    const learnings = () =>
+      spy.mock.calls.filter(([, lineId, { pages }]) => lineId === line.id && !pages);
+    await transact(city.context, (tx) =>
+      updateLine(city.context, tx, line.id, { historyVersion: 3 }),
+    );
+
+    const first = forecast(line);
+    await expect.poll(learnings).toHaveLength(1);
+    for (const answer of await askTogether(line)) expect(answer.usual).toEqual(usual);
+    release();
+    await first;
+    expect(learnings()).toHaveLength(1);
+    spy.mockRestore();
+  });
+
+  test('costs one computation a minute on a line with a report every second', async () => {
+    const line = await lineWithHistory(() => 30);
+    await Promise.all(Array.from({ length: 60 }, () => ok(city.report(line, { waitMin: 30 }))));
+    await forecast(line);
+    city.clock.advance(55 * SECOND);
+    const reads = await readsDuring(line, async () => {
+      for (let second = 0; second < 10; second++) {
+        city.clock.advance(SECOND);
+        await ok(city.report(line, { waitMin: 30 }));
+        await forecast(line);
+      }
+    });
+    expect(reads).toEqual({ learning: 0, today: 1 });
+  });
+});
+
+describe('an unusual wait', () => {
+  const UNUSUAL = { headlineMin: 200, doubt: 'unusual', otherMin: expect.closeTo(30, -1) };
+
+  async function lineWithOneReportOf(waitMin: number, prepare = async (_: Line) => {}) {
+    const line = await lineWithHistory(() => 30);
+    await city.pass(61 * MINUTE);
+    await prepare(line);
+    await ok(city.report(line, { waitMin }));
+    return line;
+  }
+
+  test('is marked on Line detail and in the first update that is pushed to it', async () => {
+    const listener = await city.guest.listen();
+    const line = await lineWithOneReportOf(200, ({ id }) =>
+      listener.send('join line', { lineId: id }),
+    );
+    await expect
+      .poll(() => listener.received('line').find(({ estimateMin }) => estimateMin === 200))
+      .toMatchObject(UNUSUAL);
+    expect(await city.read(line)).toMatchObject(UNUSUAL);
+  });
+
+  test('reaches the map with nobody looking, and goes once others agree', async () => {
+    const line = await lineWithOneReportOf(200);
+    await city.pass(SECOND);
+    expect(await city.pinsAround(line)).toMatchObject([UNUSUAL]);
+    for (let other = 0; other < 4; other++) await ok(city.report(line, { waitMin: 200 }));
+    await city.pass(SECOND);
+    expect(await city.pinsAround(line)).toMatchObject([{ headlineMin: 200, doubt: null }]);
+  });
+
+  test('holds an "under" alert back until the forecast agrees, and is named in a change', async () => {
+    const saver = await city.person();
+    const line = await lineWithOneReportOf(0, (saved) =>
+      ok(save(saver, saved, { alertUnderMin: 15 })),
+    );
+    expect(await city.inbox(saver)).toMatchObject([
+      {
+        text: expect.stringMatching(
+          /^The wait is down to 0 min, from 30. One report says 0; usually \d+ at/,
+        ),
+      },
+    ]);
+    for (let other = 0; other < 3; other++) await ok(city.report(line, { waitMin: 0 }));
+    expect((await city.inbox(saver)).map(({ kind }) => kind)).toEqual([
+      'wait_changed',
+      'wait_under',
+    ]);
+  });
+
+  test('is not claimed of a line with no history at this hour', async () => {
+    const line = await lineWithHistory(() => 20, true);
+    for (const waitMin of [40, 90]) await ok(city.report(line, { waitMin }));
+    expect(await city.read(line)).toMatchObject({ headlineMin: 40, doubt: null });
+  });
+});
+
 describe('GET /saved/usual', () => {
   async function saverOf(lines: Line[]): Promise<Person> {
     const saver = await city.person();
@@ -238,11 +405,12 @@ describe('GET /saved/usual', () => {
   test('a job learns saved lines before anyone asks, and no others', async () => {
     const [saved, other] = [await lineWithHistory(() => 30), await lineWithHistory(() => 30)];
     await saverOf([saved]);
-    await city.pass(MINUTE);
+    await city.pass(DAY);
     const learned = await city.context.db
       .selectFrom('lineHabits')
       .select('lineId')
       .where('lineId', 'in', [saved.id, other.id])
+      .where('learnedAt', '=', city.clock.now())
       .execute();
     expect(learned).toEqual([{ lineId: saved.id }]);
   });

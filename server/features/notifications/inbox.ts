@@ -9,6 +9,7 @@ import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { loadDestinations } from '../../records/destinations/destinations';
+import { restateWaitAlerts } from './waitAlerts';
 
 type Stored = Row<'notifications'> & { read: boolean };
 
@@ -63,7 +64,7 @@ export async function loadBatch(
       .where('batchId', '=', batchId)
       .where('userId', '=', anyOf(userIds)),
   );
-  const present = await presenterFor(context, rows.slice(0, 1));
+  const present = await presenterFor(context, rows);
   return rows.map((row) => [row.userId, present(row)]);
 }
 
@@ -92,14 +93,18 @@ async function presenterFor(
   context: AppContext,
   rows: Stored[],
 ): Promise<(row: Stored) => AppNotification> {
-  const show = await loadDestinations(context, context.db, rows.map(targetOf));
+  const targets = new Map(rows.map((row) => [row.targetId, targetOf(row)]));
+  const show = await loadDestinations(context, context.db, [...targets.values()]);
   const now = context.clock.now();
+  const isRecent = ({ createdAt }: Stored): boolean => now - createdAt < DAY;
+  const restated = restateWaitAlerts(context, rows.filter(isRecent));
   return (row) => {
-    const { id, kind, targetId, text, read, createdAt } = row;
+    const { id, kind, targetId, read, createdAt } = row;
     const target = show(targetOf(row));
     const isNamed = target.line ?? target.event ?? kind === 'event_deleted';
     const title = isNamed ? row.title : 'No longer available';
-    const current = now - createdAt < DAY && isStillTrue(row, target);
+    const text = restated.get(id) ?? row.text;
+    const current = isRecent(row) && isStillTrue(row, target, restated.has(id));
     return { id, kind, targetId, title, text, read, current, createdAt: toIso(createdAt) };
   };
 }
@@ -111,11 +116,15 @@ function targetOf({ kind, targetId }: Stored): Destination {
   };
 }
 
-function isStillTrue({ kind, waitMin }: Stored, { line, event }: ShownDestination): boolean {
+function isStillTrue(
+  { kind }: Stored,
+  { line, event }: ShownDestination,
+  isRestated: boolean,
+): boolean {
   switch (kind) {
     case 'wait_changed':
     case 'wait_under':
-      return line?.estimateMin === waitMin && !line.rough;
+      return isRestated;
     case 'line_ended':
       return line?.status === 'ended';
     case 'mention':

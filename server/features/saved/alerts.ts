@@ -1,22 +1,31 @@
 import { isDeepStrictEqual } from 'node:util';
-import { estimateWait, ROUGH_WINDOW } from '../../../core/rules/estimate';
-import { waitsOf } from '../../../core/rules/lineState';
-import { lineStatus } from '../../../core/rules/lineStatus';
-import { decideAlert, type LineReading } from '../../../core/rules/savedAlerts';
+import type { Pin } from '../../../core/contract/lines';
+import { groupBy } from '../../../core/forecast/groupBy';
+import { checkAgainstForecast } from '../../../core/rules/headline';
+import { describeEnding } from '../../../core/rules/headlineWords';
+import {
+  decideAlert,
+  hasMoved,
+  isFitToAlert,
+  wordAlert,
+  type AlertDecision,
+} from '../../../core/rules/savedAlerts';
 import type { AppContext } from '../../context';
 import { anyOf, fetchInBulk } from '../../db/sql';
-import type { Row } from '../../db/tables';
+import type { Db, Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { inBatches } from '../../inBatches';
 import { readLines } from '../../records/lines/lineStore';
 import { updateLine } from '../../records/lines/lineWrites';
-import { isListed, type LineRow } from '../../records/lines/pin';
+import { isListed, toPin, type LineRow } from '../../records/lines/pin';
 import {
   storeNotifications,
   type NewNotification,
 } from '../../records/notifications/storeNotifications';
 
 type AlertState = Row<'lineAlerts'>;
+type Saver = Pick<Row<'saves'>, 'userId' | 'baselineMin' | 'limitMet' | 'alertUnderMin' | 'muted'> &
+  Pick<Row<'users'>, 'notifySaved'>;
 
 const SAVES_PER_UPDATE = 1000;
 
@@ -33,7 +42,7 @@ export function followSavedLines({ liveMap, changes, alerts, db, clock }: AppCon
       .execute();
     for (const alerted of states) {
       const line = liveMap.line(alerted.lineId);
-      const isBehind = !line || !isDeepStrictEqual(alerted, alertStateOf(line, clock.now()).state);
+      const isBehind = !line || !isDeepStrictEqual(alerted, alertStateOf(toPin(line, clock.now())));
       if (isBehind) alerts.add(alerted.lineId);
     }
   });
@@ -44,101 +53,100 @@ export async function trackLine(context: AppContext, tx: Tx, line: LineRow): Pro
   if (line.wasSaved) return;
   await tx.db
     .insertInto('lineAlerts')
-    .values(alertStateOf(line, context.clock.now()).state)
+    .values(alertStateOf(toPin(line, context.clock.now())))
     .execute();
   await updateLine(context, tx, line.id, { wasSaved: true });
 }
 
 /** Alerts and the state they were raised for commit together, so each is stored once. */
-export function alertSavers(context: AppContext, lineId: string): Promise<void> {
-  return transact(context, async (tx) => {
-    const alerted = await tx.db
+export async function alertSavers(context: AppContext, lineId: string): Promise<void> {
+  const onMap = context.liveMap.line(lineId);
+  const forecastMin = onMap ? await context.secondOpinions.renew(onMap) : null;
+  await transact(context, async (tx) => {
+    const before = await tx.db
       .selectFrom('lineAlerts')
       .selectAll()
       .where('lineId', '=', lineId)
       .forUpdate()
       .executeTakeFirst();
     const [line] = await readLines(tx.db, [lineId]);
-    if (!alerted || !line || !isListed(line)) return;
+    if (!before || !line || !isListed(line)) return;
     const now = context.clock.now();
-    const { state, isRough } = alertStateOf(line, now);
-    // A rough estimate is old news, and nobody should set out on the strength of it.
-    if (isRough) return;
+    const pin = checkAgainstForecast(toPin(line, now), forecastMin);
+    if (!isFitToAlert(pin)) return;
 
-    // The gap with no estimate may have passed while nothing was watching.
-    const hasLapsed = alerted.estimateAt !== null && now - alerted.estimateAt > ROUGH_WINDOW;
-    const before = { ended: alerted.ended, estimateMin: hasLapsed ? null : alerted.estimateMin };
-    const isWritten = line.version !== alerted.version;
-    if (before.ended !== state.ended || before.estimateMin !== state.estimateMin) {
-      await raiseAlerts(
-        tx,
-        { ...line, changedBy: isWritten ? line.changedBy : null },
-        before,
-        state,
-        now,
-      );
-    } else if (!isWritten) {
-      return;
-    }
-    await tx.db.updateTable('lineAlerts').set(state).where('lineId', '=', lineId).execute();
+    const after = alertStateOf(pin);
+    const evidence = { ...after, doubt: pin.doubt, forecastMin };
+    const savers = await saversConcerned(tx.db, before, after);
+    const decided = savers.map((save) => ({ save, ...decideAlert(save, before, evidence) }));
+    const cause = line.version === before.version ? null : line.changedBy;
+    const notifications = decided.flatMap(({ save: { userId, notifySaved, muted }, alert }) =>
+      alert && notifySaved && !muted && userId !== cause
+        ? { userId, ...word(alert, pin, now) }
+        : [],
+    );
+
+    await rememberDecisions(tx.db, lineId, decided);
+    await storeNotifications(tx, line, notifications, now);
+    if (isDeepStrictEqual(before, after)) return;
+    await tx.db.updateTable('lineAlerts').set(after).where('lineId', '=', lineId).execute();
   });
 }
 
-export function alertStateOf(line: LineRow, now: number): { state: AlertState; isRough: boolean } {
-  const ended = lineStatus(line, now) === 'ended';
-  const estimate = ended ? null : estimateWait(waitsOf(line.recentReports), now);
+export function alertStateOf(pin: Pin): AlertState {
   return {
-    state: {
-      lineId: line.id,
-      version: line.version,
-      ended,
-      estimateMin: estimate?.minutes ?? null,
-      estimateAt: estimate?.at ?? null,
-    },
-    isRough: estimate?.rough ?? false,
+    lineId: pin.id,
+    version: pin.version,
+    ended: pin.status === 'ended',
+    headlineMin: pin.headlineMin,
+    estimateAt: pin.estimateAt === null ? null : Date.parse(pin.estimateAt),
   };
 }
 
-async function raiseAlerts(
-  tx: Tx,
-  line: LineRow,
-  before: LineReading,
-  after: LineReading,
-  now: number,
-): Promise<void> {
-  const saves = await fetchInBulk(
-    tx.db,
-    tx.db
+function saversConcerned(db: Db, before: AlertState, after: AlertState): Promise<Saver[]> {
+  return fetchInBulk(
+    db,
+    db
       .selectFrom('saves')
       .innerJoin('users', 'users.id', 'saves.userId')
-      .select(['userId', 'baselineMin', 'alertUnderMin', 'muted', 'notifySaved'])
-      .where((eb) => eb.and({ targetId: line.id, targetType: 'line' })),
+      .select(['userId', 'baselineMin', 'limitMet', 'alertUnderMin', 'muted', 'notifySaved'])
+      .where((eb) => eb.and({ targetId: after.lineId, targetType: 'line' }))
+      .$if(!hasMoved(before, after), (savers) =>
+        savers.where('limitMet', '=', false).where('alertUnderMin', '>', after.headlineMin),
+      ),
   );
+}
 
-  const notifications: NewNotification[] = [];
-  const rebased = new Map<number | null, string[]>();
-  for (const save of saves) {
-    const { userId } = save;
-    const { alert, baselineMin } = decideAlert(save, before, after);
-    if (baselineMin !== save.baselineMin) {
-      const userIds = rebased.get(baselineMin) ?? [];
-      userIds.push(userId);
-      rebased.set(baselineMin, userIds);
-    }
-    if (alert && save.notifySaved && !save.muted && userId !== line.changedBy) {
-      notifications.push({ userId, ...alert, waitMin: after.estimateMin });
-    }
+function word(
+  alert: NonNullable<AlertDecision['alert']>,
+  pin: Pin,
+  now: number,
+): Omit<NewNotification, 'userId'> {
+  if (alert.kind !== 'line_ended') {
+    return { ...alert, text: wordAlert(alert, pin), waitMin: pin.headlineMin };
   }
+  return { ...alert, text: pin.endedReason ? describeEnding(pin, now) : 'This line has ended' };
+}
 
-  for (const [baselineMin, userIds] of rebased) {
-    await inBatches(userIds, SAVES_PER_UPDATE, (batch) =>
-      tx.db
+/** Most savers of a line come to remember the same thing, so they are written together. */
+async function rememberDecisions(
+  db: Db,
+  lineId: string,
+  decided: (AlertDecision & { save: Saver })[],
+): Promise<void> {
+  const changed = decided.filter(
+    ({ save, baselineMin, limitMet }) =>
+      baselineMin !== save.baselineMin || limitMet !== save.limitMet,
+  );
+  for (const alike of groupBy(changed, (one) => `${one.baselineMin} ${one.limitMet}`).values()) {
+    const [{ baselineMin, limitMet }] = alike;
+    await inBatches(alike, SAVES_PER_UPDATE, (batch) =>
+      db
         .updateTable('saves')
-        .set({ baselineMin })
-        .where('targetId', '=', line.id)
-        .where('userId', '=', anyOf(batch))
+        .set({ baselineMin, limitMet })
+        .where('targetId', '=', lineId)
+        .where('userId', '=', anyOf(batch.map(({ save }) => save.userId)))
         .execute(),
     );
   }
-  await storeNotifications(tx, line, notifications, now);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { savedListSchema } from '../../../core/contract/saved';
 import { DAY, HOUR, MINUTE } from '../../../core/time/durations';
+import { inNewYork } from '../../../core/time/newYork';
 import { review, save, savedItems, target } from '../../testing/actions';
 import { ok } from '../../testing/client';
 import { useCity } from '../../testing/testCity';
@@ -162,17 +163,79 @@ describe('an alert', () => {
     ]);
 
     await moveWaitTo(line, 45);
-    expect(await city.inbox(person)).toMatchObject([{ current: false }]);
+    expect(await city.inbox(person)).toMatchObject([{ current: false, text: inbox[0].text }]);
   });
 
   it('fires once each time the wait comes under the limit, and for a morning that no server saw begin', async () => {
     const line = await city.line({ waitMin: 20 });
     const person = await saver(line, { alertUnderMin: 15 });
-    for (const waitMin of [10, 5, 15, 10]) await moveWaitTo(line, waitMin);
+    for (const waitMin of [10, 5, 20, 10]) await moveWaitTo(line, waitMin);
     expect(await kinds(person)).toEqual(['wait_under', 'wait_under']);
     city.clock.advance(12 * HOUR);
     await moveWaitTo(line, 10);
     expect((await kinds(person)).filter((kind) => kind === 'wait_under')).toHaveLength(3);
+  });
+
+  it('fires once while the wait hovers at the limit, whatever is saved again, and afresh for a new limit', async () => {
+    const line = await city.line({ waitMin: 15 });
+    const person = await saver(line, { alertUnderMin: 15 });
+    const hover = async () => {
+      for (const waitMin of [10, 15]) await moveWaitTo(line, waitMin);
+    };
+    await hover();
+    await ok(save(person, line, { alertUnderMin: 15 }));
+    await hover();
+    await ok(save(person, line, { muted: false }));
+    await hover();
+    expect(await kinds(person)).toEqual(['wait_under']);
+
+    for (const alertUnderMin of [null, 15]) await ok(save(person, line, { alertUnderMin }));
+    await hover();
+    expect(await kinds(person)).toEqual(['wait_under', 'wait_under']);
+  });
+
+  it('fires for a stale line that comes back as short as it was', async () => {
+    const line = await city.line({ waitMin: 5 });
+    const person = await saver(line, { alertUnderMin: 15 });
+    await moveWaitTo(line, 5);
+    await city.pass(HOUR);
+    expect(await kinds(person)).toEqual([]);
+    await moveWaitTo(line, 5);
+    expect(await city.inbox(person)).toMatchObject([{ text: 'The wait is 5 min, under your 15' }]);
+  });
+
+  it('that was missed is current once, with the present figure, after the wait fell further', async () => {
+    const line = await city.line({ waitMin: 90 });
+    const [waiting, following] = [await saver(line, { alertUnderMin: 45 }), await saver(line)];
+    for (const waitMin of [40, 30]) await moveWaitTo(line, waitMin);
+    expect(await city.inbox(waiting)).toMatchObject([
+      { current: true, text: 'The wait is 30 min, under your 45' },
+    ]);
+    for (const waitMin of [10, 5]) await moveWaitTo(line, waitMin);
+    expect(await city.inbox(following)).toMatchObject([
+      { current: false, text: 'The wait is down to 40 min, from 90' },
+      { current: true, text: 'The wait is down to 5 min, from 30' },
+    ]);
+  });
+
+  it('follows the headline, carries its doubt, and names an ending only once it is confirmed', async () => {
+    const line = await city.line({ waitMin: 60 });
+    const person = await saver(line);
+    const textsAfter = async (...reports: object[]) => {
+      for (const report of reports) {
+        await ok(city.report(line, report));
+        await city.context.alerts.drain();
+      }
+      return (await city.inbox(person)).map(({ text }) => text);
+    };
+    expect(await textsAfter({ waitMin: 350 }, { waitMin: 60 }, { waitMin: 60 })).toEqual([]);
+    expect(await textsAfter({ waitMin: 0 }, { waitMin: 0 })).toEqual([
+      'The wait is down to 0 min, from 60. Two people now say 0; it was 60',
+    ]);
+    const soldOut = { ended: true, endedReason: 'sold_out' };
+    expect(await textsAfter(soldOut)).toHaveLength(1);
+    const clock = inNewYork(city.clock.now()).format('h:mm a');
+    expect((await textsAfter(soldOut)).slice(1)).toEqual([`Sold out at ${clock}`]);
   });
 
   it('is not raised by an estimate turning rough', async () => {

@@ -6,6 +6,7 @@ import { LIMITS } from '../../../core/contract/limits';
 import type { Save, SavedItem, SavedList, SaveResult } from '../../../core/contract/saved';
 import type { Destination } from '../../../core/contract/targets';
 import { noteLimit } from '../../../core/rules/saveNote';
+import { isPlainlyUnder } from '../../../core/rules/savedAlerts';
 import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { fetchInBulk } from '../../db/sql';
@@ -108,17 +109,27 @@ async function storeSave(
   if (input.note) await requireNoteFits(tx.db, { userId, targetType, targetId }, input.note);
 
   const settings = { targetId, note, muted, alertUnderMin };
+  const pin = line && toPin(line, now);
   return tx.db
     .insertInto('saves')
     .values({
       ...settings,
       userId,
       targetType,
-      baselineMin: line && toPin(line, now).estimateMin,
+      baselineMin: pin?.headlineMin,
+      limitMet: pin !== null && isPlainlyUnder(pin, alertUnderMin ?? 0),
       createdAt: Math.min(now, input.createdAt ? Date.parse(input.createdAt) : now),
     })
     .onConflict((conflict) =>
-      conflict.columns(['targetId', 'userId', 'targetType']).doUpdateSet(settings),
+      conflict.columns(['targetId', 'userId', 'targetType']).doUpdateSet({
+        ...settings,
+        // A new limit starts afresh, and sending the same one again changes nothing.
+        limitMet:
+          alertUnderMin === undefined
+            ? undefined
+            : sql`case when saves."alertUnderMin" = excluded."alertUnderMin"
+                then saves."limitMet" else excluded."limitMet" end`,
+      }),
     )
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -7,7 +7,7 @@ import { inBatches } from '../../inBatches';
 
 type Notification = Row<'notifications'>;
 export type NewNotification = Pick<Notification, 'userId' | 'kind' | 'text'> &
-  Partial<Pick<Notification, 'waitMin' | 'messageId'>>;
+  Partial<Pick<Notification, 'waitMin' | 'againstMin' | 'messageId'>>;
 
 const BATCH_SIZE = 500;
 
@@ -22,8 +22,8 @@ export async function storeNotifications(
   const batchId = randomUUID();
   await inBatches(notifications, BATCH_SIZE, (batch) =>
     sql`
-    insert into notifications ("batchId", "targetId", title, "createdAt", "userId", kind, text, "waitMin", "messageId")
-    select ${batchId}, ${about.id}, ${about.title}, ${now}, "userId", kind, text, "waitMin", "messageId"
+    insert into notifications ("batchId", "targetId", title, "createdAt", "userId", kind, text, "waitMin", "againstMin", "messageId")
+    select ${batchId}, ${about.id}, ${about.title}, ${now}, "userId", kind, text, "waitMin", "againstMin", "messageId"
     from ${rowsOf('notifications', batch)}
   `.execute(tx.db),
   );
