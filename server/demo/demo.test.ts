@@ -1,5 +1,6 @@
 import { tmpdir } from 'node:os';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { DOUBTS } from '../../core/rules/headline';
 import { pinBand } from '../../core/rules/waitBand';
 import type { RunningServer } from '../server';
 import { Client, ok } from '../testing/client';
@@ -25,6 +26,19 @@ it('shows every kind of pin, on loopback, and says that it is a demo', async () 
     '127.0.0.1',
     true,
   ]);
+});
+
+it('shows every doubt, and a line that has sold out as it usually does', async () => {
+  const doubts = async () =>
+    new Set((await ok(guest.get(`/lines?${CITY}`))).lines.map(({ doubt }) => doubt));
+  const find = async (title: string) =>
+    (await ok(guest.get(`/lines/search?q=${title}`))).lines.find((line) => line.title === title);
+  await ok(guest.get(`/lines/${(await find('Soup dumplings')).id}`));
+  expect(await doubts()).toEqual(new Set([null, ...DOUBTS]));
+
+  const { id, status, endedReason } = await find('Croissant cereal');
+  expect([status, endedReason]).toEqual(['ended', 'sold_out']);
+  expect((await ok(guest.get(`/lines/${id}/forecast`))).sellOut.text).toMatch(/^Usually sells out/);
 });
 
 it('has reviews that are labelled as samples, and history enough for a forecast', async () => {
