@@ -1,4 +1,5 @@
 import { io, type Socket } from 'socket.io-client';
+import { RECONNECTION } from '../../core/contract/reconnection';
 import type { ClientEvents, ServerEvents } from '../../core/contract/socket';
 import type { Bbox } from '../../core/rules/geo';
 import { secureToken } from '../utils/platform/secureToken';
@@ -6,7 +7,7 @@ import { serverUrl } from '../utils/platform/serverUrl';
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>;
 
-const RETRY_MAX_MS = 10_000;
+const RETRY_AFTER_REFUSAL_MS = 10_000;
 const ACK_TIMEOUT_MS = 5000;
 
 let current: AppSocket | undefined;
@@ -46,7 +47,8 @@ export function openSocket({ onConnected, onFailed }: SocketHandlers): () => voi
   const socket: AppSocket = io(serverUrl(), {
     transports: ['websocket'],
     forceNew: true,
-    reconnectionDelayMax: RETRY_MAX_MS,
+    reconnectionDelay: RECONNECTION.firstDelay,
+    reconnectionDelayMax: RECONNECTION.longestDelay,
     auth: (answer) => void secureToken.get().then((token) => answer(token ? { token } : {})),
   });
   current = socket;
@@ -55,7 +57,7 @@ export function openSocket({ onConnected, onFailed }: SocketHandlers): () => voi
   function onLost(): void {
     // Socket.IO gives up when the server itself turns it away.
     const isRefused = !socket.active;
-    if (isRefused) retry = setTimeout(() => socket.connect(), RETRY_MAX_MS);
+    if (isRefused) retry = setTimeout(() => socket.connect(), RETRY_AFTER_REFUSAL_MS);
     onFailed(isRefused);
   }
 

@@ -1,3 +1,4 @@
+import { RECONNECTION } from '../../../core/contract/reconnection';
 import { SECOND } from '../../../core/time/durations';
 import { refetchEverything } from '../../api/api';
 import { configApi } from '../../api/config';
@@ -14,8 +15,6 @@ import { gapFound, networkChanged } from './connection';
 const RETRY_EVERY_MS = 5 * SECOND;
 /** Without a socket, the app asks over HTTP at most this often, however many attempts fail. */
 const POLL_EVERY_MS = 15 * SECOND;
-/** After a restart every phone reconnects at once, so each waits for a random part of this. */
-const JITTER_MS = 2 * SECOND;
 
 const AFRESH = { subscribe: false, forceRefetch: true };
 
@@ -36,7 +35,7 @@ const connect: Service = ({ dispatch, getState }) => {
     clearTimeout(jitter);
     jitter = setTimeout(
       () => [serverAnswered(), gapFound()].forEach((action) => dispatch(action)),
-      isFirstAttempt ? 0 : Math.random() * JITTER_MS,
+      isFirstAttempt ? 0 : Math.random() * RECONNECTION.fetchWithin,
     );
     isFirstAttempt = false;
     lastPollAt = -Infinity;
