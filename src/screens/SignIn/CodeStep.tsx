@@ -75,7 +75,7 @@ export function CodeStep({ header, email, onVerified }: Props): ReactElement {
         onChangeText={enter}
         onSubmitEditing={() => verify(typed)}
       />
-      <ResendButton key={resends} onPress={resend} />
+      <ResendButton key={resends} isMailed={!isDemo && !config?.printsCodes} onPress={resend} />
     </Screen>
   );
 }
