@@ -11,6 +11,7 @@ import {
   type Viewport,
   viewportSchema,
 } from '../../core/contract/lines';
+import { type FoundLines, foundLinesSchema } from '../../core/contract/search';
 import type { Bbox } from '../../core/rules/geo';
 import { afterAnswer, api, type ApiThunk } from './api';
 import type { Exchange } from './baseQuery';
@@ -25,12 +26,6 @@ export const lineTag = (id: string): { type: 'Line'; id: string } => ({ type: 'L
 
 /** The line that was asked for, or the one it was merged into, and what the user may do with it. */
 export type Standing = Pick<LineDetail, 'id' | 'viewer'>;
-
-const answersWithPins = {
-  rawResponseSchema: pinListSchema,
-  transformResponse: ({ lines }: PinList, exchange?: Exchange): string[] =>
-    keepLines(lines, exchange),
-};
 
 /** For a write that answers with its line. The caller gets the line too. */
 export const answersWithLine = {
@@ -70,13 +65,18 @@ export const linesApi = api
         },
         providesTags: (standing, _error, id) => [lineTag(id), lineTag(standing?.id ?? id)],
       }),
-      searchLines: build.query<string[], Search>({
+      searchLines: build.query<{ ids: string[]; weak: boolean }, Search>({
         query: (params) => ({ url: '/lines/search', params }),
-        ...answersWithPins,
+        rawResponseSchema: foundLinesSchema,
+        transformResponse: ({ lines, weak = false }: FoundLines, exchange) => ({
+          ids: keepLines(lines, exchange),
+          weak,
+        }),
       }),
       getPlaceLines: build.query<string[], string>({
         query: (placeId) => `/places/${placeId}/lines`,
-        ...answersWithPins,
+        rawResponseSchema: pinListSchema,
+        transformResponse: ({ lines }: PinList, exchange) => keepLines(lines, exchange),
       }),
       createLine: build.mutation<Line, NewLine>({
         query: (body) => ({ url: '/lines', method: 'POST', body }),

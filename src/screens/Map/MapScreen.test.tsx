@@ -142,3 +142,18 @@ test('outside the city the map offers the way to New York', async () => {
   await press('Go to New York');
   await findPin(line);
 });
+
+test('search says when it only guesses, and shows no guesses beside a good match', async () => {
+  await city.createLine(spot, { title: 'Veselka pierogi pop-up' });
+  await openApp();
+  await press('Search places');
+
+  await fill('Search places and lines', 'veselka blintzes');
+  await screen.findByText(/^No exact match/);
+  await screen.findByRole('heading', { name: 'Lines' });
+
+  await fill('Search places and lines', 'veselka 2nd ave');
+  await waitForGone(() => screen.queryAllByText(/^No exact match/));
+  await screen.findByRole('button', { name: /^Veselka, / });
+  await waitForGone(() => screen.queryAllByRole('heading', { name: 'Lines' }));
+});

@@ -6,6 +6,7 @@ import type { Place } from '../../../core/contract/places';
 import { useSearchLinesQuery } from '../../api/lines';
 import { type Search, useSearchPlacesQuery } from '../../api/places';
 import { refusalOf } from '../../api/refusal';
+import { Banner } from '../../component/ui/Banner';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { useNow } from '../../store/connection/clock';
@@ -31,7 +32,7 @@ export function SearchResults({ search, onLinePress, onPlacePress }: Props): Rea
   const foundPlaces = useSearchPlacesQuery(search);
   useCatchUp(foundLines);
   useCatchUp(foundPlaces);
-  const lines = useLines(foundLines.data).slice(0, LINES_SHOWN);
+  const matchedLines = useLines(foundLines.data?.ids);
 
   const refusal = refusalOf(foundLines.error ?? foundPlaces.error);
   if (refusal || !foundLines.data || !foundPlaces.data) {
@@ -39,7 +40,10 @@ export function SearchResults({ search, onLinePress, onPlacePress }: Props): Rea
     return <Placeholder refusal={refusal} heights={[64, 64, 64]} onRetry={retry} />;
   }
 
-  const { places } = foundPlaces.data;
+  // Guesses are shown only when neither lines nor places have a good match.
+  const isGuess = foundLines.data.weak && !!foundPlaces.data.weak;
+  const lines = foundLines.data.weak && !isGuess ? [] : matchedLines.slice(0, LINES_SHOWN);
+  const places = foundPlaces.data.weak && !isGuess ? [] : foundPlaces.data.places;
   if (lines.length + places.length === 0) {
     return (
       <EmptyState
@@ -52,6 +56,9 @@ export function SearchResults({ search, onLinePress, onPlacePress }: Props): Rea
   }
   return (
     <>
+      {isGuess && (
+        <Banner tone="info" icon="search" message="No exact match. These come closest." />
+      )}
       {lines.length > 0 && (
         <View>
           <SectionHeading title="Lines" />

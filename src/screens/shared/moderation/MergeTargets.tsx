@@ -28,7 +28,7 @@ export function MergeTargets({ source, text, now, onChoose }: Props): ReactEleme
   const search = useSearch(text, source);
   const nearby = useGetMergeTargetsQuery(bboxAround(source, NEARBY_M));
   const found = useSearchLinesQuery(search, { skip: !search.q });
-  const foundLines = useLines(found.data);
+  const foundLines = useLines(found.data?.ids);
   const { data, error, refetch } = search.q ? found : nearby;
 
   if (error || !data) {

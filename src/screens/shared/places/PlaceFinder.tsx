@@ -36,9 +36,11 @@ export function PlaceFinder({ onChoose, error }: Props): ReactElement {
     places: found,
     isTyped,
     nothingFound,
+    isGuess,
     problem,
   } = usePlaceSearch(text, { orNearby: true });
   const places = isTyped ? found.slice(0, MATCHES_SHOWN) : placesAtHand(found, position);
+  const miss = (nothingFound && 'No place by that name') || (isGuess && 'No exact match');
   return (
     <View style={styles.finder}>
       <SearchField
@@ -47,7 +49,7 @@ export function PlaceFinder({ onChoose, error }: Props): ReactElement {
         value={text}
         onChangeText={setText}
         error={error}
-        hint={problem ?? (nothingFound ? 'No place by that name. Drop a pin instead.' : undefined)}
+        hint={problem ?? (miss ? `${miss}. Drop a pin instead.` : undefined)}
       />
       <Card rows>
         {places.map((place) => (

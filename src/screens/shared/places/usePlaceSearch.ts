@@ -10,6 +10,8 @@ interface PlaceSearch {
   /** False while the places are just those around the user. */
   isTyped: boolean;
   nothingFound: boolean;
+  /** There are places, but none is a good match. */
+  isGuess: boolean;
   problem: string | undefined;
 }
 
@@ -24,6 +26,7 @@ export function usePlaceSearch(text: string, { orNearby = false } = {}): PlaceSe
     places: skip || error ? [] : (data?.places ?? []),
     isTyped,
     nothingFound: isTyped && currentData?.places.length === 0,
+    isGuess: isTyped && !!currentData?.weak && currentData.places.length > 0,
     problem: refusalOf(error)?.message,
   };
 }
