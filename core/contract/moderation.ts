@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema } from './fields';
+import { idSchema, timeSchema } from './fields';
 import { targetSchema } from './targets';
 
 export const FLAG_REASONS = ['spam', 'wrong', 'offensive', 'duplicate'] as const;
@@ -51,22 +51,56 @@ export const moderationPageSchema = z.object({
 });
 export type ModerationPage = z.infer<typeof moderationPageSchema>;
 
-const actionNameSchema = z.enum(['hide', 'restore', 'end', 'merge', 'suspend', 'reinstate']);
+const actionNameSchema = z.enum([
+  'hide',
+  'restore',
+  'end',
+  'merge',
+  'suspend',
+  'reinstate',
+  'undo',
+]);
 export type ActionName = z.infer<typeof actionNameSchema>;
+
+const pendingFlagSchema = z.object({
+  id: idSchema,
+  reason: flagReasonSchema,
+  otherFlags: z.int().describe('How many more flags of the same person are pending'),
+  actions: z.array(actionNameSchema).describe('Those that apply to that person'),
+});
+export type PendingFlag = z.infer<typeof pendingFlagSchema>;
 
 export const itemStandingSchema = flaggedItemSchema
   .pick({ authorName: true, hidden: true })
   .extend({
     actions: z.array(actionNameSchema).describe('Those that apply to the item as it is now'),
+    flags: z.array(pendingFlagSchema).describe('Up to ten, from the people who flag most'),
   });
 export type ItemStanding = z.infer<typeof itemStandingSchema>;
 
-/** `restore` on a visible item dismisses its flags. `suspend` and `reinstate` act on its author. */
+/**
+ * `restore` on a visible item dismisses its flags. `suspend`, `reinstate` and `undo` act on its author,
+ * or with `flagId` on whoever raised that flag. `undo` dismisses all their flags and hides all their reports.
+ */
 export const moderationActionSchema = targetSchema.extend({
   action: actionNameSchema,
   intoId: idSchema.optional(),
+  flagId: idSchema.optional(),
 });
 export type ModerationAction = z.output<typeof moderationActionSchema>;
+
+const suspensionSchema = z.object({
+  id: idSchema,
+  names: z.array(z.string()).describe("Of the person's first accounts; none if all are deleted"),
+  since: timeSchema.nullable(),
+});
+export type Suspension = z.infer<typeof suspensionSchema>;
+
+export const suspensionPageSchema = z.object({
+  suspensions: z.array(suspensionSchema),
+  nextCursor: z.string().nullable(),
+});
+export type SuspensionPage = z.infer<typeof suspensionPageSchema>;
 
 /** `POST /blocks` names something the person wrote, as user ids are never public. */
 export const newBlockSchema = targetSchema.extend({

@@ -4,7 +4,7 @@ import type { RefusalBody } from './errors';
 import type { CityEvent } from './events';
 import { bboxSchema, idSchema } from './fields';
 import type { LineUpdate, Pin } from './lines';
-import type { NewFlag } from './moderation';
+import type { FlagResult, NewFlag } from './moderation';
 import type { AppNotification } from './notifications';
 import type { Review } from './reviews';
 import type { Target } from './targets';
@@ -47,7 +47,7 @@ export interface ClientEvents {
   'join line': (body: z.input<typeof joinLineSchema>, ack: Ack<Joined>) => void;
   'leave line': (body: z.input<typeof lineRoomSchema>, ack: Ack<Done>) => void;
   message: (body: NewMessage, ack: Ack<Message>) => void;
-  flag: (body: NewFlag, ack: Ack<Done>) => void;
+  flag: (body: NewFlag, ack: Ack<FlagResult>) => void;
 }
 
 export interface ServerEvents {

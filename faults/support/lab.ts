@@ -94,6 +94,7 @@ export class Lab {
     }));
     const users = people.map(({ id }, index) => ({
       id,
+      personId: id,
       ...nameColumns(generateDisplayName()),
       role: index === 0 ? ('moderator' as const) : ('user' as const),
       createdAt: now,
@@ -104,6 +105,10 @@ export class Lab {
       lastUsedAt: now,
     }));
     await withDatabase(store, async (db) => {
+      await db
+        .insertInto('people')
+        .values(people.map(({ id }) => ({ id })))
+        .execute();
       await db.insertInto('users').values(users).execute();
       await db.insertInto('sessions').values(sessions).execute();
     });

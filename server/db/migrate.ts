@@ -7,6 +7,7 @@ import * as moderation from './migrations/0004-moderation';
 import * as names from './migrations/0005-names';
 import * as placeSources from './migrations/0006-place-sources';
 import * as alerts from './migrations/0007-alerts';
+import * as people from './migrations/0008-people';
 import type { Db } from './tables';
 
 /** Imported by name so that the bundle holds them. A released migration is never edited. */
@@ -18,6 +19,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-names': names,
   '0006-place-sources': placeSources,
   '0007-alerts': alerts,
+  '0008-people': people,
 };
 
 /** Safe to run from several instances at once: Kysely holds an advisory lock. */

@@ -5,6 +5,9 @@ import type { Db, Tables } from './tables';
 // A record, so that a table added to `Tables` and forgotten here does not compile.
 const CURRENT_TABLES: Record<keyof Tables, true> = {
   users: true,
+  people: true,
+  signInHashes: true,
+  secrets: true,
   sessions: true,
   signInCodes: true,
   codeRequests: true,
@@ -18,6 +21,7 @@ const CURRENT_TABLES: Record<keyof Tables, true> = {
   reports: true,
   lineHabits: true,
   reviews: true,
+  hiddenReviews: true,
   reviewTallies: true,
   saves: true,
   lineAlerts: true,

@@ -19,13 +19,12 @@ type Json<T> = ColumnType<T, string, string>;
 interface Users {
   id: string;
   /** Who is behind the account. Limits, votes and voices go by it. */
-  personId: Generated<string>;
+  personId: string;
   email: string | null;
   displayName: string;
   /** The display name as chat mentions match it. */
   mentionKey: string;
   role: Generated<'user' | 'moderator'>;
-  suspended: Generated<boolean>;
   notifySaved: Generated<boolean>;
   notifyReplies: Generated<boolean>;
   notifyNearby: Generated<boolean>;
@@ -33,6 +32,27 @@ interface Users {
   /** Their notifications up to this `seq` are read. */
   readUpToSeq: Generated<number>;
   createdAt: number;
+}
+
+/** A mailbox, with all its accounts. */
+interface People {
+  id: string;
+  /** Zero if it began before the time was kept. */
+  suspendedAt: number | null;
+  /** When their last account was deleted. */
+  leftAt: number | null;
+}
+
+/** The keyed hash of a mailbox, or of an Apple or Google id. */
+interface SignInHashes {
+  hash: string;
+  personId: string;
+}
+
+/** Keys that the server made for itself. */
+interface Secrets {
+  name: 'signInHashes';
+  value: string;
 }
 
 interface Sessions {
@@ -74,8 +94,8 @@ interface SpentIdentityTokens {
 /** One row for each accepted create. It outlives what it made, so deleting refunds no quota. */
 interface Receipts {
   id: string;
-  userId: string;
-  kind: 'line' | 'event' | 'message' | 'review';
+  personId: string;
+  kind: 'line' | 'event' | 'message' | 'review' | 'flag';
   fingerprint: string;
   createdAt: number;
 }
@@ -178,6 +198,12 @@ interface Reviews {
   superseded: Generated<boolean>;
   createdAt: number;
   editedAt: number | null;
+}
+
+/** A moderator hid this person's review of this line. */
+interface HiddenReviews {
+  personId: string;
+  lineId: string;
 }
 
 interface ReviewTallies {
@@ -283,7 +309,8 @@ interface Stops extends StoredStop {
 interface Flags {
   targetType: TargetType;
   targetId: string;
-  userId: string;
+  id: Generated<string>;
+  personId: string;
   reason: FlagReason;
   createdAt: number;
   resolvedAt: number | null;
@@ -311,6 +338,9 @@ interface Blocks {
 
 export interface Tables {
   users: Users;
+  people: People;
+  signInHashes: SignInHashes;
+  secrets: Secrets;
   sessions: Sessions;
   signInCodes: SignInCodes;
   codeRequests: CodeRequests;
@@ -324,6 +354,7 @@ export interface Tables {
   reports: Reports;
   lineHabits: LineHabits;
   reviews: Reviews;
+  hiddenReviews: HiddenReviews;
   reviewTallies: ReviewTallies;
   saves: Saves;
   lineAlerts: LineAlerts;

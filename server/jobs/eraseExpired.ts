@@ -3,6 +3,7 @@ import { KEPT_FOR } from '../../core/rules/retention';
 import { HOUR } from '../../core/time/durations';
 import type { AppContext } from '../context';
 import { CODE_MEMORY } from '../features/auth/emailCodes';
+import { forgetFormerPeople } from '../records/people/people';
 import { SESSION_LIFETIME } from '../records/people/sessions';
 
 const BATCH_SIZE = 50;
@@ -31,6 +32,7 @@ export async function eraseExpired({ db, clock }: AppContext): Promise<void> {
     .deleteFrom('receipts')
     .where('createdAt', '<', now - KEPT_FOR.receipt)
     .execute();
+  await forgetFormerPeople(db, now);
 
   // One alert to a line's savers can leave thousands that expire in the same minute.
   const expired = db

@@ -76,10 +76,14 @@ export class TestCity {
 
   /** A signed-in user. It skips the e-mail code, whose slow hash the sign-in tests cover. */
   async person(displayName?: string): Promise<Person> {
-    const email = `${randomUUID()}@example.com`;
+    const person = await this.signUp(`${randomUUID()}@example.com`);
+    if (displayName) await ok(person.patch('/me', { displayName }));
+    return person;
+  }
+
+  async signUp(email: string): Promise<Person> {
     const id = await findOrCreateUser(this.context.db, email, this.clock.now());
     const client = this.as(await startSession(this.context.db, id, this.clock.now()));
-    if (displayName) await ok(client.patch('/me', { displayName }));
     return Object.assign(client, { id, email });
   }
 

@@ -9,16 +9,18 @@ import {
   moderationPageSchema,
   type ModerationQuery,
   type NewFlag,
+  type SuspensionPage,
+  suspensionPageSchema,
 } from '../../core/contract/moderation';
 import type { Target } from '../../core/contract/targets';
 import type { Bbox } from '../../core/rules/geo';
-import { api } from './api';
+import { api, type ApiThunk } from './api';
 import { changesWhatIsVisible } from './blocks';
 import { byCursor, type Cursor } from './paging';
 import { isRefusal } from './refusal';
 import { askSocket } from './socketRequest';
 
-const moderationApi = api.injectEndpoints({
+const moderationApi = api.enhanceEndpoints({ addTagTypes: ['Moderation'] }).injectEndpoints({
   endpoints: (build) => ({
     flag: build.mutation<FlagResult, NewFlag>({
       // Chat's flags use its socket. One that gets no answer there is safe to repeat over HTTP.
@@ -38,7 +40,18 @@ const moderationApi = api.injectEndpoints({
         params: { view, cursor },
       }),
       responseSchema: moderationPageSchema,
+      providesTags: ['Moderation'],
       infiniteQueryOptions: byCursor,
+    }),
+    getSuspensions: build.infiniteQuery<SuspensionPage, void, Cursor>({
+      query: ({ pageParam: cursor }) => ({ url: '/suspensions', params: { cursor } }),
+      responseSchema: suspensionPageSchema,
+      providesTags: ['Moderation'],
+      infiniteQueryOptions: byCursor,
+    }),
+    reinstate: build.mutation<void, string>({
+      query: (id) => ({ url: `/suspensions/${id}`, method: 'DELETE' }),
+      ...changesWhatIsVisible,
     }),
     getStanding: build.query<ItemStanding, Target>({
       query: (params) => ({ url: '/moderation/item', params }),
@@ -57,9 +70,14 @@ const moderationApi = api.injectEndpoints({
   }),
 });
 
+export const refetchModeration = (): ApiThunk => (dispatch) =>
+  void dispatch(moderationApi.util.invalidateTags(['Moderation']));
+
 export const {
   useFlagMutation,
   useGetQueueInfiniteQuery,
+  useGetSuspensionsInfiniteQuery,
+  useReinstateMutation,
   useGetStandingQuery,
   useGetMergeTargetsQuery,
   useModerateMutation,

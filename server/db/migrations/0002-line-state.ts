@@ -4,13 +4,14 @@ const THREE_HOURS = 3 * 60 * 60 * 1000;
 
 const CHANGES = `
 alter table users add "personId" uuid not null default gen_random_uuid();
-update users set "personId" = id;
+-- Not the id itself, which must leave with the account.
+update users set "personId" = md5(id::text)::uuid;
 
 -- A generated column is filled in one pass over the table, and leaves no dead rows behind.
 -- Accounts that are already deleted cannot be told apart, so their reports count as one person's.
 alter table reports
   add "personId" uuid not null
-    generated always as (coalesce("userId", '00000000-0000-0000-0000-000000000000')) stored,
+    generated always as (coalesce(md5("userId"::text)::uuid, '00000000-0000-0000-0000-000000000000')) stored,
   add "endedReason" text,
   add withdrawn boolean not null default false check (hidden or not withdrawn),
   add version int not null default 0;

@@ -7,8 +7,8 @@ import { screenWords } from '../../records/cases/screenWords';
 import type { Viewer } from '../../records/people/viewer';
 import { refreshReportsBy } from '../../records/lines/reportWrites';
 import { requoteMentions } from '../../records/notifications/mentions';
-import { redrawMessagesBy } from '../../records/people/redrawMessages';
-import { loadUser, nameColumns } from '../../records/people/users';
+import { redrawMessagesBy, redrawReviewsBy } from '../../records/people/redrawPosts';
+import { announceAccountChange, loadUser, nameColumns } from '../../records/people/users';
 import { posesAsAuthority } from '../../text/posing';
 
 const POSING = 'That name could be mistaken for an official one. Choose another';
@@ -67,11 +67,6 @@ export function setRole(context: AppContext, email: string, role: User['role']):
 async function redrawBylines(context: AppContext, tx: Tx, userId: string): Promise<void> {
   await refreshReportsBy(context, tx, userId);
   await redrawMessagesBy(tx, userId);
+  await redrawReviewsBy(tx, userId);
   announceAccountChange(tx, userId);
-}
-
-/** Reaches both the sessions that every instance remembers and the user's open screens. */
-export function announceAccountChange(tx: Tx, userId: string): void {
-  tx.announce({ kind: 'account', userId });
-  tx.announce({ kind: 'own', userId, resource: 'me' });
 }

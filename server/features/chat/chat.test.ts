@@ -164,11 +164,14 @@ it.each<[string, (scene: Scene) => Promise<Answer>, string[]]>([
   expect((await device.caughtUp()).received('changed')).toContain('notifications');
 });
 
-it('shows a new display name in chats that are open', async () => {
+it('shows a new display name in chats and review lists that are open', async () => {
   const [line, author] = [await city.line(), await city.person('Before')];
   const { id } = await say(author, line, 'Hello');
+  await ok(city.report(line, { waitMin: 5 }, author));
+  await ok(review(author, line));
   const listener = await join(city.guest, line);
   await ok(author.patch('/me', { displayName: 'After' }));
+  await expect.poll(() => listener.received('review')).toMatchObject([{ authorName: 'After' }]);
   expect((await listener.caughtUp()).received('message')).toMatchObject([
     { id, authorName: 'After' },
   ]);

@@ -10,7 +10,7 @@ import {
   reviseMentions,
   withdrawMentions,
 } from '../../records/notifications/mentions';
-import { redrawMessagesBy } from '../../records/people/redrawMessages';
+import { redrawMessagesBy } from '../../records/people/redrawPosts';
 import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
 import { findMessage, toMessage } from './readMessages';
 

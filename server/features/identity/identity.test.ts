@@ -50,6 +50,31 @@ describe.each(['apple', 'google'] as const)('%s', (provider) => {
     expect(later.user.id).not.toBe(first.user.id);
   });
 
+  it('is one person with the mailbox that its token vouches for, and after signing up again', async () => {
+    const [sub, owner, line] = [randomUUID(), await city.person(), await city.line()];
+    const email = owner.email.replace('@', '+phone@');
+    const enter = async (claims = {}) =>
+      city.as((await signInAs(provider, { sub, ...claims })).token);
+    const item = { targetType: 'line', targetId: line.id };
+    const moderator = await city.moderator();
+    const voices = async () => [
+      (await city.read(line)).reporterCount,
+      (await ok(moderator.get(`/moderation/item?${new URLSearchParams(item)}`))).flags.length,
+    ];
+    for (const account of [owner, await enter({ email, email_verified: 'false' })]) {
+      await ok(city.report(line, { waitMin: 5 }, account));
+      await ok(account.post('/flags', { ...item, reason: 'spam' }));
+    }
+    expect(await voices()).toEqual([3, 2]);
+    const account = await enter({ email, email_verified: true });
+    expect(await voices()).toEqual([2, 1]);
+
+    const own = await city.line({}, owner);
+    await ok(moderator.post('/moderation', { ...item, targetId: own.id, action: 'suspend' }));
+    for (const leaver of [account, owner]) await ok(leaver.delete('/me'));
+    expect((await ok((await enter()).get('/me'))).suspended).toBe(true);
+  });
+
   it.each<[string, () => string]>([
     ['a forged signature', () => token({}, { key: newSigningKey().privateKey })],
     ['an unknown key', () => token({}, { kid: 'unknown' })],

@@ -6,11 +6,12 @@ import {
   type Provider,
 } from '../../../core/contract/identity';
 import type { AppContext } from '../../context';
-import { lockKey } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
-import { findOrCreateUser, loadUser } from '../../records/people/users';
+import { findOrCreatePerson } from '../../records/people/people';
+import { createUser, loadUser } from '../../records/people/users';
 import { startSession } from '../../records/people/sessions';
+import { joinPeople } from './joinPeople';
 import type { VerifiedToken } from './tokenVerifier';
 
 export async function signInWithGoogle(context: AppContext, token: string): Promise<Session> {
@@ -46,20 +47,31 @@ function refuseUnconfigured(provider: Provider): never {
 /** Spends the token, so that a copy of it is worth nothing. */
 function admit(context: AppContext, token: VerifiedToken): Promise<Session> {
   const now = context.clock.now();
-  return transact(context, async ({ db }) => {
+  return transact(context, async (tx) => {
+    const { db } = tx;
     await db
       .insertInto('spentIdentityTokens')
       .values({ tokenHash: token.tokenHash, expiresAt: token.expiresAt })
       .onConflict((conflict) => conflict.doNothing())
       .returning('tokenHash')
       .executeTakeFirstOrThrow(() => new Refusal('BAD_IDENTITY'));
-    const userId = await userFor(db, token, now);
+    const { provider, subject, email } = token;
+    const personId = await findOrCreatePerson(db, { provider, subject });
+    const userId = await accountFor(db, token, personId, now);
+    const mailboxOwnerId = email ? await findOrCreatePerson(db, { email }) : personId;
+    if (mailboxOwnerId !== personId) await joinPeople(context, tx, personId, mailboxOwnerId);
     return { token: await startSession(db, userId, now), user: await loadUser(db, userId) };
   });
 }
 
-async function userFor(db: Db, { provider, subject }: VerifiedToken, now: number): Promise<string> {
-  await lockKey(db, `${provider}:${subject}`);
+/** A token's address never opens an account: it may since have passed to someone else. */
+async function accountFor(
+  db: Db,
+  token: VerifiedToken,
+  personId: string,
+  now: number,
+): Promise<string> {
+  const { provider, subject } = token;
   const known = await db
     .selectFrom('identities')
     .select('userId')
@@ -67,8 +79,7 @@ async function userFor(db: Db, { provider, subject }: VerifiedToken, now: number
     .executeTakeFirst();
   if (known) return known.userId;
 
-  // A token's address may since have passed to someone else, who could then sign in with a code.
-  const userId = await findOrCreateUser(db, null, now);
+  const userId = await createUser(db, null, personId, now);
   await db.insertInto('identities').values({ provider, subject, userId }).execute();
   return userId;
 }

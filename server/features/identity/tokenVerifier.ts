@@ -21,6 +21,8 @@ interface Issuer {
 export interface VerifiedToken {
   provider: Provider;
   subject: string;
+  /** Only if the provider has verified it. */
+  email?: string;
   nonce?: string;
   /** The same for every spelling of one token. */
   tokenHash: string;
@@ -34,6 +36,9 @@ const claimsSchema = z.object({
   sub: z.string().min(1),
   exp: z.int(),
   nonce: z.string().optional(),
+  email: z.string().optional(),
+  // Apple may send it as text.
+  email_verified: z.union([z.boolean(), z.stringbool()]).optional(),
 });
 
 export function createTokenVerifier(
@@ -57,12 +62,13 @@ export function createTokenVerifier(
     try {
       const currentDate = new Date(clock.now());
       const checks = { algorithms: ['RS256'], issuer, audience, currentDate };
-      const { sub, exp, nonce } = claimsSchema.parse(
+      const { sub, exp, nonce, ...address } = claimsSchema.parse(
         (await jwtVerify(token, findKey, checks)).payload,
       );
       // The signature is left out, since base64 can spell the same bytes in several ways.
       const tokenHash = hash('sha256', token.slice(0, token.lastIndexOf('.')), 'base64url');
-      return { provider, subject: sub, nonce, tokenHash, expiresAt: exp * SECOND };
+      const email = address.email_verified ? address.email : undefined;
+      return { provider, subject: sub, email, nonce, tokenHash, expiresAt: exp * SECOND };
     } catch (error) {
       if (error instanceof Refusal) throw error;
       // With this, an operator can tell a wrong client id from a forgery.

@@ -9,10 +9,12 @@ import type { Created } from '../../http/api';
 import type { LineRow } from '../../records/lines/pin';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { lockAnyLine, lockLine } from '../../records/lines/lineStore';
-import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
+import { allowFlagsAgain, dropFlags, openCase } from '../../records/cases/cases';
+import { findItem } from '../../records/cases/items';
 import { screenWords } from '../../records/cases/screenWords';
 import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
 import { mayReview } from '../../records/reviews/eligibility';
+import { hadReviewHidden, moveHiddenReviews, noteReviewHidden } from './hiddenReviews';
 import { findOwnReview, selectReviews, toReview } from './readReviews';
 import { tallyReview } from '../../records/reviews/tallies';
 
@@ -38,12 +40,15 @@ export function createReview(
 
     const createdAt = context.clock.now();
     await recordWrite(tx.db, write, createdAt);
+    const hidden = await hadReviewHidden(tx.db, viewer.personId, lineId);
     await tx.db
       .insertInto('reviews')
-      .values({ ...content, id, lineId, userId: viewer.id, createdAt })
+      .values({ ...content, id, lineId, userId: viewer.id, hidden, createdAt })
       .execute();
-    await screenWords(tx.db, { targetType: 'review', targetId: id }, content, createdAt);
-    await tallyReview(context, tx, line, { after: { ...content, id, hidden: false } });
+    const target = { targetType: 'review', targetId: id } as const;
+    await screenWords(tx.db, target, content, createdAt);
+    if (hidden) await openCase(tx.db, await findItem(tx.db, target), createdAt, 'reposted');
+    await tallyReview(context, tx, line, { after: { ...content, id, hidden } });
     return { value: await showReview(tx.db, id, viewer), isNew: true };
   });
 }
@@ -99,6 +104,7 @@ export async function setReviewHidden(
 ): Promise<void> {
   const { line, review: before } = await lockReview(context, tx, id);
   await tx.db.updateTable('reviews').set({ hidden }).where('id', '=', id).execute();
+  await noteReviewHidden(tx.db, before, hidden);
   await tallyReview(context, tx, line, { before, after: { ...before, hidden } });
 }
 
@@ -116,6 +122,7 @@ export async function moveReviews(db: Db, fromId: string, intoId: string): Promi
     returning older.id
   `.execute(db);
   await dropFlags(db, superseded);
+  await moveHiddenReviews(db, fromId, intoId);
   await db.updateTable('reviews').set({ lineId: intoId }).where('lineId', '=', fromId).execute();
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { CaseCause } from '../../../core/contract/moderation';
 import { anyOf } from '../../db/sql';
-import type { Db } from '../../db/tables';
+import type { Db, Row } from '../../db/tables';
 import type { Item } from './items';
 
 const WORDINGS_KEPT = 10;
@@ -30,20 +30,38 @@ export async function openCase(db: Db, item: Item, now: number, cause?: CaseCaus
     .execute();
 }
 
-/** Brings these cases' counts of pending flags up to date, and gives the cases. */
-export function recountFlags(
+/**
+ * Counts these items' pending flags again, and gives their cases. A case with no reason left is
+ * dropped, unless its item is hidden.
+ */
+export async function settleCases(
   db: Db,
   targetIds: readonly string[],
-): Promise<{ targetId: string; flagCount: number }[]> {
+): Promise<Row<'moderationCases'>[]> {
+  const isMeant = sql<boolean>`"targetId" = ${anyOf(targetIds)}`;
+  // A count that had to wait for the lock would miss the flags committed meanwhile.
+  await db
+    .selectFrom('moderationCases')
+    .select('targetId')
+    .where(isMeant)
+    .orderBy('targetId')
+    .forUpdate()
+    .execute();
   const flagCount = sql<number>`(
     select count(*) from flags where flags."targetId" = "moderationCases"."targetId" and "resolvedAt" is null
   )`;
-  return db
+  const cases = await db
     .updateTable('moderationCases')
     .set({ flagCount })
-    .where('targetId', '=', anyOf(targetIds))
-    .returning(['targetId', 'flagCount'])
+    .where(isMeant)
+    .returningAll()
     .execute();
+  await db
+    .deleteFrom('moderationCases')
+    .where(isMeant)
+    .where((eb) => eb.and({ state: 'pending', flagCount: 0, cause: null }))
+    .execute();
+  return cases;
 }
 
 /** Resolves an item's flags. One that stays hidden is kept on file, so that it can be restored. */
@@ -89,18 +107,15 @@ export async function dropFlags(db: Db, items: readonly { id: string }[]): Promi
   }
 }
 
-/** For an account that is being deleted. A line that its flag helped to hide still awaits a moderator. */
-export async function withdrawFlags(db: Db, userId: string): Promise<void> {
+/** For someone who has left. A line that their flag helped to hide still awaits a moderator. */
+export async function withdrawFlags(db: Db, personId: string): Promise<void> {
   const withdrawn = await db
     .deleteFrom('flags')
-    .where((eb) => eb.and({ userId, resolvedAt: null }))
+    .where((eb) => eb.and({ personId, resolvedAt: null }))
     .returning('targetId')
     .execute();
-  const targetIds = withdrawn.map(({ targetId }) => targetId);
-  await recountFlags(db, targetIds);
-  await db
-    .deleteFrom('moderationCases')
-    .where('targetId', '=', anyOf(targetIds))
-    .where((eb) => eb.and({ state: 'pending', flagCount: 0, cause: null }))
-    .execute();
+  await settleCases(
+    db,
+    withdrawn.map(({ targetId }) => targetId),
+  );
 }

@@ -3,13 +3,15 @@ import { Refusal } from '../../../core/contract/errors';
 import type { Target, TargetType } from '../../../core/contract/targets';
 import { anyOf } from '../../db/sql';
 import type { Db } from '../../db/tables';
+import { isSuspended } from '../people/people';
 
 /** Anything a user wrote, seen the same way whatever its type. */
 export interface Item extends Target {
   authorId: string | null;
   authorName: string | null;
   authorSuspended: boolean;
-  authorIsModerator: boolean;
+  /** Null once the account is deleted, except on a report. */
+  personId: string | null;
   lineId: string | null;
   hidden: boolean;
   excerpt: string;
@@ -23,9 +25,15 @@ const ITEM_QUERIES: Record<TargetType, RawBuilder<unknown>> = {
   review: sql`select id, "userId", "lineId", hidden, concat_ws(' · ', stars || ' of 5 stars', text)
     from reviews where not superseded`,
   report: sql`select id, "userId", "lineId", hidden,
-    concat_ws(' · ', case when ended then 'Line ended' else "waitMin" || ' min' end, note) from reports`,
+    concat_ws(' · ', case when ended then 'Line ended' else "waitMin" || ' min' end, note)
+    from reports where not withdrawn`,
   name: sql`select id, id, null::uuid, false, "displayName" from users`,
 };
+
+/** The first release's deleted accounts left their reports under one empty id, which is nobody's. */
+const PERSON_ID = sql`coalesce(users."personId", (
+  select nullif("personId", '00000000-0000-0000-0000-000000000000') from reports where id = "targetId"
+))`;
 
 /** By id. Those that no longer exist are left out. */
 export async function readItems(db: Db, targets: readonly Target[]): Promise<Map<string, Item>> {
@@ -36,7 +44,7 @@ export async function readItems(db: Db, targets: readonly Target[]): Promise<Map
       .map(({ targetId }) => targetId);
     const { rows } = await sql<Item>`
       select item.*, ${type}::text as "targetType", "displayName" as "authorName",
-        suspended is true as "authorSuspended", role is not distinct from 'moderator' as "authorIsModerator"
+        ${PERSON_ID} as "personId", ${isSuspended(PERSON_ID)} as "authorSuspended"
       from (${ITEM_QUERIES[type]}) item ("targetId", "authorId", "lineId", hidden, excerpt)
       left join users on users.id = "authorId"
       where "targetId" = ${anyOf(ids)}

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
+import { sql } from 'kysely';
 import { Refusal } from '../../../core/contract/errors';
 import { LIMITS } from '../../../core/contract/limits';
 import { MINUTE, SECOND } from '../../../core/time/durations';
 import { newYorkDay, newYorkDayBounds } from '../../../core/time/newYork';
-import { lockKey } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
 
 export interface Write {
@@ -36,6 +36,7 @@ function perDay(limit: number, things: string): Quota {
 const QUOTAS: Partial<Record<Write['kind'], Quota>> = {
   line: perDay(LIMITS.linesPerDay, 'lines'),
   event: perDay(LIMITS.eventsPerDay, 'events'),
+  flag: perDay(LIMITS.flagsPerDay, 'flags'),
   message: {
     limit: LIMITS.messagesPerMinute,
     message: `You can send ${LIMITS.messagesPerMinute} messages a minute. Wait a moment`,
@@ -48,9 +49,11 @@ export function reusedId(): Refusal {
   return new Refusal('CONFLICT', { message: 'That id was already used for something else' });
 }
 
-/** Makes one person's counted writes take turns, so that no two slip under a limit together. */
-export function lockUser(db: Db, userId: string): Promise<void> {
-  return lockKey(db, `user:${userId}`);
+/** Makes writes take turns across all accounts of one person, so that no two slip under a limit. */
+export async function lockUser(db: Db, userId: string): Promise<void> {
+  await sql`
+    select pg_advisory_xact_lock(hashtextextended("personId"::text, 0)) from users where id = ${userId}
+  `.execute(db);
 }
 
 /** Whether this very write was accepted before. Takes the user's lock. */
@@ -65,15 +68,17 @@ export async function isReplay(db: Db, write: Write): Promise<boolean> {
   return receipt !== undefined;
 }
 
-/** Counts a write against its quota, or refuses it. The caller holds the user's lock. */
+/** Counts a write against its person's quota, or refuses it. The caller holds the user's lock. */
 export async function recordWrite(db: Db, write: Write, now: number): Promise<void> {
   const { id, userId, kind } = write;
   const quota = QUOTAS[kind];
+  const personId = db.selectFrom('users').select('personId').where('id', '=', userId);
   if (quota) {
     const counted = await db
       .selectFrom('receipts')
       .select('createdAt')
-      .where((eb) => eb.and({ userId, kind }))
+      .where('personId', '=', personId)
+      .where('kind', '=', kind)
       .where('createdAt', '>=', quota.countsFrom(now))
       .orderBy('createdAt', 'desc')
       .limit(quota.limit)
@@ -84,10 +89,12 @@ export async function recordWrite(db: Db, write: Write, now: number): Promise<vo
       throw new Refusal('RATE_LIMITED', { message: quota.message, retryAfterSec });
     }
   }
-  await db
-    .insertInto('receipts')
-    .values({ id, userId, kind, fingerprint: fingerprint(write), createdAt: now })
-    .execute();
+  const { numAffectedRows } = await sql`
+    insert into receipts (id, "personId", kind, fingerprint, "createdAt")
+    select ${id}, "personId", ${kind}, ${fingerprint(write)}, ${now} from users where id = ${userId}
+  `.execute(db);
+  // The account was deleted while this write waited for its turn.
+  if (!numAffectedRows) throw new Refusal('UNAUTHENTICATED');
 }
 
 function fingerprint({ userId, kind, content }: Write): string {

@@ -7,6 +7,7 @@ import type { Clock } from '../../adapters/clock';
 import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
+import { isSuspended } from './people';
 import type { Viewer } from './viewer';
 
 export const SESSION_LIFETIME = KEPT_FOR.unusedSession;
@@ -61,7 +62,8 @@ export class Sessions {
     const row = await this.db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['users.id', 'personId', 'displayName', 'role', 'suspended', 'lastUsedAt'])
+      .select(['users.id', 'personId', 'displayName', 'role', 'lastUsedAt'])
+      .select(isSuspended(sql`users."personId"`).as('suspended'))
       .select(
         sql<string[]>`array(select "blockedId"::text from blocks where "userId" = users.id)`.as(
           'blockedIds',

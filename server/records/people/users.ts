@@ -5,6 +5,8 @@ import { Refusal } from '../../../core/contract/errors';
 import { mentionKey } from '../../../core/rules/mentions';
 import { toIso } from '../../../core/time/durations';
 import type { Db } from '../../db/tables';
+import type { Tx } from '../../db/transact';
+import { findOrCreatePerson, isSuspended } from './people';
 
 const MOODS = ['Patient', 'Early', 'Hungry', 'Curious', 'Steady', 'Lucky', 'Uptown', 'Downtown'];
 const THINGS = ['Pigeon', 'Bagel', 'Pretzel', 'Knish', 'Ferry', 'Stoop', 'Slice', 'Dumpling'];
@@ -18,22 +20,48 @@ export function nameColumns(displayName: string): { displayName: string; mention
   return { displayName, mentionKey: mentionKey(displayName) };
 }
 
-/** With no address, the account is always a new one. */
-export async function findOrCreateUser(db: Db, email: string | null, now: number): Promise<string> {
+export async function findOrCreateUser(db: Db, email: string, now: number): Promise<string> {
+  return createUser(db, email, await findOrCreatePerson(db, { email }), now);
+}
+
+/** An address that already has an account gives that one. */
+export async function createUser(
+  db: Db,
+  email: string | null,
+  personId: string,
+  now: number,
+): Promise<string> {
+  const name = nameColumns(generateDisplayName());
   const { id } = await db
     .insertInto('users')
-    .values({ id: randomUUID(), email, ...nameColumns(generateDisplayName()), createdAt: now })
+    .values({ id: randomUUID(), personId, email, ...name, createdAt: now })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
 }
 
+/** Reaches both the sessions that every instance remembers and the user's open screens. */
+export function announceAccountChange(tx: Tx, userId: string): void {
+  tx.announce({ kind: 'account', userId });
+  tx.announce({ kind: 'own', userId, resource: 'me' });
+}
+
+export async function announceAccountsOf(tx: Tx, personId: string): Promise<void> {
+  const accounts = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('personId', '=', personId)
+    .execute();
+  for (const { id } of accounts) announceAccountChange(tx, id);
+}
+
 /** The account as its owner sees it. */
 export async function loadUser(db: Db, id: string): Promise<User> {
   const { createdAt, ...user } = await db
     .selectFrom('users')
-    .select(['id', 'email', 'displayName', 'role', 'suspended', 'createdAt'])
+    .select(['id', 'email', 'displayName', 'role', 'createdAt'])
+    .select(isSuspended(sql`users."personId"`).as('suspended'))
     .select(['notifySaved', 'notifyReplies', 'notifyNearby', 'homeArea'])
     .select(
       sql<User['provider']>`(select provider from identities where "userId" = ${id})`.as(

@@ -4,6 +4,7 @@ import type { Viewer } from '../../records/people/viewer';
 import { anonymizeMessages, removeMessages } from '../../features/chat/writeMessages';
 import { dropFlags, withdrawFlags } from '../../records/cases/cases';
 import { lockUser } from '../../records/people/acceptedWrites';
+import { noteIfLeft } from '../../records/people/people';
 import { anonymizeReports } from '../../features/reports/reviseReports';
 import { deleteReviewsBy } from '../../features/reviews/writeReviews';
 
@@ -18,7 +19,7 @@ export async function deleteAccount(
     // From here on, a write by this user waits and then fails its foreign key.
     const user = await tx.db
       .selectFrom('users')
-      .select('email')
+      .select(['email', 'personId'])
       .where('id', '=', userId)
       .forUpdate()
       .executeTakeFirst();
@@ -32,7 +33,6 @@ export async function deleteAccount(
     await deleteReviewsBy(context, tx, userId);
     await anonymizeReports(context, tx, userId);
     await (messages === 'delete' ? removeMessages(tx, { userId }) : anonymizeMessages(tx, userId));
-    await withdrawFlags(tx.db, userId);
     // A case about the display name goes by the user's id.
     await dropFlags(tx.db, [{ id: userId }]);
     await tx.db
@@ -41,8 +41,10 @@ export async function deleteAccount(
       .where('changedBy', '=', userId)
       .execute();
     await tx.db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
-    // Sessions, saves, itineraries, notifications, flags and blocks go with the row.
+    // Sessions, saves, itineraries, notifications and blocks go with the row.
     await tx.db.deleteFrom('users').where('id', '=', userId).execute();
+    if (await noteIfLeft(tx.db, user.personId, context.clock.now()))
+      await withdrawFlags(tx.db, user.personId);
     tx.announce({ kind: 'account', userId });
     return identity?.sealedRefreshToken;
   });

@@ -1,16 +1,16 @@
-import { invalidFields, Refusal } from '../../../core/contract/errors';
+import { invalidFields } from '../../../core/contract/errors';
 import type { ModerationAction } from '../../../core/contract/moderation';
 import type { AppContext } from '../../context';
 import { lockKey } from '../../db/sql';
-import { transact, type Tx } from '../../db/transact';
-import { announceAccountChange } from '../../features/account/editAccount';
+import { transact } from '../../db/transact';
 import type { Viewer } from '../../records/people/viewer';
 import { endEvent } from '../../features/events/writeEvents';
 import { lockAnyLine } from '../../records/lines/lineStore';
 import { endLine } from '../../features/lines/ownLines';
 import { closeCase } from '../../records/cases/cases';
-import { findItem, type Item } from '../../records/cases/items';
+import { findItem } from '../../records/cases/items';
 import { mergeLines } from './mergeLines';
+import { actOnPerson } from './personActions';
 import { setHidden } from './visibility';
 
 export function moderate(
@@ -42,21 +42,8 @@ export function moderate(
         return closeCase(tx.db, { ...item, hidden: false }, now);
       case 'suspend':
       case 'reinstate':
-        return setAuthorSuspended(tx, item, action === 'suspend');
+      case 'undo':
+        return actOnPerson(context, tx, item, request);
     }
   });
-}
-
-async function setAuthorSuspended(tx: Tx, { authorId }: Item, suspended: boolean): Promise<void> {
-  if (!authorId)
-    throw new Refusal('NOT_FOUND', { message: 'The author has deleted their account' });
-  const { role } = await tx.db
-    .updateTable('users')
-    .set({ suspended })
-    .where('id', '=', authorId)
-    .returning('role')
-    .executeTakeFirstOrThrow();
-  if (suspended && role === 'moderator')
-    throw new Refusal('FORBIDDEN', { message: 'A moderator cannot be suspended' });
-  announceAccountChange(tx, authorId);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../core/contract/errors';
 import { LIMITS } from '../../../core/contract/limits';
 import type { FlagResult, NewFlag } from '../../../core/contract/moderation';
@@ -6,8 +7,9 @@ import { lockKey } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
-import { isAuthor, type Viewer } from '../../records/people/viewer';
-import { openCase, recountFlags } from '../../records/cases/cases';
+import { lockUser, recordWrite } from '../../records/people/acceptedWrites';
+import type { Viewer } from '../../records/people/viewer';
+import { openCase, settleCases } from '../../records/cases/cases';
 import { findItem } from '../../records/cases/items';
 import { setHidden } from './visibility';
 
@@ -18,25 +20,33 @@ export function raiseFlag(
 ): Promise<Created<FlagResult>> {
   const { targetType, targetId } = flag;
   return transact(context, async (tx) => {
+    await lockUser(tx.db, viewer.id);
     await lockKey(tx.db, targetId);
     const item = await findItem(tx.db, flag);
-    if (isAuthor(viewer, item.authorId))
+    if (item.personId === viewer.personId)
       throw new Refusal('FORBIDDEN', { message: `You cannot flag your own ${targetType}` });
 
     const now = context.clock.now();
     const raised = await tx.db
       .insertInto('flags')
-      .values({ ...flag, userId: viewer.id, createdAt: now })
+      .values({ ...flag, personId: viewer.personId, createdAt: now })
       .onConflict((conflict) => conflict.doNothing())
       .returning('targetId')
       .executeTakeFirst();
-    if (raised && item.hidden) throw new Refusal('NOT_FOUND');
-    if (!raised && (await wasDecided(tx.db, viewer, flag)))
+    if (raised) {
+      if (item.hidden) throw new Refusal('NOT_FOUND');
+      await recordWrite(
+        tx.db,
+        { id: randomUUID(), userId: viewer.id, kind: 'flag', content: null },
+        now,
+      );
+    } else if (await wasDecided(tx.db, viewer, flag)) {
       return { value: { ok: true, alreadyDecided: true }, isNew: false };
+    }
 
     // A repeat adds no flag, but the wording may have changed since the first.
     await openCase(tx.db, item, now);
-    const [counted] = await recountFlags(tx.db, [targetId]);
+    const [counted] = await settleCases(tx.db, [targetId]);
     if (targetType === 'line' && counted && counted.flagCount >= LIMITS.flagsToHideLine) {
       await setHidden(context, tx, item, true);
       await openCase(tx.db, { ...item, hidden: true }, now);
@@ -50,7 +60,7 @@ async function wasDecided(db: Db, viewer: Viewer, flag: NewFlag): Promise<boolea
   const earlier = await db
     .selectFrom('flags')
     .select('resolvedAt')
-    .where((eb) => eb.and({ targetType, targetId, userId: viewer.id }))
+    .where((eb) => eb.and({ targetType, targetId, personId: viewer.personId }))
     .executeTakeFirst();
   return earlier?.resolvedAt !== null;
 }

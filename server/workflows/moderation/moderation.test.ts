@@ -164,15 +164,15 @@ it('offers a moderator only the actions that would be accepted', async () => {
   const line = target('line', await city.line());
   const upcoming = target('event', await city.event({}, moderator));
   expect([await offered(line), await offered(upcoming)]).toEqual([
-    'hide merge end suspend',
+    'hide merge end suspend undo',
     'hide',
   ]);
   await ok(act('end', line));
   await ok(flag(line));
-  expect(await offered(line)).toBe('restore hide merge suspend');
+  expect(await offered(line)).toBe('restore hide merge suspend undo');
   await ok(act('hide', line));
   await ok(act('suspend', line));
-  expect(await offered(line)).toBe('restore merge reinstate');
+  expect(await offered(line)).toBe('restore merge reinstate undo');
 });
 
 it('suspends an author at once, on sockets that are already open too', async () => {

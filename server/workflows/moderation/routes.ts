@@ -1,3 +1,4 @@
+import { cursorQuerySchema, idParamsSchema } from '../../../core/contract/fields';
 import {
   flagResultSchema,
   itemStandingSchema,
@@ -5,16 +6,19 @@ import {
   moderationPageSchema,
   moderationQuerySchema,
   newFlagSchema,
+  suspensionPageSchema,
 } from '../../../core/contract/moderation';
 import { doneSchema, type Done } from '../../../core/contract/socket';
 import { targetSchema } from '../../../core/contract/targets';
 import type { AppContext } from '../../context';
+import { transact } from '../../db/transact';
 import { caller } from '../../http/access';
-import { answerCreated, createdResponse, type Api } from '../../http/api';
+import { answerCreated, createdResponse, NO_CONTENT, noContent, type Api } from '../../http/api';
 import { moderate } from './actions';
 import { raiseFlag } from './flags';
 import { listCases } from './queue';
 import { loadStanding } from './standing';
+import { listSuspensions, setSuspended } from './suspensions';
 
 export function moderationRoutes(api: Api, context: AppContext): void {
   api.post(
@@ -62,7 +66,7 @@ export function moderationRoutes(api: Api, context: AppContext): void {
     {
       config: { access: 'moderator' },
       schema: {
-        summary: 'Act on an item or its author',
+        summary: 'Act on an item, its author or someone who flagged it',
         body: moderationActionSchema,
         response: { 200: doneSchema },
       },
@@ -71,5 +75,31 @@ export function moderationRoutes(api: Api, context: AppContext): void {
       await moderate(context, caller(request), request.body);
       return { ok: true };
     },
+  );
+
+  api.get(
+    '/suspensions',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'The people who are suspended',
+        querystring: cursorQuerySchema,
+        response: { 200: suspensionPageSchema },
+      },
+    },
+    ({ query }) => listSuspensions(context.db, query.cursor),
+  );
+
+  api.delete(
+    '/suspensions/:id',
+    {
+      config: { access: 'moderator' },
+      schema: { summary: 'Reinstate someone', params: idParamsSchema, response: NO_CONTENT },
+    },
+    ({ params }, reply) =>
+      noContent(
+        reply,
+        transact(context, (tx) => setSuspended(tx, params.id, null)),
+      ),
   );
 }

@@ -1,35 +1,28 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FlaggedItem, ModerationQuery } from '../../../core/contract/moderation';
-import { useGetQueueInfiniteQuery } from '../../api/moderation';
+import { refetchModeration } from '../../api/moderation';
 import { space } from '../../component/theme/tokens';
 import { ChipRow } from '../../component/ui/ChipRow';
-import { EmptyState } from '../../component/ui/EmptyState';
 import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
+import { useAppDispatch } from '../../store/hooks';
 import type { ScreenProps } from '../../types/navigation';
-import { PagedList } from '../shared/loading/PagedList';
-import { CaseRow } from './CaseRow';
-import { CaseSheet } from './CaseSheet';
-
-type QueueView = ModerationQuery['view'];
+import { CaseList } from './CaseList';
+import { SuspendedList } from './SuspendedList';
 
 const views = [
   { value: 'pending', label: 'Pending' },
   { value: 'hidden', label: 'Hidden' },
+  { value: 'suspended', label: 'Suspended' },
 ] as const;
 
-const emptyWords: Record<QueueView, { message: string; detail: string }> = {
-  pending: { message: 'Nothing to review', detail: 'Whatever people flag waits here.' },
-  hidden: { message: 'Nothing is hidden', detail: 'Whatever is hidden can be restored from here.' },
-};
+type ViewName = (typeof views)[number]['value'];
 
 export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): ReactElement {
-  const [view, setView] = useState<QueueView>('pending');
-  const [chosen, setChosen] = useState<FlaggedItem | null>(null);
-  const queue = useGetQueueInfiniteQuery(view);
-  const refresh = (): void => void queue.refetch();
+  const dispatch = useAppDispatch();
+  const [view, setView] = useState<ViewName>('pending');
+  const refresh = (): void => dispatch(refetchModeration());
   return (
     <Screen
       testID="moderation"
@@ -45,15 +38,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
       <View style={styles.views}>
         <ChipRow label="Queue" options={views} value={view} onChange={setView} />
       </View>
-      <PagedList
-        key={view}
-        query={queue}
-        itemsOf={({ items }) => items}
-        keyOf={({ targetId }) => targetId}
-        renderRow={(item) => <CaseRow item={item} onPress={() => setChosen(item)} />}
-        empty={<EmptyState {...emptyWords[view]} />}
-      />
-      {chosen && <CaseSheet item={chosen} onClose={() => setChosen(null)} />}
+      {view === 'suspended' ? <SuspendedList /> : <CaseList key={view} view={view} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '../../../../core/time/durations';
 import { transact } from '../../../db/transact';
+import { plan, review } from '../../../testing/actions';
 import { ok } from '../../../testing/client';
 import type { TestCity } from '../../../testing/testCity';
 import { storePlaces } from '../../places/placeStore';
@@ -39,6 +40,11 @@ export async function fillCity(city: TestCity): Promise<void> {
     }),
   );
   await ok(ada.post('/flags', { ...target, reason: 'wrong' }));
+  await ok(plan(bo, [{ ...target, checkedIn: true }]));
+  const rude = await ok(review(bo, line));
+  await ok(
+    moderator.post('/moderation', { action: 'hide', targetType: 'review', targetId: rude.id }),
+  );
   await city.event({}, ada);
   const say = async (person: typeof ada, text: string) =>
     (await person.listen()).send('message', { id: randomUUID(), lineId: line.id, text });

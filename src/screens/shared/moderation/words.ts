@@ -1,6 +1,12 @@
-import type { ActionName, FlagReason, ItemStanding } from '../../../../core/contract/moderation';
+import type {
+  ActionName,
+  FlagReason,
+  ItemStanding,
+  PendingFlag,
+} from '../../../../core/contract/moderation';
 import type { Target } from '../../../../core/contract/targets';
 import type { IconName } from '../../../component/ui/Icon';
+import { formatCount } from '../../../utils/formatCount';
 
 export const reasonLabels: Record<FlagReason, string> = {
   spam: 'Spam',
@@ -9,7 +15,14 @@ export const reasonLabels: Record<FlagReason, string> = {
   duplicate: 'Duplicate',
 };
 
-export type Subject = Target & ItemStanding;
+/** An item and its author or, with `flagId`, whoever raised that flag on it. */
+export type Subject = Target & Omit<ItemStanding, 'flags'> & { flagId?: string };
+
+export function describeFlagger({ otherFlags }: PendingFlag): string {
+  return otherFlags === 0
+    ? 'Their only pending flag'
+    : `${formatCount(otherFlags, 'more flag')} pending from this person`;
+}
 
 interface ActionWords {
   label: string;
@@ -58,7 +71,8 @@ export function actionWords(action: ActionName, subject: Subject): ActionWords {
       icon: 'person-remove-outline',
       confirm: {
         verb: 'Suspend',
-        warning: 'They can still read, but cannot post until a moderator reinstates them.',
+        warning:
+          'They can still read, but cannot post from any account of theirs until a moderator reinstates them.',
       },
       done: 'Account suspended',
     },
@@ -66,6 +80,16 @@ export function actionWords(action: ActionName, subject: Subject): ActionWords {
       label: `Reinstate ${authorName}`,
       icon: 'person-add-outline',
       done: 'Account reinstated',
+    },
+    undo: {
+      label: `Undo all flags and reports by ${authorName}`,
+      icon: 'arrow-undo-outline',
+      confirm: {
+        verb: 'Undo all',
+        warning:
+          'Their pending flags are dismissed, and lines hidden because of them come back. All their wait reports are hidden.',
+      },
+      done: 'Flags and reports undone',
     },
   };
   return words[action];

@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import type { AppContext } from '../../context';
+import type { Tx } from '../../db/transact';
+import { settleCases } from '../../records/cases/cases';
+import { lockAnyLine } from '../../records/lines/lineStore';
+import { reviseReports } from '../../records/lines/reportWrites';
+import { reportsBy } from '../../records/people/reportsBy';
+import { announceAccountsOf } from '../../records/people/users';
+
+/** Two people have turned out to be one. All that counted for the first now counts for the second. */
+export async function joinPeople(
+  context: AppContext,
+  tx: Tx,
+  fromId: string,
+  personId: string,
+): Promise<void> {
+  const { db } = tx;
+  for (const [lineId, ids] of await reportsBy(db, fromId))
+    await reviseReports(context, tx, await lockAnyLine(context, tx, lineId), { ids }, { personId });
+  for (const table of ['users', 'signInHashes', 'receipts'] as const)
+    await db.updateTable(table).set({ personId }).where('personId', '=', fromId).execute();
+  await sql`
+    insert into "hiddenReviews" ("personId", "lineId")
+    select ${personId}, "lineId" from "hiddenReviews" where "personId" = ${fromId}
+    on conflict do nothing
+  `.execute(db);
+
+  const flags = await db
+    .deleteFrom('flags')
+    .where('personId', '=', fromId)
+    .returningAll()
+    .execute();
+  for (const flag of flags) {
+    await db
+      .insertInto('flags')
+      .values({ ...flag, personId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  await settleCases(
+    db,
+    flags.map(({ targetId }) => targetId),
+  );
+
+  await sql`
+    with joined as (delete from people where id = ${fromId} returning "suspendedAt")
+    update people set "suspendedAt" = least(people."suspendedAt", joined."suspendedAt")
+    from joined where id = ${personId}
+  `.execute(db);
+  await announceAccountsOf(tx, personId);
+}
