@@ -55,7 +55,7 @@ test('a retry after a lost answer creates one line', async ({ city, spot, openAp
   await app.press('New line');
   await app.dropPin('Corner Bakery');
   await app.page.route('**/lines', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
+    times: 2,
   });
   await app.submitLine({ title: 'Croissant drop' });
   await expect(app.text('No connection')).toBeVisible();

@@ -70,7 +70,7 @@ test('rows change in place, and follow a merge, a deletion and a second device',
   await city.call(`DELETE /lines/${mistake.id}`, owner);
   await expect(row(app, mistake)).toContainText('No longer available');
   await removeButton(app, 'this').click();
-  await expect(row(app, mistake)).toBeHidden();
+  await expect(row(app, mistake).getByText('Removed', { exact: true })).toBeVisible();
 
   const slices = await city.createLine(north(spot, 200), { title: 'Slices' });
   await save(city, me, pizza, { note: 'Cash only' });
@@ -117,7 +117,8 @@ test('Undo keeps the note, a failure rolls back, and quick taps end as last aske
     held.pop()!(passes);
   };
   await removeButton(app, 'Bagels').click();
-  await expect(app.text('Save lines to see them here')).toBeVisible();
+  await expect(app.button('Save Bagels')).toBeVisible();
+  await release(false);
   await release(false);
   await expect(app.text('Not removed. No connection')).toBeVisible();
   await expect(row(app, line)).toContainText('Sesame');

@@ -82,6 +82,7 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
   ['GET /me', MEMBERS, plain],
   ['PATCH /me', CONTRIBUTORS, () => ({ body: { displayName: 'New name' } })],
   ['DELETE /me', MEMBERS, plain],
+  ['GET /accounts/{id}', PUBLIC, ({ owner }) => ({ id: owner.id })],
   ['GET /me/lines', MEMBERS, plain],
   ['GET /me/reviews', MEMBERS, plain],
   ['GET /places', PUBLIC, query('q=pizza')],

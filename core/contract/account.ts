@@ -53,5 +53,9 @@ export const codeCheckSchema = codeRequestSchema.extend({
     .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`)),
 });
 
+/** `GET /accounts/:id`. Only an account's own devices ever learn its id. */
+export const accountStandingSchema = z.object({ exists: z.boolean() });
+export type AccountStanding = z.infer<typeof accountStandingSchema>;
+
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;

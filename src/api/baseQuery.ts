@@ -24,6 +24,21 @@ const enclosedSchema = z.object({ candidates: z.array(pinSchema), current: itine
 const TRUSTED_ROUND_TRIP_MS = 2000;
 const GATEWAY_FAILURES = [502, 503, 504];
 
+/** Null if the server itself gave no answer. */
+async function answerTo(request: HttpRequest, token: string | null): ReturnType<typeof send> {
+  const response = await send(request, token);
+  const isGateway =
+    response && GATEWAY_FAILURES.includes(response.status) && !isRefusal(response.data);
+  return isGateway ? null : response;
+}
+
+/**
+ * An unanswered write may have been stored, and sending it again finds out: a create carries its own
+ * id and the rest set a state, so the server does nothing twice. Only a sign-in code is used up.
+ */
+const isRepeatableWrite = ({ method = 'GET', url }: HttpRequest): boolean =>
+  method !== 'GET' && !url.startsWith('/auth/');
+
 /** Lets an endpoint's `transformResponse` pass part of its answer to the store. */
 export interface Exchange {
   askedAt: Moment;
@@ -36,12 +51,14 @@ export const baseQuery: BaseQueryFn<
   ApiRefusal,
   object,
   Exchange
-> = async (request, { dispatch }) => {
+> = async (asked, { dispatch }) => {
+  const request: HttpRequest = typeof asked === 'string' ? { url: asked } : asked;
   const token = await secureToken.get();
   const meta: Exchange = { askedAt: nextMoment(), dispatch };
   const sentAt = Date.now();
-  const response = await send(typeof request === 'string' ? { url: request } : request, token);
-  if (!response || (GATEWAY_FAILURES.includes(response.status) && !isRefusal(response.data))) {
+  let response = await answerTo(request, token);
+  if (!response && isRepeatableWrite(request)) response = await answerTo(request, token);
+  if (!response) {
     dispatch(serverUnreachable());
     return { error: NO_CONNECTION };
   }
@@ -60,6 +77,8 @@ export const baseQuery: BaseQueryFn<
   }
   if (status < 400) return { data, meta };
   if (!isRefusal(data)) return { error: UNEXPECTED };
+  // What is already gone, perhaps by a try whose answer was lost, has been deleted.
+  if (request.method === 'DELETE' && data.code === 'NOT_FOUND') return { data: null, meta };
   const refusal = knownPart(enclosedSchema, data);
   return { error: isRefusal(refusal) ? refusal : OUTDATED, meta };
 };

@@ -1,5 +1,5 @@
 import type { Line } from '../../core/contract/lines';
-import type { NewReport } from '../../core/contract/reports';
+import type { NewReport, ReportCorrection } from '../../core/contract/reports';
 import { answersWithLine, linesApi } from './lines';
 
 export const reportsApi = linesApi.injectEndpoints({
@@ -8,7 +8,7 @@ export const reportsApi = linesApi.injectEndpoints({
       query: ({ lineId, ...body }) => ({ url: `/lines/${lineId}/reports`, method: 'POST', body }),
       ...answersWithLine,
     }),
-    correctReport: build.mutation<Line, { reportId: string; waitMin: number }>({
+    correctReport: build.mutation<Line, ReportCorrection & { reportId: string }>({
       query: ({ reportId, ...body }) => ({ url: `/reports/${reportId}`, method: 'PATCH', body }),
       ...answersWithLine,
     }),

@@ -7,6 +7,7 @@ import { itineraryEditsReducer } from './itineraries/itineraryEdits';
 import { lineTimerReducer } from './reviews/lineTimer';
 import { outboxReducer } from './chat/outbox';
 import { linesReducer } from './lines/lines';
+import { mapFilterReducer } from './device/mapFilter';
 import { positionReducer } from './device/position';
 import { preferencesReducer } from './device/preferences';
 import { reviewDraftsReducer } from './reviews/reviewDrafts';
@@ -22,6 +23,7 @@ export const rootReducer = combineReducers({
   itineraryEdits: itineraryEditsReducer,
   lines: linesReducer,
   lineTimer: lineTimerReducer,
+  mapFilter: mapFilterReducer,
   outbox: outboxReducer,
   position: positionReducer,
   preferences: preferencesReducer,

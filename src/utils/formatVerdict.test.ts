@@ -1,4 +1,4 @@
-import { compareByVerdict, formatShortVerdict } from './formatVerdict';
+import { formatAverageStars, compareByVerdict, formatShortVerdict } from './formatVerdict';
 
 const votes = (worthItCount: number, ratingCount: number) => ({ worthItCount, ratingCount });
 
@@ -14,4 +14,9 @@ test.each([
 test('one glowing review does not outrank a percentage', () => {
   const ranked = [votes(9, 9), votes(3, 3), votes(14, 17), votes(1, 1), votes(0, 2), votes(0, 0)];
   expect([...ranked].reverse().sort(compareByVerdict)).toEqual(ranked);
+});
+
+test('half a tenth of a star rounds up', () => {
+  const verdict = { starCounts: [0, 0, 0, 13, 7], medianWaitMin: null, atCurrentWait: null };
+  expect(formatAverageStars(verdict)).toBe('4.4');
 });

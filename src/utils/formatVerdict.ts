@@ -1,4 +1,5 @@
 import type { LineDetail, Pin } from '../../core/contract/lines';
+import type { Verdict } from '../../core/contract/reviews';
 import { worthItShare } from '../../core/rules/reviewTally';
 import { DAY } from '../../core/time/durations';
 import { inNewYork } from '../../core/time/newYork';
@@ -18,6 +19,13 @@ export function formatShortVerdict(votes: Votes): string | null {
   if (votes.ratingCount === 0) return null;
   const share = worthItShare(votes);
   return `${share === null ? formatVotes(votes) : `${share}%`} ${sayOrSays(votes.ratingCount)} worth it`;
+}
+
+/** "4.4" for 4.35, which `toFixed` alone rounds down. Null with no reviews. */
+export function formatAverageStars({ starCounts }: Verdict): string | null {
+  const count = starCounts.reduce((sum, reviews) => sum + reviews, 0);
+  const stars = starCounts.reduce((sum, reviews, index) => sum + reviews * (index + 1), 0);
+  return count === 0 ? null : (Math.round((10 * stars) / count) / 10).toFixed(1);
 }
 
 function rank(votes: Votes): number[] {

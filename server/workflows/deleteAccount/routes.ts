@@ -1,4 +1,5 @@
-import { accountDeletionQuerySchema } from '../../../core/contract/account';
+import { accountDeletionQuerySchema, accountStandingSchema } from '../../../core/contract/account';
+import { idParamsSchema } from '../../../core/contract/fields';
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { NO_CONTENT, noContent, type Api } from '../../http/api';
@@ -17,5 +18,24 @@ export function accountDeletionRoutes(api: Api, context: AppContext): void {
     },
     (request, reply) =>
       noContent(reply, deleteAccount(context, caller(request), request.query.messages)),
+  );
+
+  api.get(
+    '/accounts/:id',
+    {
+      schema: {
+        summary: 'Whether an account still exists, so that a signed-out device can erase its data',
+        params: idParamsSchema,
+        response: { 200: accountStandingSchema },
+      },
+    },
+    async ({ params }) => {
+      const found = await context.db
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', params.id)
+        .execute();
+      return { exists: found.length > 0 };
+    },
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LineDetail } from '../../../core/contract/lines';
 import { formatCount } from '../../utils/formatCount';
-import { formatShortVerdict } from '../../utils/formatVerdict';
+import { formatAverageStars, formatShortVerdict } from '../../utils/formatVerdict';
 import { makeStyles } from '../theme/makeStyles';
 import { space } from '../theme/tokens';
 import { Card } from '../ui/Card';
@@ -14,7 +14,7 @@ import { StarCounts } from './StarCounts';
 /** The whole verdict of a line that has at least one review. */
 export function VerdictSummary({ line }: { line: LineDetail }): ReactElement {
   const styles = useStyles();
-  const { ratingCount, worthItCount, ratingAvg, verdict } = line;
+  const { ratingCount, worthItCount, verdict } = line;
   return (
     <Card testID="verdict-summary" style={styles.card}>
       <View style={styles.share}>
@@ -29,7 +29,7 @@ export function VerdictSummary({ line }: { line: LineDetail }): ReactElement {
       <View style={styles.stars}>
         <View accessible style={styles.average}>
           <View style={styles.figure}>
-            <Text variant="title">{ratingAvg?.toFixed(1)}</Text>
+            <Text variant="title">{formatAverageStars(verdict)}</Text>
             <Icon name="star" size={18} />
           </View>
           <Text variant="meta" color="muted">

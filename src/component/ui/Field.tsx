@@ -4,6 +4,7 @@ import { makeStyles } from '../theme/makeStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { fonts, radius, size, space, typography } from '../theme/tokens';
 import { FieldError } from './FieldError';
+import { useAreFieldsLocked } from './FieldLock';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -23,6 +24,8 @@ interface Props extends Omit<TextInputProps, 'style'> {
   code?: boolean;
   /** Starts one line high and grows with its text, as a chat's input does. */
   grows?: boolean;
+  /** Stays editable during a save. */
+  neverLocks?: boolean;
   ref?: Ref<FieldHandle>;
 }
 
@@ -36,12 +39,14 @@ export function Field({
   trailing,
   code = false,
   grows = false,
+  neverLocks = false,
   onFocus,
   onBlur,
   ...input
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const isLocked = useAreFieldsLocked();
   const [focused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -76,6 +81,7 @@ export function Field({
             code && styles.code,
           ]}
           {...input}
+          {...(isLocked && !neverLocks && { editable: false })}
         />
         {trailing}
       </View>

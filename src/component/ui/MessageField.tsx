@@ -14,6 +14,8 @@ export function MessageField({ onSend, ...field }: Props): ReactElement {
   }
   return (
     <Field
+      // Sending only queues a message, and locking the field would close the keyboard.
+      neverLocks
       grows
       hideLabel
       onKeyPress={Platform.OS === 'web' ? sendOnEnter : undefined}

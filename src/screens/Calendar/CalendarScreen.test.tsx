@@ -6,7 +6,7 @@ import { north } from '../../../e2e/support/City';
 import { Plans } from '../../../e2e/support/Plans';
 import { addDays, formatDay } from '../../utils/days';
 import { device } from '../../utils/testing/nativeModules/device';
-import { loseNextAnswer } from '../testing/loseAnswer';
+import { loseAnswers } from '../testing/loseAnswer';
 import { moveApp } from '../testing/moveApp';
 import { choose, fill, press, setUpApp } from '../testing/renderApp';
 
@@ -90,7 +90,7 @@ test('a typo fixed after a lost answer mends the event, and makes no second one'
   await openApp({ as: await city.person() });
   const day = await fillForm();
   await fill('Title', 'Lost anwser');
-  loseNextAnswer();
+  loseAnswers();
   await press('Save event');
   await screen.findByText('No connection');
   await fill('Title', 'Lost answer');

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { isGone } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
 import { Screen } from '../../component/ui/Screen';
@@ -15,6 +15,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   // After a merge, the chat is that of the line which stayed.
   const lineId = pin?.id ?? route.params.lineId;
   const list = useRef<MessageListHandle>(null);
+  // Held here, because the composer leaves while the line is hidden.
+  const [draft, setDraft] = useState('');
   const offline = useOffline();
 
   return (
@@ -36,6 +38,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
               <Banner icon="cloud-offline-outline" message="Offline – this chat may be behind" />
             )}
             <Composer
+              text={draft}
+              onChange={setDraft}
               lineId={lineId}
               onSent={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
             />

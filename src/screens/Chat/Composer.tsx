@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { messageEditSchema } from '../../../core/contract/chat';
 import { LIMITS } from '../../../core/contract/limits';
@@ -18,14 +18,15 @@ import { useWrite } from '../shared/writing/useWrite';
 
 interface Props {
   lineId: string;
+  text: string;
+  onChange: (text: string) => void;
   onSent: () => void;
 }
 
-export function Composer({ lineId, onSent }: Props): ReactElement {
+export function Composer({ lineId, text, onChange, onSent }: Props): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isSuspended = useUser()?.suspended;
-  const [text, setText] = useState('');
   const hasText = text.trim() !== '';
   const counter = formatCounter(text, LIMITS.message);
   const { leaveDialog } = useLeaveGuard(hasText && !isSuspended, 'Discard your message?');
@@ -34,7 +35,7 @@ export function Composer({ lineId, onSent }: Props): ReactElement {
   const { run, refusal, clearRefusal } = useWrite(
     async () => {
       dispatch(messageQueued({ lineId, ...readDraft() }));
-      setText('');
+      onChange('');
       onSent();
     },
     { reason: 'Sign in to send your message', check: readDraft },
@@ -52,7 +53,7 @@ export function Composer({ lineId, onSent }: Props): ReactElement {
             value={text}
             onSend={() => hasText && run()}
             onChangeText={(typed) => {
-              setText(typed);
+              onChange(typed);
               clearRefusal();
             }}
           />

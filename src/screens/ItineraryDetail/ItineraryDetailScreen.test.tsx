@@ -6,7 +6,7 @@ import { fromNewYorkClock } from '../../../core/time/newYork';
 import { Plans } from '../../../e2e/support/Plans';
 import { addDays, formatDay } from '../../utils/days';
 import { device } from '../../utils/testing/nativeModules/device';
-import { loseNextAnswer } from '../testing/loseAnswer';
+import { loseAnswers } from '../testing/loseAnswer';
 import { choose, fill, press, restartApp, setUpApp } from '../testing/renderApp';
 
 // Metro bundles these from source. In their compiled copies, Babel finds no gesture callbacks.
@@ -120,7 +120,7 @@ test('an itinerary is created once despite a lost answer, given an event once, r
   await press('Create');
   await screen.findByText('Write something first');
   await fill('Name', 'Dya out');
-  loseNextAnswer();
+  loseAnswers();
   await press('Create');
   await screen.findByText('No connection');
   await fill('Name', 'Day out');

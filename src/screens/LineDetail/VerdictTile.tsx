@@ -7,7 +7,7 @@ import { HeroFigure } from '../../component/line/HeroFigure';
 import { space } from '../../component/theme/tokens';
 import { Icon } from '../../component/ui/Icon';
 import { Text } from '../../component/ui/Text';
-import { formatVotes, sayOrSays } from '../../utils/formatVerdict';
+import { formatAverageStars, formatVotes, sayOrSays } from '../../utils/formatVerdict';
 import { Tile } from './Tile';
 
 interface Props {
@@ -49,7 +49,7 @@ export function VerdictTile({ pin, line }: Props): ReactElement {
         <View style={styles.average}>
           <Icon name="star" size={13} color="muted" />
           <Text variant="meta" color="muted">
-            {line.ratingAvg.toFixed(1)} average
+            {formatAverageStars(line.verdict)} average
           </Text>
         </View>
       )}

@@ -8,7 +8,7 @@ import { addReview } from '../../../e2e/support/reviews';
 import { save } from '../../../e2e/support/saves';
 import { connectedSocket } from '../../api/socket';
 import { device } from '../../utils/testing/nativeModules/device';
-import { findPin, press, pressPin, setUpApp } from '../testing/renderApp';
+import { fill, findPin, press, pressPin, setUpApp } from '../testing/renderApp';
 import { waitForGone } from '../testing/waitForGone';
 
 const { server, city, spot, openApp } = setUpApp();
@@ -80,7 +80,7 @@ test('after a reconnection the map asks twice, and a map behind waits until it i
   expect(requests().sort()).toEqual(['/events/live', '/lines']);
 });
 
-test('a chat opened while its line is hidden comes alive when the line is restored', async () => {
+test('a chat opened while its line is hidden comes alive when it is restored, and keeps its draft', async () => {
   const line = await city.createLine(spot);
   const moderator = await city.moderator();
   const moderate = (action: string) =>
@@ -94,7 +94,13 @@ test('a chat opened while its line is hidden comes alive when the line is restor
   await moderate('restore');
   await screen.findByLabelText('Message');
   await say(city, moderator, line, 'Back on');
-  expect(await screen.findByText('Back on')).toBeOnTheScreen();
+  await screen.findByText('Back on');
+
+  await fill('Message', 'Half a thought');
+  await moderate('hide');
+  await screen.findByText('No longer available');
+  await moderate('restore');
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
 });
 
 test("a wait stays live when the phone's clock or the server's jumps", async () => {

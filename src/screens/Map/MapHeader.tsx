@@ -9,7 +9,7 @@ import { Icon } from '../../component/ui/Icon';
 import { Text } from '../../component/ui/Text';
 import { Touchable } from '../../component/ui/Touchable';
 import { MapBanners } from './MapBanners';
-import type { MapFilter } from './mapFilter';
+import type { MapFilter } from '../../store/device/mapFilter';
 
 const filters: ChipOption<MapFilter>[] = [
   { value: null, label: 'All' },

@@ -13,7 +13,7 @@ import { Text } from '../../component/ui/Text';
 import { useAppSelector } from '../../store/hooks';
 import { selectSaves } from '../../store/saved/saved';
 import { formatCount } from '../../utils/formatCount';
-import type { MapFilter } from './mapFilter';
+import type { MapFilter } from '../../store/device/mapFilter';
 import { NearestRestrooms } from './NearestRestrooms';
 import { type Camera, ZOOM } from './useCamera';
 import type { MapLines } from './useMapLines';

@@ -5,12 +5,13 @@ import type { Pin } from '../../../core/contract/lines';
 import { size } from '../../component/theme/tokens';
 import { useNow } from '../../store/connection/clock';
 import { useFollowPosition } from '../../store/device/position';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import { LineList, type ListSort } from './LineList';
 import { LineListSheet, type Listing } from './LineListSheet';
 import { ListPanel } from './ListPanel';
 import { MapButtons } from './MapButtons';
-import { categoryOf, type MapFilter } from './mapFilter';
+import { categoryOf, type MapFilter, mapFiltered } from '../../store/device/mapFilter';
 import { MapHeader } from './MapHeader';
 import { MapNotice } from './MapNotice';
 import { MapStage } from './MapStage';
@@ -28,7 +29,9 @@ export function MapScreen(): ReactElement {
   const now = useNow();
   useFollowPosition(focused);
 
-  const [filter, setFilter] = useState<MapFilter>(null);
+  const dispatch = useAppDispatch();
+  const filter = useAppSelector(({ mapFilter }) => mapFilter);
+  const setFilter = (chosen: MapFilter): unknown => dispatch(mapFiltered(chosen));
   const [sort, setSort] = useState<ListSort>('distance');
   const [listing, setListing] = useState<Listing | null>(null);
   const camera = useCamera();

@@ -4,7 +4,7 @@ import type { Bbox } from '../../../core/rules/geo';
 import { useAppSelector } from '../../store/hooks';
 import { selectSavesById } from '../../store/saved/saved';
 import { useLiveForecasts } from '../../store/events/useLiveForecasts';
-import type { MapFilter } from './mapFilter';
+import type { MapFilter } from '../../store/device/mapFilter';
 
 /** The events drawn as dashed pins. They have no category, so a category's chip hides them. */
 export function useMapForecasts(bbox: Bbox | null, filter: MapFilter): CityEvent[] {

@@ -14,7 +14,7 @@ import { selectMapPins } from '../../store/lines/selectLines';
 import { selectSaves } from '../../store/saved/saved';
 import { useRefetchAt } from '../../store/connection/useRefetchAt';
 import { nextExpiry } from '../../utils/nextExpiry';
-import { categoryOf, type MapFilter } from './mapFilter';
+import { categoryOf, type MapFilter } from '../../store/device/mapFilter';
 
 const EXPIRY_STEP_MS = 10_000;
 

@@ -6,19 +6,29 @@ import { space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
 import { Sheet } from '../../component/ui/Sheet';
+import { Text } from '../../component/ui/Text';
 import { useNow } from '../../store/connection/clock';
 import { LiveLineRow } from '../shared/lines/LiveLineRow';
+import { splitDescription } from './draft';
 import type { SameAs } from './useSubmitLine';
 
 interface Props {
   candidates: Pin[];
+  description: string;
   onAnswer: (sameAs: SameAs) => void;
   onInspect: (line: Pin) => void;
   onClose: () => void;
 }
 
-export function DuplicateSheet({ candidates, onAnswer, onInspect, onClose }: Props): ReactElement {
+export function DuplicateSheet({
+  candidates,
+  description,
+  onAnswer,
+  onInspect,
+  onClose,
+}: Props): ReactElement {
   const now = useNow();
+  const { note, message } = splitDescription(description);
   return (
     <Sheet
       title={ERRORS.DUPLICATE_LINE[1]}
@@ -38,6 +48,11 @@ export function DuplicateSheet({ candidates, onAnswer, onInspect, onClose }: Pro
           />
         </Card>
       ))}
+      {!!(note ?? message) && (
+        <Text variant="meta" color="muted">
+          If it is, your description goes {note ? 'with your wait' : "to that line's chat"}.
+        </Text>
+      )}
     </Sheet>
   );
 }

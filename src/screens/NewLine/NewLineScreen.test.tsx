@@ -4,7 +4,7 @@ import { CITY_BBOX } from '../../../core/rules/cityLimit';
 import { DAY } from '../../../core/time/durations';
 import { north } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
-import { choose, fill, press, setUpApp } from '../testing/renderApp';
+import { choose, fill, findPin, press, setUpApp } from '../testing/renderApp';
 import { waitForGone } from '../testing/waitForGone';
 
 const { server, city, spot, openApp, signIn } = setUpApp();
@@ -73,11 +73,11 @@ test('closing Sign-in drops the action and keeps the form; signing in finishes i
 });
 
 test('an expired session leads through Sign-in and back to the action', async () => {
-  await openApp({ as: await city.person() });
+  await openApp({ as: await city.person('returner@example.com') });
   await fillForm();
   await server.advance(91 * DAY);
   await press('Create line');
-  await signIn();
+  await signIn('returner@example.com');
   await expectDetail(/from 1 report/);
 });
 
@@ -102,6 +102,31 @@ test('"No, create mine" makes a second line beside a similar one', async () => {
   await press('No, create mine');
   await expectDetail(/from 1 report/);
   expect(await liveLines()).toHaveLength(2);
+});
+
+test.each([
+  ['a note', 'Two each', () => Promise.resolve()],
+  ['a chat message', 'Two each. '.repeat(20).trim(), () => press('Chat')],
+])('"Yes, add my wait" keeps the description as %s', async (_kept, description, show) => {
+  await city.createLine(north(spot, 20));
+  await openApp({ as: await city.person() });
+  await fillForm();
+  await fill('Description (optional)', description);
+  await press('Create line');
+  await press('Yes, add my wait');
+  await expectDetail(/from 2 reports/);
+  await show();
+  expect(await screen.findByText(description)).toBeOnTheScreen();
+});
+
+test('a new line lifts a filter that would hide it', async () => {
+  await openApp({ as: await city.person() });
+  await choose('Restroom');
+  await fillForm();
+  await press('Create line');
+  await expectDetail(/from 1 report/);
+  await press('Back');
+  expect(await findPin((await liveLines())[0])).toBeOnTheScreen();
 });
 
 test('a line that ended long ago is started again, not duplicated', async () => {

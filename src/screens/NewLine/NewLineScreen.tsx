@@ -57,7 +57,11 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
         errors={errors}
         onChange={(where) => edit(withPlace(draft, where))}
       />
-      <LineFields value={draft} errors={errors} onChange={edit}>
+      <LineFields
+        value={draft}
+        errors={errors}
+        onChange={(words) => edit({ ...words, ...(words.category && { isCategoryChosen: true }) })}
+      >
         <View style={styles.wait}>
           <Text variant="label">How long if you join now?</Text>
           <WaitPicker
@@ -70,6 +74,7 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
       {refusal?.candidates && focused && (
         <DuplicateSheet
           candidates={refusal.candidates}
+          description={draft.description}
           onAnswer={submit}
           onInspect={({ id }) => navigation.navigate('LineDetail', { lineId: id })}
           onClose={clearRefusal}

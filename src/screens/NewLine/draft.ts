@@ -1,7 +1,9 @@
 import { fieldErrors, invalidFields, Refusal } from '../../../core/contract/errors';
+import { LIMITS } from '../../../core/contract/limits';
 import { type NewLine, newLineSchema } from '../../../core/contract/lines';
 import { isInsideCity } from '../../../core/rules/cityLimit';
 import type { Point } from '../../../core/rules/geo';
+import { textLength } from '../../../core/rules/text';
 import { categoryOfKind } from '../../component/line/categories';
 import type { LineWords } from '../../component/line/LineFields';
 import type { RootStackParams } from '../../types/navigation';
@@ -10,6 +12,8 @@ import { type PlaceChoice, pointOf, toWhere } from '../shared/places/placeChoice
 export interface LineDraft extends LineWords {
   where: PlaceChoice | null;
   waitMin: number | null;
+  /** The category came from the user, so another place leaves it alone. */
+  isCategoryChosen: boolean;
 }
 
 const contentSchema = newLineSchema.omit({ lat: true, lon: true });
@@ -17,17 +21,25 @@ const contentSchema = newLineSchema.omit({ lat: true, lon: true });
 /** Choosing a place also answers the category, if the place tells it and the user has not. */
 export function withPlace(draft: LineDraft, where: PlaceChoice | null): LineDraft {
   const suggested = where && 'place' in where ? categoryOfKind(where.place.kind) : undefined;
-  return { ...draft, where, category: draft.category ?? suggested };
+  return { ...draft, where, category: draft.isCategoryChosen ? draft.category : suggested };
 }
 
 export function startDraft({ place, point, category }: RootStackParams['NewLine'] = {}): LineDraft {
   const where = (place && { place }) ?? (point && { point, name: '' }) ?? null;
-  return withPlace({ where: null, title: '', category, description: '', waitMin: null }, where);
+  const blank = { where: null, title: '', description: '', waitMin: null };
+  return withPlace({ ...blank, category, isCategoryChosen: category !== undefined }, where);
 }
 
 export function hasTypedText({ title, description, where }: LineDraft): boolean {
   const placeName = where && 'name' in where ? where.name : '';
   return `${title}${description}${placeName}`.trim() !== '';
+}
+
+/** When the wait goes to an existing line, the description becomes its note, or else a chat message. */
+export function splitDescription(description: string): { note?: string; message?: string } {
+  const text = description.trim();
+  if (text === '') return {};
+  return textLength(text) <= LIMITS.note.max ? { note: text } : { message: text };
 }
 
 export function draftErrors({ where, ...fields }: LineDraft): Record<string, string> {

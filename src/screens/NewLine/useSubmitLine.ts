@@ -1,5 +1,6 @@
 import type { Line, Pin } from '../../../core/contract/lines';
 import { useCreateLineMutation } from '../../api/lines';
+import { messageQueued } from '../../store/chat/outbox';
 import { useAppDispatch } from '../../store/hooks';
 import { reportWait } from '../../store/lines/reportWait';
 import { showToast } from '../../store/device/toasts';
@@ -7,7 +8,7 @@ import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
 import { checkGuestIsNear, locateNear } from '../shared/lines/locateNear';
 import { useWrite, type Write } from '../shared/writing/useWrite';
-import { type LineDraft, parseDraft } from './draft';
+import { type LineDraft, parseDraft, splitDescription } from './draft';
 
 /** The answer to "Is it this one?": that line, or none of them. */
 export type SameAs = Pin | 'none';
@@ -30,10 +31,12 @@ export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, S
     return line;
   }
 
-  async function addWait({ waitMin }: LineDraft, existing: Pin): Promise<Line> {
-    const report = { lineId: existing.id, waitMin, restart: existing.status === 'ended' };
+  async function addWait({ waitMin, description }: LineDraft, existing: Pin): Promise<Line> {
+    const { note, message } = splitDescription(description);
+    const report = { lineId: existing.id, waitMin, note, restart: existing.status === 'ended' };
     const here = await dispatch(locateNear(existing));
     const line = await dispatch(reportWait({ ...report, ...here, id: idFor(report) }));
+    if (message) dispatch(messageQueued({ lineId: line.id, text: message }));
     showToast('Your wait was added to this line');
     return line;
   }

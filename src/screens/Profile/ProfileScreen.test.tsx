@@ -65,11 +65,14 @@ test('nearby events ask for a home area, which is kept only roughly', async () =
   await waitFor(() => expect(device.notifications).toHaveLength(1));
 });
 
-test('refused notifications are shown as off, with a way to Settings', async () => {
+test('refused notifications are shown as off, can be silenced in the app, and have a way to Settings', async () => {
   device.answers.notifications = 'blocked';
-  await openProfile(await city.person());
+  const ana = await city.person();
+  await openProfile(ana);
   await press(/New events nearby/, 'switch');
   expect(await screen.findAllByText('Off in system settings')).toHaveLength(3);
+  await press(/Saved lines/, 'switch');
+  await waitFor(async () => expect(await me(ana)).toMatchObject({ notifySaved: false }));
   await press('Turn on');
   await waitFor(() => expect(device.settingsOpened).toBe(1));
 });

@@ -10,7 +10,7 @@ import { formatFacts } from '../../utils/formatFacts';
 import { haptics } from '../../utils/platform/haptics';
 import { CorrectionSheet } from '../shared/lines/CorrectionSheet';
 import { NotNear } from '../shared/lines/NotNear';
-import { draftFor, type ReportDraft } from './draft';
+import { draftFor, type ReportDraft, typedIn } from './draft';
 import { ReportExtras } from './ReportExtras';
 import { isCoolingDown, ReportNotice } from './ReportNotice';
 import { useSendReport } from './useSendReport';
@@ -49,6 +49,7 @@ export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props)
       <CorrectionSheet
         asScreen
         report={correcting}
+        typed={typedIn(draft)}
         onCorrected={onClose}
         onClose={() => setCorrecting(null)}
       />

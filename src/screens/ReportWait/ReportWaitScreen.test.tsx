@@ -84,11 +84,15 @@ test('during the cooldown, a fresh report can be changed from the sheet', async 
   const line = await city.createLine(spot, {}, ana);
   await openSheet(line, { as: ana });
   await screen.findByText('Your last report was 30 min.');
+  await press('Add people or a note');
+  await fill('Note', 'Round the block');
   await press('Change it');
   await choose('60 min');
   await press('Change to 60 min');
   await screen.findByText('You reported 60 min');
-  expect((await city.line(line.id)).reports).toMatchObject([{ waitMin: 60 }]);
+  expect((await city.line(line.id)).reports).toMatchObject([
+    { waitMin: 60, note: 'Round the block' },
+  ]);
 });
 
 test('offline, the draft is kept and can be sent afterwards', async () => {

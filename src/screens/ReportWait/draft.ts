@@ -17,6 +17,14 @@ export function draftFor({ estimateMin }: Pin): ReportDraft {
   return { waitMin, ended: false, people: '', note: '' };
 }
 
+/** The fields that have something typed in them. */
+export function typedIn({ people, note }: ReportDraft): { peopleCount?: number; note?: string } {
+  return {
+    ...(people.trim() !== '' && { peopleCount: Number(people) }),
+    ...(note.trim() !== '' && { note }),
+  };
+}
+
 /** The report as if made at the line itself. Throws a ZodError that names the faulty fields. */
 export function parseDraft(draft: ReportDraft, { lat, lon }: Pin): NewReport {
   const { waitMin, ended, people, note } = draft;

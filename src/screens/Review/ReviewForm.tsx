@@ -7,9 +7,14 @@ import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useAppDispatch } from '../../store/hooks';
-import { dropReviewDraft, draftReview, useReviewDraft } from '../../store/reviews/reviewDrafts';
+import {
+  draftReview,
+  dropReviewDraft,
+  type ReviewDraft,
+  useReviewDraft,
+} from '../../store/reviews/reviewDrafts';
 import { DeleteReview } from '../shared/reviews/DeleteReview';
-import { draftFor, errorsOf } from './draft';
+import { errorsOf, formFor } from './draft';
 import { NotEligibleNotice, WaysToQualify } from './NotEligible';
 import { ReviewFields } from './ReviewFields';
 import { useSendReview } from './useSendReview';
@@ -25,9 +30,10 @@ interface Props {
 
 export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const own = viewer?.review ?? null;
   const stored = useReviewDraft(pin.id);
-  const draft = { ...draftFor(own), ...stored };
+  const posted = viewer?.review;
+  const own = (viewer ? posted : stored?.editing) ?? null;
+  const draft = formFor(own, stored);
   const [restored, setRestored] = useState(!!stored && waitedMin === undefined);
   const [deleting, setDeleting] = useState(false);
   const [sentText, setSentText] = useState<string>();
@@ -40,6 +46,10 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
   // Only the server judges the wording, so its word stands until the text changes.
   if (refusal?.fields?.text && draft.text === sentText) errors.text = refusal.fields.text;
 
+  function change(answers: Partial<ReviewDraft>): void {
+    const text = stored?.text === undefined ? {} : { text: draft.text };
+    dispatch(draftReview(pin.id, { ...text, ...answers, ...(own && { editing: own }) }));
+  }
   function send(): void {
     setSentText(draft.text);
     void run(draft);
@@ -55,7 +65,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
       subtitle={pin.title}
       onBack={onLeave}
       actions={
-        own && (
+        posted && (
           <IconButton
             icon="trash-outline"
             label="Delete review"
@@ -70,7 +80,15 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
     <>
       {Object.keys(errors).length > 0 && <FieldError message="Check the answers marked above" />}
       {refusal && !refusal.fields && (
-        <Banner tone="danger" message={refusal.message} detail="Your draft is kept." />
+        <Banner
+          tone="danger"
+          message={refusal.message}
+          detail={
+            refusal.code === 'ALREADY_REVIEWED'
+              ? 'Your draft is now added to that review. Check it, then save.'
+              : 'Your draft is kept.'
+          }
+        />
       )}
       <Button label={own ? 'Save changes' : 'Post review'} busy={busy} onPress={send} />
     </>
@@ -82,7 +100,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
       footer={locked ? <WaysToQualify line={pin} /> : submit}
     >
       {locked && <NotEligibleNotice />}
-      {own?.hidden && (
+      {posted?.hidden && (
         <Banner tone="danger" message="Hidden by a moderator" detail="Only you can see it." />
       )}
       {restored && !locked && (
@@ -98,10 +116,10 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
         errors={errors}
         measured={draft.wait === waitedMin?.toString()}
         disabled={locked}
-        onChange={(change) => dispatch(draftReview(pin.id, { ...draft, ...change }))}
+        onChange={change}
       />
-      {own && deleting && (
-        <DeleteReview review={own} onDeleted={onLeave} onClose={() => setDeleting(false)} />
+      {posted && deleting && (
+        <DeleteReview review={posted} onDeleted={onLeave} onClose={() => setDeleting(false)} />
       )}
     </Screen>
   );

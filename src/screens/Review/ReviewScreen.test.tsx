@@ -89,6 +89,36 @@ test('the draft outlasts bad values, a failure, a restart and a sign-in', async 
   ]);
 });
 
+test('a draft begun without sight of the review adds to it, and an edit outlasts the session', async () => {
+  const me = await city.person('editor@example.com');
+  const line = await city.createLine(spot);
+  await addReview(city, line, { stars: 3, text: 'Old words' }, me);
+  await open(line, me);
+  await press("I'm in this line");
+  await server.advance(5 * MINUTE);
+  await city.report(line, 30);
+  await expectText(/^5:\d\d in line$/);
+  await act(async () => device.setOnline(false));
+  await restartApp();
+  await press("I'm through");
+  await choose('5 stars, Great');
+  await fill(TEXT, 'New words');
+  await act(async () => device.setOnline(true));
+  await waitFor(() =>
+    expect(screen.getByLabelText(TEXT)).toHaveDisplayValue(/^Old words\s+New words$/),
+  );
+
+  await choose('Not worth it');
+  await city.call('POST /auth/logout', me);
+  await waitForGone(() => screen.queryAllByLabelText('Delete review'));
+  await press('Save changes');
+  await signIn('editor@example.com');
+  await expectText('Changes saved');
+  expect(await storedReviews(city, line)).toMatchObject([
+    { worthIt: false, stars: 5, actualWaitMin: 5, text: 'Old words\n\nNew words' },
+  ]);
+});
+
 test('the timer survives a restart, offers a fresh report and fills in the review', async () => {
   await joinLine();
   expect(screen.queryByText('Report again')).toBeNull();

@@ -1,13 +1,24 @@
 import { fieldErrors } from '../../../core/contract/errors';
 import { queryNumber } from '../../../core/contract/fields';
-import { type NewReview, type Review, reviewFieldsSchema } from '../../../core/contract/reviews';
-import type { ReviewDraft } from '../../store/reviews/reviewDrafts';
+import { type NewReview, reviewFieldsSchema } from '../../../core/contract/reviews';
+import type { ReviewDraft, StoredDraft } from '../../store/reviews/reviewDrafts';
+
+export type OwnReview = NonNullable<StoredDraft['editing']>;
 
 /** The form before any change: the user's review, or nothing at all. */
-export function draftFor(review: Review | null): ReviewDraft {
+function draftFor(review: OwnReview | null): ReviewDraft {
   if (!review) return { worthIt: null, stars: null, wait: '', text: '' };
   const { worthIt, stars, actualWaitMin, text } = review;
   return { worthIt, stars, wait: String(actualWaitMin), text: text ?? '' };
+}
+
+/** What the form shows. Words typed without sight of the review are added to its own. */
+export function formFor(own: OwnReview | null, stored: StoredDraft = {}): ReviewDraft {
+  const { editing, postedId, ...changes } = stored;
+  const form = { ...draftFor(own ?? editing ?? null), ...changes };
+  const wasSeen = own?.id === editing?.id || own?.id === postedId;
+  if (!own?.text || wasSeen || form.text.includes(own.text)) return form;
+  return { ...form, text: `${own.text}\n\n${form.text}`.trim() };
 }
 
 function toInput({ wait, ...answers }: ReviewDraft): unknown {

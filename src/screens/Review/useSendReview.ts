@@ -1,31 +1,36 @@
 import { Keyboard } from 'react-native';
-import type { Review } from '../../../core/contract/reviews';
+import type { Review, ReviewEdit } from '../../../core/contract/reviews';
 import { useEditReviewMutation, usePostReviewMutation } from '../../api/reviews';
 import { useAppDispatch } from '../../store/hooks';
-import { type ReviewDraft, dropReviewDraft } from '../../store/reviews/reviewDrafts';
+import { draftReview, dropReviewDraft, type ReviewDraft } from '../../store/reviews/reviewDrafts';
 import { showToast } from '../../store/device/toasts';
+import { changedFields } from '../../utils/changedFields';
 import { haptics } from '../../utils/platform/haptics';
-import { useDraftId } from '../../utils/useDraftId';
+import { useCreateOnce } from '../shared/writing/useCreateOnce';
 import { useWrite, type Write } from '../shared/writing/useWrite';
-import { parseDraft } from './draft';
+import { type OwnReview, parseDraft } from './draft';
 
-/** Posts the draft, or saves it over `own`. The draft is dropped only once the server has it. */
+/** Posts the draft, or saves its changes to `own`. The draft is dropped only once the server has it. */
 export function useSendReview(
   lineId: string,
-  own: Review | null,
+  own: OwnReview | null,
   onSent: () => void,
 ): Write<[ReviewDraft]> {
   const dispatch = useAppDispatch();
   const [postReview] = usePostReviewMutation();
   const [editReview] = useEditReviewMutation();
-  const idFor = useDraftId();
+  const createOnce = useCreateOnce();
 
   async function send(draft: ReviewDraft): Promise<void> {
     const answers = parseDraft(draft);
-    const request = own
-      ? editReview({ id: own.id, lineId, edit: answers })
-      : postReview({ id: idFor(draft), lineId, ...answers });
-    await request.unwrap();
+    const edit = (id: string, changes: ReviewEdit): Promise<Review> =>
+      editReview({ id, lineId, edit: changes }).unwrap();
+    const create = (id: string): Promise<Review> => {
+      dispatch(draftReview(lineId, { postedId: id }));
+      return postReview({ id, lineId, ...answers }).unwrap();
+    };
+    if (own) await edit(own.id, changedFields(own, answers));
+    else await createOnce({ create, amend: (id) => edit(id, answers) });
     haptics.success();
     showToast(own ? 'Changes saved' : 'Thanks. Your review is in');
     onSent();

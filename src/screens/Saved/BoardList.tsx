@@ -1,5 +1,6 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import type { SavedItem } from '../../../core/contract/saved';
 import { size, space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { LIST_WINDOW } from '../../component/ui/listWindow';
@@ -28,7 +29,7 @@ interface Props {
   board: Board;
   now: number;
   onSort: () => void;
-  onOptions: (targetId: string) => void;
+  onOptions: (item: SavedItem) => void;
 }
 
 export function BoardList({ board, ...props }: Props): ReactElement {

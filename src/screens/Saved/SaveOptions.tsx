@@ -1,24 +1,22 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
+import type { SavedItem } from '../../../core/contract/saved';
 import { useAppSelector } from '../../store/hooks';
 import { selectSavesById } from '../../store/saved/saved';
 import { AddToItinerarySheet } from '../shared/itineraries/AddToItinerarySheet';
 import { SettingsSheet } from './SettingsSheet';
 
 interface Props {
-  targetId: string;
+  /** As it was when the options were opened. */
+  opened: SavedItem;
   onClose: () => void;
 }
 
-/** What a row's options button opens. It closes by itself if the save or its target goes. */
-export function SaveOptions({ targetId, onClose }: Props): ReactElement | null {
-  const item = useAppSelector((state) => selectSavesById(state)[targetId]);
+/** What a row's options button opens. It outlasts the session and the save, so a typed note does too. */
+export function SaveOptions({ opened, onClose }: Props): ReactElement {
+  const item = useAppSelector((state) => selectSavesById(state)[opened.targetId]) ?? opened;
   const [isPlanning, setIsPlanning] = useState(false);
-  const title = (item?.line ?? item?.event)?.title;
-  useEffect(() => {
-    if (!title) onClose();
-  }, [title, onClose]);
+  const title = (item.line ?? item.event ?? opened.line ?? opened.event)?.title ?? '';
 
-  if (!item || !title) return null;
   if (isPlanning) return <AddToItinerarySheet target={item} title={title} onClose={onClose} />;
   return (
     <SettingsSheet

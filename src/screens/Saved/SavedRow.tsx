@@ -13,8 +13,9 @@ import { Button } from '../../component/ui/Button';
 import { Icon } from '../../component/ui/Icon';
 import { IconButton } from '../../component/ui/IconButton';
 import { ListRow } from '../../component/ui/ListRow';
+import { Text } from '../../component/ui/Text';
 import { useAppSelector } from '../../store/hooks';
-import { selectSavesById } from '../../store/saved/saved';
+import { selectBoardById, useIsSaved } from '../../store/saved/saved';
 import { formatGone } from '../../utils/formatGone';
 import { SaveButton } from '../shared/saving/SaveButton';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
@@ -27,7 +28,7 @@ interface Props {
   /** Given on a board for another time, where null is a line with no usual wait then. */
   usual?: UsualHour | null;
   last: boolean;
-  onOptions: (targetId: string) => void;
+  onOptions: (item: SavedItem) => void;
 }
 
 /** Reads its own save, so that news of one line renders one row. */
@@ -38,7 +39,7 @@ export const SavedRow = memo(function SavedRow({
 }: Props): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
-  const item = useAppSelector((state) => selectSavesById(state)[targetId]);
+  const item = useAppSelector((state) => selectBoardById(state)[targetId]);
   const reviewPrompt = useReviewPrompt(targetId);
   if (!item) return null;
   return (
@@ -64,6 +65,7 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
   const navigation = useNavigation();
   const distanceTo = useDistanceTo();
   const { line, event, targetId } = item;
+  const isSaved = useIsSaved(targetId);
   const title = (line ?? event)?.title;
 
   const shared = {
@@ -76,10 +78,17 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
             color="muted"
             label={`Options for ${title}`}
             style={styles.options}
-            onPress={() => onOptions(targetId)}
+            disabled={!isSaved}
+            onPress={() => onOptions(item)}
           />
         )}
-        <SaveButton target={item} variant="icon" />
+        {isSaved || title ? (
+          <SaveButton target={item} variant="icon" />
+        ) : (
+          <Text variant="meta" color="muted" style={styles.removed}>
+            Removed
+          </Text>
+        )}
       </View>
     ),
   };
@@ -126,5 +135,6 @@ const useStyles = makeStyles(({ colors }) => ({
   controls: { flexDirection: 'row', alignSelf: 'flex-start', marginLeft: -space.sm },
   options: { width: 44, marginTop: space.md, marginRight: -space.xs },
   question: { alignSelf: 'flex-start', marginLeft: size.target + space.md, marginTop: -space.lg },
+  removed: { marginTop: space.xl },
   gone: { width: size.target, alignItems: 'center' },
 }));

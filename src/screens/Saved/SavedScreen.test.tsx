@@ -79,6 +79,50 @@ test('a row follows reports in place, Undo restores it and a failed removal roll
   await expectBoard(/^(?!.*Pizza).*Bagels/);
 });
 
+test('removed rows hold still and come back with their notes, and headings follow their rows', async () => {
+  const me = await city.person();
+  const [bagels, pizza] = await savedLines(city, me, spot, { Bagels: 10, Pizza: 20, Tacos: 30 });
+  await save(city, me, bagels, { note: 'Sesame' });
+  await save(city, me, pizza, { note: 'Margherita' });
+  await openApp({ as: me });
+  await openTab('Saved');
+
+  await press('Remove Bagels from Saved');
+  await press('Remove Pizza from Saved');
+  await screen.findByText('Removed “Pizza” from Saved');
+  await waitFor(async () => expect(await savesOf(city, me)).toHaveLength(1));
+  await expectBoard(/Bagels.*Pizza.*Tacos/);
+  await press('Undo');
+  await press('Save Bagels');
+  const notes = async () => (await savesOf(city, me)).map(({ note }) => note).sort();
+  await waitFor(async () => expect(await notes()).toEqual(['Margherita', 'Sesame', null]));
+
+  for (let votes = 0; votes < 2; votes++) await city.report(bagels, { ended: true });
+  await expectBoard(/Live now.*Pizza.*Tacos.*Ended.*Bagels/);
+
+  await press('Sort: Shortest wait');
+  await choose('Recently saved');
+  await restartApp();
+  await openTab('Saved');
+  await expectBoard(/Recently saved.*Tacos.*Pizza/);
+});
+
+test('a note being typed outlasts the end of the session', async () => {
+  const email = newEmail();
+  const me = await city.person(email);
+  await savedLines(city, me, spot, { Bagels: 10 });
+  await server.advance(MINUTE);
+  await openApp({ as: me });
+  await openTab('Saved');
+  await press('Options for Bagels');
+  await fill('Private note', 'Sesame');
+  await city.call('POST /auth/logout', me);
+  await waitFor(() => expect(screen.queryAllByTestId('saved-board').length).toBe(0));
+  await press('Save changes');
+  await signIn(email);
+  await expectBoard(/Sesame/);
+});
+
 test('Undo brings back the whole of a note that a merge has lengthened', async () => {
   const me = await city.person();
   const [bagels, pizza] = await savedLines(city, me, spot, { Bagels: 10, Pizza: 20 });

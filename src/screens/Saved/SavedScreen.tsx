@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
+import type { SavedItem } from '../../../core/contract/saved';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useNow } from '../../store/connection/clock';
@@ -15,20 +16,26 @@ import { useBoard } from './useBoard';
 
 export function SavedScreen(): ReactElement {
   const user = useUser();
-  if (user) return <SavedBoard key={user.id} />;
+  const [opened, setOpened] = useState<SavedItem | null>(null);
   return (
-    <Screen inTabs header={<SignBand title="Saved" />}>
-      <NothingSaved isGuest />
-    </Screen>
+    <>
+      {user ? (
+        <SavedBoard onOptions={setOpened} />
+      ) : (
+        <Screen inTabs header={<SignBand title="Saved" />}>
+          <NothingSaved isGuest />
+        </Screen>
+      )}
+      {opened && <SaveOptions opened={opened} onClose={() => setOpened(null)} />}
+    </>
   );
 }
 
-function SavedBoard(): ReactElement {
+function SavedBoard({ onOptions }: { onOptions: (item: SavedItem) => void }): ReactElement {
   useFollowPosition(useIsFocused());
   const now = useNow();
   const board = useBoard(now);
   const [sheet, setSheet] = useState<'sort' | 'plan' | null>(null);
-  const [optionsFor, setOptionsFor] = useState<string | null>(null);
 
   const openSort = useCallback(() => setSheet('sort'), []);
   const closeSheet = (): void => setSheet(null);
@@ -50,7 +57,7 @@ function SavedBoard(): ReactElement {
           board={board}
           now={now}
           onSort={openSort}
-          onOptions={setOptionsFor}
+          onOptions={onOptions}
         />
       ) : (
         <BoardPlaceholder board={board} />
@@ -70,7 +77,6 @@ function SavedBoard(): ReactElement {
           onClose={closeSheet}
         />
       )}
-      {!!optionsFor && <SaveOptions targetId={optionsFor} onClose={() => setOptionsFor(null)} />}
     </Screen>
   );
 }

@@ -4,13 +4,14 @@ import type { SavedItem } from '../../../core/contract/saved';
 import type { Point } from '../../../core/rules/geo';
 import { agePin } from '../../../core/rules/pinAge';
 import { foldText } from '../../../core/rules/text';
+import type { SavedSort } from '../../store/device/preferences';
 import { ageEvent } from '../../utils/eventTime';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { compareByVerdict } from '../../utils/formatVerdict';
 import { compareByWait, compareTimes } from '../../utils/sortLines';
 
-export type Sort = 'wait' | 'distance' | 'verdict' | 'saved';
+export type Sort = SavedSort;
 export type Filter = 'all' | 'line' | 'event' | Category;
 
 const LIVE_SECTIONS = ['live', 'upcoming', 'quiet', 'ended'] as const;
@@ -88,8 +89,7 @@ function comparerFor(sort: Sort, distanceTo: (point: Point) => number | null): C
 }
 
 const idsOf = (items: SavedItem[]): string[] => items.map(({ targetId }) => targetId);
-export const withRows = (sections: Section[]): Section[] =>
-  sections.filter(({ data }) => data.length > 0);
+const withRows = (sections: Section[]): Section[] => sections.filter(({ data }) => data.length > 0);
 
 /** The live board, from saves already aged. */
 export function arrange(
@@ -112,7 +112,8 @@ export function arrange(
 /** The board for another day and hour, in the order that the server ranked it. */
 export function arrangeByUsual(items: SavedItem[], usual: UsualByLine): Section[] {
   const shown = new Set(idsOf(items.filter(({ line }) => line)));
-  const ranked = [...usual.keys()].filter((id) => shown.has(id));
+  // The server no longer ranks a save that was just removed, but its row stays.
+  const ranked = [...new Set([...usual.keys(), ...shown])].filter((id) => shown.has(id));
   return withRows([
     { key: 'usual', data: ranked.filter((id) => usual.get(id)) },
     { key: 'unknown', data: ranked.filter((id) => !usual.get(id)) },

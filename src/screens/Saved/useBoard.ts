@@ -2,9 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 import { type ApiRefusal, toRefusal } from '../../api/refusal';
 import { useGetSavedUsualQuery } from '../../api/saved';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { usePosition } from '../../store/device/position';
-import { selectSaves, selectSavesLoadedAt } from '../../store/saved/saved';
+import { savedSortChosen } from '../../store/device/preferences';
+import { selectBoardById, selectSavesById, selectSavesLoadedAt } from '../../store/saved/saved';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
 import {
@@ -49,19 +50,22 @@ export interface Board extends Refresh {
 }
 
 export function useBoard(now: number): Board {
+  const dispatch = useAppDispatch();
+  const sort = useAppSelector(({ preferences }) => preferences.savedSort);
   const refreshing = useRefresh();
-  const [chosen, setChosen] = useState<BoardView>({
-    sort: 'wait',
+  const [chosen, setChosen] = useState<Omit<BoardView, 'sort'>>({
     filter: 'all',
     search: null,
     plan: null,
   });
-  const saves = useAppSelector(selectSaves);
+  const rows = useAppSelector(selectBoardById);
+  const saves = useMemo(() => Object.values(rows), [rows]);
+  const stillSaved = useAppSelector(selectSavesById);
   const hasLoaded = useAppSelector(selectSavesLoadedAt) !== null;
   const distanceTo = useDistanceTo();
   const isLocated = usePosition() !== null;
 
-  const { sort, search } = chosen;
+  const { search } = chosen;
   const hasLines = saves.some(({ line }) => line);
   const plan = hasLines ? chosen.plan : null;
   const filters = useMemo(
@@ -86,15 +90,17 @@ export function useBoard(now: number): Board {
   }, [aged, filter, search, usual, sort, distanceTo]);
   const occasion = JSON.stringify([
     chosen,
+    sort,
     !!usual,
     sort === 'distance' && isLocated,
     refreshing.round,
   ]);
 
-  const view = useMemo(() => ({ ...chosen, filter, plan }), [chosen, filter, plan]);
-  const changeView = useLatestCallback((change: Partial<BoardView>) =>
-    setChosen({ ...chosen, ...change }),
-  );
+  const view = useMemo(() => ({ ...chosen, sort, filter, plan }), [chosen, sort, filter, plan]);
+  const changeView = useLatestCallback(({ sort: newSort, ...change }: Partial<BoardView>) => {
+    if (newSort) dispatch(savedSortChosen(newSort));
+    setChosen({ ...chosen, ...change });
+  });
 
   return {
     ...refreshing,
@@ -102,7 +108,7 @@ export function useBoard(now: number): Board {
     view,
     changeView,
     filters,
-    summary: summarize(aged),
+    summary: summarize(aged.filter(({ targetId }) => targetId in stillSaved)),
     hasSaves: saves.length > 0,
     hasLines,
     usual,

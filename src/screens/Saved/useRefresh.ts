@@ -3,8 +3,8 @@ import { useCallback, useEffect, useReducer, useRef } from 'react';
 import { MINUTE } from '../../../core/time/durations';
 import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { useGetSavedQuery } from '../../api/saved';
-import { useAppSelector } from '../../store/hooks';
-import { selectSaves } from '../../store/saved/saved';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { boardRefreshed, selectSaves } from '../../store/saved/saved';
 import { useAfterGap } from '../../store/connection/useCatchUp';
 import { useRefetchAt } from '../../store/connection/useRefetchAt';
 import { useForeground } from '../../utils/foreground';
@@ -23,6 +23,7 @@ export interface Refresh {
 
 /** Refreshes the board each time it comes into view, and as its waits expire. */
 export function useRefresh(): Refresh {
+  const dispatch = useAppDispatch();
   const query = useGetSavedQuery();
   const { error, refetch } = query;
   const [round, nextRound] = useReducer((count: number) => count + 1, 0);
@@ -30,6 +31,7 @@ export function useRefresh(): Refresh {
 
   const refresh = useLatestCallback(async () => {
     isTouched.current = false;
+    dispatch(boardRefreshed());
     nextRound();
     await refetch();
     if (!isTouched.current) nextRound();

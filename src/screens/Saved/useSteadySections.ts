@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { type Section, withRows } from './board';
+import { useState } from 'react';
+import type { Section } from './board';
 
 interface SteadySections {
   sections: Section[];
@@ -7,28 +7,28 @@ interface SteadySections {
   isOutOfOrder: boolean;
 }
 
-const idsIn = (sections: Section[]): string[] => sections.flatMap(({ data }) => data);
+const isSame = (a: Section[], b: Section[]): boolean => JSON.stringify(a) === JSON.stringify(b);
 
-const keepOnly = (ids: Set<string>, sections: Section[]): Section[] =>
-  withRows(sections.map(({ key, data }) => ({ key, data: data.filter((id) => ids.has(id)) })));
+/** The wanted sections with their rows in the order held. A row that has changed section goes last. */
+function inHeldOrder(wanted: Section[], held: Section[]): Section[] {
+  return wanted.map(({ key, data }) => {
+    const ids = new Set(data);
+    const stayed = held.find((section) => section.key === key)?.data.filter((id) => ids.has(id));
+    return { key, data: [...new Set([...(stayed ?? []), ...data])] };
+  });
+}
 
 /**
  * Keeps each row where it is while waits change, until `occasion` changes or a new row needs a
- * place. A removed row keeps its place too, so Undo puts it back there.
+ * place. Only a row that no longer belongs under its heading moves.
  */
 export function useSteadySections(wanted: Section[], occasion: string): SteadySections {
   const [held, setHeld] = useState({ occasion, sections: wanted });
-  const { hasNewRow, ...steady } = useMemo(() => {
-    const [heldIds, wantedIds] = [new Set(idsIn(held.sections)), new Set(idsIn(wanted))];
-    const hasLostRow = [...heldIds].some((id) => !wantedIds.has(id));
-    // The same sections, where they can be, so that the list does not render again.
-    const sections = hasLostRow ? keepOnly(wantedIds, held.sections) : held.sections;
-    return {
-      sections,
-      isOutOfOrder: JSON.stringify(sections) !== JSON.stringify(wanted),
-      hasNewRow: [...wantedIds].some((id) => !heldIds.has(id)),
-    };
-  }, [held, wanted]);
-  if (hasNewRow || held.occasion !== occasion) setHeld({ occasion, sections: wanted });
-  return steady;
+  const heldIds = new Set(held.sections.flatMap(({ data }) => data));
+  const hasNewRow = wanted.some(({ data }) => data.some((id) => !heldIds.has(id)));
+  const isNewOccasion = held.occasion !== occasion;
+  const sections = hasNewRow || isNewOccasion ? wanted : inHeldOrder(wanted, held.sections);
+  if (isNewOccasion || !isSame(sections, held.sections)) setHeld({ occasion, sections });
+  // The held sections keep their identity, so that the list does not render again.
+  return { sections: held.sections, isOutOfOrder: !isSame(held.sections, wanted) };
 }

@@ -10,6 +10,7 @@ import type { RootStackParams } from '../../types/navigation';
 import { OnboardingScreen } from '../Onboarding/OnboardingScreen';
 import { WriteScreen } from '../shared/writing/WriteScreen';
 import { deferred, getItineraryScreen } from './deferred';
+import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -22,9 +23,9 @@ const asSheet: NativeStackNavigationOptions = {
 
 const useOnboarded = (): boolean => useAppSelector(({ preferences }) => preferences.onboarded);
 
-const asForm = ({ children }: { children: ReactElement }): ReactElement => (
-  <WriteScreen>{children}</WriteScreen>
-);
+/** A screen's own layout replaces the navigator's, so this one includes it. */
+const asForm: typeof screenLayout = ({ route, children }) =>
+  screenLayout({ route, children: <WriteScreen>{children}</WriteScreen> });
 
 /** The intro stands in for the tabs, so a link opens over it even on a first visit. */
 function Home(): ReactElement {
@@ -39,7 +40,10 @@ export function RootStack(): ReactElement {
   const barOver = (tab = 'Map'): 'dark' | 'light' =>
     onboarded && tab === 'Map' && scheme === 'light' ? 'dark' : 'light';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
+    <Stack.Navigator
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, statusBarStyle: 'light' }}
+    >
       <Stack.Screen
         name="Tabs"
         component={Home}

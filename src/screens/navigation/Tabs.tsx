@@ -13,6 +13,7 @@ import { Text } from '../../component/ui/Text';
 import type { TabParams } from '../../types/navigation';
 import { MapScreen } from '../Map/MapScreen';
 import { deferred } from './deferred';
+import { screenLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -46,6 +47,7 @@ export function Tabs(): ReactElement {
   const barStyle = { height: ICON_ROOM + typography.caption.lineHeight * labelScale + bottom };
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
       tabBar={(props) => (
         <AfterFirstFrame placeholder={<View style={barStyle} />}>
           <BottomTabBar {...props} />

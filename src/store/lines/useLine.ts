@@ -25,13 +25,15 @@ interface LiveLine {
 /** Pushes do not say what the user may do, but the reports and reviews in them tell. */
 function assemble(pin: Pin, detail: Detail, { viewer }: Standing): LineDetail {
   const { reports } = detail;
-  const isAllOwn = reports.every(({ mine }) => mine) && pin.ratingCount <= (viewer?.review ? 1 : 0);
+  const isSoleReporter = reports.every(({ mine }) => mine);
+  const isSoleReviewer = pin.ratingCount <= (viewer?.review ? 1 : 0);
   return {
     ...detail,
     ...pin,
     viewer: viewer && {
       ...viewer,
-      canDelete: viewer.canDelete && isAllOwn,
+      canMove: viewer.canMove && isSoleReporter,
+      canDelete: viewer.canDelete && isSoleReporter && isSoleReviewer,
       canReview: viewer.canReview || reports.some(({ mine }) => mine),
     },
   };

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
+import { reviewSchema } from '../../../core/contract/reviews';
 import { useAppSelector } from '../hooks';
 import { selectLineId } from '../lines/selectLines';
 import { persisted } from '../persistence/persisted';
@@ -15,15 +16,25 @@ const draftSchema = z.object({
 });
 export type ReviewDraft = z.infer<typeof draftSchema>;
 
-// The line timer knows only the wait, so a draft may hold any part of the form.
-const stateSchema = z.object({ byLine: z.record(z.string(), draftSchema.partial()) });
+/** Only the answers that the user has changed, so that a draft never blanks what it did not know. */
+const storedDraftSchema = draftSchema.partial().extend({
+  /** The review being edited, which a phone cannot fetch while offline or signed out. */
+  editing: reviewSchema
+    .pick({ id: true, worthIt: true, stars: true, actualWaitMin: true, text: true })
+    .optional(),
+  /** The id that it was last posted with, in case that answer was lost. */
+  postedId: z.string().optional(),
+});
+export type StoredDraft = z.infer<typeof storedDraftSchema>;
+
+const stateSchema = z.object({ byLine: z.record(z.string(), storedDraftSchema) });
 const initialState: z.infer<typeof stateSchema> = { byLine: {} };
 
 const slice = createSlice({
   name: 'reviewDrafts',
   initialState,
   reducers: {
-    drafted({ byLine }, { payload }: PayloadAction<{ key: string; change: Partial<ReviewDraft> }>) {
+    drafted({ byLine }, { payload }: PayloadAction<{ key: string; change: StoredDraft }>) {
       byLine[payload.key] = { ...byLine[payload.key], ...payload.change };
     },
     dropped({ byLine }, { payload: key }: PayloadAction<string>) {
@@ -44,7 +55,7 @@ function keyOf(state: RootState, lineId: string): string {
 }
 
 export const draftReview =
-  (lineId: string, change: Partial<ReviewDraft>): AppThunk =>
+  (lineId: string, change: StoredDraft): AppThunk =>
   (dispatch, getState) =>
     void dispatch(slice.actions.drafted({ key: keyOf(getState(), lineId), change }));
 
@@ -53,5 +64,5 @@ export const dropReviewDraft =
   (dispatch, getState) =>
     void dispatch(slice.actions.dropped(keyOf(getState(), lineId)));
 
-export const useReviewDraft = (lineId: string): Partial<ReviewDraft> | undefined =>
+export const useReviewDraft = (lineId: string): StoredDraft | undefined =>
   useAppSelector((state) => state.reviewDrafts.byLine[keyOf(state, lineId)]);

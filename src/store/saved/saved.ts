@@ -38,8 +38,10 @@ interface SavedState {
   pending: Record<string, PendingSave>;
   /** Targets saved or removed since the list was asked for. Its answer may predate those writes. */
   writtenIds: string[];
-  /** Kept so that a stray second tap on a bookmark costs no note. */
-  lastRemoved: HeldSave | null;
+  /** What this run has removed, so that saving it again brings back its note and settings. */
+  removed: Record<string, HeldSave>;
+  /** Removed since the board was last refreshed. Their rows stay, so that no other row moves. */
+  lingeringIds: string[];
 }
 
 const initialState: SavedState = {
@@ -47,7 +49,8 @@ const initialState: SavedState = {
   isCurrent: false,
   pending: {},
   writtenIds: [],
-  lastRemoved: null,
+  removed: {},
+  lingeringIds: [],
 };
 
 function put(byId: Record<string, HeldSave>, id: string, item?: HeldSave | null): void {
@@ -74,8 +77,16 @@ const slice = createSlice({
   initialState,
   reducers: {
     saveRequested(state, { payload: change }: PayloadAction<PendingSave>) {
-      if (!change.item) state.lastRemoved = state.list.byId[change.targetId] ?? state.lastRemoved;
-      state.pending[change.targetId] = change;
+      const { targetId, item } = change;
+      const before = state.pending[targetId]?.item ?? state.list.byId[targetId];
+      if (!item && before) {
+        state.removed[targetId] = before;
+        state.lingeringIds.push(targetId);
+      }
+      state.pending[targetId] = change;
+    },
+    boardRefreshed(state) {
+      if (state.lingeringIds.length > 0) state.lingeringIds = [];
     },
     saveSettled(state, { payload: targetId }: PayloadAction<string>) {
       Reflect.deleteProperty(state.pending, targetId);
@@ -112,7 +123,7 @@ export const savedReducer = persisted(slice, {
   // A full list is large. It is also written when the app leaves the foreground.
   throttleMs: 3000,
 });
-export const { saveRequested, saveSettled } = slice.actions;
+export const { saveRequested, saveSettled, boardRefreshed } = slice.actions;
 
 /** The user's saves, with the changes that are not yet answered. A guest has none. */
 const selectHeldSaves = createSelector(
@@ -127,13 +138,34 @@ const selectHeldSaves = createSelector(
   },
 );
 
-export const selectSavesById = createSelector(
-  selectHeldSaves,
-  selectLines,
-  (saves, lines): Record<string, SavedItem> =>
-    Object.fromEntries(Object.values(saves).map((save) => [save.targetId, withLine(lines, save)])),
-  // News of a line that is not saved then renders nothing.
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+const selectWithLines = (
+  selectHeld: (state: RootState) => Record<string, HeldSave>,
+): ((state: RootState) => Record<string, SavedItem>) =>
+  createSelector(
+    selectHeld,
+    selectLines,
+    (saves, lines) =>
+      Object.fromEntries(
+        Object.values(saves).map((save) => [save.targetId, withLine(lines, save)]),
+      ),
+    // News of a line that is not saved then renders nothing.
+    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  );
+
+export const selectSavesById = selectWithLines(selectHeldSaves);
+
+/** The board's rows: the saves, and those just removed. */
+export const selectBoardById = selectWithLines(
+  createSelector(
+    selectHeldSaves,
+    ({ saved }: RootState) => saved.removed,
+    ({ saved }: RootState) => saved.lingeringIds,
+    (saves, removed, lingeringIds) => {
+      const byId = { ...saves };
+      for (const id of lingeringIds) put(byId, id, saves[id] ?? removed[id]);
+      return byId;
+    },
+  ),
 );
 
 /** As last heard: pass their lines through `agePin` before showing them. */

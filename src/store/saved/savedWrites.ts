@@ -39,13 +39,12 @@ function write(item: SavedItem | null, request: Save): SavedWrite {
   };
 }
 
-/** A new save names no settings, so one that is already on the server keeps its own. */
+/** One that was just removed gets its settings back. A new one sends none, so the server keeps any it has. */
 export function addSave(target: ShownDestination): SavedWrite {
   return (dispatch, getState) => {
     const { targetType, targetId } = target;
-    const { lastRemoved } = getState().saved;
-    if (lastRemoved?.targetId === targetId)
-      return dispatch(restoreSave({ ...lastRemoved, ...target }));
+    const removed = getState().saved.removed[targetId];
+    if (removed) return dispatch(restoreSave({ ...removed, ...target }));
     const item = {
       ...target,
       createdAt: toIso(selectServerNow(getState())),
@@ -63,7 +62,7 @@ export function removeSave({ targetType, targetId }: Destination): SavedWrite {
 }
 
 /** Undoes a removal, settings and date included. */
-export function restoreSave(item: SavedItem): SavedWrite {
+function restoreSave(item: SavedItem): SavedWrite {
   const { targetType, targetId, note, muted, alertUnderMin, createdAt } = item;
   return write(item, {
     targetType,

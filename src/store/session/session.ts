@@ -2,14 +2,16 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { type Session, type User, userSchema } from '../../../core/contract/account';
 import { api } from '../../api/api';
-import { revokeSession } from '../../api/auth';
+import { authApi } from '../../api/auth';
 import { meApi } from '../../api/me';
 import { sessionExpired } from '../../api/signals';
 import { onServerEvent } from '../../api/socket';
 import { secureToken } from '../../utils/platform/secureToken';
+import { stopAll } from '../../utils/stopAll';
 import { useAppSelector } from '../hooks';
 import { persisted } from '../persistence/persisted';
 import type { AppThunk, Service } from '../store';
+import { endRetiredSessions, retireSession } from './retiredSessions';
 
 const stateSchema = z.object({
   user: userSchema.nullable(),
@@ -66,12 +68,12 @@ export function startSession({ token, user }: Session): AppThunk<Promise<void>> 
   };
 }
 
-/** Works offline too: the server is told if it can be. */
+/** Works offline too: the server is told as soon as it can be. */
 export const signOut = (): AppThunk<Promise<void>> => async (dispatch) => {
   const token = await secureToken.get();
   await secureToken.clear();
   dispatch(forgetUser());
-  if (token) void revokeSession(token);
+  if (token) void retireSession(token);
 };
 
 /** The token and the user are stored apart, and either can be lost or replaced without the other. */
@@ -83,9 +85,27 @@ const reconcileWithToken = (): AppThunk<Promise<void>> => async (dispatch) => {
   if (data && token === (await secureToken.get())) dispatch(becomeUser(data));
 };
 
+/** A deleted account's session ends like any other, but nobody can come back for its data. */
+export const forgetDeletedAccount =
+  (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
+    const { user, ownerId } = getState().session;
+    if (user || !ownerId) return !ownerId;
+    const { initiate } = authApi.endpoints.getAccountStanding;
+    const { data } = await dispatch(initiate(ownerId, { subscribe: false, forceRefetch: true }));
+    if (data?.exists === false && getState().session.ownerId === ownerId) dispatch(forgetUser());
+    return !getState().session.ownerId;
+  };
+
 export const followSession: Service = ({ dispatch }) => {
   void dispatch(reconcileWithToken());
-  return onServerEvent('changed', (resource) => {
-    if (resource === 'me') dispatch(meApi.util.invalidateTags(['Me']));
-  });
+  return stopAll([
+    // The socket connects anew when a session ends, as well as when the network returns.
+    onServerEvent('hello', () => {
+      void endRetiredSessions();
+      void dispatch(forgetDeletedAccount());
+    }),
+    onServerEvent('changed', (resource) => {
+      if (resource === 'me') dispatch(meApi.util.invalidateTags(['Me']));
+    }),
+  ]);
 };

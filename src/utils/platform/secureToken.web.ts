@@ -1,10 +1,11 @@
 import type { SecureToken } from '../../types/platform';
 import { storage } from './storage.web';
 
-const KEY = 'sessionToken';
+const secret = (key: string): SecureToken => ({
+  get: () => storage.getItem(key),
+  set: (token) => storage.setItem(key, token),
+  clear: () => storage.removeItem(key),
+});
 
-export const secureToken: SecureToken = {
-  get: () => storage.getItem(KEY),
-  set: (token) => storage.setItem(KEY, token),
-  clear: () => storage.removeItem(KEY),
-};
+export const secureToken = secret('sessionToken');
+export const retiredTokens = secret('retiredTokens');

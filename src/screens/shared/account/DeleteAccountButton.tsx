@@ -9,7 +9,7 @@ import { Sheet } from '../../../component/ui/Sheet';
 import { Text } from '../../../component/ui/Text';
 import { ToggleRow } from '../../../component/ui/ToggleRow';
 import { useAppDispatch } from '../../../store/hooks';
-import { signOut } from '../../../store/session/session';
+import { forgetDeletedAccount, signOut } from '../../../store/session/session';
 import { showToast } from '../../../store/device/toasts';
 import { useAttempt } from '../writing/useAttempt';
 
@@ -27,14 +27,17 @@ function DeleteAccountSheet({ user, onClose }: { user: User; onClose: () => void
   const dispatch = useAppDispatch();
   const [withMessages, setWithMessages] = useState(false);
   const [deleteMe] = useDeleteMeMutation();
-  // Not `useWrite`: after a 401 it would go on to delete whichever account signed in next.
+  // Not `useWrite`: after a sign-in, the user should be asked again before anything is deleted.
   const { attempt, busy, refusal } = useAttempt();
 
   const confirm = (): Promise<void> =>
     attempt(async () => {
       const { error } = await deleteMe({ messages: withMessages ? 'delete' : 'keep' });
-      if (error?.code === 'UNAUTHENTICATED')
-        return showToast('Sign in again to delete your account');
+      if (error?.code === 'UNAUTHENTICATED') {
+        // An earlier try may have gone through, with its answer lost.
+        const isDeleted = await dispatch(forgetDeletedAccount());
+        return showToast(isDeleted ? 'Account deleted' : 'Sign in again to delete your account');
+      }
       if (error) throw error;
       await dispatch(signOut());
       showToast('Account deleted');

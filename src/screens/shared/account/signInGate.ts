@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import { showToast } from '../../../store/device/toasts';
 import type { AppThunk } from '../../../store/store';
 import { navigationRef } from '../navigationRef';
 
@@ -30,7 +31,16 @@ export function visitSignIn(reason?: string): Promise<boolean> {
 export const isSignedIn = (): AppThunk<boolean> => (_dispatch, getState) =>
   getState().session.user !== null;
 
-/** Visits Sign-in, and resolves true if the action that waits for it should now go on. */
+/**
+ * Visits Sign-in, and resolves true if the action that waits for it should now go on. It never
+ * goes on as another account than the one whose session ended.
+ */
 export function signInFirst(reason?: string): AppThunk<Promise<boolean>> {
-  return async (dispatch) => (await visitSignIn(reason)) && dispatch(isSignedIn());
+  return async (dispatch, getState) => {
+    const { ownerId } = getState().session;
+    if (!(await visitSignIn(reason)) || !dispatch(isSignedIn())) return false;
+    const isAnotherAccount = ownerId !== null && ownerId !== getState().session.ownerId;
+    if (isAnotherAccount) showToast('This is another account, so nothing was sent');
+    return !isAnotherAccount;
+  };
 }

@@ -19,7 +19,7 @@ interface Props {
   detail: string;
 }
 
-/** One of the account's notification settings, together with the device's permission for it. */
+/** One of the account's notification settings. Without the device's permission, it governs toasts. */
 export function AlertToggle({ channel, label, detail }: Props): ReactElement {
   const setting = settings[channel];
   const stored = useUser()?.[setting] ?? false;
@@ -40,7 +40,7 @@ export function AlertToggle({ channel, label, detail }: Props): ReactElement {
     <ToggleRow
       label={label}
       detail={isOff ? 'Off in system settings' : detail}
-      value={!isOff && (isLoading ? originalArgs?.[setting] === true : stored)}
+      value={isLoading ? originalArgs?.[setting] === true : stored}
       onChange={change}
     />
   );

@@ -1,12 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Line } from '../../../../core/contract/lines';
-import type { Report } from '../../../../core/contract/reports';
+import {
+  type Report,
+  type ReportCorrection,
+  reportCorrectionSchema,
+} from '../../../../core/contract/reports';
 import { canCorrectReport } from '../../../../core/rules/reporting';
 import { useCorrectReportMutation } from '../../../api/reports';
 import { WaitPicker } from '../../../component/line/WaitPicker';
 import { Banner } from '../../../component/ui/Banner';
 import { Button } from '../../../component/ui/Button';
+import { Text } from '../../../component/ui/Text';
 import { showToast } from '../../../store/device/toasts';
 import { haptics } from '../../../utils/platform/haptics';
 import { useWrite } from '../writing/useWrite';
@@ -21,17 +26,22 @@ export function correctableReport({ reports }: Line, now: number): Report | unde
 
 interface Props {
   report: Report;
+  /** What the user had typed for a new report, which goes into this one instead. */
+  typed?: Pick<ReportCorrection, 'note' | 'peopleCount'>;
   /** True when it takes the place of a sheet that is a route. */
   asScreen?: boolean;
   onCorrected: () => void;
   onClose: () => void;
 }
 
-export function CorrectionSheet({ report, onCorrected, ...sheet }: Props): ReactElement {
+export function CorrectionSheet({ report, typed, onCorrected, ...sheet }: Props): ReactElement {
   const [waitMin, setWaitMin] = useState(report.waitMin ?? 0);
   const [correctReport] = useCorrectReportMutation();
   const { run, busy, refusal } = useWrite(async () => {
-    await correctReport({ reportId: report.id, waitMin }).unwrap();
+    await correctReport({
+      reportId: report.id,
+      ...reportCorrectionSchema.parse({ ...typed, waitMin }),
+    }).unwrap();
     haptics.success();
     showToast('Report corrected');
     onCorrected();
@@ -50,6 +60,11 @@ export function CorrectionSheet({ report, onCorrected, ...sheet }: Props): React
       }
     >
       <WaitPicker value={waitMin} onChange={setWaitMin} />
+      {!!typed?.note && (
+        <Text variant="meta" color="muted">
+          With your note: “{typed.note}”
+        </Text>
+      )}
     </WriteSheet>
   );
 }

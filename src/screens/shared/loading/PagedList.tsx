@@ -9,6 +9,7 @@ import { Button } from '../../../component/ui/Button';
 import { LIST_WINDOW } from '../../../component/ui/listWindow';
 import { PullToRefresh } from '../../../component/ui/PullToRefresh';
 import { useAfterGap } from '../../../store/connection/useCatchUp';
+import { useUser } from '../../../store/session/session';
 import type { Paged } from '../../../types/paging';
 import { Placeholder } from './Placeholder';
 import { RefreshNotice } from './RefreshNotice';
@@ -43,7 +44,9 @@ export function PagedList<Page, Item>({
   // A row edited between two requests can move, and so arrive in both pages.
   const loaded = pages?.flatMap(itemsOf) ?? [];
   const items = [...new Map(loaded.map((item) => [keyOf(item), item])).values()];
-  const failure = isFetching ? null : refusal;
+  // Asking again cannot help a guest, so the way to Sign-in stays put meanwhile.
+  const needsAccount = useUser() === null && refusal?.code === 'UNAUTHENTICATED';
+  const failure = isFetching && !needsAccount ? null : refusal;
   const pageFailure = query.isFetchNextPageError ? failure : null;
 
   const top = (

@@ -1,12 +1,7 @@
 import type { ShownDestination } from '../../../../core/contract/targets';
 import { askForAlertsOnce } from '../../../store/alerts/alerts';
 import { selectSavesById } from '../../../store/saved/saved';
-import {
-  addSave,
-  removeSave,
-  restoreSave,
-  type SavedWrite,
-} from '../../../store/saved/savedWrites';
+import { addSave, removeSave, type SavedWrite } from '../../../store/saved/savedWrites';
 import type { AppThunk } from '../../../store/store';
 import { dismissToast, showToast } from '../../../store/device/toasts';
 import { haptics } from '../../../utils/platform/haptics';
@@ -43,10 +38,12 @@ export function toggleSave(target: ShownDestination): AppThunk<Promise<void>> {
     }
     const undo = {
       label: 'Undo',
-      onPress: () => void dispatch(writeSignedIn(restoreSave(item), 'Not saved')),
+      onPress: () => void dispatch(writeSignedIn(addSave(target), 'Not saved')),
     };
+    const shown = item.line ?? item.event;
+    const title = shown?.title ?? item.formerName;
     // What is no longer available cannot be saved again.
-    showToast('Removed from Saved', (item.line ?? item.event) && undo);
+    showToast(title ? `Removed “${title}” from Saved` : 'Removed from Saved', shown && undo);
     await dispatch(writeSignedIn(removeSave(item), 'Not removed'));
   };
 }

@@ -1,4 +1,5 @@
 import { type ApiRefusal, toRefusal } from '../../../api/refusal';
+import { useLockFields } from '../../../component/ui/FieldLock';
 import { useAppDispatch } from '../../../store/hooks';
 import { useLatestCallback } from '../../../utils/useLatestCallback';
 import { isSignedIn, signInFirst } from '../account/signInGate';
@@ -33,6 +34,7 @@ export function useWrite<Args extends unknown[]>(
 ): Write<Args> {
   const dispatch = useAppDispatch();
   const { attempt, ...state } = useAttempt();
+  const lockFields = useLockFields();
 
   async function runSignedIn(args: Args): Promise<void> {
     if (dispatch(isSignedIn())) {
@@ -45,16 +47,16 @@ export function useWrite<Args extends unknown[]>(
     if (await dispatch(signInFirst(reason))) await action(...args);
   }
 
-  const run = useLatestCallback((...args: Args) =>
-    attempt(async () => {
-      try {
-        await check?.(...args);
-        await runSignedIn(args);
-      } catch (error) {
-        onRefused?.(toRefusal(error));
-        throw error;
-      }
-    }),
-  );
+  async function checkAndRun(args: Args): Promise<void> {
+    try {
+      await check?.(...args);
+      await runSignedIn(args);
+    } catch (error) {
+      onRefused?.(toRefusal(error));
+      throw error;
+    }
+  }
+
+  const run = useLatestCallback((...args: Args) => attempt(() => lockFields(checkAndRun(args))));
   return { run, ...state };
 }
