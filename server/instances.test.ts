@@ -48,9 +48,9 @@ describe.skipIf(!POSTGRES_URL)('two instances on one PostgreSQL', () => {
     await save(fan, line);
     await soon(() => listener.received('changed')).toContain('saved');
     await listener.caughtUp();
-    await ok(a.report(line, { waitMin: 90 }));
+    await ok(a.report(line, { waitMin: 50 }));
 
-    await soon(() => listener.received('line').at(-1)?.estimateMin).toBe(50);
+    await soon(() => listener.received('line').at(-1)?.estimateMin).toBe(30);
     await soon(() => listener.received('notification')).toHaveLength(1);
     await Promise.all([a.pass(0), b.pass(0)]);
     expect(await a.inbox(fan)).toMatchObject([{ kind: 'wait_changed' }]);

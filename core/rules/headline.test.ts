@@ -77,7 +77,13 @@ describe('the headline', () => {
     expect(against('a200', 30)).toBe('One report says 200; usually 30 at this hour');
     expect(against('a41 b41', 30)).toBe('Reports say 41; usually 30 at this hour');
     expect([against('a40', 30), against('a200', null)]).toEqual([null, null]);
-    expect(against('a10 b350', 100)).toMatch(/^Reports disagree/);
+  });
+
+  it('lets the forecast choose between two reports, but not side with one person against two', () => {
+    const leadOf = (reports: string, forecastMin: number) =>
+      checkAgainstForecast(shown(said(reports)), forecastMin).headlineMin;
+    expect([leadOf('a90 b5', 80), leadOf('a90 b5', 20)]).toEqual([90, 5]);
+    expect(leadOf('a20 b20 c60 c600', 600)).toBe(20);
   });
 
   it('gives no wait after a lone "ended" report, however long ago that was', () => {

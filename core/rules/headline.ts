@@ -41,13 +41,22 @@ export function headlineOf(reports: readonly RecentReport[], estimate: Estimate 
     : headline;
 }
 
-/** Marks a headline that has no other doubt, when the line's forecast for now is off it. */
-export function checkAgainstForecast<T extends Headline>(line: T, forecastMin: number | null): T {
-  const { headlineMin, doubt } = line;
-  if (doubt !== null || headlineMin === null || forecastMin === null) return line;
-  return areOff(headlineMin, forecastMin)
-    ? { ...line, doubt: 'unusual', otherMin: forecastMin }
-    : line;
+/**
+ * Lets the line's forecast for now have its say. It marks a wait that it is off as unusual, and
+ * picks the likelier of two reports that disagree.
+ */
+export function checkAgainstForecast<T extends Headline & { reportCount: number }>(
+  line: T,
+  forecastMin: number | null,
+): T {
+  const { headlineMin, doubt, otherMin, reportCount } = line;
+  if (headlineMin === null || forecastMin === null) return line;
+  if (doubt === null && areOff(headlineMin, forecastMin)) {
+    return { ...line, doubt: 'unusual', otherMin: forecastMin };
+  }
+  if (doubt !== 'disagree' || otherMin === null || reportCount > 2) return line;
+  const isOtherLikelier = Math.abs(otherMin - forecastMin) < Math.abs(headlineMin - forecastMin);
+  return isOtherLikelier ? { ...line, headlineMin: otherMin, otherMin: headlineMin } : line;
 }
 
 /** Reports that are in doubt show no trend, unless the doubt is that the wait has changed. */

@@ -42,7 +42,8 @@ export function followSavedLines({ liveMap, changes, alerts, db, clock }: AppCon
       .execute();
     for (const alerted of states) {
       const line = liveMap.line(alerted.lineId);
-      const isBehind = !line || !isDeepStrictEqual(alerted, alertStateOf(toPin(line, clock.now())));
+      const isBehind =
+        !line || !isDeepStrictEqual(alerted, alertStateOf(liveMap.pinOf(line, clock.now())));
       if (isBehind) alerts.add(alerted.lineId);
     }
   });
@@ -53,7 +54,7 @@ export async function trackLine(context: AppContext, tx: Tx, line: LineRow): Pro
   if (line.wasSaved) return;
   await tx.db
     .insertInto('lineAlerts')
-    .values(alertStateOf(toPin(line, context.clock.now())))
+    .values(alertStateOf(context.liveMap.pinOf(line, context.clock.now())))
     .execute();
   await updateLine(context, tx, line.id, { wasSaved: true });
 }

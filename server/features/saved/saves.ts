@@ -15,7 +15,6 @@ import { transact, type Tx } from '../../db/transact';
 import { loadDestinations } from '../../records/destinations/destinations';
 import { findEvent } from '../../records/events/readEvents';
 import { lockLine } from '../../records/lines/lineStore';
-import { toPin } from '../../records/lines/pin';
 import { lockUser } from '../../records/people/acceptedWrites';
 import { linesAwaitingReview } from '../../records/reviews/eligibility';
 import { trackLine } from './alerts';
@@ -109,7 +108,7 @@ async function storeSave(
   if (input.note) await requireNoteFits(tx.db, { userId, targetType, targetId }, input.note);
 
   const settings = { targetId, note, muted, alertUnderMin };
-  const pin = line && toPin(line, now);
+  const pin = line && context.liveMap.pinOf(line, now);
   return tx.db
     .insertInto('saves')
     .values({

@@ -27,6 +27,7 @@ test('what the first release stored opens whole, and again after being written b
   const { pins, saved, ...unchanged } = Object.fromEntries(slices);
   expect(opened).toMatchObject(unchanged);
   expect(selectMapPins(opened)).toMatchObject(Object.values(pins.cache.byId));
+  for (const pin of selectMapPins(opened)) expect(pin.headlineMin).toBe(pin.estimateMin);
   expect(selectMapLoadedAt(opened)).toBe(pins.cache.loadedAt);
   expect(selectSavesById(opened)).toMatchObject(saved.list.byId);
   expect(opened.saved.list.loadedAt).toBe(saved.list.loadedAt);
