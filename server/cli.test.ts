@@ -116,6 +116,8 @@ it('shows a code only on its own output, and takes commands while it runs', asyn
   expect(await failure(['moderator', 'add', 'nobody@example.com'], env)).toMatch(
     /^[^\n]*nobody@example.com[^\n]*\n$/,
   );
+  await runCli(['account', 'delete', email], { env });
+  await expect.poll(async () => (await ada.get('/me')).status, { timeout: 20_000 }).toBe(401);
 
   expect(await server.stop()).toBe(0);
   const logged = server.stderr

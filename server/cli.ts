@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { description, version } from '../package.json';
+import { addAccountCommand } from './commands/account';
 import { addBackupCommands } from './commands/backup';
 import { addDemoCommand } from './commands/demo';
 import { addModeratorCommand } from './commands/moderator';
@@ -16,6 +17,7 @@ addServeCommand(program, webRoot);
 addDemoCommand(program, webRoot);
 addPlacesCommand(program);
 addModeratorCommand(program);
+addAccountCommand(program);
 addBackupCommands(program);
 
 program.parseAsync().catch((error: unknown) => {

@@ -1,8 +1,7 @@
 import type { Command } from 'commander';
-import { emailSchema, type User } from '../../core/contract/account';
+import type { User } from '../../core/contract/account';
 import { setRole } from '../features/account/editAccount';
-import { OperatorError } from '../operatorError';
-import { configFrom, withDatabaseOptions, type Flags } from './options';
+import { configFrom, readEmail, withDatabaseOptions, type Flags } from './options';
 import type { Task } from '../task';
 import { runTask } from './tasks';
 
@@ -25,10 +24,8 @@ export function addModeratorCommand(program: Command): void {
   for (const [name, role, description] of CHANGES) {
     withDatabaseOptions(moderator.command(`${name} <email>`))
       .description(description)
-      .action((address: string, flags: Flags) => {
-        const { data: email } = emailSchema.safeParse(address);
-        if (!email) throw new OperatorError(`"${address}" is not an e-mail address.`);
-        return runTask(configFrom(flags), setRoleTask, { email, role });
-      });
+      .action((address: string, flags: Flags) =>
+        runTask(configFrom(flags), setRoleTask, { email: readEmail(address), role }),
+      );
   }
 }

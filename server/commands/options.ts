@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { emailSchema } from '../../core/contract/account';
 import { parseConfig, type Config } from '../config';
 import { OperatorError } from '../operatorError';
 
@@ -32,4 +33,10 @@ export function configFrom(flags: Flags): Config {
     DATA_DIR: flags.data ?? env.DATA_DIR,
     DATABASE_URL: flags.data ? undefined : (flags.databaseUrl ?? env.DATABASE_URL),
   });
+}
+
+export function readEmail(address: string): string {
+  const { data: email } = emailSchema.safeParse(address);
+  if (!email) throw new OperatorError(`"${address}" is not an e-mail address.`);
+  return email;
 }

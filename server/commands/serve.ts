@@ -7,6 +7,7 @@ import { createContext } from '../context';
 import { placesNotice } from '../features/places/import/wording';
 import { OperatorError } from '../operatorError';
 import { startServer } from '../server';
+import { deleteAccountTask } from './account';
 import { backupTasks } from './backup';
 import { setRoleTask } from './moderator';
 import { configFrom, withDatabaseOptions, type Flags } from './options';
@@ -19,7 +20,7 @@ const STOP_DEADLINE = 8 * SECOND;
 /** On a machine with memory to spare, V8 would let garbage grow to three times the live heap. */
 const HEAP_GROWTH_PERCENT = 100;
 
-const TASKS = [setRoleTask, ...placeTasks, ...backupTasks];
+const TASKS = [setRoleTask, deleteAccountTask, ...placeTasks, ...backupTasks];
 
 export function addServeCommand(program: Command, webRoot: string): void {
   withDatabaseOptions(program.command('serve'))

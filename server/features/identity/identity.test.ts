@@ -2,6 +2,7 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import type { Provider } from '../../../core/contract/identity';
 import { DAY, MINUTE } from '../../../core/time/durations';
+import { deleteAccountTask } from '../../commands/account';
 import { parseConfig } from '../../config';
 import { createLogger } from '../../log';
 import { ok } from '../../testing/client';
@@ -48,6 +49,17 @@ describe.each(['apple', 'google'] as const)('%s', (provider) => {
     const later = await ok(city.guest.post('/auth/verify', { email, code }));
     expect(later.user).toMatchObject({ email, provider: null });
     expect(later.user.id).not.toBe(first.user.id);
+  });
+
+  it('can be deleted by the operator, who names the address and the provider', async () => {
+    const byCode = await city.person();
+    const { token } = await signInAs(provider, { email: byCode.email, email_verified: true });
+    const remove = (named: Provider) =>
+      deleteAccountTask.run(city.context, { email: byCode.email, provider: named }, () => {});
+    await expect(remove(other)).rejects.toThrow('has no');
+    await remove(provider);
+    expect((await city.as(token).get('/me')).status).toBe(401);
+    expect((await byCode.get('/me')).status).toBe(200);
   });
 
   it('is one person with the mailbox that its token vouches for, and after signing up again', async () => {

@@ -124,6 +124,15 @@ export async function republishLines(
   for (const line of lines) publish(context, tx, line);
 }
 
+/** For a deleted account. No answer shows the column, so there is nothing to publish. */
+export async function forgetChangesBy(tx: Tx, userId: string): Promise<void> {
+  await tx.db
+    .updateTable('lines')
+    .set({ changedBy: null })
+    .where('changedBy', '=', userId)
+    .execute();
+}
+
 async function writeLine(
   context: AppContext,
   tx: Tx,

@@ -25,6 +25,15 @@ export async function findOrCreatePerson(db: Db, signIn: SignIn): Promise<string
   return personId;
 }
 
+export async function findPerson(db: Db, signIn: SignIn): Promise<string | null> {
+  const known = await db
+    .selectFrom('signInHashes')
+    .select('personId')
+    .where('hash', '=', hashSignIn(await hashKey(db), signIn))
+    .executeTakeFirst();
+  return known?.personId ?? null;
+}
+
 /** After an account is deleted. Says whether it was the person's last. */
 export async function noteIfLeft(db: Db, personId: string, now: number): Promise<boolean> {
   const { numUpdatedRows } = await db

@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context';
 import { transact } from '../../db/transact';
+import { forgetChangesBy } from '../../records/lines/lineWrites';
 import type { Viewer } from '../../records/people/viewer';
 import { anonymizeMessages, removeMessages } from '../../features/chat/writeMessages';
 import { dropFlags, withdrawFlags } from '../../records/cases/cases';
@@ -11,7 +12,7 @@ import { deleteReviewsBy } from '../../features/reviews/writeReviews';
 /** Reports and messages stay as "Former user"; lines and events stay with no owner. */
 export async function deleteAccount(
   context: AppContext,
-  { id: userId }: Viewer,
+  { id: userId }: Pick<Viewer, 'id'>,
   messages: 'keep' | 'delete',
 ): Promise<void> {
   const sealedRefreshToken = await transact(context, async (tx) => {
@@ -35,11 +36,7 @@ export async function deleteAccount(
     await (messages === 'delete' ? removeMessages(tx, { userId }) : anonymizeMessages(tx, userId));
     // A case about the display name goes by the user's id.
     await dropFlags(tx.db, [{ id: userId }]);
-    await tx.db
-      .updateTable('lines')
-      .set({ changedBy: null })
-      .where('changedBy', '=', userId)
-      .execute();
+    await forgetChangesBy(tx, userId);
     await tx.db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
     // Sessions, saves, itineraries, notifications and blocks go with the row.
     await tx.db.deleteFrom('users').where('id', '=', userId).execute();
