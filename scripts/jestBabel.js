@@ -11,10 +11,10 @@ function transformOnce(source, path, options) {
 
   const { code, map } = babel.process(source, path, options);
   // Renamed into place, so that another worker never reads half a file.
-  const draft = `${file}-${process.pid}`;
+  const unfinished = `${file}-${process.pid}`;
   mkdirSync(folder, { recursive: true });
-  writeFileSync(draft, JSON.stringify({ code, map }));
-  renameSync(draft, file);
+  writeFileSync(unfinished, JSON.stringify({ code, map }));
+  renameSync(unfinished, file);
   return { code, map };
 }
 

@@ -28,7 +28,7 @@ export const refetchEverything = (): ApiThunk<Promise<void>> => async (dispatch)
   dispatch(api.internalActions.onOnline());
 };
 
-/** For `onQueryStarted`: a failure is the caller's to show, so here it is only "no answer". */
+/** For `onQueryStarted`. Resolves with null on a failure, which the caller of the endpoint shows. */
 export function answerOf<Data>(request: Promise<{ data: Data }>): Promise<{ data: Data } | null> {
   return request.catch(() => null);
 }

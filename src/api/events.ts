@@ -15,7 +15,7 @@ import { isOnDay } from '../utils/eventTime';
 import { afterAnswer, api, type ApiThunk } from './api';
 import { byCursor, type Cursor } from './paging';
 
-/** Provide it for each event shown, to be fetched again when that event changes or goes. */
+/** A query provides this tag for each event in it, and is fetched again when one changes or goes. */
 export const eventTag = (id: string): { type: 'Event'; id: string } => ({ type: 'Event', id });
 
 const dayTag = (day: string): { type: 'EventDay'; id: string } => ({ type: 'EventDay', id: day });
@@ -70,7 +70,7 @@ export const eventsApi = api
     }),
   });
 
-/** Every device hears of every event, so only the lists that hold it, or should, are fetched again. */
+/** Every device is told of every event, so it fetches again only the lists that this one affects. */
 export function eventChanged(event: CityEvent): ApiThunk {
   const { updateQueryData, selectCachedArgsForQuery, invalidateTags } = eventsApi.util;
   return (dispatch, getState) => {

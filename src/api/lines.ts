@@ -103,7 +103,7 @@ export const refetchLine =
   (dispatch) =>
     void dispatch(linesApi.util.invalidateTags([lineTag(id)]));
 
-/** The line was deleted, hidden or merged. It is fetched again, as its owner may still see it. */
+/** The line was deleted, hidden or merged. It is fetched again, since an owner sees a hidden line. */
 export function lineGone(id: string, intoId?: string): ApiThunk {
   return (dispatch) => {
     dispatch(lineRemoved({ id, intoId }));

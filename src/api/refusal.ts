@@ -23,7 +23,7 @@ export function isRefusal(value: unknown): value is ApiRefusal {
   return typeof code === 'string' && typeof message === 'string';
 }
 
-/** Makes something to show of a query's error, or of whatever a rule, schema or `unwrap` threw. */
+/** Turns a query's error, or whatever a rule, schema or `unwrap` threw, into a refusal to show. */
 export function toRefusal(error: unknown): ApiRefusal {
   if (error instanceof Refusal) return error.body;
   if (error instanceof ZodError) return invalidFields(fieldErrors(error)).body;

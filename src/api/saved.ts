@@ -14,7 +14,7 @@ export type HeldSave = WithoutLine<SavedItem>;
 
 export const savedApi = api.enhanceEndpoints({ addTagTypes: ['Saved'] }).injectEndpoints({
   endpoints: (build) => ({
-    /** The saves themselves are read from the store, where live news and the offline copy meet. */
+    /** Screens read saves from the store, which copies this answer and keeps it for offline use. */
     getSaved: build.query<{ items: HeldSave[]; now: string }, void>({
       query: () => '/saved',
       rawResponseSchema: savedListSchema,

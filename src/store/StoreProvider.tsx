@@ -7,7 +7,7 @@ import { stopAll } from '../utils/stopAll';
 import { services } from './services';
 import { type AppStore, createStore } from './store';
 
-/** Some state is written only every few seconds. These two moments cannot wait for that. */
+/** Some state is stored only every few seconds. In the two cases below it is stored at once. */
 function flushWhenDue(store: AppStore, persistor: Persistor): () => void {
   let { ownerId } = store.getState().session;
   return stopAll([

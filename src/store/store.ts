@@ -13,7 +13,7 @@ export function createStore() {
         immutableCheck: false,
         serializableCheck: { ignoreState: true, ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
       }).concat(api.middleware),
-    // By default an answer is rendered inside an animation frame, which then holds up the map's own.
+    // By default, batched updates render in an animation frame, which delays the map's drawing.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 }

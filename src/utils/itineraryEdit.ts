@@ -4,7 +4,7 @@ import { type Itinerary, type Stop, stopSchema } from '../../core/contract/itine
 import { inNewYork } from '../../core/time/newYork';
 import { daysBetween } from './days';
 
-/** What the user meant rather than its result, so it can be applied again to a newer copy. */
+/** An edit records the action, not its result, so that it can be applied again to a newer copy. */
 export const itineraryEditSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('rename'), name: z.string().optional(), date: daySchema.optional() }),
   z.object({ kind: z.literal('add'), stop: stopSchema.omit({ line: true }) }),

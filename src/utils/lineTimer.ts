@@ -11,7 +11,7 @@ export const lineTimerSchema = z.object({
   lineId: z.string(),
   title: z.string(),
   startedAt: z.number(),
-  /** Past this, the timer was more likely forgotten than the wait that long. */
+  /** After this time the timer counts as forgotten, since so long a wait is unlikely. */
   trustedUntil: z.number(),
 });
 export type LineTimer = z.infer<typeof lineTimerSchema>;

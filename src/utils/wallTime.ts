@@ -27,7 +27,7 @@ export function zoneNote(time: number | string): string | undefined {
   return date.getTimezoneOffset() === newYorkLagMin(date.getTime()) ? undefined : 'New York time';
 }
 
-/** Moves a time by as much as the clocks' faces differ from `from` to `to`. */
+/** Moves a time by the difference between `from` and `to`, ignoring any daylight-saving change. */
 export function shiftWallTime(time: WallTime, from: WallTime, to: WallTime): WallTime {
   const face = ({ day, clock }: WallTime): moment.Moment => moment.utc(`${day}T${clock}`);
   const shifted = face(time).add(face(to).diff(face(from)));

@@ -42,13 +42,17 @@ export async function writeBackup(
     yield `${JSON.stringify({ format: FORMAT, version: VERSION, ...header })}\n`;
     for await (const { rows } of batches) yield rows.map(asLine).join('');
   }
-  const draft = `${path}.${randomUUID()}.part`;
+  const unfinished = `${path}.${randomUUID()}.part`;
   try {
-    await pipeline(lines, createGzip(), createWriteStream(draft, { mode: 0o600, flush: true }));
-    await rename(draft, path);
+    await pipeline(
+      lines,
+      createGzip(),
+      createWriteStream(unfinished, { mode: 0o600, flush: true }),
+    );
+    await rename(unfinished, path);
     syncPath(dirname(path));
   } catch (error) {
-    await rm(draft, { force: true });
+    await rm(unfinished, { force: true });
     throw error;
   }
 }

@@ -29,7 +29,7 @@ export function MessageList({ lineId, now, ref }: Props): ReactElement {
   const { entries, isLoaded, hasEarlier, refusal, loadEarlier, refetch } = useChat(lineId);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const chosen = entries.find(({ id }) => id === chosenId);
-  // Otherwise the sheet would come back with a message that is restored.
+  // Without this, the sheet would reopen if a moderator restored its message.
   if (chosenId && isLoaded && !chosen) setChosenId(null);
 
   function top(): ReactElement | null {

@@ -30,7 +30,7 @@ export function useChat(lineId: string): Chat {
       selectUnsent(state).filter((unsent) => selectLineId(state, unsent.lineId) === lineId),
     shallowEqual,
   );
-  // A message posted between the first fetch and the join would be in neither.
+  // Fetches again after joining, or a message posted between the first fetch and the join is missed.
   useEffect(
     () => dispatch(followLine(lineId, () => dispatch(refetchChat(lineId)))),
     [lineId, dispatch],

@@ -16,7 +16,7 @@ interface Props {
   now: number;
 }
 
-/** Report wait, joined by the line timer for someone who has just reported. */
+/** The Report wait button. Someone who has just reported also gets one that starts the line timer. */
 export function MainButtons({ pin, line, now }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();

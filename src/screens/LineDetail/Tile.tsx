@@ -19,7 +19,7 @@ export function TileRow({ children }: { children: ReactNode }): ReactElement {
 interface Props {
   question: string;
   children: ReactNode;
-  /** Opens the rest of the answer. */
+  /** Opens the screen with more detail. */
   onPress?: () => void;
   testID?: string;
 }

@@ -12,7 +12,7 @@ import { Tile } from './Tile';
 
 interface Props {
   pin: Pin;
-  /** Arrives after the pin, and not at all offline. */
+  /** Undefined until the whole line has been fetched. */
   line: LineDetail | undefined;
 }
 

@@ -9,12 +9,12 @@ import { type PlaceChoice, pointOf } from '../shared/places/placeChoice';
 
 interface Props {
   where: PlaceChoice | null;
-  /** The line that the user last said theirs is, which can be further away than their own pin. */
+  /** The existing line chosen under "Is it this one?". It can be further away than the user's own pin. */
   existing: Point | null;
   refusal: ApiRefusal | null;
 }
 
-/** What stands between the draft and the map, said as soon as it is known. */
+/** Says why the line cannot be created, as soon as that is known. */
 export function SubmitNotice({ where, existing, refusal }: Props): ReactElement | null {
   const at = where && pointOf(where);
 

@@ -18,7 +18,7 @@ import { WriteSheet } from '../shared/writing/WriteSheet';
 
 interface Props {
   pin: Pin;
-  /** Arrives after the pin, and not at all offline. */
+  /** Undefined until the whole line has been fetched. */
   line: Line | undefined;
   now: number;
   visible: boolean;

@@ -43,7 +43,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
   const locked = viewer ? !viewer.canReview && !own : !stored;
   // After one refusal, each error goes as soon as its answer is put right.
   const errors = refusal?.fields ? errorsOf(draft) : {};
-  // Only the server judges the wording, so its word stands until the text changes.
+  // Only the server checks the wording, so its error stays until the text changes.
   if (refusal?.fields?.text && draft.text === sentText) errors.text = refusal.fields.text;
 
   function change(answers: Partial<ReviewDraft>): void {

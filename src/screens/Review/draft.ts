@@ -12,7 +12,10 @@ function draftFor(review: OwnReview | null): ReviewDraft {
   return { worthIt, stars, wait: String(actualWaitMin), text: text ?? '' };
 }
 
-/** What the form shows. Words typed without sight of the review are added to its own. */
+/**
+ * What the form shows. Text typed before an existing review had loaded is added after that
+ * review's text.
+ */
 export function formFor(own: OwnReview | null, stored: StoredDraft = {}): ReviewDraft {
   const { editing, postedId, ...changes } = stored;
   const form = { ...draftFor(own ?? editing ?? null), ...changes };

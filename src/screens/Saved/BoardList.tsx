@@ -45,7 +45,7 @@ export function BoardList({ board, ...props }: Props): ReactElement {
 type RowsProps = Omit<Props, 'board'> &
   Pick<Board, 'sections' | 'view' | 'usual' | 'changeView' | 'refresh' | 'holdStill'>;
 
-/** Takes only the parts of the board that a report leaves alone, so a report renders no cell. */
+/** Its props do not change when a report arrives, so only that line's own row renders again. */
 const Rows = memo(function Rows({
   sections,
   view,

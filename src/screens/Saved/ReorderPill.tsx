@@ -7,7 +7,7 @@ import { Text } from '../../component/ui/Text';
 import { Touchable } from '../../component/ui/Touchable';
 import { useToast } from '../../store/device/toasts';
 
-/** Floats over the board, so that its coming moves no row either. */
+/** Floats over the board, so that no row moves when it appears. */
 export function ReorderPill({ onPress }: { onPress: () => void }): ReactElement | null {
   const styles = useStyles();
   // A toast takes the same spot.

@@ -40,7 +40,7 @@ export function SettingsSheet({ item, title, onItinerary, onClose }: Props): Rea
   const note = draft.note ?? '';
   const dirty = Object.keys(changes).length > 0;
 
-  // Every way out but Close keeps the changes first.
+  // Every button except Close saves the changes before it acts.
   const { run, busy, refusal, clearRefusal } = useWrite(async (next: () => unknown) => {
     if (dirty)
       await putSaved(saveSchema.parse({ targetType, targetId, saved: true, ...changes })).unwrap();

@@ -7,7 +7,7 @@ import { formatHour, formatWeekday } from '../../utils/formatUsual';
 export type Plan = WeekHour;
 
 const MORNING_HOUR = 10;
-/** Only the weekday and hour of a time are read, and in this week the clocks skip none. */
+/** The server reads only the weekday and hour, so any week without a clock change will do. */
 const PLAIN_WEEK = '2024-01-10T12:00:00Z';
 
 export function planTime({ weekday, hour }: Plan): string {

@@ -44,7 +44,7 @@ export interface Board extends Refresh {
   sections: Section[];
   isOutOfOrder: boolean;
   usual: UsualByLine | undefined;
-  /** There is something to show, if only that nothing is saved. */
+  /** The list has been loaded, even if it is empty. */
   isLoaded: boolean;
   refusal: ApiRefusal | null;
 }
@@ -72,7 +72,7 @@ export function useBoard(now: number): Board {
     () => usefulFilters(plan === null ? saves : saves.filter(({ line }) => line)),
     [saves, plan],
   );
-  // The last save of a category takes its chip with it.
+  // A category's chip goes when its last save does, so the filter falls back to all.
   const filter = filters.includes(chosen.filter) ? chosen.filter : 'all';
 
   const ranking = useGetSavedUsualQuery(plan === null ? skipToken : planTime(plan));

@@ -17,7 +17,7 @@ export interface Refresh {
   refusal: ApiRefusal | null;
   /** Sorts what is known at once, and again when the server has answered. */
   refresh: () => Promise<void>;
-  /** A thumb is on the list, so an answer that is still to come must not move it. */
+  /** Call it when the list is touched, so that a refresh under way does not reorder the rows. */
   holdStill: () => void;
 }
 

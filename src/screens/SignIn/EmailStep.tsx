@@ -10,7 +10,7 @@ import { Prompt } from './Prompt';
 import { ProviderButtons, useProviders } from './ProviderButtons';
 import { useAttempt } from '../shared/writing/useAttempt';
 
-/** A sheet that is closing behind this screen would take an earlier focus back. */
+/** Focus is delayed, because a sheet that is closing behind this screen would take it back. */
 const FOCUS_DELAY_MS = 150;
 
 interface Props {

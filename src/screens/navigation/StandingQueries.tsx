@@ -19,8 +19,8 @@ function useHasMovedOn(): boolean {
 }
 
 /**
- * What the store copies for every screen. After a gap it is fetched when the user next changes
- * screen, so that a reconnection pays only for the screen in front. What never loaded cannot wait.
+ * The queries whose answers every screen uses. After a gap they wait until the user changes
+ * screen, so that a reconnection pays only for the screen in front. One with no answer yet does not wait.
  */
 export function StandingQueries(): null {
   const forUser = { skip: useUser() === null, refetchOnMountOrArgChange: false };

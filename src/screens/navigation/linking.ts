@@ -28,14 +28,17 @@ const screens = {
 /** Params come from the path alone: a query string from outside could hold anything. */
 const withoutQuery = (path: string): string => path.replace(/[?#].*/, '');
 
-/** `/app/line/1`, `app/line/1` and `line/1` are one address. The slash keeps it in the service worker's scope. */
+/**
+ * `/app/line/1`, `app/line/1` and `line/1` are one address. The slash keeps it in the service
+ * worker's scope.
+ */
 const underBase = (path: string): string =>
   BASE + withoutQuery(path).replace(/^\/?(app(\/|$))?/, '');
 
 export const linking: LinkingOptions<RootStackParams> = {
   prefixes: ['nyclinetracker://', 'https://*', 'http://*'],
   config: { path: 'app', initialRouteName: 'Tabs', screens },
-  // The map opens by default. Parsed, its address would be remembered without the last slash.
+  // The map's address is not parsed, since that would drop its last slash. The map opens by default.
   getStateFromPath: (path, options) =>
     underBase(path) === BASE ? undefined : getStateFromPath(underBase(path), options),
   getPathFromState(state, options) {

@@ -31,7 +31,7 @@ function raise(notification: AppNotification): AppThunk<Promise<void>> {
   };
 }
 
-/** Raises what the socket brings, and after each gap in the connection what was missed. */
+/** Shows each notification from the socket, and those that arrived while it was disconnected. */
 export const raiseAlerts: Service = whileSignedIn(({ dispatch, getState, subscribe }) => {
   const refetch = (): unknown => dispatch(notificationsApi.util.invalidateTags(['Notifications']));
   let seen: AppNotification[] | undefined;

@@ -18,7 +18,7 @@ const SHOWN_IDS_KEPT = 2 * LIMITS.pageSize;
 const storedSchema = z.object({
   /** The notifications that this device has raised, latest last. */
   shownIds: z.array(z.string()),
-  /** For each event whose start this device announces by itself, that start. */
+  /** The start time of each event that this device has scheduled a reminder for, by event id. */
   reminders: z.record(z.string(), z.string()),
   /** The system's prompt has been shown after a save. */
   asked: z.boolean(),
@@ -106,7 +106,7 @@ interface NotificationPermission {
   permission: Permission | null;
   /** The user has refused, so a toggle reads "Off in system settings". */
   isOff: boolean;
-  /** Prompts, or opens the system's settings. Null in a browser that has been told no. */
+  /** Prompts, or opens the system's settings. Null in a browser where the user has refused. */
   enable: (() => Promise<void>) | null;
 }
 

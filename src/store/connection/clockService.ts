@@ -32,7 +32,7 @@ export const followClock: Service = ({ dispatch, getState, subscribe }) => {
     askServer();
   }
 
-  // The two clocks part company only when the device's is set, or after it has slept.
+  // The device's clock drifts from the steady one only when it is set, or after the device has slept.
   let origin = Date.now() - steadyNow();
   const check = setInterval(() => {
     const previous = origin;

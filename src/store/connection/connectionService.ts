@@ -50,7 +50,7 @@ const connect: Service = ({ dispatch, getState }) => {
     if (steadyNow() - lastPollAt >= POLL_EVERY_MS) void poll();
   }
 
-  // A socket can outlast the dead spot in which a request failed.
+  // A request can fail in a short outage that the socket survives, so no reconnection would retry it.
   const retry = setInterval(() => {
     if (connectedSocket() && !getState().connection.serverReachable) void poll();
   }, RETRY_EVERY_MS);

@@ -22,7 +22,10 @@ export function useAfterGap(query: QueryStatus, catchUp: () => unknown, isDue = 
   }, [gaps, isDue, isFetching, isUninitialized, catchUpLatest]);
 }
 
-/** After a gap, fetches a screen's query again: at once if it is in front, or else when it is next. */
+/**
+ * After a gap, fetches a screen's query again: at once if it is in front, or else when it is next
+ * shown.
+ */
 export function useCatchUp(query: QueryStatus & { refetch: () => unknown }): void {
   useAfterGap(query, () => query.refetch(), useIsFocused());
 }

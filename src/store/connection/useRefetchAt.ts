@@ -10,7 +10,7 @@ export function useRefetchAt(validUntil: string | null | undefined, refetch: () 
   useEffect(() => {
     if (!validUntil) return undefined;
     const remainingMs = Math.max(0, Date.parse(validUntil) - (Date.now() + offsetMs));
-    // Asking too early would bring back the same answer, and no second timer.
+    // An early request would get the same `validUntil` back, and this effect would not run again.
     const timer = setTimeout(refetchLatest, remainingMs + 2 * CLOCK_TOLERANCE_MS);
     return () => clearTimeout(timer);
   }, [validUntil, offsetMs, refetchLatest]);

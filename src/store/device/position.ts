@@ -14,7 +14,7 @@ import { reviewerEmail } from '../../utils/platform/reviewerEmail';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import type { AppThunk, RootState, Service } from '../store';
 
-/** How long a position stands for the user's once no screen follows them. */
+/** How long the last position is still used after screens stop following the user. */
 const GOOD_FOR = MINUTE;
 const AGE_CHECK_MS = 10 * SECOND;
 

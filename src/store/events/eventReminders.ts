@@ -48,7 +48,8 @@ const scheduleReminders =
       .filter(isAhead)
       .sort((a, b) => a.startAt.localeCompare(b.startAt))
       .slice(0, SCHEDULED_MAX);
-    // A start that has been announced stays on record, for when the server's alert follows.
+    // Reminders that have fired stay listed, so that the server's alert for the same start is not
+    // shown too.
     const begun = events.filter(
       (event) => !isAhead(event) && state.alerts.reminders[event.id] === event.startAt,
     );

@@ -7,7 +7,10 @@ import { ageEvent } from '../../utils/eventTime';
 import { useNow } from '../connection/clock';
 import { useCatchUp } from '../connection/useCatchUp';
 
-/** The forecast events under way in a box. The last box's stay until the next one is answered. */
+/**
+ * The forecast events under way in a box. After a move, the old events stay until the new ones
+ * arrive.
+ */
 export function useLiveForecasts(bbox: Bbox | null): CityEvent[] {
   const query = useGetLiveForecastsQuery(bbox ?? skipToken);
   const { data } = query;

@@ -75,7 +75,7 @@ const isPinField = (field: string): boolean => field in pinSchema.shape;
 const fieldsOf = (line: object, isWanted: (field: string) => boolean): object =>
   Object.fromEntries(Object.entries(line).filter(([field]) => isWanted(field)));
 
-/** Takes a pin, an update or a whole line. An update that does not follow on gives only its pin. */
+/** Takes a pin, an update or a whole line. Of an update that comes after a gap, only the pin is used. */
 export function putLine(table: LineTable, news: Pin | LineNews, timing: Timing): void {
   if (!('reports' in news)) return putPin(table, news, timing);
   const held = table.details[news.id];
@@ -108,7 +108,7 @@ export function forget({ cache, details }: LineTable, id: string): void {
   for (const record of [cache.byId, cache.offMap, details]) Reflect.deleteProperty(record, id);
 }
 
-/** Its owner and moderators still see a hidden line, so only their own request can remove that. */
+/** A pin marked hidden stays: it came from a request by its owner or a moderator, who may see it. */
 export function removeLine(table: LineTable, id: string, { askedAt, heardAt }: Timing): void {
   if (askedAt !== undefined && isOvertaken(table, id, askedAt)) return;
   if (table.cache.byId[id]?.status !== 'hidden') forget(table, id);
@@ -137,7 +137,7 @@ function mapOnlyIds({ cache, heardAt, named }: LineTable): string[] {
     .sort((a, b) => (heardAt[b] ?? 0) - (heardAt[a] ?? 0));
 }
 
-/** The answer settles every line in the box, except those heard of since it was asked for. */
+/** The answer decides which lines are on the map in its box, except those with newer news. */
 export function putViewport(
   table: LineTable,
   { lines, bbox, category, now, ...timing }: ReturnType<typeof viewportLoaded>['payload'],
@@ -150,7 +150,7 @@ export function putViewport(
     table.cache.offMap[pin.id] = true;
     table.heardAt[pin.id] = timing.askedAt;
   }
-  // Dated by the request, so that of two viewports under way the later one has the last word.
+  // These pins count as heard when they were asked for, so a viewport asked for later overrules them.
   for (const pin of lines) {
     const heardAt = Math.max(timing.askedAt, table.heardAt[pin.id] ?? 0);
     putPin(table, pin, { ...timing, heardAt });

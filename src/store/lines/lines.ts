@@ -104,7 +104,8 @@ export const linesReducer = persisted(slice, {
   upgrades: { 2: takeInSavedLines },
   schema: z.object({ cache: storedLinesSchema }),
   trim: worthStoring,
-  // That is nearly a quarter of a megabyte. It is also written when the app leaves the foreground.
+  // The stored pins are large, so writes are spaced out. They are also written when the app leaves
+  // the foreground.
   throttleMs: 3000,
 });
 export const { linesNamed } = slice.actions;

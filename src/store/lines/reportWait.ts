@@ -5,7 +5,7 @@ import { confirmTimer } from '../../utils/lineTimer';
 import { selectLineTimer, timerStarted } from '../reviews/lineTimer';
 import type { AppThunk } from '../store';
 
-/** Rejects if the report is refused. One from the line being timed shows that the user is still in it. */
+/** Rejects if the report is refused. A report on the line being timed also keeps its timer trusted. */
 export function reportWait(report: NewReport & { lineId: string }): AppThunk<Promise<Line>> {
   return async (dispatch, getState) => {
     const { initiate } = reportsApi.endpoints.reportWait;

@@ -9,7 +9,7 @@ import { useAfterGap } from '../connection/useCatchUp';
 /** A busy line changes every few seconds, and its forecast far less often. */
 const REFRESH_MS = 5 * MINUTE;
 
-/** Offline, or after a failure, only the usual waits are kept: the rest speaks of the next hours. */
+/** Offline, or after a failure, only the usual waits are kept. The outlook could be out of date. */
 export function useForecast({ id }: Pin): Forecast | undefined {
   const query = useGetForecastQuery(id, { pollingInterval: useIsFocused() ? REFRESH_MS : 0 });
   const { currentData, isError, fulfilledTimeStamp = 0, refetch } = query;

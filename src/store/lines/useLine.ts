@@ -14,7 +14,7 @@ import { selectLineId, selectPin } from './selectLines';
 interface LiveLine {
   /** Undefined while loading, and once the line is no longer available. */
   line: LineDetail | undefined;
-  /** There at once if the map or a list has shown the line, and offline too. */
+  /** Available without a fetch, and offline, if the map or a list has shown the line. */
   pin: Pin | undefined;
   /** Why the last fetch failed. */
   refusal: ApiRefusal | null;
@@ -22,7 +22,10 @@ interface LiveLine {
   now: number;
 }
 
-/** Pushes do not say what the user may do, but the reports and reviews in them tell. */
+/**
+ * The user's rights are fetched once. Later reports and reviews can change them, so they are
+ * applied here.
+ */
 function assemble(pin: Pin, detail: Detail, { viewer }: Standing): LineDetail {
   const { reports } = detail;
   const isSoleReporter = reports.every(({ mine }) => mine);

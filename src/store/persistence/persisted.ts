@@ -8,7 +8,7 @@ export type Stored = Record<string, unknown>;
 interface Options<State> {
   /** Raise it, and add an upgrade, when stored values change their shape or meaning. */
   version: number;
-  /** By version: turns what the version before it stored into what this one stores. */
+  /** Under each version number, the function that converts the previous version's data to it. */
   upgrades?: Record<number, (older: Stored) => Stored | Promise<Stored>>;
   /** Only these keys are stored. One that is missing or damaged starts afresh, and the rest load. */
   schema: z.ZodObject & z.ZodType<Partial<State>>;
@@ -27,7 +27,7 @@ function soundKeys(stored: Stored, { shape }: z.ZodObject): Stored {
   );
 }
 
-/** For an upgrade that moves something from another slice: what that slice stored, not yet upgraded. */
+/** Reads another slice's stored data in its old format, for an upgrade that moves data between slices. */
 export const readStored = (sliceName: string): Promise<unknown> =>
   getStoredState({ key: sliceName, storage }).catch(() => undefined);
 
@@ -57,6 +57,6 @@ export function persisted<State>(
     },
     slice.reducer,
   );
-  // The `_persist` key that redux-persist adds is its own business.
+  // The cast hides the `_persist` key, which only redux-persist reads.
   return reducer as unknown as Reducer<State>;
 }

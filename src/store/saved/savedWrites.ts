@@ -39,7 +39,7 @@ function write(item: SavedItem | null, request: Save): SavedWrite {
   };
 }
 
-/** One that was just removed gets its settings back. A new one sends none, so the server keeps any it has. */
+/** Saving something that was just removed restores its settings. A new save sends no settings. */
 export function addSave(target: ShownDestination): SavedWrite {
   return (dispatch, getState) => {
     const { targetType, targetId } = target;

@@ -14,7 +14,7 @@ export async function endRetiredSessions(): Promise<void> {
 
 /** Keeps the token until the server has ended its session. */
 export async function retireSession(token: string): Promise<void> {
-  // With a locked keystore, the one request below is all that can be done.
+  // If the keystore is locked the token cannot be kept, so the server is told just this once.
   await retiredTokens.set([...(await read()), token].join(' ')).catch(() => revokeSession(token));
   await endRetiredSessions();
 }

@@ -85,7 +85,7 @@ const reconcileWithToken = (): AppThunk<Promise<void>> => async (dispatch) => {
   if (data && token === (await secureToken.get())) dispatch(becomeUser(data));
 };
 
-/** A deleted account's session ends like any other, but nobody can come back for its data. */
+/** After a session has ended, erases its data if the account was deleted. True if none is left. */
 export const forgetDeletedAccount =
   (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
     const { user, ownerId } = getState().session;

@@ -19,7 +19,10 @@ interface Props {
   detail: string;
 }
 
-/** One of the account's notification settings. Without the device's permission, it governs toasts. */
+/**
+ * One of the account's notification settings. It stays usable without the device's permission, as
+ * alerts then show as toasts.
+ */
 export function AlertToggle({ channel, label, detail }: Props): ReactElement {
   const setting = settings[channel];
   const stored = useUser()?.[setting] ?? false;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../../component/ui/Banner';
 import { useNotificationPermission } from '../../../store/alerts/alerts';
 
-/** Nothing unless the user has refused this app's notifications. */
+/** Shown only if the user has refused this app's notifications. */
 export function NotificationsOffNotice(): ReactElement | null {
   const { isOff, enable } = useNotificationPermission();
   if (!isOff) return null;

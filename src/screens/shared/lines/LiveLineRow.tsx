@@ -11,7 +11,7 @@ interface Props {
   line: Pin;
   now: number;
   onPress: (line: Pin) => void;
-  /** Only marks a saved line. For a sheet, which would cover Undo and any failure's message. */
+  /** Shows a bookmark that cannot be pressed. For use in a sheet, which would cover the Undo toast. */
   readOnly?: boolean;
   last?: boolean;
 }

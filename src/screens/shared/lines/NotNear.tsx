@@ -36,7 +36,10 @@ function distanceCause(fix: Fix, target: Point): string | null {
     : `You're ${distance} away. Get within ${formatDistance(REPORT_RADIUS_M)}.`;
 }
 
-/** Says why the user can't report at `target` from here, and offers the cure. Nothing when they can. */
+/**
+ * Says why the user can't report at `target` from here, and how to fix it. Renders nothing if they
+ * can.
+ */
 export function NotNear({ target }: { target: Point }): ReactElement | null {
   const dispatch = useAppDispatch();
   const fix = usePosition();

@@ -6,7 +6,7 @@ import { Skeleton } from '../../../component/ui/Skeleton';
 import { visitSignIn } from '../account/signInGate';
 
 interface Props {
-  /** What is awaited, if it is one thing that can be removed, such as "line". */
+  /** Names what is loading, such as "line". With it, a 404 reads "No longer available". */
   noun?: string;
   refusal: ApiRefusal | null;
   /** The skeleton's blocks. */

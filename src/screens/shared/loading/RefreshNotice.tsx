@@ -10,7 +10,7 @@ interface Props {
   /** When what is on screen was fetched, as `formatSince` gives it. */
   since?: string;
   onRetry: () => unknown;
-  /** Its margins, which take no room while there is nothing to say. */
+  /** Margins go here, so that they take no room while no notice is shown. */
   style?: StyleProp<ViewStyle>;
 }
 

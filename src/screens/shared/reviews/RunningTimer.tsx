@@ -20,7 +20,7 @@ export function RunningTimer({ timer }: { timer: LineTimer }): ReactElement {
 
   const mayReport =
     line && isLive(line.status) && (!line.nextReportAt || Date.parse(line.nextReportAt) <= now);
-  // "Not now" holds until the user's next report, which earns a new offer.
+  // "Not now" hides the offer until the user has reported again.
   const [declined, setDeclined] = useState(false);
   if (declined && line && !mayReport) setDeclined(false);
   const offersReport = mayReport && !forgotten && !declined;

@@ -25,7 +25,7 @@ function writeSignedIn(write: SavedWrite, failure: string): AppThunk<Promise<boo
   };
 }
 
-/** Saves what is not saved and removes what is, with a way back. */
+/** Saves the target or, if it is saved already, removes it and offers Undo. */
 export function toggleSave(target: ShownDestination): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     haptics.selection();

@@ -10,7 +10,10 @@ interface Attempt {
   clearRefusal: () => void;
 }
 
-/** Runs one request at a time and keeps the reason it was refused, for as long as that holds. */
+/**
+ * Runs one request at a time and keeps its refusal. "No connection" is cleared when the network
+ * returns.
+ */
 export function useAttempt(): Attempt {
   const underWay = useRef(false);
   const [busy, setBusy] = useState(false);
