@@ -69,7 +69,7 @@ test('rows change in place, and follow a merge, a deletion and a second device',
   await expect(row(app, mistake)).toContainText('Tacos');
   await city.call(`DELETE /lines/${mistake.id}`, owner);
   await expect(row(app, mistake)).toContainText('No longer available');
-  await removeButton(app, 'this').click();
+  await removeButton(app, 'Tacos').click();
   await expect(row(app, mistake).getByText('Removed', { exact: true })).toBeVisible();
 
   const slices = await city.createLine(north(spot, 200), { title: 'Slices' });

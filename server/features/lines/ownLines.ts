@@ -12,6 +12,7 @@ import { loadOwnerRights } from '../../records/lines/ownerRights';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
 import { screenWords } from '../../records/cases/screenWords';
+import { keepFormerName } from '../../records/destinations/formerNames';
 import { recountReviews } from '../../records/reviews/tallies';
 import { lineNotFound, lockAnyLine } from '../../records/lines/lineStore';
 import type { LineRow } from '../../records/lines/pin';
@@ -103,6 +104,7 @@ export function deleteLine(context: AppContext, viewer: Viewer, id: string): Pro
       await dropFlags(tx.db, deleted);
     }
     await dropFlags(tx.db, [line]);
+    await keepFormerName(context, tx.db, 'line', line);
     await recountLine(context, tx, line, {
       ...(await recountReviews(tx.db, line)),
       deleted: true,

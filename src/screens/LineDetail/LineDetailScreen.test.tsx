@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Line } from '../../../core/contract/lines';
 import { HOUR, MINUTE } from '../../../core/time/durations';
-import type { Person } from '../../../e2e/support/City';
+import { north, type Person } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
 import { choose, fill, press, setUpApp } from '../testing/renderApp';
 
@@ -98,4 +98,25 @@ test('once others have reported, the owner can only end it', async () => {
   expect(screen.queryByText('Delete line')).toBeNull();
   await press('End it');
   expect(await screen.findByText('Food · Ended')).toBeOnTheScreen();
+});
+
+test('an edit keeps what was changed elsewhere, and a move onto a like line asks first', async () => {
+  const owner = await city.person();
+  const line = await city.createLine(spot, {}, owner);
+  const there = north(spot, 1000);
+  await city.createLine(there);
+  await openApp({ as: owner, at: there, link: `nyclinetracker://line/${line.id}` });
+  await press('Edit line');
+  await city.call(`PATCH /lines/${line.id}`, owner, { description: 'Cash only' });
+  await screen.findByText('Cash only');
+
+  await press('Change place');
+  await screen.findByText('Starts where you stand');
+  await press('Drop a pin');
+  await fill('Name of the place', 'Other Bakery');
+  await press('Save changes');
+  await screen.findByText('"Croissant drop" is already there');
+  await press('Move it anyway');
+  await screen.findByText('Changes saved');
+  expect(await city.line(line.id)).toMatchObject({ ...there, description: 'Cash only' });
 });

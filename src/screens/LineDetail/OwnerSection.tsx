@@ -48,7 +48,11 @@ export function OwnerSection({ line, onDeleted }: Props): ReactElement {
           <ListRow
             icon="stop-circle-outline"
             title="End line"
-            detail={canDelete ? undefined : "Others have reported here, so it can't be deleted"}
+            detail={
+              canDelete
+                ? undefined
+                : "Others have added to it or flagged it, so it can't be deleted"
+            }
             last={!canDelete}
             onPress={() => setOpen('end')}
           />

@@ -23,7 +23,7 @@ export function SaveButton({ target, variant }: Props): ReactElement {
   if (variant === 'action') {
     return <ActionButton icon={icon} label={isSaved ? 'Saved' : 'Save'} onPress={toggle} />;
   }
-  const title = (target.line ?? target.event)?.title ?? 'this';
+  const title = (target.line ?? target.event)?.title ?? target.formerName ?? 'this';
   return (
     <IconButton
       icon={icon}
