@@ -4,6 +4,7 @@ import { CITY_BBOX } from '../../../core/rules/cityLimit';
 import { DAY } from '../../../core/time/durations';
 import { north } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
+import { loseAnswers } from '../testing/loseAnswer';
 import { choose, fill, findPin, press, setUpApp } from '../testing/renderApp';
 import { waitForGone } from '../testing/waitForGone';
 
@@ -163,4 +164,18 @@ test('a guest too far from the place is told before Sign-in, until they come nea
 
   act(() => device.setPosition({ lat: bakery.lat, lon: bakery.lon }));
   await waitForGone(() => screen.queryAllByText(/^You need to be near/));
+});
+
+test('a form mended after a lost answer mends its line, and makes no second one', async () => {
+  await openApp({ as: await city.person() });
+  await fillForm();
+  loseAnswers();
+  await press('Create line');
+  await screen.findByText('No connection');
+  await fill('What is it for?', 'Bagel window');
+  await fill('Name of the place', 'Corner Deli');
+  await choose('10 min');
+  await press('Create line');
+  await expectDetail(/10 min.*from 1 report/);
+  expect(await liveLines()).toMatchObject([{ title: 'Bagel window', placeName: 'Corner Deli' }]);
 });

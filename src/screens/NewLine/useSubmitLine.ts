@@ -1,5 +1,4 @@
 import type { Line, Pin } from '../../../core/contract/lines';
-import { useCreateLineMutation } from '../../api/lines';
 import { messageQueued } from '../../store/chat/outbox';
 import { useAppDispatch } from '../../store/hooks';
 import { reportWait } from '../../store/lines/reportWait';
@@ -9,25 +8,27 @@ import { useDraftId } from '../../utils/useDraftId';
 import { checkGuestIsNear, locateNear } from '../shared/lines/locateNear';
 import { useWrite, type Write } from '../shared/writing/useWrite';
 import { type LineDraft, parseDraft, splitDescription } from './draft';
+import { useCreateLine } from './useCreateLine';
 
 /** The answer to "Is it this one?": that line, or none of them. */
 export type SameAs = Pin | 'none';
 
 export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, SameAs?]> {
   const dispatch = useAppDispatch();
-  const [createLine] = useCreateLineMutation();
+  const createLine = useCreateLine();
   const idFor = useDraftId();
 
   async function create(draft: LineDraft, notDuplicate: boolean): Promise<Line> {
     const { content, at } = parseDraft(draft);
     const here = await dispatch(locateNear(at));
-    const line = await createLine({
-      ...content,
-      ...here,
-      notDuplicate,
-      id: idFor(content),
-    }).unwrap();
-    showToast('Your line is on the map');
+    const line = await createLine({ ...content, ...here, notDuplicate });
+    // After a lost answer, it may be too late to correct the wait that was first sent.
+    const first = line.reports.find(({ mine }) => mine);
+    const caveat =
+      first && first.waitMin !== content.waitMin
+        ? `, with the ${first.waitMin} min you first sent`
+        : '';
+    showToast(`Your line is on the map${caveat}`);
     return line;
   }
 
