@@ -22,12 +22,10 @@ const headingSchema = z.object({
   name: z.string(),
   date: daySchema,
   stopCount: z.int(),
+  version: z.int(),
 });
 
-export const itinerarySchema = headingSchema.extend({
-  version: z.int(),
-  stops: z.array(stopSchema),
-});
+export const itinerarySchema = headingSchema.extend({ stops: z.array(stopSchema) });
 export type Itinerary = z.infer<typeof itinerarySchema>;
 
 /**

@@ -12,11 +12,7 @@ import { keepLinesOf } from './lineIds';
 import { lineTag } from './lines';
 import { byCursor, type Cursor } from './paging';
 
-/** A slow answer must not undo a save that overtook it. */
-const newerOf = (shown: Itinerary, answer: Itinerary): Itinerary =>
-  answer.version < shown.version ? shown : answer;
-
-/** The stops' lines go to the store's table, where `useItinerary` finds them. */
+/** The store keeps the answer, and its stops' lines go to the store's table. Read it with `useItinerary`. */
 const answersWithItinerary = {
   rawResponseSchema: itinerarySchema,
   transformResponse: (itinerary: Itinerary, exchange?: Exchange): Itinerary => ({
@@ -38,7 +34,6 @@ export const itinerariesApi = api
       getItinerary: build.query<Itinerary, string>({
         query: (id) => `/itineraries/${encodeURIComponent(id)}`,
         ...answersWithItinerary,
-        merge: newerOf,
         providesTags: (itinerary) => [
           'Itinerary',
           ...(itinerary?.stops ?? []).map(({ targetType, targetId }) =>
@@ -46,7 +41,7 @@ export const itinerariesApi = api
           ),
         ],
       }),
-      /** Version 0 creates one. To change one, use `editItinerary` from the store. */
+      /** With no version it creates one. To change one, use `editItinerary` from the store. */
       putItinerary: build.mutation<Itinerary, ItineraryInput & { id: string }>({
         query: ({ id, ...body }) => ({ url: `/itineraries/${id}`, method: 'PUT', body }),
         ...answersWithItinerary,
@@ -61,19 +56,9 @@ export const itinerariesApi = api
 
 const { getItinerary } = itinerariesApi.endpoints;
 
-export function cachedItinerary(id: string): ApiThunk<Itinerary | undefined> {
-  return (_dispatch, getState) => getItinerary.select(id)(getState()).data;
-}
-
 export function fetchItinerary(id: string): ApiThunk<Promise<Itinerary>> {
   return (dispatch) =>
     dispatch(getItinerary.initiate(id, { subscribe: false, forceRefetch: true })).unwrap();
-}
-
-export function itinerarySaved(saved: Itinerary): ApiThunk {
-  const { updateQueryData } = itinerariesApi.util;
-  return (dispatch) =>
-    void dispatch(updateQueryData('getItinerary', saved.id, (shown) => newerOf(shown, saved)));
 }
 
 export const {

@@ -3,6 +3,7 @@ import { api } from '../api/api';
 import { alertsReducer } from './alerts/alerts';
 import { clockReducer } from './connection/clock';
 import { connectionReducer } from './connection/connection';
+import { itineraryCopiesReducer } from './itineraries/itineraryCopies';
 import { itineraryEditsReducer } from './itineraries/itineraryEdits';
 import { lineTimerReducer } from './reviews/lineTimer';
 import { outboxReducer } from './chat/outbox';
@@ -20,6 +21,7 @@ export const rootReducer = combineReducers({
   alerts: alertsReducer,
   clock: clockReducer,
   connection: connectionReducer,
+  itineraryCopies: itineraryCopiesReducer,
   itineraryEdits: itineraryEditsReducer,
   lines: linesReducer,
   lineTimer: lineTimerReducer,

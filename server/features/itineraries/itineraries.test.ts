@@ -28,7 +28,7 @@ it('keeps stops in the order given, each with its live state', async () => {
     ],
   });
   expect((await ok(person.get('/itineraries'))).itineraries).toEqual([
-    { id, name: 'Saturday', date: '2027-01-15', stopCount: 2 },
+    { id, name: 'Saturday', date: '2027-01-15', stopCount: 2, version: 2 },
   ]);
 });
 
@@ -68,7 +68,7 @@ it('keeps a stop that has gone, but takes no unknown, repeated or early one', as
   const { id } = await ok(plan(person, [stop]));
   await ok(owner.delete(`/lines/${line.id}`));
   expect((await ok(plan(person, [stop], { name: 'Renamed', version: 1 }, id))).stops).toEqual([
-    { ...stop, order: 0, plannedAt: null, checkedIn: false, formerName: expect.any(String) },
+    { ...stop, order: 0, plannedAt: null, checkedIn: false, formerName: 'Croissant drop' },
   ]);
 });
 
@@ -93,7 +93,7 @@ it('takes a removed stop back as it was, after the date has moved or its event h
     ok(plan(person, kept, { date: '2027-01-20', version }, id));
 
   const moved = await replace(stops, 1);
-  expect(moved.stops).toMatchObject([{ checkedIn: true }, target('event', event)]);
+  expect(moved.stops).toMatchObject([{ checkedIn: true }, { formerName: 'Night market' }]);
   await replace(stops.slice(1), 2);
   await replace([], 3);
   expect((await replace(stops, 4)).stops).toEqual(moved.stops);

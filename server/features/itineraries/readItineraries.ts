@@ -21,7 +21,7 @@ export async function listItineraries(
 ): Promise<ItineraryPage> {
   const fetched = await db
     .selectFrom('itineraries')
-    .select(['id', 'name', 'date'])
+    .select(['id', 'name', 'date', 'version'])
     .select(
       sql<number>`(select count(*) from stops where "itineraryId" = itineraries.id)`.as(
         'stopCount',

@@ -1,12 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useGetItinerariesInfiniteQuery } from '../../api/itineraries';
 import { ItineraryRow } from '../../component/itinerary/ItineraryRow';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useNow } from '../../store/connection/clock';
+import { useItineraryList } from '../../store/itineraries/useItineraryList';
 import { useUser } from '../../store/session/session';
 import { PagedList } from '../shared/loading/PagedList';
 import { useCreateItinerary } from '../shared/itineraries/useCreateItinerary';
@@ -18,7 +18,7 @@ export function ItinerariesScreen(): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
   const now = useNow();
-  const query = useGetItinerariesInfiniteQuery(undefined, { skip: !user });
+  const query = useItineraryList(now);
   const [isCreating, setIsCreating] = useState(false);
   const { run: create } = useWrite(async () => setIsCreating(true), {
     reason: 'Sign in to build an itinerary',

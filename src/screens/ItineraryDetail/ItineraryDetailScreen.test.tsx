@@ -25,7 +25,7 @@ beforeAll(() => {
   });
 });
 
-const { server, city, spot, openApp } = setUpApp();
+const { server, city, spot, openApp, signIn } = setUpApp();
 const plans = new Plans(city);
 const [A, B, C] = ['Almond buns', 'Bagel window', 'Cheesecake'] as const;
 
@@ -47,6 +47,7 @@ const expectStops = (patterns: string[]) =>
     patterns.forEach((words, index) => expect(stops[index]).toHaveTextContent(new RegExp(words)));
   });
 
+const stored = () => [...device.storage.values()].join();
 const openTab = async (name: string) => fireEvent.press(await screen.findByLabelText(name));
 
 /** Jest has no gestures, so this is the library's report of one. The browser tests really drag. */
@@ -207,4 +208,34 @@ test('1 am at a 10 pm party is after midnight, and a time outside its hours is w
   await waitFor(async () =>
     expect((await plans.itinerary(me, itinerary)).stops[0]?.plannedAt).toBe(at(nextDay, '01:00')),
   );
+});
+
+test('an itinerary that was only listed can be read offline after a restart', async () => {
+  const me = await city.person();
+  await plans.createItinerary(me, await plans.createLines(spot, [A, B]));
+  await openApp({ as: me, link: 'nyclinetracker://itineraries' });
+  await press('Skip');
+  await waitFor(() => expect(stored()).toContain(B));
+
+  act(() => device.setOnline(false));
+  await restartApp();
+  await press('Day out, Today, 2 stops');
+  await expectStops([A, B]);
+  expect(screen.getByText('Offline – this may be out of date')).toBeOnTheScreen();
+});
+
+test('an ended session asks for a sign-in, and another account finds nothing of the itinerary', async () => {
+  const ana = await city.person();
+  const { id } = await plans.createItinerary(ana, await plans.createLines(spot, [A]));
+  await openApp({ as: ana, link: `nyclinetracker://itinerary/${id}` });
+  await expectStops([A]);
+  await waitFor(() => expect(stored()).toContain('Day out'));
+
+  await city.call('POST /auth/logout', ana);
+  await screen.findByText('Sign in to see this itinerary');
+  expect(screen.queryByTestId('stop')).toBeNull();
+  await press('Sign in');
+  await signIn();
+  await screen.findByText('No longer available');
+  await waitFor(() => expect(stored()).not.toContain('Day out'));
 });

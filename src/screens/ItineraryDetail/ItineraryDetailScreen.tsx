@@ -31,30 +31,19 @@ export function ItineraryDetailScreen({
   const [open, setOpen] = useState<'rename' | 'delete' | null>(null);
   const close = (): void => setOpen(null);
 
-  if (!itinerary || !saved) {
-    return (
-      <Screen header={<SignBand title="Itinerary" onBack={navigation.goBack} />}>
-        <Placeholder
-          noun="itinerary"
-          refusal={refusal}
-          heights={[140, 140, 140]}
-          onRetry={refetch}
-        />
-      </Screen>
-    );
-  }
-
   async function remove(): Promise<void> {
     await deleteItinerary(itineraryId).unwrap();
     showToast('Itinerary deleted');
     navigation.goBack();
   }
 
-  const { name, date, stops } = itinerary;
-  const header = (
+  const header = itinerary ? (
     <SignBand
-      title={name}
-      subtitle={formatFacts(formatDay(date, 'ddd, MMM D'), formatCount(stops.length, 'stop'))}
+      title={itinerary.name}
+      subtitle={formatFacts(
+        formatDay(itinerary.date, 'ddd, MMM D'),
+        formatCount(itinerary.stops.length, 'stop'),
+      )}
       onBack={navigation.goBack}
       actions={
         <>
@@ -73,14 +62,34 @@ export function ItineraryDetailScreen({
         </>
       }
     />
+  ) : (
+    <SignBand title="Itinerary" onBack={navigation.goBack} />
   );
   return (
     <Screen testID="itinerary" scroll={false} header={header}>
-      <View style={styles.notice}>
-        <RefreshNotice refusal={refusal} onRetry={refetch} />
-      </View>
-      {stops.length > 0 ? <StopList itinerary={itinerary} saved={saved} now={now} /> : <NoStops />}
-      {open === 'rename' && <RenameSheet itinerary={saved} onClose={close} />}
+      {itinerary && saved ? (
+        <>
+          <View style={styles.notice}>
+            <RefreshNotice refusal={refusal} onRetry={refetch} />
+          </View>
+          {itinerary.stops.length > 0 ? (
+            <StopList itinerary={itinerary} saved={saved} now={now} />
+          ) : (
+            <NoStops />
+          )}
+        </>
+      ) : (
+        <View style={styles.placeholder}>
+          <Placeholder
+            noun="itinerary"
+            refusal={refusal}
+            heights={[140, 140, 140]}
+            onRetry={refetch}
+          />
+        </View>
+      )}
+      {/* These outlast an ended session, so that what was typed is still there after signing in. */}
+      {open === 'rename' && saved && <RenameSheet itinerary={saved} onClose={close} />}
       {open === 'delete' && (
         <ConfirmWrite
           title="Delete this itinerary?"
@@ -94,4 +103,7 @@ export function ItineraryDetailScreen({
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingHorizontal: space.lg, paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.lg, paddingTop: space.xs },
+  placeholder: { flex: 1, padding: space.lg },
+});

@@ -1,11 +1,6 @@
 import { Refusal } from '../../../core/contract/errors';
 import { type Itinerary, itineraryInputSchema } from '../../../core/contract/itineraries';
-import {
-  cachedItinerary,
-  fetchItinerary,
-  itinerariesApi,
-  itinerarySaved,
-} from '../../api/itineraries';
+import { fetchItinerary, itinerariesApi } from '../../api/itineraries';
 import { lineTag } from '../../api/lines';
 import { toRefusal } from '../../api/refusal';
 import { onServerEvent } from '../../api/socket';
@@ -15,6 +10,7 @@ import {
   findStop,
   type ItineraryEdit,
 } from '../../utils/itineraryEdit';
+import { selectItinerary } from './itineraryCopies';
 import { editAnswered, editMade, type PendingEdit } from './itineraryEdits';
 import type { AppThunk, Service } from '../store';
 import { showToast } from '../device/toasts';
@@ -31,13 +27,12 @@ export function editItinerary(itineraryId: string, edit: ItineraryEdit): AppThun
 }
 
 function saveInTurn({ key, itineraryId, edit }: PendingEdit): AppThunk<Promise<void>> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const save = lastSave.then(async () => {
       try {
         const base =
-          dispatch(cachedItinerary(itineraryId)) ?? (await dispatch(fetchItinerary(itineraryId)));
+          selectItinerary(getState(), itineraryId) ?? (await dispatch(fetchItinerary(itineraryId)));
         const saved = await dispatch(putEdited(base, edit, CONFLICT_RETRIES));
-        dispatch(itinerarySaved(saved));
         // A check-in allows a review, which the line's own answer tells.
         dispatch(util.invalidateTags(changedCheckIns(base, saved).map(lineTag)));
       } finally {

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import type { Itinerary, Stop } from '../../../core/contract/itineraries';
 import { agePin } from '../../../core/rules/pinAge';
 import { useGetItineraryQuery } from '../../api/itineraries';
-import { type ApiRefusal, isGone, refusalOf } from '../../api/refusal';
+import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { ageEvent } from '../../utils/eventTime';
 import { applyEdit } from '../../utils/itineraryEdit';
 import { stopAll } from '../../utils/stopAll';
@@ -12,9 +12,11 @@ import { useCatchUp } from '../connection/useCatchUp';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { followLine } from '../lines/followLines';
 import { selectLines, withLine } from '../lines/selectLines';
+import { useUser } from '../session/session';
+import { selectItinerary } from './itineraryCopies';
 
 interface LiveItinerary {
-  /** With the edits still being saved. Undefined while loading, and once it is deleted. */
+  /** With the edits still being saved. Undefined while loading, once deleted, and once the session has ended. */
   itinerary: Itinerary | undefined;
   /** As the server has it, without the stops' lines. */
   saved: Itinerary | undefined;
@@ -32,12 +34,13 @@ function ageStop({ line, event, ...stop }: Stop, now: number): Stop {
 export function useItinerary(id: string): LiveItinerary {
   const dispatch = useAppDispatch();
   const query = useGetItineraryQuery(id);
-  const { currentData, error, refetch } = query;
+  const { error, refetch } = query;
   useCatchUp(query);
   const pending = useAppSelector(({ itineraryEdits }) => itineraryEdits.pending);
   const now = useNow();
   const refusal = refusalOf(error);
-  const saved = isGone(refusal) ? undefined : currentData;
+  const saved = useAppSelector((state) => selectItinerary(state, id));
+  const isSignedIn = useUser() !== null;
 
   const lineStops = saved?.stops.filter(({ targetType }) => targetType === 'line') ?? [];
   const joinKey = lineStops
@@ -51,8 +54,8 @@ export function useItinerary(id: string): LiveItinerary {
 
   const edited = useMemo(() => {
     const edits = pending.filter(({ itineraryId }) => itineraryId === id).map(({ edit }) => edit);
-    return saved && edits.reduce(applyEdit, saved);
-  }, [saved, pending, id]);
+    return saved && isSignedIn ? edits.reduce(applyEdit, saved) : undefined;
+  }, [saved, isSignedIn, pending, id]);
   const stops = useAppSelector(
     (state) => edited?.stops.map((stop) => withLine(selectLines(state), stop)) ?? [],
     shallowEqual,

@@ -2,8 +2,15 @@ import type { RootState, Service } from '../store';
 import { linesNamed } from './lines';
 
 /** A slice that stores line ids lists them here, so that the table keeps their lines for it. */
-const storedLineIds = ({ saved, lineTimer, outbox, reviewDrafts }: RootState): string[] => [
+const storedLineIds = ({
+  saved,
+  itineraryCopies,
+  lineTimer,
+  outbox,
+  reviewDrafts,
+}: RootState): string[] => [
   ...Object.keys(saved.list.byId),
+  ...itineraryCopies.copies.flatMap(({ stops }) => stops.map(({ targetId }) => targetId)),
   ...Object.keys(reviewDrafts.byLine),
   ...outbox.messages.map(({ lineId }) => lineId),
   ...(lineTimer.timer ? [lineTimer.timer.lineId] : []),
