@@ -2,7 +2,6 @@ import type { Point } from '../../core/rules/geo';
 import type { Area } from './areas';
 import { EntryTable, Field, flatten, flatPointOf, squaredDistance } from './entryTable';
 import { Fit } from './fit';
-import { MAX_TERMS } from './marks';
 import { Postings } from './postings';
 import type { Reading } from './readings';
 import { type Ranking, scan, type Tier } from './scan';
@@ -24,12 +23,6 @@ export interface Hunt<Item> {
   readonly shortlist: Shortlist;
   readonly near: Point | undefined;
   readonly accepts: ((item: Item) => boolean) | undefined;
-}
-
-export interface Terms extends Reading {
-  /** Slips are forgiven, at this cost each, if it is given. */
-  readonly slipCost?: number;
-  readonly penalty?: number;
 }
 
 /** Kinds that people name though no place may be filed under them. */
@@ -105,29 +98,31 @@ export class Entries<Item> {
     }
   }
 
-  /** Offers the entries that hold every term. */
-  offerMatches(reading: Terms, hunt: Hunt<Item>): void {
-    const terms = reading.terms.slice(0, MAX_TERMS);
-    if (terms.length === 0) return;
-    const matches = this.vocabulary.match(terms, !!reading.slipCost);
+  /** Offers the entries that hold every term. Slips are forgiven, at `slipCost` each, if it is given. */
+  offerMatches(reading: Reading, hunt: Hunt<Item>, slipCost = 0, penalty = 0): void {
+    const matches = this.vocabulary.match(reading.terms, slipCost > 0);
     const rarest = matches.reduce((a, b) => (b.uses < a.uses ? b : a));
     if (rarest.uses === 0) return;
     this.vocabulary.mark(matches);
-    scan(rarest, this.tiers, this.rankingFor({ ...reading, terms }, hunt));
+    scan(rarest, this.tiers, this.rankingFor(reading, hunt, slipCost, penalty));
   }
 
   /** Offers the entries that hold any of the rarer terms, inside the reading's area or not. */
-  offerPartialMatches(reading: Reading, hunt: Hunt<Item>): void {
-    const terms = reading.terms.slice(0, MAX_TERMS);
+  offerPartialMatches({ terms, area }: Reading, hunt: Hunt<Item>): void {
     const matches = terms.flatMap((term) =>
       this.vocabulary.match([term], term.length >= MIN_SURE_SLIP_LENGTH),
     );
     this.vocabulary.mark(matches);
-    const near = reading.area?.centre ?? hunt.near;
-    scanPartly(matches, this.everyEntry, this.size, this.rankingFor({ terms }, { ...hunt, near }));
+    const ranking = this.rankingFor({ terms }, { ...hunt, near: area?.centre ?? hunt.near }, 0, 0);
+    scanPartly(matches, this.everyEntry, this.size, ranking);
   }
 
-  private rankingFor({ terms, area, slipCost = 0, penalty = 0 }: Terms, hunt: Hunt<Item>): Ranking {
+  private rankingFor(
+    { terms, area }: Reading,
+    hunt: Hunt<Item>,
+    slipCost: number,
+    penalty: number,
+  ): Ranking {
     const near = area?.centre ?? hunt.near;
     return {
       query: {

@@ -2,6 +2,7 @@ import { RESULT_LIMIT } from '../../core/contract/places';
 import type { Point } from '../../core/rules/geo';
 import { Entries, type Hunt, type Searchable } from './entries';
 import { Fit } from './fit';
+import { MAX_TERMS } from './marks';
 import { type Reading, respacings, shortenings, withoutKind, withoutOpeningArea } from './readings';
 import { Shortlist } from './shortlist';
 import { MIN_SURE_SLIP_LENGTH } from './termMatches';
@@ -52,8 +53,9 @@ export class SearchIndex<Item> {
     const { limit = RESULT_LIMIT, near, accepts } = options;
     const shortlist = new Shortlist(limit);
     const hunt = { shortlist, near, accepts };
+    const terms = wordsOf(query).slice(0, MAX_TERMS);
     if (query.trim() === '') this.entries.offerNearest(hunt);
-    else this.readEveryWay(wordsOf(query), hunt);
+    else if (terms.length > 0) this.readEveryWay(terms, hunt);
 
     const isSure = query.length >= MIN_SURE_SLIP_LENGTH;
     return {
@@ -70,13 +72,14 @@ export class SearchIndex<Item> {
     const { shortlist } = hunt;
     const isAnswered = (): boolean => shortlist.bestFit <= Fit.houseAndStreet;
 
-    entries.offerMatches({ terms }, hunt);
+    const asTyped = { terms };
+    entries.offerMatches(asTyped, hunt);
     // "shake shak" begins one long name, but is as likely to be all of another with a slip.
     if (shortlist.bestFit === Fit.startOfName && shortlist.size <= FEW && this.mayEndInSlip(terms))
-      entries.offerMatches({ terms, slipCost: Fit.startOfName }, hunt);
-    if (isAnswered() || terms.length === 0) return;
+      entries.offerMatches(asTyped, hunt, Fit.startOfName);
+    if (isAnswered()) return;
 
-    const readings: Reading[] = [{ terms }];
+    const readings: Reading[] = [asTyped];
     for (const reading of shortenings(terms)) {
       entries.offerMatches(reading, hunt);
       if (isAnswered()) return;
@@ -89,11 +92,18 @@ export class SearchIndex<Item> {
     for (const reading of readings) this.offerNamesWithoutKind(reading, hunt);
     if (shortlist.worstFit <= Fit.details) return;
 
-    for (const reading of new Set([readings[0] as Reading, shortest]))
-      entries.offerMatches({ ...reading, slipCost: Fit.slip }, hunt);
+    entries.offerMatches(asTyped, hunt, Fit.slip);
+    if (shortest !== asTyped) entries.offerMatches(shortest, hunt, Fit.slip);
+    if (shortlist.bestFit <= Fit.slip + Fit.reorderedName) return;
+
     const respaced = respacings(shortest.terms, (word) => entries.vocabulary.has(word));
     for (const each of respaced.slice(0, MAX_RESPACINGS))
-      entries.offerMatches({ ...shortest, terms: each, penalty: Fit.slip }, hunt);
+      entries.offerMatches(
+        { terms: each.slice(0, MAX_TERMS), area: shortest.area },
+        hunt,
+        0,
+        Fit.slip,
+      );
 
     if (shortlist.bestFit > Fit.someWords && terms.length > 1)
       entries.offerPartialMatches(shortest, hunt);

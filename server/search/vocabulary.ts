@@ -69,9 +69,15 @@ export class Vocabulary implements Lexicon {
     return this.alphabeticalIds.slice(from, to);
   }
 
+  /** If some terms match nothing as typed, the slips are taken to be in those. */
   match(terms: readonly string[], forgiveSlips: boolean): TermMatches[] {
     this.takeInNewWords();
-    return terms.map((term) => this.matchesOf(term, forgiveSlips));
+    const asTyped = terms.map((term) => this.matchesOf(term, false));
+    if (!forgiveSlips) return asTyped;
+    const areAllKnown = asTyped.every(({ uses }) => uses > 0);
+    return asTyped.map((matches, at) =>
+      areAllKnown || matches.uses === 0 ? this.matchesOf(terms[at] as string, true) : matches,
+    );
   }
 
   /** Marks the words that each term may stand for, in place of the last query's. */

@@ -5,8 +5,8 @@ alter table places add details jsonb, add retired boolean not null default false
 
 create table "placeSources" (
   id uuid primary key,
-  columns jsonb not null,
-  "placeIds" jsonb not null
+  columns json not null,
+  "placeIds" json not null
 );
 
 create table "jobTimes" (

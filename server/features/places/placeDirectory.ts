@@ -1,10 +1,11 @@
 import { type Place, RESULT_LIMIT } from '../../../core/contract/places';
-import { distanceMeters, MIDTOWN, type Point } from '../../../core/rules/geo';
+import { MIDTOWN, type Point } from '../../../core/rules/geo';
 import { bundledPlaces } from '../../data/bundledPlaces';
 import { type Found, keywordsOf, SearchIndex } from '../../search';
-import { cornersOf, cornerWithId, isOn, type Street, streetsIn } from './corners';
+import { cornersOf, cornerWithId, streetsIn } from './corners';
 import { addressNear } from './landmarks';
 import { withId } from './placeId';
+import { whereStreetsMeet } from './whereStreetsMeet';
 
 export interface PlaceSearch {
   readonly near?: Point | undefined;
@@ -21,9 +22,6 @@ interface Listing {
 /** Begins thousands of addresses, and tells none of them apart. */
 const NEAR = /^Near /;
 const CORNERS_SHOWN = 3;
-/** Two streets are taken to meet where a place on each lies this close to the other. */
-const ROUND_THE_CORNER_M = 250;
-const ADDRESSES_COMPARED = 100;
 
 export const BUNDLED_PLACES: readonly Place[] = bundledPlaces.map(withId);
 const NICKNAMES = new Map(
@@ -107,40 +105,15 @@ export class PlaceDirectory {
     const ahead =
       corners.length > 0 || !found.weak
         ? corners.map((place): Listing => ({ place, entries: [], json: undefined }))
-        : this.whereStreetsMeet(streets, near);
+        : whereStreetsMeet(this.index, streets, near);
     const items = [...new Set([...ahead, ...found.items])].slice(0, RESULT_LIMIT);
     return { items, weak: found.weak && corners.length === 0 };
-  }
-
-  /** For a corner that is not known by name: the two places that stand closest to it. */
-  private whereStreetsMeet(streets: [Street, Street], near: Point | undefined): Listing[] {
-    const [these = [], those = []] = streets.map((street) => {
-      const accepts = ({ place }: Listing): boolean =>
-        streetsOf(place).some((each) => isOn(each, street));
-      return this.index.search(street.join(' '), { near, accepts, limit: ADDRESSES_COMPARED })
-        .items;
-    });
-    let closest: Listing[] = [];
-    let shortest = ROUND_THE_CORNER_M;
-    for (const one of these) {
-      for (const other of those) {
-        const meters = distanceMeters(one.place, other.place);
-        if (meters < shortest) [closest, shortest] = [[one, other], meters];
-      }
-    }
-    return closest;
   }
 }
 
 /** "Russ & Daughters" is a name, whether or not two such streets meet. */
 function isCalled(listing: Listing | undefined, query: string): boolean {
   return !!listing && keywordsOf(listing.place.name).join().startsWith(keywordsOf(query).join());
-}
-
-/** The street of "27 Prince St, Manhattan", or both of "Near Prince St & Mott St". */
-function streetsOf({ address }: Place): Street[] {
-  const streets = /^(?:\d[\d-]*|Near(?=.* & )) ([^,]+)/.exec(address)?.[1];
-  return streets?.split(' & ').map(keywordsOf) ?? [];
 }
 
 function jsonOf(listing: Listing): string {

@@ -56,9 +56,7 @@ export function SearchResults({ search, onLinePress, onPlacePress }: Props): Rea
   }
   return (
     <>
-      {isGuess && (
-        <Banner tone="info" icon="search" message="No exact match. These come closest." />
-      )}
+      {isGuess && <Banner tone="info" message="No exact match. These come closest." />}
       {lines.length > 0 && (
         <View>
           <SectionHeading title="Lines" />
