@@ -207,3 +207,14 @@ it('tells its savers of its deletion, unless they muted it or it was over', asyn
   ]);
   expect([await city.inbox(owner), await city.inbox(muter)]).toEqual([[], []]);
 });
+
+it("takes a hidden one's words out of the alerts about it", async () => {
+  const [event, saver] = [await city.event(), await city.person()];
+  await ok(saver.put('/saved', { ...target('event', event), saved: true }));
+  await city.pass(HOUR);
+  const hide = { action: 'hide', ...target('event', event) };
+  await ok((await city.moderator()).post('/moderation', hide));
+  expect(await city.inbox(saver)).toMatchObject([
+    { kind: 'event_live', title: 'No longer available', text: 'This event was removed' },
+  ]);
+});

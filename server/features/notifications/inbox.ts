@@ -103,7 +103,9 @@ async function presenterFor(
     const target = show(targetOf(row));
     const isNamed = target.line ?? target.event ?? kind === 'event_deleted';
     const title = isNamed ? row.title : 'No longer available';
-    const text = restated.get(id) ?? row.text;
+    // An event's alert names its place, which may be why it was hidden.
+    const isWithheld = !isNamed && target.targetType === 'event';
+    const text = isWithheld ? 'This event was removed' : (restated.get(id) ?? row.text);
     const current = isRecent(row) && isStillTrue(row, target, restated.has(id));
     return { id, kind, targetId, title, text, read, current, createdAt: toIso(createdAt) };
   };
