@@ -171,7 +171,7 @@ test('an alert arrives, waits in the inbox and opens its line', async ({ openApp
   await app.openTab('Saved');
   await expect(row(app, line)).toBeVisible();
 
-  await city.report(line, 0);
+  await city.report(line, 20);
   await expect(app.button('Inbox, 1 unread')).toBeVisible();
   await expect
     .poll(() =>
@@ -181,11 +181,11 @@ test('an alert arrives, waits in the inbox and opens its line', async ({ openApp
         return shown.flat().map(({ title, body, data }) => [title, body, data.path]);
       }),
     )
-    .toEqual([['Bagels', 'The wait is down to 30 min, from 60', `line/${line.id}`]]);
+    .toEqual([['Bagels', 'The wait is down to 40 min, from 60', `line/${line.id}`]]);
 
   await app.press('Inbox, 1 unread');
   await expectAccessible(app.page);
-  await app.press(/^New, Bagels, The wait is down to 30 min/);
+  await app.press(/^New, Bagels, The wait is down to 40 min/);
   expect(await app.openLineId()).toEqual({ id: line.id });
   await app.press('Back');
   await app.press('Back');

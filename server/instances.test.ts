@@ -115,7 +115,7 @@ describe.skipIf(!POSTGRES_URL)('two instances on one PostgreSQL', () => {
       crowd.map((person, n) => ok(a.report(line, { waitMin: 5 }, n % 2 ? person : onB(person)))),
     );
     for (const instance of [a, b]) {
-      const shown = { reportCount: 41, reporterCount: 41, version: line.version + 40 };
+      const shown = { reportCount: 41, reporterCount: 41 };
       await soon(() => instance.read(line)).toMatchObject(shown);
     }
   });

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { savedListSchema } from '../../../core/contract/saved';
 import { DAY, HOUR, MINUTE } from '../../../core/time/durations';
 import { inNewYork } from '../../../core/time/newYork';
+import * as alertsMigration from '../../db/migrations/0007-alerts';
+import { transact } from '../../db/transact';
 import { review, save, savedItems, target } from '../../testing/actions';
 import { ok } from '../../testing/client';
 import { useCity } from '../../testing/testCity';
@@ -286,3 +289,24 @@ describe('an alert', () => {
     });
   });
 });
+
+it("reads the first release's alerts for what they compared, and its saves for limits already met", () =>
+  transact(city.context, async ({ db }) => {
+    // Temporary tables hide the real ones of the same names.
+    await sql`
+      create temp table "lineAlerts" on commit drop as select 1 as "lineId", 10 as "estimateMin";
+      create temp table saves on commit drop as
+        select 1 as "targetId", unnest(array[15, 10, null]) as "alertUnderMin";
+      create temp table notifications on commit drop as select * from (values
+        ('wait_changed', 'The wait is down to 10 min, from 40'),
+        ('wait_under', 'The wait is 10 min, under your 15'),
+        ('mention', 'Bo: call 2125550100')
+      ) as old (kind, text);
+    `.execute(db);
+    await alertsMigration.up(db as never);
+
+    const saves = await db.selectFrom('saves').selectAll().orderBy('alertUnderMin').execute();
+    const alerts = await db.selectFrom('notifications').selectAll().orderBy('kind').execute();
+    expect(saves.map(({ limitMet }) => limitMet)).toEqual([false, true, false]);
+    expect(alerts.map(({ againstMin }) => againstMin)).toEqual([null, 40, 15]);
+  }));

@@ -178,27 +178,27 @@ test('an alert is shown once, opens its line, and is not shown when it is no lon
     waitFor(async () =>
       expect(await city.call('GET /notifications', me)).toMatchObject({ unreadCount: count }),
     );
-  await city.report(pizza, 0);
+  await city.report(pizza, 20);
   await stored(1);
-  await city.report(pizza, 40);
+  await city.report(pizza, 60);
 
   device.permissions.notifications = 'granted';
   await openApp({ as: me });
   await openTab('Saved');
   await screen.findByRole('button', { name: 'Inbox, 1 unread' });
-  await city.report(bagels, 0);
-  await waitFor(() => expect(shownBodies()).toEqual(['The wait is 30 min, under your 45']));
+  await city.report(bagels, 20);
+  await waitFor(() => expect(shownBodies()).toEqual(['The wait is 40 min, under your 45']));
   const [alert] = device.notifications.splice(0);
   expect(isSilent(alert)).toBe(false);
 
   await act(async () => screen.unmount());
   device.tapNotification(alert);
   await restartApp();
-  expect(await screen.findByTestId('wait-tile')).toHaveTextContent(/30 min/);
+  expect(await screen.findByTestId('wait-tile')).toHaveTextContent(/40 min/);
   await press('Back');
   await openTab('Saved');
   await press('Inbox, 2 unread');
-  await screen.findByRole('button', { name: /^New, Pizza, .*down to 30 min.*No longer current/ });
+  await screen.findByRole('button', { name: /^New, Pizza, .*down to 40 min.*No longer current/ });
   await stored(0);
   expect(shownBodies()).toEqual([]);
 });
