@@ -142,6 +142,53 @@ test('a flagged author can be blocked and unblocked', async () => {
   await see('Nobody is blocked');
 });
 
+test('a suspended user is told why, in place of the composer and other forms', async () => {
+  const NOTICE = 'A moderator has suspended this account';
+  const [line, me] = [await city.createLine(spot), await city.person()];
+  const { id: targetId } = await say(city, me, line, 'Cheap watches');
+  await openChat(line, me);
+  await fill('Message', 'More watches');
+  await city.call('POST /moderation', await city.moderator(), {
+    action: 'suspend',
+    targetType: 'message',
+    targetId,
+  });
+  await see(NOTICE);
+  expect(screen.queryByLabelText('Message')).toBeNull();
+
+  await act(async () => screen.unmount());
+  await open(`line/${line.id}`, me);
+  await press('Report wait');
+  await see(NOTICE);
+  await press('Close');
+  await seeNo(NOTICE);
+  await press('Review');
+  await see(NOTICE);
+});
+
+test('a moderator reads a message as it was flagged, and undoes a flagger', async () => {
+  const [line, author, pest] = [
+    await city.createLine(spot),
+    await city.person(),
+    await city.person(),
+  ];
+  const { id } = await say(city, author, line, 'First wording');
+  for (const [targetType, targetId] of [
+    ['message', id],
+    ['line', line.id],
+  ]) {
+    await city.call('POST /flags', pest, { targetType, targetId, reason: 'duplicate' });
+  }
+  await city.call(`PATCH /messages/${id}`, author, { text: 'Second wording' });
+  await open('moderation', await city.moderator());
+  await press(/First wording/);
+  await see('Second wording');
+  await press(/1 more flag pending/);
+  await press('Undo all flags and reports by this person');
+  await press('Undo all');
+  await seeNo(/First wording|Duplicate \(1\)/);
+});
+
 test('a moderator suspends, reinstates, ends and merges from the queue', async () => {
   const owner = await named(city, 'Ben');
   const over = await city.createLine(spot, { title: 'Sample sale' }, owner);
@@ -167,9 +214,11 @@ test('a moderator suspends, reinstates, ends and merges from the queue', async (
   await press('Suspend');
   await see('Line by Ben · Suspended');
   await expect(say(city, owner, over, 'Hello')).rejects.toThrow('This account is suspended');
-  await press(/Sample sale/);
+  await choose('Suspended');
   await press('Reinstate Ben');
-  await seeNo(/Suspended/);
+  await seeNo('Ben');
+  await choose('Pending');
+  await see('Line by Ben');
 
   await press(/Sample sale/);
   await press('End line');
