@@ -105,6 +105,7 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
     AUTHOR,
     ({ line }) => ({ id: line.reports[0]!.id, body: { waitMin: 5 } }),
   ],
+  ['DELETE /reports/{id}', AUTHOR, ({ line }) => ({ id: line.reports[0]!.id })],
   ['GET /lines/{id}/reviews', PUBLIC, on('line')],
   [
     'POST /reviews',
@@ -149,6 +150,8 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
     MODERATORS,
     ({ otherLine }) => ({ body: { action: 'hide', ...target('line', otherLine) } }),
   ],
+  ['GET /suspensions', MODERATORS, plain],
+  ['DELETE /suspensions/{id}', [SIGN_IN, NO, NO, NO, UNSEEN], on('line')],
   ['GET /blocks', MEMBERS, plain],
   ['POST /blocks', CONTRIBUTORS, ({ otherMessage }) => ({ body: target('message', otherMessage) })],
   ['DELETE /blocks/{id}', PRIVATE_WRITE, on('block')],

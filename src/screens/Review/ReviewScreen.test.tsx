@@ -1,6 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HOUR, MINUTE } from '../../../core/time/durations';
-import type { Person } from '../../../e2e/support/City';
+import { north, type Person } from '../../../e2e/support/City';
 import { addReview, storedReviews } from '../../../e2e/support/reviews';
 import { saturdayLine } from '../../../e2e/support/saturdayLine';
 import { device } from '../../utils/testing/nativeModules/device';
@@ -169,6 +169,38 @@ test('a timer left on overnight measures nothing, and the line can be found agai
   await press('Back');
   await press(/My reviews/);
   await expectContent('review', /Croissant drop.*Worth it · waited 45 min/);
+});
+
+test('after a merge, the review that no longer counts is kept for its author', async () => {
+  const me = await city.person();
+  const lines = [
+    await city.createLine(spot, {}, me),
+    await city.createLine(north(spot, 100), {}, me),
+  ];
+  for (const [index, { id: lineId }] of lines.entries()) {
+    await city.call('POST /reviews', me, {
+      lineId,
+      stars: 4,
+      worthIt: true,
+      actualWaitMin: 20,
+      text: `Visit ${index}`,
+    });
+  }
+  await city.call('POST /moderation', await city.moderator(), {
+    action: 'merge',
+    targetType: 'line',
+    targetId: lines[0]!.id,
+    intoId: lines[1]!.id,
+  });
+  await openApp({ as: me });
+  await openProfile();
+  await press(/My reviews/);
+  await expectText(/^Only you see this/);
+  await expectText('Visit 0');
+  await press('Delete review');
+  await press('Delete');
+  await waitForGone(() => screen.queryAllByText('Visit 0'));
+  await expectText('Visit 1');
 });
 
 test('signing out takes the timer with it', async () => {

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ItemStanding, PendingFlag } from '../../../../core/contract/moderation';
 import type { Target } from '../../../../core/contract/targets';
 import { useGetStandingQuery } from '../../../api/moderation';
 import { refusalOf } from '../../../api/refusal';
+import { space } from '../../../component/theme/tokens';
 import { ListRow } from '../../../component/ui/ListRow';
 import { SectionHeading } from '../../../component/ui/SectionHeading';
 import { useUser } from '../../../store/session/session';
@@ -42,7 +44,11 @@ export function useModeration({ targetType, targetId }: Target, onDone: () => vo
     rows: (
       <>
         {rows}
-        {flags.length > 0 && <SectionHeading title="Who flagged it" />}
+        {flags.length > 0 && (
+          <View style={styles.heading}>
+            <SectionHeading title="Who flagged it" />
+          </View>
+        )}
         {flags.map((flag, index) => (
           <ListRow
             key={flag.id}
@@ -62,3 +68,7 @@ export function useModeration({ targetType, targetId }: Target, onDone: () => vo
     ),
   };
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: space.lg },
+});

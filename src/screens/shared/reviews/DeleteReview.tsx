@@ -7,7 +7,7 @@ import { showToast } from '../../../store/device/toasts';
 import { ConfirmWrite } from '../writing/ConfirmWrite';
 
 interface Props {
-  review: Review;
+  review: Review & { superseded?: boolean };
   onDeleted?: () => void;
   onClose: () => void;
 }
@@ -18,7 +18,8 @@ export function DeleteReview({ review, onDeleted, onClose }: Props): ReactElemen
 
   async function remove(): Promise<void> {
     await deleteReview(review).unwrap();
-    dispatch(dropReviewDraft(review.lineId));
+    // The line's draft belongs to the review that stands.
+    if (!review.superseded) dispatch(dropReviewDraft(review.lineId));
     showToast('Review deleted');
     onDeleted?.();
   }
