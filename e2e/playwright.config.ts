@@ -6,8 +6,6 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  // A test that passes only at its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   workers: '75%',
   reporter: 'list',
   timeout: 120_000,

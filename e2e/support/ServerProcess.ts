@@ -1,8 +1,7 @@
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { CliProcess, runCli, type CliOptions } from '../../server/testing/cliProcess';
-import { createEmptyDataDir } from '../../server/testing/emptyDataDir';
+import { createTestDatabase, type TestDatabase } from '../../server/testing/testDatabase';
 
 const ROOT = join(__dirname, '../..');
 const BUILT = [process.execPath, 'bin/nyc-line-tracker.mjs'];
@@ -18,12 +17,13 @@ export class ServerProcess {
   url = '';
   private shiftMs = 0;
   private cli!: CliProcess;
-  private readonly dataDir = createEmptyDataDir();
+  private database!: TestDatabase;
 
   constructor(private readonly choice: ServerChoice) {}
 
   async start(): Promise<void> {
     const { command = 'serve', settings } = this.choice;
+    this.database = await createTestDatabase();
     const NODE_OPTIONS = `--require ${JSON.stringify(join(__dirname, 'shiftClock.cjs'))}`;
     const options = this.optionsWith({ NODE_OPTIONS, LOG_LEVEL: 'error', ...settings });
     this.cli = new CliProcess([command, '--port', '0'], options);
@@ -33,7 +33,7 @@ export class ServerProcess {
 
   async stop(): Promise<void> {
     await this.cli.stop('SIGKILL');
-    rmSync(this.dataDir, { recursive: true, force: true });
+    await this.database.remove();
   }
 
   /** Runs one of the operator's commands on this server's data. */
@@ -60,7 +60,7 @@ export class ServerProcess {
   }
 
   private optionsWith(settings: Record<string, string>): CliOptions {
-    const env = { DATA_DIR: this.dataDir, ...settings };
+    const env = { ...this.database.settings, ...settings };
     return { program: BUILT, cwd: ROOT, env };
   }
 }

@@ -3,9 +3,6 @@ import { device } from './device';
 
 Object.assign(globalThis, { fetch: deviceFetch, WebSocket: DeviceWebSocket });
 beforeEach(() => device.reset());
-// Screens race a real server in real time. A first try that fails is still printed.
-if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
-
 // Metro gives Socket.IO the transport that uses the global WebSocket. Jest would pick Node's.
 jest.mock('../../../../node_modules/engine.io-client/build/cjs/transports/websocket.node.js', () =>
   require('../../../../node_modules/engine.io-client/build/cjs/transports/websocket.js'),
