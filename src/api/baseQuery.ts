@@ -2,12 +2,11 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import * as z from 'zod';
 import { timeSchema } from '../../core/contract/fields';
-import { itinerarySchema } from '../../core/contract/itineraries';
 import { pinSchema } from '../../core/contract/lines';
 import { secureToken } from '../utils/platform/secureToken';
 import { type HttpRequest, send } from './http';
 import { knownPart } from './knownValues';
-import { type ApiRefusal, isRefusal, NO_CONNECTION, OUTDATED, UNEXPECTED } from './refusal';
+import { type ApiRefusal, isRefusal, NO_CONNECTION, UNEXPECTED } from './refusal';
 import {
   clockCompared,
   type Moment,
@@ -18,8 +17,8 @@ import {
 } from './signals';
 
 const timedSchema = z.object({ now: timeSchema });
-/** What a refusal can carry besides words. */
-const enclosedSchema = z.object({ candidates: z.array(pinSchema), current: itinerarySchema });
+/** What the app shows of a refusal, besides its words. */
+const enclosedSchema = z.object({ candidates: z.array(pinSchema) });
 /** A slower round trip says too little about when the server read its clock. */
 const TRUSTED_ROUND_TRIP_MS = 2000;
 const GATEWAY_FAILURES = [502, 503, 504];
@@ -76,9 +75,8 @@ export const baseQuery: BaseQueryFn<
     dispatch(sessionExpired());
   }
   if (status < 400) return { data, meta };
-  if (!isRefusal(data)) return { error: UNEXPECTED };
   // What is already gone, perhaps by a try whose answer was lost, has been deleted.
   if (request.method === 'DELETE' && data.code === 'NOT_FOUND') return { data: null, meta };
   const refusal = knownPart(enclosedSchema, data);
-  return { error: isRefusal(refusal) ? refusal : OUTDATED, meta };
+  return { error: isRefusal(refusal) ? refusal : UNEXPECTED, meta };
 };

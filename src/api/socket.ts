@@ -4,6 +4,7 @@ import type { ClientEvents, ServerEvents } from '../../core/contract/socket';
 import type { Bbox } from '../../core/rules/geo';
 import { secureToken } from '../utils/platform/secureToken';
 import { serverUrl } from '../utils/platform/serverUrl';
+import { knownEvent } from './knownEvents';
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>;
 
@@ -69,9 +70,11 @@ export function openSocket({ onConnected, onFailed }: SocketHandlers): () => voi
   });
   socket.on('connect_error', onLost);
   socket.on('disconnect', (reason) => reason === 'io server disconnect' && onLost());
-  socket.onAny((name, payload) =>
-    listeners.forEach((entry) => entry.name === name && entry.listener(payload as never)),
-  );
+  socket.onAny((name, sent) => {
+    const payload = knownEvent(name, sent);
+    if (payload === undefined) return;
+    listeners.forEach((entry) => entry.name === name && entry.listener(payload as never));
+  });
 
   return () => {
     clearTimeout(retry);

@@ -15,7 +15,7 @@ export function Byline({ facts, isModerator }: Props): ReactElement {
   return (
     <View style={styles.byline}>
       {isModerator && <ModeratorBadge />}
-      <Text variant="meta" color="muted" style={styles.facts}>
+      <Text variant="meta" color="muted">
         {facts}
       </Text>
     </View>
@@ -23,6 +23,5 @@ export function Byline({ facts, isModerator }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  facts: { flexShrink: 1 },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

@@ -1,5 +1,6 @@
 import type { LineUpdate, Pin } from '../../../core/contract/lines';
 import { toIso } from '../../../core/time/durations';
+import { knownEvent } from '../../api/knownEvents';
 import { lineGone, refetchLine } from '../../api/lines';
 import { refetchChat } from '../../api/messages';
 import { isRefusal } from '../../api/refusal';
@@ -42,8 +43,9 @@ function join(lineId: string, onJoined?: () => void): AppThunk {
         if (isNews) dispatch(lineGone(lineId));
         return;
       }
+      const update = knownEvent('line', answer.update);
       if (answer.lineId !== lineId) dispatch(lineGone(lineId, answer.lineId));
-      else if (answer.update) dispatch(takeNews(lineAnswered({ line: answer.update, askedAt })));
+      else if (update) dispatch(takeNews(lineAnswered({ line: update, askedAt })));
       onJoined?.();
     });
   };
