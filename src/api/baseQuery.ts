@@ -75,8 +75,9 @@ export const baseQuery: BaseQueryFn<
     dispatch(sessionExpired());
   }
   if (status < 400) return { data, meta };
-  // What is already gone, perhaps by a try whose answer was lost, has been deleted.
-  if (request.method === 'DELETE' && data.code === 'NOT_FOUND') return { data: null, meta };
   const refusal = knownPart(enclosedSchema, data);
-  return { error: isRefusal(refusal) ? refusal : UNEXPECTED, meta };
+  if (!isRefusal(refusal)) return { error: UNEXPECTED };
+  // What is already gone, perhaps by a try whose answer was lost, has been deleted.
+  if (request.method === 'DELETE' && refusal.code === 'NOT_FOUND') return { data: null, meta };
+  return { error: refusal, meta };
 };

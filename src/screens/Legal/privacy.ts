@@ -70,7 +70,7 @@ export const privacy: LegalText = {
       facts: [
         [
           'Erased at once',
-          'Your profile, e-mail address or id, positions, lists, settings, notifications, flags and reviews. So are your messages, if you ask. Backups made before then still hold them.',
+          'Your profile, e-mail address or id, positions, lists, settings, notifications, pending flags and reviews. So are your messages, if you ask. Backups made before then still hold them.',
         ],
         [
           'Kept without your name',
@@ -78,7 +78,7 @@ export const privacy: LegalText = {
         ],
         [
           'A fingerprint of your mailbox',
-          `A keyed hash of your address or id, with the times of your posts and your flags that were decided. It stops a new account from escaping a limit or a suspension. Erased after ${span(KEPT_FOR.formerPerson)}, or when your suspension ends.`,
+          `A keyed hash of your address or id, with the times of your posts and your flags that were decided. It stops a new account from escaping a limit or a suspension. Erased ${span(KEPT_FOR.formerPerson)} after you delete your last account, or when your suspension ends.`,
         ],
       ],
     },

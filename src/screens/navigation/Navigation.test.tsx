@@ -1,12 +1,22 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { Linking, Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { App } from '../../../App';
+import { pinSchema } from '../../../core/contract/lines';
 import { north } from '../../../e2e/support/City';
+import { Plans } from '../../../e2e/support/Plans';
+import manifest from '../../../package.json';
+import { connectedSocket } from '../../api/socket';
 import { device } from '../../utils/testing/nativeModules/device';
 import { moveApp } from '../testing/moveApp';
 import { choose, findPin, press, restartApp, setUpApp } from '../testing/renderApp';
 
-const { server, city, spot, openApp } = setUpApp();
+const { server, city, spot, openApp } = setUpApp({
+  MIN_APP_VERSION: manifest.version,
+  APP_STORE_URL: 'https://apps.example.com/nyclinetracker',
+});
 
 test.each(['nyclinetracker://line/', 'https://lines.example.com/app/line/'])(
   '%sID opens the line on a first visit',
@@ -105,4 +115,66 @@ test.each([
   jest.spyOn(console, 'log').mockImplementation();
   await restartApp();
   await findPin(line);
+});
+
+describe('against a newer server', () => {
+  /** Has the server use a word that this app does not know, wherever it would have used `known`. */
+  function rename(known: string) {
+    axios.interceptors.response.use((response) => {
+      response.data = JSON.parse(JSON.stringify(response.data).replaceAll(`"${known}"`, '"new"'));
+      return response;
+    });
+  }
+  afterEach(() => axios.interceptors.response.clear());
+
+  test('a line of an unknown kind is skipped, fetched or pushed, and the rest show', async () => {
+    const known = await city.createLine(spot);
+    const unknown = await city.createLine(north(spot, 300), { category: 'restroom' });
+    rename('restroom');
+    await openApp();
+    await findPin(known);
+
+    await waitFor(() => expect(connectedSocket()).toBeDefined());
+    const [receive] = connectedSocket()!.listenersAny();
+    const pushed = { ...pinSchema.parse(unknown), id: randomUUID(), ...north(spot, -300) };
+    act(() => {
+      receive!('a new event', {});
+      receive!('line', { ...pinSchema.parse(unknown), category: 'new' });
+      receive!('line', { ...pushed, trend: 'new' });
+    });
+    await findPin(pushed);
+    expect(screen.queryByTestId(`pin-${unknown.id}`)).toBeNull();
+
+    await act(async () => screen.unmount());
+    await openApp({ link: `nyclinetracker://line/${unknown.id}` });
+    expect(await screen.findByText('Update the app to use this')).toBeOnTheScreen();
+  });
+
+  test('an itinerary with an unknown stop shows the others, and is not saved without it', async () => {
+    const [plans, me] = [new Plans(city), await city.person()];
+    const stops = [await city.createLine(spot), await plans.createEvent(spot)];
+    const itinerary = await plans.createItinerary(me, stops);
+    rename('event');
+    await openApp({ as: me, link: `nyclinetracker://itinerary/${itinerary.id}` });
+    expect(await screen.findByText('Croissant drop')).toBeOnTheScreen();
+    expect(screen.queryByText('Night market')).toBeNull();
+
+    await press('Check in at Croissant drop', 'checkbox');
+    expect(await screen.findByText(/Update the app to use this/)).toBeOnTheScreen();
+    expect(await plans.stopTitles(me, itinerary)).toEqual(['Croissant drop', 'Night market']);
+  });
+
+  test('an app older than the oldest supported asks to be updated', async () => {
+    const version = jest.replaceProperty(manifest, 'version', '0.0.9');
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    await openApp({ link: 'nyclinetracker://terms' });
+    expect(await screen.findByText('Update the app')).toBeOnTheScreen();
+    await press('Get the update');
+    const store = Platform.OS === 'ios' ? 'apps.example.com' : 'play.google.com';
+    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining(store));
+
+    version.restore();
+    await restartApp();
+    expect(await screen.findByText('Objectionable content')).toBeOnTheScreen();
+  });
 });

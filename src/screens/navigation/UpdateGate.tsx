@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import type { OldestApp } from '../../../core/contract/config';
 import { isOlderVersion } from '../../../core/rules/appVersion';
 import { version } from '../../../package.json';
@@ -8,6 +8,7 @@ import { EmptyState } from '../../component/ui/EmptyState';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useServerConfig } from '../../store/connection/serverConfig';
+import { storeListing } from '../../utils/platform/storeListing';
 
 /** Stands in for the whole app when the server no longer supports this version of it. */
 export function UpdateGate({ children }: { children: ReactNode }): ReactNode {
@@ -15,10 +16,10 @@ export function UpdateGate({ children }: { children: ReactNode }): ReactNode {
   return oldest && isOlderVersion(version, oldest.version) ? <Outdated {...oldest} /> : children;
 }
 
-function Outdated({ appStoreUrl, playStoreUrl }: OldestApp): ReactElement {
+function Outdated(oldest: OldestApp): ReactElement {
   // The stored answer may be out of date, as when the operator has corrected a mistake.
   useGetConfigQuery();
-  const storeUrl = Platform.OS === 'ios' ? appStoreUrl : playStoreUrl;
+  const storeUrl = storeListing(oldest);
   return (
     <Screen header={<SignBand title="Service change" />}>
       <EmptyState

@@ -2,7 +2,7 @@ import { Refusal } from '../../../core/contract/errors';
 import { type Itinerary, itineraryInputSchema } from '../../../core/contract/itineraries';
 import { fetchItinerary, itinerariesApi } from '../../api/itineraries';
 import { lineTag } from '../../api/lines';
-import { toRefusal } from '../../api/refusal';
+import { OUTDATED, toRefusal } from '../../api/refusal';
 import { onServerEvent } from '../../api/socket';
 import {
   applyEdit,
@@ -51,6 +51,8 @@ function putEdited(
   retries: number,
 ): AppThunk<Promise<Itinerary>> {
   return async (dispatch) => {
+    // Saving replaces every stop, and so would erase one of a kind that this app had to skip.
+    if (base.stops.length < base.stopCount) throw OUTDATED;
     if ((edit.kind === 'move' || edit.kind === 'update') && !findStop(base, edit.targetId)) {
       throw new Refusal('NOT_FOUND', { message: 'That stop is no longer on this itinerary' });
     }
