@@ -5,6 +5,7 @@ import { useGetForecastQuery } from '../../api/forecast';
 import { Fact } from '../../component/line/Fact';
 import type { LineRowProps } from '../../component/line/LineRow';
 import { UsualRow } from '../../component/line/UsualRow';
+import { useCatchUp } from '../../store/connection/useCatchUp';
 import { usualAtStop } from '../../utils/stopTime';
 
 interface Props extends Omit<LineRowProps, 'now'> {
@@ -15,7 +16,9 @@ interface Props extends Omit<LineRowProps, 'now'> {
 
 /** A line that is planned for another day, when today's wait says nothing. */
 export function UsualStopRow({ stop, date, ...row }: Props): ReactElement {
-  const { currentData: forecast, isError } = useGetForecastQuery(row.line.id);
+  const query = useGetForecastQuery(row.line.id);
+  useCatchUp(query);
+  const { currentData: forecast, isError } = query;
   const { plannedAt } = stop;
   const when = plannedAt
     ? inNewYork(plannedAt).format('dddd[s at] h a')
