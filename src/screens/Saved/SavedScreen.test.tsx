@@ -180,7 +180,7 @@ test('an alert is shown once, opens its line, and is not shown when it is no lon
     );
   await city.report(pizza, 20);
   await stored(1);
-  await city.report(pizza, 60);
+  await city.report(pizza, 45);
 
   device.permissions.notifications = 'granted';
   await openApp({ as: me });
