@@ -10,7 +10,7 @@ it('forgets each thing when its time is up, and keeps the reports', async () => 
   const { db } = city.context;
   const [line, fan] = [await city.line({ waitMin: 10 }), await city.person()];
   await ok(fan.put('/saved', { targetType: 'line', targetId: line.id, saved: true }));
-  await ok(city.report(line, { waitMin: 90 }));
+  for (const waitMin of [90, 90]) await ok(city.report(line, { waitMin }));
   await ok(city.guest.post('/auth/code', { email: fan.email }));
   expect(await city.inbox(fan)).toHaveLength(1);
 
