@@ -80,6 +80,21 @@ test('after a reconnection the map asks twice, and a map behind waits until it i
   expect(requests().sort()).toEqual(['/events/live', '/lines']);
 });
 
+test('many failed attempts to connect cost one request', async () => {
+  const line = await city.createLine(spot, { waitMin: 10 });
+  await openApp({ link: `nyclinetracker://line/${line.id}` });
+  await screen.findByText('Last 6 hours');
+  await city.report(line, 20);
+  await expectWait(/15 min/);
+
+  const requests = watchRequests();
+  for (let attempt = 0; attempt < 20; attempt++) {
+    for (const fail of connectedSocket()!.listeners('connect_error')) fail(new Error('refused'));
+    await city.line(line.id);
+  }
+  expect(requests()).toEqual(['/config']);
+});
+
 test('a chat opened while its line is hidden comes alive when it is restored, and keeps its draft', async () => {
   const line = await city.createLine(spot);
   const moderator = await city.moderator();

@@ -43,16 +43,22 @@ const connect: Service = ({ dispatch, getState }) => {
 
   function onFailed(isRefused: boolean): void {
     isFirstAttempt = false;
+    if (steadyNow() - lastPollAt < POLL_EVERY_MS) return;
+    void poll();
     // The session may have ended, which only a request can tell.
     if (isRefused && getState().session.user) {
       void dispatch(meApi.endpoints.getMe.initiate(undefined, AFRESH));
     }
-    if (steadyNow() - lastPollAt >= POLL_EVERY_MS) void poll();
   }
 
-  // A request can fail in a short outage that the socket survives, so no reconnection would retry it.
+  let wasConnected = true;
   const retry = setInterval(() => {
-    if (connectedSocket() && !getState().connection.serverReachable) void poll();
+    const isConnected = connectedSocket() !== undefined;
+    // A request can fail in a short outage that the socket survives, so no reconnection would retry it.
+    if (isConnected && !getState().connection.serverReachable) void poll();
+    // An attempt can hang for 20 s before it fails, while the screen passes for live.
+    if (!isConnected && !wasConnected) onFailed(false);
+    wasConnected = isConnected;
   }, RETRY_EVERY_MS);
   return stopAll([
     openSocket({ onConnected, onFailed }),
