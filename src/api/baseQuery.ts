@@ -33,7 +33,7 @@ async function answerTo(request: HttpRequest, token: string | null): ReturnType<
 
 /**
  * An unanswered write may have been stored, and sending it again finds out: a create carries its own
- * id and the rest set a state, so the server does nothing twice. Only a sign-in code is used up.
+ * id and the rest set a state, so the server does nothing twice. Signing in is not safe to repeat.
  */
 const isRepeatableWrite = ({ method = 'GET', url }: HttpRequest): boolean =>
   method !== 'GET' && !url.startsWith('/auth/');

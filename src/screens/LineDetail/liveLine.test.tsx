@@ -1,9 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 import { DAY } from '../../../core/time/durations';
 import { say } from '../../../e2e/support/chat';
 import { north } from '../../../e2e/support/City';
+import { Plans } from '../../../e2e/support/Plans';
 import { addReview } from '../../../e2e/support/reviews';
 import { save } from '../../../e2e/support/saves';
 import { connectedSocket } from '../../api/socket';
@@ -56,6 +58,45 @@ test('reports and reviews reach an open line without a request, and so does a re
   await whileOffline(() => city.call(`DELETE /reviews/${review.id}`, author));
   await waitForGone(() => screen.queryAllByText('Buttery'));
   await waitFor(() => expect(requests()).toEqual([`/lines/${line.id}/reviews`]));
+});
+
+test('Saved, an itinerary, a chat and the timer follow a line without a request', async () => {
+  const me = await city.person();
+  const line = await city.createLine(spot, { waitMin: 10 }, me);
+  await save(city, me, line);
+  await new Plans(city).createItinerary(me, [line]);
+  const tab = Platform.OS === 'ios' ? 'button' : 'tab';
+  await openApp({ as: me });
+  await press('Saved', tab);
+  await screen.findByTestId(`saved-${line.id}`);
+  await press('Itinerary', tab);
+  await press(/^Day out/);
+  await press(/^Croissant drop, /);
+  await press("I'm in this line");
+  await press('Chat');
+  await say(city, me, line, 'First');
+  await screen.findByText('First');
+
+  const requests = watchRequests();
+  await city.report(line, 20);
+  const rows = () =>
+    screen.getAllByLabelText(/^Croissant drop, .*15 minutes/, { includeHiddenElements: true });
+  await waitFor(() => expect(rows()).toHaveLength(2));
+  await say(city, await city.person(), line, 'Second');
+  await screen.findByText('Second');
+  expect(requests()).toEqual([]);
+});
+
+test("a place's card shows a line that is added while it is open", async () => {
+  const bakery = await city.place('Magnolia Bakery');
+  await openApp({ at: bakery });
+  await press('Search places');
+  await fill('Search places and lines', bakery.name);
+  await userEvent.press((await screen.findAllByRole('button', { name: /^Magnolia Bakery, / }))[0]);
+  await screen.findByText('No lines here yet');
+  await city.createLine(bakery);
+  await waitFor(() => expect(screen.getByTestId('place-card')).toHaveTextContent(/Croissant drop/));
+  expect(screen.queryByText('No lines here yet')).toBeNull();
 });
 
 test('after a reconnection the map asks twice, and a map behind waits until it is shown', async () => {

@@ -238,6 +238,19 @@ test("the list leads with one's own review, and follows other people's", async (
   await expectOrder('Worst');
 });
 
+test('an empty list does not deny the verdict of someone who is blocked', async () => {
+  const me = await city.person();
+  const line = await city.createLine(spot);
+  const { id } = await addReview(city, line, { worthIt: false });
+  await city.call('POST /blocks', me, { targetType: 'review', targetId: id });
+  await open(line, me);
+  await press('Read 1 review');
+  await choose('Worth it');
+  await expectText("Nobody says it's worth it");
+  await choose('Not worth it');
+  await expectText('Reviews by people you blocked are left out.');
+});
+
 test('a line with a history says when to come back', async () => {
   await open(await saturdayLine(city, spot));
   await expectText(/^Usually shorter after 12/);
