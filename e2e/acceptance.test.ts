@@ -112,8 +112,8 @@ test('check 12: reopened offline, the map shows cached pins and the banner', asy
   await expect(app.text(/^Offline – data from \d{1,2}:\d{2} [ap]m$/)).toBeVisible();
   await app.expectPin(line, 'medium', /30/);
 
-  await city.report(line, 90);
+  await city.report(line, 70);
   await app.goOnline();
-  await app.expectPin(line, 'long', /60/);
+  await app.expectPin(line, 'long', /50/);
   await expect(app.text(/^Offline/)).toBeHidden();
 });

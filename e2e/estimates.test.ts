@@ -12,7 +12,7 @@ test('an old wait is never shown as live', async ({ city, server, spot, openApp 
   };
 
   await reopenAfter(61 * MINUTE);
-  await app.expectPin(line, 'short', /^5\s*rough$/);
+  await expect(app.byId(`label-${line.id}`)).toContainText('Rough · 1 h ago');
   await app.openDetails(line);
   await expect(app.byId('wait-tile')).toContainText(/5 min.*rough/);
 

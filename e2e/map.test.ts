@@ -94,10 +94,43 @@ test('without WebGL the lines are listed, nearest first', async ({ city, spot, o
   await expect(app.byId('wait-tile')).toBeVisible();
 });
 
-test('a wide browser lists the lines beside the map', async ({ city, spot, openApp }) => {
+test('a wide browser lists the lines, and opens each, beside the map', async ({
+  city,
+  spot,
+  openApp,
+}) => {
   const line = await city.createLine(north(spot, 100));
+  const other = await city.createLine(north(spot, 400), { title: 'Slices' });
   const app = await openApp({ viewport: { width: 1280, height: 800 } });
-  await app.byId('line-list').getByRole('button').click();
-  await expect(app.byId('line-card')).toContainText('Croissant drop');
+  await app
+    .byId('line-list')
+    .getByRole('button', { name: /^Croissant drop/ })
+    .click();
+  await expect(app.byId('line-detail')).toContainText('Croissant drop');
   await expect(app.pin(line)).toBeInViewport();
+
+  await app.pin(other).click();
+  await expect(app.byId('line-detail')).toContainText('Slices');
+  await app.press('Back');
+  await expect(app.byId('line-list')).toBeVisible();
+});
+
+test('the sheet follows a drag, which presses nothing under it', async ({
+  city,
+  spot,
+  openApp,
+}) => {
+  await city.createLine(spot);
+  const app = await openApp();
+  const title = app.button('1 line here');
+  for (const [from, y, expanded] of [
+    [app.byId('line-list'), 200, 'true'],
+    [title, 700, 'false'],
+  ] as const) {
+    await from.hover();
+    await app.page.mouse.down();
+    await app.page.mouse.move(195, y, { steps: 6 });
+    await app.page.mouse.up();
+    await expect(title).toHaveAttribute('aria-expanded', expanded);
+  }
 });

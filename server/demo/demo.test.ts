@@ -18,7 +18,9 @@ afterAll(() => demo.close());
 
 it('shows every kind of pin, on loopback, and says that it is a demo', async () => {
   const { lines } = await ok(guest.get(`/lines?${CITY}`));
-  expect(new Set(lines.map(pinBand))).toEqual(new Set(['short', 'medium', 'long', 'stale']));
+  expect(new Set(lines.map(pinBand))).toEqual(
+    new Set(['short', 'medium', 'long', 'stale', 'maybe_ended']),
+  );
   expect(lines).toContainEqual(expect.objectContaining({ status: 'active', rough: true }));
   expect(lines).toContainEqual(expect.objectContaining({ estimateMin: null }));
   expect((await ok(guest.get(`/events/live?${CITY}`))).events).toHaveLength(1);

@@ -4,7 +4,7 @@ import type { MapTarget } from '../types/map';
 import { compareById } from './sortLines';
 import { MAX_ZOOM, MIN_ZOOM, WORLD_WIDTH } from './zoom';
 
-const MERGE_WITHIN_PX = 48;
+const MERGE_WITHIN_PX = 60;
 /** A phone's map reports 15.999 after being sent to 16. */
 const ZOOM_TOLERANCE = 0.05;
 

@@ -4,7 +4,13 @@ import { formatDistance } from './formatDistance';
 import { formatProse } from './formatProse';
 import { formatAge, formatClock, formatDuration, formatSince, formatSpokenAge } from './formatTime';
 import { formatRange } from './formatUsual';
-import { formatEvidence, formatSpokenLine } from './formatWait';
+import {
+  formatEvidence,
+  formatFreshness,
+  formatShortDoubt,
+  formatSpokenLine,
+  formatWaitSpan,
+} from './formatWait';
 
 const now = Date.parse('2027-01-16T02:05:00Z');
 
@@ -48,7 +54,10 @@ describe('a line in words', () => {
   const line = {
     title: 'Croissant drop',
     status: 'active' as const,
-    estimateMin: 40,
+    headlineMin: 40,
+    doubt: null,
+    otherMin: null,
+    endedReason: null,
     rough: false,
     reportCount: 3,
     estimateAt: reportedAt,
@@ -57,15 +66,15 @@ describe('a line in words', () => {
 
   test.each([
     [{}, 'medium wait, 40 minutes, updated 4 minutes ago', '3 reports · 4 min ago'],
-    [{ estimateMin: 0 }, 'short wait, 0 minutes, updated 4 minutes ago', '3 reports · 4 min ago'],
+    [{ headlineMin: 0 }, 'short wait, 0 minutes, updated 4 minutes ago', '3 reports · 4 min ago'],
     [
       { rough: true, reportCount: 1 },
       'medium wait, roughly 40 minutes, updated 4 minutes ago',
-      'Rough · 1 report · 4 min ago',
+      'Rough guess from 1 report · 4 min ago',
     ],
     [{ status: 'stale' as const }, 'stale, last report 4 minutes ago', 'Last report 4 min ago'],
     [
-      { estimateMin: null, estimateAt: null },
+      { headlineMin: null, estimateAt: null },
       'no recent reports, last report 4 minutes ago',
       'Last report 4 min ago',
     ],
@@ -73,6 +82,27 @@ describe('a line in words', () => {
     expect(formatSpokenLine({ ...line, ...change }, now)).toBe(`Croissant drop, ${spoken}`);
     expect(formatEvidence({ ...line, ...change }, now)).toBe(evidence);
   });
+
+  test.each([
+    [{ rough: true }, null, 'Rough · 4 min ago'],
+    [{ doubt: 'changed', otherMin: 180 }, 'Was 3 h', '4 min ago'],
+    [{ doubt: 'changed', otherMin: 180, status: 'stale', rough: true }, null, '4 min ago'],
+    [{ doubt: 'maybe_ended', endedReason: 'closed', status: 'stale' }, 'Closed?', '4 min ago'],
+    [{ status: 'ended', endedReason: 'sold_out' }, null, `Sold out at ${formatClock(reportedAt)}`],
+  ] as const)('in a row, %j', (change, doubt, freshness) => {
+    expect(formatShortDoubt({ ...line, ...change })).toBe(doubt);
+    expect(formatFreshness({ ...line, ...change }, now)).toBe(freshness);
+  });
+});
+
+test.each([
+  [[], null],
+  [[45, 10, 20], '10–45 min'],
+  [[119], '119 min'],
+  [[5, 180], '5m–3h'],
+  [[120, 130, 150], '2–2½ hr'],
+])('waits of %j span %s', (waits, span) => {
+  expect(formatWaitSpan(waits)).toBe(span);
 });
 
 test('a copy from an earlier New York day carries its date', () => {

@@ -1,8 +1,7 @@
 import moment from 'moment';
 import type { WaitRange } from '../../core/contract/forecast';
 import { formatDuration } from './formatTime';
-
-const IN_HOURS_FROM_MIN = 120;
+import { IN_HOURS_FROM_MIN } from './formatWait';
 
 /** "10 to 20 min", "about 10 min", or for a long wait "1 h 50 min to 2 h 15 min". */
 export function formatRange({ lowMin, highMin }: WaitRange): string {

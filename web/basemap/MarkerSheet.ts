@@ -1,16 +1,11 @@
 import type { Point } from '../../core/rules/geo';
-import { WORLD_WIDTH } from '../../src/utils/zoom';
+import { eastward, southward, WORLD_WIDTH } from '../../src/utils/zoom';
 import { BASE_MAP_BBOX } from './extent';
 
 export interface View {
   center: Point;
   zoom: number;
 }
-
-/** Web Mercator, in shares of the world's width, east and south of where the equator meets 0°. */
-const eastward = (lon: number): number => lon / 360;
-const southward = (lat: number): number =>
-  -Math.atanh(Math.sin((lat * Math.PI) / 180)) / (2 * Math.PI);
 
 const [WEST, SOUTH, EAST, NORTH] = BASE_MAP_BBOX;
 const WIDTH = eastward(EAST) - eastward(WEST);

@@ -1,31 +1,38 @@
 import type { ReactElement } from 'react';
 import type { PinBand } from '../../../core/rules/waitBand';
-import type { BandColors } from '../theme/colors';
+import type { Theme } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
 import { BulletShape, type Shape } from '../ui/BulletShape';
 
-const grey = { shape: 'pill', paint: 'stale' } as const;
+interface BandLook {
+  shape: Shape;
+  fill: string;
+  edge: string;
+  /** The colour of what is written on it. */
+  label: string;
+}
 
-export const marks: Record<PinBand, { shape: Shape; paint: keyof BandColors }> = {
-  short: { shape: 'circle', paint: 'short' },
-  medium: { shape: 'square', paint: 'medium' },
-  long: { shape: 'octagon', paint: 'long' },
-  stale: grey,
-  unknown: grey,
-  ended: grey,
-};
+export function bandLook(band: PinBand, { bands, colors }: Theme): BandLook {
+  const edge = colors.text;
+  switch (band) {
+    case 'short':
+      return { shape: 'circle', edge, ...bands.short };
+    case 'medium':
+      return { shape: 'square', edge, ...bands.medium };
+    case 'long':
+      return { shape: 'octagon', edge, ...bands.long };
+    case 'stale':
+    case 'unknown':
+      return { shape: 'pill', edge, ...bands.stale };
+    case 'maybe_ended':
+      return { shape: 'plate', edge, fill: colors.sign, label: colors.onSign };
+    case 'ended':
+      return { shape: 'plate', edge: colors.outline, fill: colors.surface, label: colors.muted };
+  }
+}
 
 /** A wait's shape and colour, with nothing written on it. */
 export function BandMark({ band, size }: { band: PinBand; size: number }): ReactElement {
-  const { bands, colors } = useTheme();
-  const { shape, paint } = marks[band];
-  const isOver = band === 'ended';
-  return (
-    <BulletShape
-      shape={shape}
-      size={size}
-      fill={isOver ? colors.surface : bands[paint].fill}
-      edge={isOver ? colors.outline : colors.text}
-    />
-  );
+  const { shape, fill, edge } = bandLook(band, useTheme());
+  return <BulletShape shape={shape} size={size} fill={fill} edge={edge} />;
 }

@@ -8,18 +8,25 @@ interface Props {
   icon: IconName;
   /** Nothing is drawn without one. */
   text: string | null;
+  color?: 'muted' | 'text';
+  /** Zero for as many as it takes. */
   numberOfLines?: number;
 }
 
 /** One more line of a row, led by a small icon. */
-export function Fact({ icon, text, numberOfLines = 1 }: Props): ReactElement | null {
+export function Fact({
+  icon,
+  text,
+  color = 'muted',
+  numberOfLines = 1,
+}: Props): ReactElement | null {
   if (!text) return null;
   return (
     <View style={styles.fact}>
       <View style={styles.mark}>
-        <Icon name={icon} size={14} color="muted" />
+        <Icon name={icon} size={14} color={color} />
       </View>
-      <Text variant="meta" color="muted" numberOfLines={numberOfLines} style={styles.text}>
+      <Text variant="meta" color={color} numberOfLines={numberOfLines} style={styles.text}>
         {text}
       </Text>
     </View>

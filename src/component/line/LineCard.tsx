@@ -1,26 +1,100 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { space } from '../theme/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Pin } from '../../../core/contract/lines';
+import { formatDistance } from '../../utils/formatDistance';
+import { formatFacts } from '../../utils/formatFacts';
+import { formatShortVerdict } from '../../utils/formatVerdict';
+import { formatDoubt, formatEvidence, formatSpokenLine } from '../../utils/formatWait';
+import { size, space } from '../theme/tokens';
 import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
-import { LineRow, type LineRowProps } from './LineRow';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { titleBesidePlace } from './BriefRow';
+import { categories } from './categories';
+import { Fact } from './Fact';
+import { WaitBullet } from './WaitBullet';
 
-interface Props extends Omit<LineRowProps, 'onPress' | 'large' | 'last'> {
+/** With large text the facts scroll, so that the buttons and some of the map stay in view. */
+const FACTS_SHARE_OF_WINDOW = 0.36;
+
+interface Props {
+  /** Already aged to `now`. */
+  line: Pin;
+  now: number;
+  distanceMeters: number | null;
+  /** Controls beside the name, such as the bookmark. */
+  trailing: ReactNode;
   onDetails: () => void;
   onReport: () => void;
 }
 
 /** The card that a pin opens over the map. */
-export function LineCard({ onDetails, onReport, trailing = null, ...row }: Props): ReactElement {
+export function LineCard(props: Props): ReactElement {
+  const { line, now, distanceMeters, trailing, onDetails, onReport } = props;
+  const maxHeight = useWindowDimensions().height * FACTS_SHARE_OF_WINDOW;
+  const category = categories[line.category];
+  const title = titleBesidePlace(line);
+  const distance = distanceMeters !== null && formatDistance(distanceMeters);
+  const trend = line.status === 'active' && line.trend !== 'steady' && line.trend;
+  const isPanned = 2 * line.worthItCount < line.ratingCount;
   return (
     <Card floating testID="line-card" style={styles.card}>
-      <LineRow last large trailing={trailing} onPress={onDetails} {...row} />
-      <ButtonPair
-        secondary={{ label: 'Details', onPress: onDetails }}
-        main={{ label: 'Report wait', onPress: onReport }}
-      />
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.facts}>
+        <View style={styles.head}>
+          <Touchable
+            aria-label={`${formatSpokenLine(line, now)}, ${line.placeName}`}
+            onPress={onDetails}
+            style={styles.main}
+          >
+            <WaitBullet wait={line} trend={line.trend} size={size.mainButton} />
+            <View style={styles.words}>
+              <Text variant="heading" numberOfLines={2}>
+                {line.placeName}
+              </Text>
+              {!!title && (
+                <Text variant="meta" numberOfLines={2}>
+                  {title}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+          {trailing}
+        </View>
+        <Fact icon="help-circle-outline" color="text" text={formatDoubt(line)} numberOfLines={0} />
+        <Fact
+          icon="time-outline"
+          text={formatFacts(formatEvidence(line, now), trend)}
+          numberOfLines={0}
+        />
+        <Fact icon={category.icon} text={formatFacts(category.label, distance)} numberOfLines={0} />
+        <Fact
+          icon={isPanned ? 'thumbs-down-outline' : 'thumbs-up-outline'}
+          text={formatShortVerdict(line)}
+          numberOfLines={0}
+        />
+      </ScrollView>
+      <View style={styles.actions}>
+        <ButtonPair
+          secondary={{ label: 'Details', onPress: onDetails }}
+          main={{ label: 'Report wait', onPress: onReport }}
+        />
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, paddingHorizontal: 0, gap: space.md },
+  facts: { paddingTop: space.sm, paddingHorizontal: space.lg, gap: 2 },
+  head: { flexDirection: 'row', alignItems: 'flex-start' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  actions: { paddingHorizontal: space.lg },
+});

@@ -1,57 +1,54 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle, View } from 'react-native';
-import { type PinBand, pinBand } from '../../../core/rules/waitBand';
-import type { Wait } from '../../utils/formatWait';
+import { StyleSheet, View } from 'react-native';
+import type { Pin } from '../../../core/contract/lines';
+import { endingWord } from '../../../core/rules/headlineWords';
+import { pinBand } from '../../../core/rules/waitBand';
+import { shownWait, type Wait } from '../../utils/formatWait';
 import { useTheme } from '../theme/ThemeProvider';
-import { fonts } from '../theme/tokens';
-import { Text } from '../ui/Text';
-import { BandMark, marks } from './BandMark';
-
-const PIN_SIZE = 44;
-
-const words: Partial<Record<PinBand, string>> = {
-  stale: 'stale',
-  unknown: '?',
-  ended: 'ended',
-};
+import { BandMark, bandLook } from './BandMark';
+import { BULLET_SIZE, BulletFigure, BulletWords } from './BulletWords';
+import { CornerMark, type CornerMarkKind } from './CornerMark';
 
 interface Props {
   wait: Wait;
   size?: number;
+  /** Marked with an arrow, when there is nothing more important to mark. */
+  trend?: Pin['trend'];
 }
 
 /** A wait as a numbered bullet. The pin or row around it carries the spoken label. */
-export function WaitBullet({ wait, size = PIN_SIZE }: Props): ReactElement {
+export function WaitBullet({ wait, size = BULLET_SIZE, trend = null }: Props): ReactElement {
   const band = pinBand(wait);
-  const color = useTheme().bands[marks[band].paint].label;
-  const write = (text: string, fontSize: number, fontFamily: string): ReactElement => {
-    const scaled = Math.round((fontSize * size) / PIN_SIZE);
-    const type: TextStyle = { color, fontFamily, fontSize: scaled, lineHeight: scaled + 1 };
-    return (
-      <Text allowFontScaling={false} style={[type, styles.figures]}>
-        {text}
-      </Text>
-    );
-  };
-  const word = words[band];
+  const { label: color } = bandLook(band, useTheme());
+  const minutes = shownWait(wait);
+  const mark = minutes !== null && markOf(wait, trend);
   return (
-    <View aria-hidden testID={`bullet-${band}`} style={{ width: size, height: size }}>
+    <View aria-hidden style={{ width: size, height: size }}>
       <BandMark band={band} size={size} />
-      <View style={styles.face}>
-        {word ? (
-          write(word, band === 'unknown' ? 16 : 11, fonts.semibold)
+      <View testID={`bullet-${band}`} style={styles.face}>
+        {minutes === null ? (
+          <BulletWords words={wordsFor(wait)} size={size} color={color} />
         ) : (
-          <>
-            {write(String(wait.estimateMin), 17, fonts.extrabold)}
-            {write(wait.rough ? 'rough' : 'min', 10, fonts.semibold)}
-          </>
+          <BulletFigure minutes={minutes} size={size} color={color} />
         )}
       </View>
+      {mark && <CornerMark kind={mark} />}
     </View>
   );
 }
 
+function markOf({ doubt, rough }: Wait, trend: Pin['trend']): CornerMarkKind | null {
+  if (doubt) return 'doubt';
+  if (rough) return 'rough';
+  return trend === 'steady' ? null : trend;
+}
+
+function wordsFor(wait: Wait): string {
+  if (wait.status === 'stale') return 'stale';
+  if (wait.status !== 'active') return endingWord(wait).toLowerCase();
+  return wait.doubt === 'maybe_ended' ? `${endingWord(wait)}?` : '?';
+}
+
 const styles = StyleSheet.create({
   face: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  figures: { includeFontPadding: false },
 });

@@ -2,11 +2,12 @@ import { CATEGORIES, type Category } from '../../../core/contract/lines';
 import type { ChipOption } from '../ui/ChipRow';
 import type { IconName } from '../ui/Icon';
 
+/** In the order of their chips, of which a small phone shows the first two. */
 export const categories: Record<Category, { label: string; icon: IconName }> = {
   food: { label: 'Food', icon: 'restaurant-outline' },
+  restroom: { label: 'Restroom', icon: 'water-outline' },
   popup: { label: 'Pop-up', icon: 'sparkles-outline' },
   sample_sale: { label: 'Sample sale', icon: 'pricetag-outline' },
-  restroom: { label: 'Restroom', icon: 'water-outline' },
   attraction: { label: 'Attraction', icon: 'ticket-outline' },
   other: { label: 'Other', icon: 'people-outline' },
 };

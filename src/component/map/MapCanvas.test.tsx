@@ -8,23 +8,29 @@ import { bboxContains, MIDTOWN } from '../../../core/rules/geo';
 import type { MapCanvasProps, MapHandle, MapLine } from '../../types/map';
 import { buildSettings } from '../../utils/platform/buildSettings';
 import { device } from '../../utils/testing/nativeModules/device';
-import { lightBands } from '../theme/colors';
+import { lightBands, lightColors } from '../theme/colors';
 import { BulletShape } from '../ui/BulletShape';
 import { MapCanvas } from './MapCanvas';
 
 const NOW = Date.parse('2027-01-06T15:00:00Z');
 const REPORTED = '2027-01-06T14:56:00Z';
 const ZOOM = 16;
-/** 55 points at that zoom, so that neighbours in the grid stay apart. */
-const STEP = { lon: 0.00059, lat: 0.00045 };
+/** 61 points at that zoom, so that neighbours in the grid stay apart. */
+const STEP = { lon: 0.000655, lat: 0.000497 };
 
 const line = (index: number, changes: Partial<MapLine> = {}): MapLine => ({
   id: `line-${index}`,
   title: 'Croissant drop',
   lat: MIDTOWN.lat + (Math.floor(index / 20) - 12) * STEP.lat,
-  lon: MIDTOWN.lon + ((index % 20) - 10) * STEP.lon,
+  lon: MIDTOWN.lon + ((index % 20) - 9.5) * STEP.lon,
   status: 'active',
-  estimateMin: 10,
+  placeName: 'Corner Bakery',
+  category: 'food',
+  headlineMin: 10,
+  doubt: null,
+  otherMin: null,
+  endedReason: null,
+  reportCount: 1,
   rough: false,
   lastReportAt: REPORTED,
   estimateAt: REPORTED,
@@ -33,6 +39,7 @@ const line = (index: number, changes: Partial<MapLine> = {}): MapLine => ({
 const map = (props: Partial<MapCanvasProps>) => (
   <MapCanvas initialCenter={MIDTOWN} initialZoom={ZOOM} now={NOW} {...props} />
 );
+const hidden = { includeHiddenElements: true };
 const finishMoves = () => act(() => jest.advanceTimersByTime(1000));
 const fillOf = (id: string) =>
   within(screen.getByTestId(`pin-${id}`)).UNSAFE_getByType(BulletShape).props.fill;
@@ -53,7 +60,7 @@ afterEach(() => {
 });
 
 it('shows green, amber, amber and red for waits of 10, 15, 45 and 50 minutes', () => {
-  const lines = [10, 15, 45, 50].map((estimateMin, index) => line(index, { estimateMin }));
+  const lines = [10, 15, 45, 50].map((headlineMin, index) => line(index, { headlineMin }));
   render(map({ lines }));
   const { short, medium, long } = lightBands;
   expect(lines.map(({ id }) => fillOf(id))).toEqual([
@@ -64,21 +71,52 @@ it('shows green, amber, amber and red for waits of 10, 15, 45 and 50 minutes', (
   ]);
   expect(
     screen.getByRole('button', {
-      name: 'Croissant drop, long wait, 50 minutes, updated 4 minutes ago',
+      name: 'Croissant drop, long wait, 50 minutes, updated 4 minutes ago, Corner Bakery',
     }),
   ).toBeTruthy();
+});
+
+it('marks a doubt on the pin, and gives a lone "sold out" no colour', () => {
+  const lines = [
+    line(249, { doubt: 'disagree', otherMin: 350 }),
+    line(290, { doubt: 'maybe_ended', endedReason: 'sold_out', headlineMin: null }),
+  ];
+  render(map({ lines }));
+  expect(screen.getByTestId('mark-doubt', hidden)).toBeTruthy();
+  expect(screen.getByTestId('label-line-249', hidden)).toHaveTextContent(/Could be 5 h 50 min/);
+  expect(screen.getByTestId('pin-line-290')).toHaveTextContent('Sold out?');
+  expect(fillOf('line-290')).toBe(lightColors.sign);
+});
+
+it('names a pin with a label that opens it, and that a screen reader skips', () => {
+  const onPinPress = jest.fn();
+  render(map({ lines: [line(249)], onPinPress }));
+  expect(screen.queryByText('Corner Bakery')).toBeNull();
+  const { props } = screen.UNSAFE_getAllByType(Marker).at(-1)!;
+  expect(screen.getByTestId('label-line-249', hidden)).toHaveTextContent(/Corner Bakery/);
+  props.onPress();
+  expect(onPinPress).toHaveBeenCalledWith({ kind: 'line', id: 'line-249' });
+});
+
+it.each([248, 251])('gives the only room for a label to the fresher line, %d', (fresher) => {
+  const lines = [247, 248, 251, 252].map((index) =>
+    line(index, index === fresher ? { lastReportAt: '2027-01-06T14:59:00Z' } : {}),
+  );
+  render(map({ lines }));
+  const inner = screen.getAllByTestId(/^label-line-(248|251)/, hidden);
+  expect(inner.map(({ props }) => props.testID)).toEqual([`label-line-${fresher}`]);
 });
 
 it('renders and repaints one marker when one line among 500 changes', () => {
   const lines = Array.from({ length: 500 }, (_, index) => line(index));
   render(map({ lines, onPinPress: () => {} }));
   act(() => jest.advanceTimersByTime(1000));
-  expect(screen.UNSAFE_getAllByType(Marker)).toHaveLength(500);
+  expect(screen.getAllByTestId(/^pin-/)).toHaveLength(500);
 
   const rendered = jest.spyOn(Marker.prototype, 'render');
   const repainted = jest.spyOn(Marker.prototype, 'redraw');
   const updated = lines.map((old, index) =>
-    index === 7 ? { ...old, estimateMin: 50 } : { ...old },
+    index === 7 ? { ...old, headlineMin: 50 } : { ...old },
   );
   screen.rerender(map({ lines: updated, onPinPress: () => {} }));
   act(() => jest.advanceTimersByTime(1000));
@@ -104,8 +142,8 @@ it('reports a pressed pin, and not the same tap again as a press on the map', ()
 });
 
 it('zooms into a cluster until it comes apart', () => {
-  render(map({ lines: [line(0), line(1)], initialZoom: 13 }));
-  fireEvent.press(screen.getByRole('button', { name: '2 lines, zoom in' }));
+  render(map({ lines: [line(0), line(1, { headlineMin: 45 })], initialZoom: 13 }));
+  fireEvent.press(screen.getByRole('button', { name: '2 lines, 10 to 45 minutes, zoom in' }));
   finishMoves();
   expect(screen.getAllByTestId(/^pin-/)).toHaveLength(2);
 });
@@ -114,7 +152,7 @@ it('lists lines that share a spot, and lifts out the selected one', () => {
   const onStackPress = jest.fn();
   const lines = [0, 1, 2].map((index) => line(index, MIDTOWN));
   render(map({ lines, onStackPress, selectedId: 'line-0' }));
-  fireEvent.press(screen.getByRole('button', { name: '2 lines, show list' }));
+  fireEvent.press(screen.getByRole('button', { name: '2 lines, 10 minutes, show list' }));
   expect(onStackPress.mock.calls[0][0].map(({ id }) => id).sort()).toEqual(['line-1', 'line-2']);
   expect(screen.getByTestId('pin-line-0')).toBeSelected();
 });

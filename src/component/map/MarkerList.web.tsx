@@ -1,11 +1,11 @@
 import { type ReactNode, startTransition, useEffect, useState } from 'react';
-import type { Marker, MarkerProps } from './marker';
+import type { OnMap, Pressable } from './marker';
 import { PlacedMarker } from './PlacedMarker.web';
 
 const NEW_PER_FRAME = 12;
 
-interface Props extends Pick<MarkerProps, 'onPress'> {
-  markers: Marker[];
+interface Props extends Pressable {
+  markers: OnMap[];
 }
 
 /** Draws its first markers at once, and later ones over a few frames: a hundred would stall one. */

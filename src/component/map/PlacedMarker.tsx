@@ -1,31 +1,33 @@
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type MapMarker, Marker as NativeMarker } from 'react-native-maps';
+import { type MapMarker, type MapMarkerProps, Marker as NativeMarker } from 'react-native-maps';
 import { useTheme } from '../theme/ThemeProvider';
-import { isPressable, type Marker, markerLayer, type MarkerProps } from './marker';
-import { MarkerFace, SELECTED_PIN_SIZE } from './MarkerFace';
+import { LabelFace } from './LabelFace';
+import {
+  isPressable,
+  type Label,
+  LABEL_LAYER,
+  type Marker,
+  markerKinds,
+  markerLayer,
+  type OnMap,
+  type Pressable,
+} from './marker';
+import { MarkerFace } from './MarkerFace';
 
-const CENTER = { x: 0.5, y: 0.5 };
 /** Long enough for the new face to reach the native view before it is copied. */
 const REDRAW_AFTER_MS = 100;
 
-/** Android clips a marker to the size it was first measured at, so each kind has one size. */
-const boxes: Record<Marker['kind'], { width: number; height: number }> = {
-  line: { width: SELECTED_PIN_SIZE, height: SELECTED_PIN_SIZE },
-  forecast: { width: SELECTED_PIN_SIZE, height: SELECTED_PIN_SIZE },
-  cluster: { width: 92, height: 44 },
-  user: { width: 64, height: 64 },
-  dropped: { width: 36, height: 88 },
-};
+type Drawing = Pick<MapMarkerProps, 'anchor' | 'centerOffset' | 'zIndex'> & { children: ReactNode };
 
 export const PlacedMarker = memo(function PlacedMarker({
   onPress,
-  ...marker
-}: MarkerProps): ReactElement {
+  ...placed
+}: OnMap & Pressable): ReactElement {
   const native = useRef<MapMarker>(null);
   const { scheme } = useTheme();
-  const { lat, lon, label, ...face } = marker;
-  const look = JSON.stringify([scheme, face]);
+  // The spoken label changes every minute, and is not drawn.
+  const look = JSON.stringify([scheme, { ...placed, lat: null, lon: null, label: null }]);
 
   // Android draws a marker from a bitmap of its view, and a change of colour does not renew it.
   useEffect(() => {
@@ -36,27 +38,46 @@ export const PlacedMarker = memo(function PlacedMarker({
   return (
     <NativeMarker
       ref={native}
-      identifier={marker.id}
-      coordinate={{ latitude: lat, longitude: lon }}
-      anchor={CENTER}
-      zIndex={markerLayer(marker)}
+      identifier={placed.id}
+      coordinate={{ latitude: placed.lat, longitude: placed.lon }}
       tracksViewChanges={false}
       stopPropagation
-      onPress={() => onPress(marker.id)}
-    >
+      onPress={() => onPress(placed.kind === 'label' ? placed.markerId : placed.id)}
+      {...(placed.kind === 'label' ? drawLabel(placed) : drawMarker(placed))}
+    />
+  );
+});
+
+function drawMarker(marker: Marker): Drawing {
+  return {
+    anchor: { x: 0.5, y: 0.5 },
+    zIndex: markerLayer(marker),
+    children: (
       <View
         accessible
         collapsable={false}
         role={isPressable(marker) ? 'button' : 'img'}
-        aria-label={label}
+        aria-label={marker.label}
         aria-selected={marker.selected}
         testID={marker.testID}
-        style={[styles.box, boxes[marker.kind]]}
+        style={[styles.box, markerKinds[marker.kind].box]}
       >
         <MarkerFace marker={marker} />
       </View>
-    </NativeMarker>
-  );
-});
+    ),
+  };
+}
+
+/** Google's map reads `anchor`, and Apple's `centerOffset`. */
+function drawLabel(label: Label): Drawing {
+  const isRight = label.side === 'right';
+  const halfWidth = (label.inset + label.width) / 2;
+  return {
+    anchor: { x: isRight ? 0 : 1, y: 0.5 },
+    centerOffset: { x: isRight ? halfWidth : -halfWidth, y: 0 },
+    zIndex: LABEL_LAYER,
+    children: <LabelFace label={label} />,
+  };
+}
 
 const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,25 +1,55 @@
 import type { Point } from '../../../core/rules/geo';
 import type { Wait } from '../../utils/formatWait';
+import type { Side, Size } from '../../utils/placeLabels';
+import { BULLET_SIZE } from '../line/BulletWords';
+import type { IconName } from '../ui/Icon';
+
+/** What is written beside a marker. */
+export interface LabelWords {
+  icon: IconName;
+  name: string;
+  note: string | null;
+}
 
 /** Flat and made of primitives, so that `memo` skips every marker that has not changed. */
 export type Marker = Point & { id: string; label: string; testID: string; selected?: boolean } & (
     | ({ kind: 'line' } & Wait)
-    | { kind: 'cluster'; count: number }
+    | { kind: 'cluster'; count: number; span: string | null }
     | { kind: 'forecast' | 'user' | 'dropped' }
   );
 
-export type MarkerProps = Marker & { onPress(id: string): void };
+/** It starts at the centre of the marker that it names, and its words `inset` points from there. */
+export type Label = Point &
+  LabelWords &
+  Size & { kind: 'label'; id: string; markerId: string; side: Side; inset: number };
 
-const layers: Record<Marker['kind'], number> = {
-  user: 1,
-  forecast: 2,
-  line: 3,
-  cluster: 4,
-  dropped: 6,
+export type OnMap = Marker | Label;
+
+export interface Pressable {
+  onPress(markerId: string): void;
+}
+
+const SELECTED_PIN_SIZE = 56;
+const square = (side: number): Size => ({ width: side, height: side });
+
+/** `room` is what labels keep clear of. `box` holds the largest face, as Android needs one size. */
+export const markerKinds: Record<Marker['kind'], { layer: number; room: Size; box: Size }> = {
+  user: { layer: 1, room: square(24), box: square(64) },
+  forecast: { layer: 3, room: square(BULLET_SIZE), box: square(SELECTED_PIN_SIZE) },
+  line: { layer: 4, room: square(BULLET_SIZE + 4), box: square(68) },
+  cluster: { layer: 5, room: { width: 74, height: 46 }, box: { width: 92, height: 48 } },
+  dropped: { layer: 7, room: { width: 36, height: 88 }, box: { width: 36, height: 88 } },
 };
-const SELECTED_LAYER = 5;
+export const LABEL_LAYER = 2;
+const SELECTED_LAYER = 6;
 
 export const markerLayer = ({ kind, selected }: Marker): number =>
-  selected ? SELECTED_LAYER : layers[kind];
+  selected ? SELECTED_LAYER : markerKinds[kind].layer;
+
+export const pinSize = ({ selected }: Marker): number =>
+  selected ? SELECTED_PIN_SIZE : BULLET_SIZE;
+
+export const markerRoom = ({ kind, selected }: Marker): Size =>
+  markerKinds[kind][selected ? 'box' : 'room'];
 
 export const isPressable = ({ kind }: Marker): boolean => kind !== 'user' && kind !== 'dropped';

@@ -1,27 +1,25 @@
 import { useMemo } from 'react';
 import type { Bbox, Point } from '../../../core/rules/geo';
-import type {
-  MapCanvasProps,
-  MapForecast,
-  MapHandle,
-  MapLine,
-  MapTarget,
-  MapViewport,
-} from '../../types/map';
-import { clusterLevel, clusterPins, type PinCluster } from '../../utils/clusterPins';
-import { formatCount } from '../../utils/formatCount';
-import { formatSpokenLine } from '../../utils/formatWait';
+import type { MapCanvasProps, MapHandle, MapTarget, MapViewport } from '../../types/map';
+import { clusterLevel, clusterPins } from '../../utils/clusterPins';
 import { compareById } from '../../utils/sortLines';
 import { useLatestCallback } from '../../utils/useLatestCallback';
-import type { Marker } from './marker';
-
-type Item = (MapLine & { kind: 'line' }) | (MapForecast & { kind: 'forecast' });
+import { NO_INSETS } from './camera';
+import {
+  compareByFreshness,
+  describeCluster,
+  describePin,
+  describeSpot,
+  type Item,
+} from './describeMarkers';
+import { labelsFor } from './labels';
+import type { OnMap } from './marker';
 
 /** How far beyond each edge markers are drawn, as a share of the screen, for a pan to find them. */
 export const OVERSCAN = 0.3;
 
 interface Markers {
-  markers: Marker[];
+  markers: OnMap[];
   selected: (Point & MapTarget) | undefined;
   /** Keeps its identity, so it never re-renders a marker. */
   pressMarker(id: string): void;
@@ -58,8 +56,8 @@ export function useMarkers(
       viewport && inView ? inView(widened(viewport.bbox, overscan)) : { singles: [], clusters: [] },
     [inView, viewport, overscan],
   );
-  // A fixed order keeps a pin's focus, and its native view, when it is selected.
-  const pins = [...singles, ...(selected ? [selected] : [])].sort(compareById);
+  // Labels are given out in this order.
+  const pins = [...(selected ? [selected] : []), ...[...singles].sort(compareByFreshness)];
 
   const pressMarker = useLatestCallback((pressedId: string) => {
     const pin = pins.find(({ id }) => id === pressedId);
@@ -69,14 +67,19 @@ export function useMarkers(
     else if (cluster) props.onStackPress?.(cluster.members.map(targetOf));
   });
 
-  const markers = [
-    ...pins.map((pin) => pinMarker(pin, pin === selected, now)),
-    ...clusters.map(clusterMarker),
+  const described = [
+    ...pins.map((pin) => describePin(pin, pin === selected, now)),
+    ...clusters.map(describeCluster),
   ];
-  if (userPosition)
-    markers.push(plainMarker('user', 'user-position', 'Your position', userPosition));
-  if (droppedPin) markers.push(plainMarker('dropped', 'dropped-pin', 'Chosen spot', droppedPin));
-  return { markers, selected, pressMarker };
+  if (userPosition) {
+    described.push(describeSpot('user', 'user-position', 'Your position', userPosition));
+  }
+  if (droppedPin) described.push(describeSpot('dropped', 'dropped-pin', 'Chosen spot', droppedPin));
+
+  const labels = viewport ? labelsFor(described, viewport, props.insets ?? NO_INSETS) : [];
+  // A fixed order keeps a pin's focus, and its native view, when it is selected or reported on.
+  const markers = described.map(({ marker }) => marker).sort(compareById);
+  return { markers: [...markers, ...labels.sort(compareById)], selected, pressMarker };
 }
 
 const targetOf = ({ kind, id }: Item): MapTarget => ({ kind, id });
@@ -84,29 +87,4 @@ const targetOf = ({ kind, id }: Item): MapTarget => ({ kind, id });
 function widened([west, south, east, north]: Bbox, share: number): Bbox {
   const [lonMargin, latMargin] = [(east - west) * share, (north - south) * share];
   return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
-}
-
-function pinMarker(item: Item, selected: boolean, now: number): Marker {
-  const { id, lat, lon } = item;
-  const pin = { id, lat, lon, selected, testID: `pin-${id}` };
-  if (item.kind === 'forecast') {
-    return { ...pin, kind: 'forecast', label: `${item.title}, line expected, no reports yet` };
-  }
-  const { status, estimateMin, rough } = item;
-  return { ...pin, kind: 'line', label: formatSpokenLine(item, now), status, estimateMin, rough };
-}
-
-function clusterMarker({ id, lat, lon, members, splitsAt }: PinCluster<Item>): Marker {
-  const count = members.length;
-  const label = `${formatCount(count, 'line')}, ${splitsAt ? 'zoom in' : 'show list'}`;
-  return { kind: 'cluster', id, lat, lon, count, label, testID: 'cluster' };
-}
-
-function plainMarker(
-  kind: 'user' | 'dropped',
-  id: string,
-  label: string,
-  { lat, lon }: Point,
-): Marker {
-  return { kind, id, lat, lon, label, testID: id };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Polygon, Rect } from 'react-native-svg';
 
-export type Shape = 'circle' | 'square' | 'octagon' | 'pill';
+export type Shape = 'circle' | 'square' | 'octagon' | 'pill' | 'plate';
 
 const EDGE = 1.5;
 /** Corner radius and height of the rounded shapes, as shares of the size. */
@@ -9,6 +9,7 @@ const rounded = {
   circle: { corner: 0.5, height: 1 },
   square: { corner: 0.22, height: 1 },
   pill: { corner: 0.31, height: 0.62 },
+  plate: { corner: 0.12, height: 0.8 },
 };
 const OCTAGON_CUT = 1 / (2 + Math.SQRT2);
 

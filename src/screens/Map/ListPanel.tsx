@@ -5,7 +5,6 @@ import { size, space } from '../../component/theme/tokens';
 import { Banner } from '../../component/ui/Banner';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import type { MapUnavailableReason } from '../../types/map';
-import { formatCount } from '../../utils/formatCount';
 
 const noMapMessages: Record<MapUnavailableReason, string> = {
   'no-webgl': "The map can't be drawn on this device",
@@ -16,14 +15,14 @@ const noMapMessages: Record<MapUnavailableReason, string> = {
 interface Props {
   /** With no map, the panel is the whole screen. */
   whyNoMap: MapUnavailableReason | null;
-  count: number;
+  title: string;
   header: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** The list beside the map on a wide screen, or in its place. */
-export function ListPanel({ whyNoMap, count, header, footer, children }: Props): ReactElement {
+export function ListPanel({ whyNoMap, title, header, footer, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={whyNoMap ? styles.alone : styles.beside}>
@@ -37,7 +36,7 @@ export function ListPanel({ whyNoMap, count, header, footer, children }: Props):
             detail="The lines nearby are listed instead."
           />
         )}
-        {count > 0 && <SectionHeading title={`${formatCount(count, 'line')} here`} />}
+        <SectionHeading title={title} />
         {children}
       </ScrollView>
       <View style={styles.footer}>{footer}</View>

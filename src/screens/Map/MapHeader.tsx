@@ -13,8 +13,8 @@ import type { MapFilter } from '../../store/device/mapFilter';
 
 const filters: ChipOption<MapFilter>[] = [
   { value: null, label: 'All' },
-  { value: 'saved', label: 'Saved', icon: 'bookmark-outline' },
   ...categoryOptions,
+  { value: 'saved', label: 'Saved', icon: 'bookmark-outline' },
 ];
 
 interface Props {

@@ -75,7 +75,7 @@ test('check 12: cached pins show offline, keep ageing, and catch up afterwards',
   await restartApp();
   await findBullet(line, 'stale');
 
-  await city.report(line, 90);
+  await city.report(line, 70);
   act(() => device.setOnline(true));
   await findBullet(line, 'long');
   expect(screen.queryByText(/^Offline/)).toBeNull();
@@ -131,7 +131,9 @@ test('a build with no Maps key lists the lines on Android, and iOS needs none', 
   delete process.env.GOOGLE_MAPS_API_KEY;
   await city.createLine(spot);
   await openApp();
-  await screen.findByRole('button', { name: /^Croissant drop, medium wait/ });
+  await within(await screen.findByTestId('line-list')).findByRole('button', {
+    name: /^Croissant drop, medium wait/,
+  });
   const isExplained = screen.queryByText('This build has no Google Maps key') !== null;
   expect(isExplained).toBe(Platform.OS === 'android');
 });

@@ -1,25 +1,29 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import { size } from '../../component/theme/tokens';
+import { PullUpSheet, type SheetHeights } from '../../component/ui/PullUpSheet';
 import { useNow } from '../../store/connection/clock';
+import { categoryOf, type MapFilter, mapFiltered } from '../../store/device/mapFilter';
 import { useFollowPosition } from '../../store/device/position';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { MapTarget } from '../../types/map';
+import { takeBackButton } from '../../utils/platform/backButton';
 import { useLatestCallback } from '../../utils/useLatestCallback';
-import { LineList, type ListSort } from './LineList';
-import { LineListSheet, type Listing } from './LineListSheet';
+import type { ListSort } from './LineList';
 import { ListPanel } from './ListPanel';
 import { MapButtons } from './MapButtons';
-import { categoryOf, type MapFilter, mapFiltered } from '../../store/device/mapFilter';
 import { MapHeader } from './MapHeader';
-import { MapNotice } from './MapNotice';
 import { MapStage } from './MapStage';
+import { Nearby } from './Nearby';
 import { SelectionCard } from './SelectionCard';
+import { StackSheet } from './StackSheet';
 import { useCamera, ZOOM } from './useCamera';
 import { useLocateMe } from './useLocateMe';
 import { useMapForecasts } from './useMapForecasts';
 import { useMapLines } from './useMapLines';
+import { nearbyTitle, useMapNotice } from './useMapNotice';
 import { useSelection } from './useSelection';
 
 export function MapScreen(): ReactElement {
@@ -33,7 +37,8 @@ export function MapScreen(): ReactElement {
   const filter = useAppSelector(({ mapFilter }) => mapFilter);
   const setFilter = (chosen: MapFilter): unknown => dispatch(mapFiltered(chosen));
   const [sort, setSort] = useState<ListSort>('distance');
-  const [listing, setListing] = useState<Listing | null>(null);
+  const [stack, setStack] = useState<MapTarget[] | null>(null);
+  const [isPulledUp, setPulledUp] = useState(false);
   const camera = useCamera();
   const lines = useMapLines(camera.bbox, filter, now);
   const forecasts = useMapForecasts(camera.bbox, filter);
@@ -41,13 +46,19 @@ export function MapScreen(): ReactElement {
   const locateMe = useLocateMe((point) => camera.moveTo(point, ZOOM.neighborhood));
   const hasPanel = wide || !camera.hasMap;
 
+  // A card takes the sheet's place, and leaves it closed.
+  if (isPulledUp && (selection || hasPanel)) setPulledUp(false);
+  const takesBack = focused && isPulledUp;
+  useEffect(() => (takesBack ? takeBackButton(() => setPulledUp(false)) : undefined), [takesBack]);
+
   const openLine = ({ id }: Pin): void => navigation.navigate('LineDetail', { lineId: id });
-  const list = { origin: camera.origin, now, sort, onSortChange: setSort };
   const narrow = useLatestCallback((chosen: MapFilter) => {
     setFilter(chosen);
     select(null);
   });
   const search = useLatestCallback(() => navigation.navigate('Search', { near: camera.origin }));
+  const notice = useMapNotice(lines, filter, camera, () => narrow(null));
+  const title = nearbyTitle(lines, notice);
 
   const header = (
     <MapHeader
@@ -60,27 +71,43 @@ export function MapScreen(): ReactElement {
   );
   const buttons = (
     <MapButtons
-      lineCount={hasPanel || selection ? 0 : lines.inView.length}
-      onList={() => setListing('inView')}
       onLocate={camera.hasMap ? locateMe : undefined}
       onAdd={() => navigation.navigate('NewLine', { category: categoryOf(filter) })}
     />
   );
-  const card = selection ? (
+  const card = selection && (
     <SelectionCard
       selection={selection}
       forecasts={forecasts}
       now={now}
       onClose={() => select(null)}
     />
-  ) : (
-    <MapNotice
-      lines={lines}
+  );
+  const nearby = (
+    <Nearby
+      brief={!hasPanel && !isPulledUp}
+      notice={notice}
       filter={filter}
-      camera={camera}
-      onShowAll={() => narrow(null)}
+      lines={lines.inView}
+      forecasts={forecasts}
+      origin={camera.origin}
+      now={now}
+      sort={sort}
+      onSortChange={setSort}
+      onPress={openLine}
       onPlacePress={(place) => show({ place })}
     />
+  );
+  const sheet = (heights: SheetHeights): ReactElement => (
+    <PullUpSheet
+      testID="nearby"
+      title={title}
+      heights={heights}
+      expanded={isPulledUp}
+      onExpandedChange={setPulledUp}
+    >
+      {nearby}
+    </PullUpSheet>
   );
 
   return (
@@ -88,7 +115,7 @@ export function MapScreen(): ReactElement {
       {hasPanel && (
         <ListPanel
           whyNoMap={camera.whyNoMap}
-          count={lines.inView.length}
+          title={title}
           header={header}
           footer={
             <>
@@ -97,11 +124,7 @@ export function MapScreen(): ReactElement {
             </>
           }
         >
-          <LineList
-            lines={lines.inView}
-            {...list}
-            onPress={camera.hasMap ? ({ id }) => select({ kind: 'line', id }) : openLine}
-          />
+          {nearby}
         </ListPanel>
       )}
       {camera.hasMap && (
@@ -112,24 +135,19 @@ export function MapScreen(): ReactElement {
           now={now}
           selection={selection}
           onSelect={select}
-          onStackPress={setListing}
-          header={hasPanel ? null : header}
-          dock={
-            <>
-              {(hasPanel || !selection) && buttons}
-              {!hasPanel && card}
-            </>
-          }
+          onStackPress={setStack}
+          buttons={!isPulledUp && buttons}
+          cover={hasPanel ? null : { header, card, sheet }}
         />
       )}
-      {listing && focused && (
-        <LineListSheet
-          listing={listing}
-          lines={lines}
+      {stack && focused && (
+        <StackSheet
+          stack={stack}
+          lines={lines.all}
           forecasts={forecasts}
-          {...list}
+          now={now}
           onPress={openLine}
-          onClose={() => setListing(null)}
+          onClose={() => setStack(null)}
         />
       )}
     </View>

@@ -1,17 +1,26 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CityEvent } from '../../../core/contract/events';
 import type { Pin } from '../../../core/contract/lines';
 import { MIDTOWN } from '../../../core/rules/geo';
 import { MapCanvas } from '../../component/map/MapCanvas';
-import { size, space } from '../../component/theme/tokens';
+import { column, space } from '../../component/theme/tokens';
 import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
+import type { SheetHeights } from '../../component/ui/PullUpSheet';
 import { usePosition } from '../../store/device/position';
 import { useServerConfig } from '../../store/connection/serverConfig';
 import type { MapCanvasProps, MapTarget } from '../../types/map';
 import { type Camera, ZOOM } from './useCamera';
 import type { Selection } from './useSelection';
+
+/** What floats over the map on a phone. */
+interface Cover {
+  header: ReactNode;
+  /** Takes the place of the sheet and the buttons. */
+  card: ReactNode;
+  sheet: (heights: SheetHeights) => ReactNode;
+}
 
 interface Props {
   camera: Camera;
@@ -21,9 +30,9 @@ interface Props {
   selection: Selection | null;
   onSelect: (selection: Selection | null) => void;
   onStackPress: (targets: MapTarget[]) => void;
-  /** Null beside a panel, which then holds the header and the cards. */
-  header: ReactNode;
-  dock: ReactNode;
+  buttons: ReactNode;
+  /** Null beside a panel, which then holds all of this. */
+  cover: Cover | null;
 }
 
 /** A place that has a line is marked by that line's pin, which a pointer would cover. */
@@ -39,40 +48,70 @@ function markOf(
   return line ? { selectedId: line.id } : { droppedPin: place };
 }
 
-/** The map, with a header floating over its top and a dock over its bottom. */
+/** The sheet's title and three rows. */
+const PEEK_HEIGHT = 232;
+
+/** Closed, the sheet leaves most of a small screen to the map. Open, it stops under the header. */
+function sheetHeights(stage: number, header: number): SheetHeights {
+  return {
+    peek: Math.min(PEEK_HEIGHT, Math.round(stage / 3)),
+    // Large text and banners can make the header too tall to be spared.
+    full: Math.max(stage - header, Math.round(stage * 0.75)),
+  };
+}
+
+/** The map, with a header floating over its top, and a sheet or a card over its bottom. */
 export function MapStage({
   camera,
   forecasts,
   selection,
   onSelect,
-  header,
-  dock,
+  buttons,
+  cover,
   ...canvas
 }: Props): ReactElement {
   const position = usePosition();
   const config = useServerConfig();
   const { left, right } = useSafeAreaInsets();
   const [top, setTop] = useState(0);
-  const [bottom, setBottom] = useState(0);
-  const isCovered = header !== null;
+  const [cardHeight, setCardHeight] = useState(0);
+  const [stageHeight, setStageHeight] = useState(useWindowDimensions().height);
+  const heights = sheetHeights(stageHeight, top);
+  const isCovered = cover !== null;
+  const bottom = cover?.card ? cardHeight : heights.peek;
   const insets = useMemo(() => (isCovered ? { top, bottom } : undefined), [isCovered, top, bottom]);
   const dashed = useMemo(
     () => forecasts.map(({ id, title, place: { lat, lon } }) => ({ id, title, lat, lon })),
     [forecasts],
   );
   return (
-    <View style={styles.stage}>
+    <View
+      style={styles.stage}
+      // A screen under another one has no size.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setStageHeight(layout.height)}
+    >
       <View
         style={[styles.header, { left, right }]}
-        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setTop(layout.height)}
       >
-        <AfterFirstFrame>{header}</AfterFirstFrame>
+        <AfterFirstFrame>{cover?.header}</AfterFirstFrame>
       </View>
-      <View
-        style={[styles.dock, { right }]}
-        onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
-      >
-        <AfterFirstFrame>{dock}</AfterFirstFrame>
+      <View style={[styles.buttons, { right, bottom: cover ? heights.peek : 0 }]}>
+        <AfterFirstFrame>{!cover?.card && buttons}</AfterFirstFrame>
+      </View>
+      <View style={[styles.dock, { left, right }]}>
+        <AfterFirstFrame>
+          {cover?.card ? (
+            <View
+              style={styles.card}
+              onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+            >
+              {cover.card}
+            </View>
+          ) : (
+            cover?.sheet(heights)
+          )}
+        </AfterFirstFrame>
       </View>
       {/* Last, so that the keyboard and screen readers reach the controls before hundreds of pins. */}
       <MapCanvas
@@ -98,14 +137,10 @@ export function MapStage({
 const overlay = { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' } as const;
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flex: 1, overflow: 'hidden' },
   header: { ...overlay, top: 0 },
-  dock: {
-    ...overlay,
-    bottom: 0,
-    width: '100%',
-    maxWidth: size.content,
-    padding: space.md,
-    gap: space.md,
-  },
+  // The map's credit runs along the edge below them.
+  buttons: { ...overlay, paddingRight: space.md, paddingBottom: space.xl },
+  dock: { ...overlay, bottom: 0 },
+  card: { ...column, padding: space.md, paddingTop: 0, pointerEvents: 'box-none' },
 });

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import type { Place } from '../../../core/contract/places';
 import type { Point } from '../../../core/rules/geo';
 import { useSearchPlacesQuery } from '../../api/places';
-import { Text } from '../../component/ui/Text';
 import { nearestFirst, useNearestFirst } from '../shared/places/nearestFirst';
 import { PlaceRow } from '../shared/places/PlaceRow';
 import { useSearch } from '../shared/places/useSearch';
+import { NearbySection } from './NearbySection';
 
 const SHOWN = 3;
 
@@ -22,13 +22,10 @@ export function NearestRestrooms({ near, onPress }: Props): ReactElement | null 
   const places = useNearestFirst(nearest, near);
   if (places.length === 0) return null;
   return (
-    <>
-      <Text variant="caption" color="muted">
-        Nearest known restrooms
-      </Text>
+    <NearbySection title="Nearest known restrooms">
       {places.map((place) => (
         <PlaceRow key={place.id} place={place} onPress={onPress} last={place === places.at(-1)} />
       ))}
-    </>
+    </NearbySection>
   );
 }

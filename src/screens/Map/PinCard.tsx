@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { agePin } from '../../../core/rules/pinAge';
 import { LineCard } from '../../component/line/LineCard';
+import { space } from '../../component/theme/tokens';
+import { IconButton } from '../../component/ui/IconButton';
 import { useLines } from '../../store/lines/selectLines';
 import { SaveButton } from '../shared/saving/SaveButton';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
@@ -26,10 +29,23 @@ export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
       now={now}
       distanceMeters={distanceTo(pin)}
       trailing={
-        <SaveButton variant="icon" target={{ targetType: 'line', targetId: pin.id, line: pin }} />
+        <>
+          <SaveButton variant="icon" target={{ targetType: 'line', targetId: pin.id, line: pin }} />
+          <IconButton
+            icon="close"
+            label="Close"
+            color="muted"
+            style={styles.close}
+            onPress={onClose}
+          />
+        </>
       }
       onDetails={() => navigation.navigate('LineDetail', { lineId: pin.id })}
       onReport={() => navigation.navigate('ReportWait', { lineId: pin.id })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  close: { marginTop: 6, marginLeft: space.sm, marginRight: -space.md },
+});

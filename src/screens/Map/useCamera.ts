@@ -33,7 +33,7 @@ export interface Camera {
 }
 
 /** Rounds outward to about 100 m, so that a nudge of the map asks the server nothing. */
-function roundBox([west, south, east, north]: Bbox): Bbox {
+export function roundBox([west, south, east, north]: Bbox): Bbox {
   const down = (degrees: number): number => Math.floor(degrees * 1000) / 1000;
   const up = (degrees: number): number => Math.ceil(degrees * 1000) / 1000;
   return [down(west), Math.max(-90, down(south)), up(east), Math.min(90, up(north))];

@@ -35,12 +35,13 @@ export function useMapLines(bbox: Bbox | null, filter: MapFilter, now: number): 
   const query = useGetPinsQuery(bbox ? { bbox, category } : skipToken);
   const { currentData, error, refetch } = query;
   useCatchUp(query);
+  const focused = useIsFocused();
+  // The socket watches one box: that of the map on top.
   useEffect(() => {
-    if (bbox) watchBox(bbox);
-  }, [bbox]);
+    if (bbox && focused) watchBox(bbox);
+  }, [bbox, focused]);
 
   // Under another screen the map would redraw its markers for every report, with nobody to see it.
-  const focused = useIsFocused();
   const onMap = useAppSelector(selectMapPins, (shown, heard) => !focused || shown === heard);
   // Every saved line shows, even where the box holds more lines than one answer does.
   const saves = useAppSelector((state) => (filter === 'saved' ? selectSaves(state) : null));

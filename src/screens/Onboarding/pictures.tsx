@@ -10,7 +10,13 @@ import { Icon } from '../../component/ui/Icon';
 import { Text } from '../../component/ui/Text';
 import type { Wait } from '../../utils/formatWait';
 
-const waitOf = (estimateMin: number): Wait => ({ status: 'active', estimateMin, rough: false });
+const waitOf = (headlineMin: number): Wait => ({
+  status: 'active',
+  headlineMin,
+  doubt: null,
+  endedReason: null,
+  rough: false,
+});
 
 /** Manhattan's avenues run this many degrees east of north. */
 const GRID_ANGLE = 29;

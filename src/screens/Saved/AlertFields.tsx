@@ -10,6 +10,7 @@ import { Text } from '../../component/ui/Text';
 import { ToggleRow } from '../../component/ui/ToggleRow';
 import { useNow } from '../../store/connection/clock';
 import { useUser } from '../../store/session/session';
+import { shownWait } from '../../utils/formatWait';
 import { NotificationsOffNotice } from '../shared/alerts/NotificationsOffNotice';
 
 const UNDER = 'Tell me when it is under';
@@ -29,7 +30,7 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
   const { targetType, alertUnderMin, muted } = item;
   const now = useNow();
   const line = item.line && agePin(item.line, now);
-  const waitMin = line?.status === 'active' ? line.estimateMin : null;
+  const waitMin = line ? shownWait(line) : null;
   const isUnderAlready = waitMin !== null && alertUnderMin !== null && waitMin < alertUnderMin;
   const isOffInProfile = useUser()?.notifySaved === false;
   return (

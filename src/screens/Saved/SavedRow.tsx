@@ -5,10 +5,11 @@ import type { UsualHour } from '../../../core/contract/forecast';
 import type { SavedItem } from '../../../core/contract/saved';
 import { agePin } from '../../../core/rules/pinAge';
 import { EventRow } from '../../component/event/EventRow';
+import { BULLET_SIZE } from '../../component/line/BulletWords';
 import { LineRow } from '../../component/line/LineRow';
 import { UsualRow } from '../../component/line/UsualRow';
 import { makeStyles } from '../../component/theme/makeStyles';
-import { size, space } from '../../component/theme/tokens';
+import { space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { Icon } from '../../component/ui/Icon';
 import { IconButton } from '../../component/ui/IconButton';
@@ -127,14 +128,14 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
       navigation.navigate('LineDetail', { lineId: targetId, usualAt: usual ?? undefined }),
   };
   if (usual !== undefined) return <UsualRow line={line} usual={usual} {...row} />;
-  return <LineRow line={agePin(line, now)} now={now} hideCategory {...row} />;
+  return <LineRow line={agePin(line, now)} now={now} {...row} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
   controls: { flexDirection: 'row', alignSelf: 'flex-start', marginLeft: -space.sm },
-  options: { width: 44, marginTop: space.md, marginRight: -space.xs },
-  question: { alignSelf: 'flex-start', marginLeft: size.target + space.md, marginTop: -space.lg },
+  options: { width: 44, marginTop: 6, marginRight: -space.xs },
+  question: { alignSelf: 'flex-start', marginLeft: BULLET_SIZE + space.md, marginTop: -space.md },
   removed: { marginTop: space.xl },
-  gone: { width: size.target, alignItems: 'center' },
+  gone: { width: BULLET_SIZE, alignItems: 'center' },
 }));

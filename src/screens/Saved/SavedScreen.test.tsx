@@ -55,8 +55,8 @@ test('a row follows reports in place, Undo restores it and a failed removal roll
   await press('Save changes');
   await expectBoard(/Sésame/);
 
-  await city.report(bagels, 90, me);
-  await screen.findByRole('button', { name: /^Bagels, long wait, 50 minutes/ });
+  await city.report(bagels, 50, me);
+  await screen.findByRole('button', { name: /^Bagels, medium wait, 30 minutes/ });
   await expectBoard(/Bagels.*Pizza/);
   await press('Update the order');
   await expectBoard(/Pizza.*Bagels.*Was it worth it\?/);

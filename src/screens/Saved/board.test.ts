@@ -11,7 +11,7 @@ function saved(id: string, pin: Partial<Pin> | null, note: string | null = null)
     placeName: 'Caffè Panna',
     category: 'food',
     status: 'active',
-    estimateMin: 30,
+    headlineMin: 30,
     rough: false,
     ratingCount: 0,
     worthItCount: 0,
@@ -30,11 +30,11 @@ function saved(id: string, pin: Partial<Pin> | null, note: string | null = null)
 }
 
 const items = [
-  saved('none', { estimateMin: 0, lat: 3, ratingCount: 4, worthItCount: 1 }),
-  saved('long', { estimateMin: 60, lat: 1, ratingCount: 4, worthItCount: 4 }, "Joe's favorite"),
-  saved('rough', { estimateMin: 5, rough: true, lat: 2, category: 'restroom' }),
-  saved('stale', { status: 'stale', estimateMin: 5 }),
-  saved('ended', { status: 'ended', estimateMin: null }),
+  saved('none', { headlineMin: 0, lat: 3, ratingCount: 4, worthItCount: 1 }),
+  saved('long', { headlineMin: 60, lat: 1, ratingCount: 4, worthItCount: 4 }, "Joe's favorite"),
+  saved('rough', { headlineMin: 5, rough: true, lat: 2, category: 'restroom' }),
+  saved('stale', { status: 'stale', headlineMin: 5 }),
+  saved('ended', { status: 'ended', headlineMin: null }),
   saved('gone', null),
 ];
 

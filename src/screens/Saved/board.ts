@@ -8,6 +8,7 @@ import type { SavedSort } from '../../store/device/preferences';
 import { ageEvent } from '../../utils/eventTime';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
+import { formatWait } from '../../utils/formatWait';
 import { compareByVerdict } from '../../utils/formatVerdict';
 import { compareByWait, compareTimes } from '../../utils/sortLines';
 
@@ -125,9 +126,9 @@ export function summarize(items: SavedItem[]): string | undefined {
   if (items.length === 0) return undefined;
   const live = items.filter((item) => sectionOf(item) === 'live');
   if (live.length === 0) return 'Nothing live right now';
-  const waits = live.flatMap(({ line }) => (line && !line.rough ? (line.estimateMin ?? []) : []));
+  const waits = live.flatMap(({ line }) => (line && !line.rough ? (line.headlineMin ?? []) : []));
   return formatFacts(
     `${formatCount(live.length, 'live', 'live')} now`,
-    waits.length > 0 && `${live.length > 1 ? 'shortest ' : ''}${Math.min(...waits)} min`,
+    waits.length > 0 && `${live.length > 1 ? 'shortest ' : ''}${formatWait(Math.min(...waits))}`,
   );
 }

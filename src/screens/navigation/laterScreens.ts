@@ -7,7 +7,6 @@ import { InboxScreen } from '../Inbox/InboxScreen';
 import { ItinerariesScreen } from '../Itineraries/ItinerariesScreen';
 import { PrivacyScreen } from '../Legal/PrivacyScreen';
 import { TermsScreen } from '../Legal/TermsScreen';
-import { LineDetailScreen } from '../LineDetail/LineDetailScreen';
 import { ModerationScreen } from '../Moderation/ModerationScreen';
 import { MyReviewsScreen } from '../MyReviews/MyReviewsScreen';
 import { NewLineScreen } from '../NewLine/NewLineScreen';
@@ -19,6 +18,7 @@ import { SavedScreen } from '../Saved/SavedScreen';
 import { SearchScreen } from '../Search/SearchScreen';
 import { SignInScreen } from '../SignIn/SignInScreen';
 import { WaitedLinesScreen } from '../WaitedLines/WaitedLinesScreen';
+import { LineDetailRoute } from './LineDetailRoute';
 
 /** The screens that a launch does without, by route. Reach them through `deferred`. */
 export const laterScreens = {
@@ -27,7 +27,7 @@ export const laterScreens = {
   Itinerary: ItinerariesScreen,
   Profile: ProfileScreen,
   Search: SearchScreen,
-  LineDetail: LineDetailScreen,
+  LineDetail: LineDetailRoute,
   Review: ReviewScreen,
   Reviews: ReviewsScreen,
   WaitedLines: WaitedLinesScreen,

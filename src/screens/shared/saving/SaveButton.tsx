@@ -37,5 +37,5 @@ export function SaveButton({ target, variant }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // Level with the row's bullet. The glyph, not its target, lines up with the gutter.
-  atRowEnd: { alignSelf: 'flex-start', marginTop: space.md, marginRight: -space.md },
+  atRowEnd: { alignSelf: 'flex-start', marginTop: 6, marginRight: -space.md },
 });

@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Pin } from '../../../core/contract/lines';
+import { makeStyles } from '../theme/makeStyles';
+import { size, space } from '../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** From this text size on, words wrap instead of being cut short. */
+const WRAPS_FROM_SCALE = 1.3;
+
+export interface BriefRowProps {
+  line: Pick<Pin, 'placeName' | 'title'>;
+  bullet: ReactNode;
+  /** Follows the title, which gives way to it. */
+  news: ReactNode;
+  distance: string | false;
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  /** A control of its own, such as the bookmark. Replaces the chevron. */
+  trailing?: ReactNode;
+  /** More lines of text, such as a note. */
+  extra?: ReactNode;
+  last?: boolean;
+}
+
+/** What a line is for, unless its place's name has said so already. */
+export function titleBesidePlace({ placeName, title }: BriefRowProps['line']): string | null {
+  return title.toLowerCase() === placeName.toLowerCase() ? null : title;
+}
+
+/** A bullet and two lines of text: the place, then what the line is for and its news. */
+export function BriefRow(props: BriefRowProps): ReactElement {
+  const { line, bullet, news, distance, label, onPress, trailing, extra, last = false } = props;
+  const styles = useStyles();
+  const wraps = useWindowDimensions().fontScale >= WRAPS_FROM_SCALE;
+  const textLine = wraps ? undefined : styles.textLine;
+  const numberOfLines = wraps ? 3 : 1;
+  const title = titleBesidePlace(line);
+  return (
+    <View style={[styles.row, !last && styles.ruled]}>
+      <Touchable aria-label={label} onPress={onPress} style={styles.main}>
+        <View style={styles.bullet}>{bullet}</View>
+        <View style={styles.words}>
+          <View style={textLine}>
+            <Text variant="heading" numberOfLines={numberOfLines} style={styles.place}>
+              {line.placeName}
+            </Text>
+            {!!distance && (
+              <Text variant="meta" color="muted" style={styles.whole}>
+                {distance}
+              </Text>
+            )}
+          </View>
+          <View style={textLine}>
+            {!!title && (
+              <Text variant="meta" color="muted" numberOfLines={numberOfLines} style={styles.title}>
+                {title}
+              </Text>
+            )}
+            <Text variant="meta" color="muted" style={styles.whole}>
+              {!!title && !wraps && '\u00a0· '}
+              {news}
+            </Text>
+          </View>
+          {extra}
+        </View>
+        {trailing === undefined && <Icon name="chevron-forward" size={18} color="muted" />}
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  main: {
+    flex: 1,
+    minHeight: size.mainButton,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  bullet: { alignSelf: 'flex-start' },
+  words: { flex: 1 },
+  textLine: { flexDirection: 'row', alignItems: 'baseline' },
+  place: { flexGrow: 1, flexShrink: 1, marginRight: space.sm },
+  title: { flexShrink: 1 },
+  whole: { flexShrink: 0, maxWidth: '100%' },
+}));
