@@ -11,6 +11,7 @@ import { enforceAccess } from './http/access';
 import type { AddressLimits } from './http/addressLimits';
 import type { Api } from './http/api';
 import { gateRequests } from './http/gate';
+import { GZIP_LEVEL } from './http/gzipAside';
 import { observeRequests, type RequestObserver } from './http/observeRequests';
 import { securePages } from './http/pageHeaders';
 import { sendRefusal, toRefusal } from './http/refusals';
@@ -47,7 +48,7 @@ export async function buildApp(context: AppContext, options: AppOptions): Promis
   await describeApi(app);
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
-    zlibOptions: { level: 2 },
+    zlibOptions: { level: GZIP_LEVEL },
     globalDecompression: false,
     // Streamed, an answer takes several turns, and the embedded database may hold any of them.
     syncThreshold: 64 * 1024,

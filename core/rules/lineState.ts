@@ -5,6 +5,7 @@ import { FRESH_WINDOW, ROUGH_REPORTS, ROUGH_WINDOW, type Wait } from './estimate
 import type { LineTimes } from './lineStatus';
 
 export const END_VOTE_WINDOW = 30 * MINUTE;
+const CROWD_OF_REPORTS = 60;
 
 /** How far back from a line's latest report to read: the oldest wait that counts, and votes before it. */
 export const STATE_SPAN = ROUGH_WINDOW + 2 * END_VOTE_WINDOW;
@@ -92,12 +93,17 @@ export function waitsOf(recent: readonly RecentReport[]): Wait[] {
   return waits;
 }
 
+/** With so many reports in an hour, one more changes next to nothing. */
+export function isCrowded({ recentReports }: Pick<LineState, 'recentReports'>): boolean {
+  return recentReports.length >= CROWD_OF_REPORTS;
+}
+
 /** How many people's word that the line has ended still stands. */
 export function countEndVotes(recent: readonly RecentReport[], now: number): number {
   const votedAt = new Map<number, number>();
   for (const [at, voice, said] of recent) {
-    if (typeof said === 'number') votedAt.delete(voice);
-    else votedAt.set(voice, at);
+    if (typeof said !== 'number') votedAt.set(voice, at);
+    else if (votedAt.size > 0) votedAt.delete(voice);
   }
   return countStanding(votedAt, now);
 }

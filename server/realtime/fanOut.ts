@@ -2,8 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { hasBlocked, isAuthor, type Viewer } from '../records/people/viewer';
 import { socketIdsIn, socketsIn, type ClientSocket, type Io } from './types';
 
-/** About ten milliseconds of sending, after which waiting requests get their turn. */
-export const SOCKETS_PER_TURN = 400;
+/** A few milliseconds of sending, after which waiting requests get their turn. */
+export const SOCKETS_PER_TURN = 200;
 
 type Audience = ReturnType<Io['to']>;
 export type Emit = (to: Audience) => unknown;

@@ -1,11 +1,13 @@
 import {
   messageEditSchema,
+  type MessagePage,
   messagePageSchema,
   messageQuerySchema,
   messageSchema,
 } from '../../../core/contract/chat';
 import { idParamsSchema } from '../../../core/contract/fields';
 import type { AppContext } from '../../context';
+import { SharedReads } from '../../db/sharedReads';
 import { caller } from '../../http/access';
 import { NO_CONTENT, noContent, type Api } from '../../http/api';
 import { findLine } from '../../records/lines/lineStore';
@@ -15,6 +17,7 @@ import { deleteMessage, editMessage } from './writeMessages';
 /** Messages are sent over the socket: see realtime/chatFeed.ts. */
 export function chatRoutes(api: Api, context: AppContext): void {
   const params = idParamsSchema;
+  const pages = new SharedReads<MessagePage>();
 
   api.get(
     '/lines/:id/messages',
@@ -27,10 +30,10 @@ export function chatRoutes(api: Api, context: AppContext): void {
         response: { 200: messagePageSchema },
       },
     },
-    async (request) => {
-      const line = await findLine(context, request.params.id, request.viewer);
-      return listMessages(context.db, line.id, request.viewer, request.query);
-    },
+    ({ url, params: { id }, query, viewer }) =>
+      pages.get(`${viewer?.id} ${url}`, async () =>
+        listMessages(context.db, (await findLine(context, id, viewer)).id, viewer, query),
+      ),
   );
 
   api.patch(

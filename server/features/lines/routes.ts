@@ -11,6 +11,7 @@ import {
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { answerCreated, createdResponse, NO_CONTENT, noContent, type Api } from '../../http/api';
+import { gzipAside } from '../../http/gzipAside';
 import { asJson, gatherRequests } from '../../http/hotPath';
 import { createLine } from './createLine';
 import { findLinesAtPlace } from './nearbyLines';
@@ -23,6 +24,7 @@ export function lineRoutes(api: Api, context: AppContext): void {
     '/lines',
     {
       preHandler: gatherRequests,
+      onSend: gzipAside,
       schema: {
         summary: 'Active and stale lines in a box, freshest first',
         querystring: viewportQuerySchema,

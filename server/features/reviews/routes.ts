@@ -3,11 +3,13 @@ import { ownReviewPageSchema, waitedLinePageSchema } from '../../../core/contrac
 import {
   newReviewSchema,
   reviewEditSchema,
+  type ReviewPage,
   reviewPageSchema,
   reviewQuerySchema,
   reviewSchema,
 } from '../../../core/contract/reviews';
 import type { AppContext } from '../../context';
+import { SharedReads } from '../../db/sharedReads';
 import { caller } from '../../http/access';
 import { answerCreated, createdResponse, NO_CONTENT, noContent, type Api } from '../../http/api';
 import { findLine } from '../../records/lines/lineStore';
@@ -17,6 +19,7 @@ import { createReview, deleteReview, editReview } from './writeReviews';
 
 export function reviewRoutes(api: Api, context: AppContext): void {
   const params = idParamsSchema;
+  const pages = new SharedReads<ReviewPage>();
 
   api.get(
     '/lines/:id/reviews',
@@ -29,10 +32,10 @@ export function reviewRoutes(api: Api, context: AppContext): void {
         response: { 200: reviewPageSchema },
       },
     },
-    async (request) => {
-      const line = await findLine(context, request.params.id, request.viewer);
-      return listReviews(context.db, line.id, request.viewer, request.query);
-    },
+    ({ url, params: { id }, query, viewer }) =>
+      pages.get(`${viewer?.id} ${url}`, async () =>
+        listReviews(context.db, (await findLine(context, id, viewer)).id, viewer, query),
+      ),
   );
 
   api.post(

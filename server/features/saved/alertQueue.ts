@@ -16,8 +16,13 @@ export class AlertQueue {
   ) {}
 
   add(lineId: string): void {
-    this.lineIds.add(lineId);
+    this.addForLater(lineId);
     void this.drain();
+  }
+
+  /** Leaves the line for the next drain, which a job starts each second. */
+  addForLater(lineId: string): void {
+    this.lineIds.add(lineId);
   }
 
   /** Settles when the queue is empty, or at a failure, which leaves the line for the next call. */

@@ -3,6 +3,7 @@ import type { Pin } from '../../../core/contract/lines';
 import { groupBy } from '../../../core/forecast/groupBy';
 import { checkAgainstForecast } from '../../../core/rules/headline';
 import { describeEnding } from '../../../core/rules/headlineWords';
+import { isCrowded } from '../../../core/rules/lineState';
 import {
   decideAlert,
   hasMoved,
@@ -30,7 +31,11 @@ type Saver = Pick<Row<'saves'>, 'userId' | 'baselineMin' | 'limitMet' | 'alertUn
 const SAVES_PER_UPDATE = 1000;
 
 export function followSavedLines({ liveMap, changes, alerts, db, clock }: AppContext): void {
-  liveMap.onChange(({ line }) => line.wasSaved && changes.isInStep && alerts.add(line.id));
+  liveMap.onChange(({ line }) => {
+    if (!line.wasSaved || !changes.isInStep) return;
+    if (isCrowded(line)) alerts.addForLater(line.id);
+    else alerts.add(line.id);
+  });
   // After a start or a gap, one read finds the few lines that are behind. They include those that
   // ended meanwhile, which never reach the live map.
   changes.onResync(async () => {

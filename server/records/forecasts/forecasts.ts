@@ -4,15 +4,13 @@ import type { Habits } from '../../../core/forecast/habits';
 import { outlookFor, type Outlook } from '../../../core/forecast/outlook';
 import { splitReports } from '../../../core/forecast/pastReports';
 import { noLaterThan, toWallMinute } from '../../../core/forecast/wallClock';
-import { playReports } from '../../../core/rules/lineState';
+import { isCrowded, playReports } from '../../../core/rules/lineState';
 import type { Db } from '../../db/tables';
 import type { LineRow } from '../lines/pin';
 import { editionAt, loadHabits } from './habitStore';
 import { readHistory } from './readHistory';
 
 const LINES_IN_MEMORY = 1000;
-/** With this many reports in an hour one more changes nothing, so they are heard once a minute. */
-const CROWD_OF_REPORTS = 60;
 
 interface Learned {
   historyVersion: number;
@@ -56,9 +54,10 @@ export class Forecasts {
     const { id, version, endedAt } = line;
     const minute = toWallMinute(now);
     const last = this.heard.get(id);
-    const isCrowded = line.recentReports.length >= CROWD_OF_REPORTS;
+    // A crowded line's reports are heard once a minute.
     if (last?.habits === habits && last.minute === minute) {
-      if (last.version >= version || (isCrowded && last.endedAt === endedAt)) return last.outlook;
+      if (last.version >= version || (isCrowded(line) && last.endedAt === endedAt))
+        return last.outlook;
     }
 
     const outlook = this.hearToday(line, habits, now);

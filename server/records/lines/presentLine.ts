@@ -1,6 +1,6 @@
 import type { Line, Pin } from '../../../core/contract/lines';
 import { FRESH_WINDOW } from '../../../core/rules/estimate';
-import { countEndVotes } from '../../../core/rules/lineState';
+import { countEndVotes, type RecentReport } from '../../../core/rules/lineState';
 import { lineEndsAt, lineStatus, needsRestart } from '../../../core/rules/lineStatus';
 import { nextReportAt } from '../../../core/rules/reporting';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
@@ -42,13 +42,12 @@ export function toLine(
 ): Line {
   const hasEnded = lineStatus(line, now) === 'ended';
   const waits = line.recentReports.filter(([, , said]) => typeof said === 'number');
-  const behindEstimate = waits.slice(waits.length - pin.reportCount);
   return {
     ...pin,
     place: line.place,
     description: line.description,
     reportCount1h: waits.filter(([at]) => now - at <= FRESH_WINDOW).length,
-    reporterCount: new Set(behindEstimate.map(([, voice]) => voice)).size,
+    reporterCount: countReporters(pin, waits),
     endedVotes: hasEnded ? 0 : countEndVotes(line.recentReports, now),
     endedAt: hasEnded ? toIso(lineEndsAt(line)) : null,
     needsRestart: needsRestart(line, now),
@@ -58,4 +57,15 @@ export function toLine(
     nextReportAt: toIsoOrNull(viewer && nextReportAt(log.reports, viewer.personId, now)),
     now: toIso(now),
   };
+}
+
+/** A crowd is shown the same pin, so the thousands of people behind it are counted once. */
+const reporterCounts = new WeakMap<Pin, number>();
+
+function countReporters(pin: Pin, waits: readonly RecentReport[]): number {
+  const count =
+    reporterCounts.get(pin) ??
+    new Set(waits.slice(waits.length - pin.reportCount).map(([, voice]) => voice)).size;
+  reporterCounts.set(pin, count);
+  return count;
 }

@@ -50,7 +50,9 @@ export class LiveMap {
   /** The pin of any row, which is ready-made for the row that is here. */
   pinOf(line: LineRow, now: number): Pin {
     const entry = this.entries.get(line.id);
-    return entry?.line === line && holdsAt(entry, now) ? entry.pin : toPin(line, now);
+    if (entry?.line !== line) return toPin(line, now);
+    if (!holdsAt(entry, now)) this.renew(entry, now);
+    return entry.pin;
   }
 
   hasLiveLineAt(placeId: string): boolean {

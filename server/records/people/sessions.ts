@@ -5,6 +5,7 @@ import { KEPT_FOR } from '../../../core/rules/retention';
 import { HOUR, MINUTE } from '../../../core/time/durations';
 import type { Clock } from '../../adapters/clock';
 import type { AppContext } from '../../context';
+import { SharedReads } from '../../db/sharedReads';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { isSuspended } from './people';
@@ -22,6 +23,8 @@ export class Sessions {
   private readonly cache = new LRUCache<string, { viewer: Viewer; loadedAt: number }>({
     max: CACHE_SIZE,
   });
+  /** An app that launches makes several calls at once. */
+  private readonly loads = new SharedReads<Viewer | null>();
   private invalidations = 0;
 
   constructor(
@@ -39,7 +42,7 @@ export class Sessions {
     if (cached && now - cached.loadedAt < CACHE_LIFETIME) return cached.viewer;
 
     const invalidationsBefore = this.invalidations;
-    const viewer = await this.load(tokenHash, now);
+    const viewer = await this.loads.get(tokenHash, () => this.load(tokenHash, now));
     // What was read may predate a change that arrived meanwhile.
     if (viewer && this.invalidations === invalidationsBefore)
       this.cache.set(tokenHash, { viewer, loadedAt: now });
