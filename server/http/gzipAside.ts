@@ -1,4 +1,4 @@
-import { constants, createGzip } from 'node:zlib';
+import { constants, createGzip, type Gzip, type ZlibReset } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 /** Higher levels save a few percent of an answer's bytes, for much more time. */
@@ -12,7 +12,9 @@ const ASKS_FOR_GZIP = /(^|,) *gzip *(,|$)/;
 /** A zlib stream that makes a whole gzip file of each write. Setting one up is slow, so it is kept. */
 class Gzipper {
   private readonly chunks: Buffer[] = [];
-  private readonly stream = createGzip({ level: GZIP_LEVEL, flush: constants.Z_FINISH });
+  // Node resets a gzip stream as it does a deflate one, but its types leave that out.
+  private readonly stream = createGzip({ level: GZIP_LEVEL, flush: constants.Z_FINISH }) as Gzip &
+    ZlibReset;
 
   constructor() {
     this.stream.on('data', (chunk: Buffer) => this.chunks.push(chunk));

@@ -17,7 +17,7 @@ interface Job {
 const JOBS: Record<string, Job> = {
   followClock: { every: SECOND, run: followClock },
   markUnusualWaits: { every: SECOND, run: ({ secondOpinions }) => secondOpinions.catchUp() },
-  retryAlerts: { every: SECOND, run: ({ alerts }) => alerts.drain() },
+  sendWaitingAlerts: { every: SECOND, run: ({ alerts }) => alerts.drain() },
   guardDiskSpace: { every: SECOND, run: guardDiskSpace },
   announceLiveEvents: { every: 5 * SECOND, run: announceLiveEvents },
   learnSavedLines: { every: MINUTE, run: learnSavedLines },

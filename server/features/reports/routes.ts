@@ -6,8 +6,11 @@ import { caller } from '../../http/access';
 import { answerCreated, createdResponse, type Api } from '../../http/api';
 import { presentLine } from '../../records/lines/presentLine';
 import { correctReport, withdrawReport } from './reviseReports';
+import { WritePacer } from './writePacer';
 
 export function reportRoutes(api: Api, context: AppContext): void {
+  const pacer = new WritePacer();
+
   api.post(
     '/lines/:id/reports',
     {
@@ -22,6 +25,7 @@ export function reportRoutes(api: Api, context: AppContext): void {
     async (request, reply) => {
       const viewer = caller(request);
       const submission = { viewer, lineId: request.params.id, report: request.body };
+      await pacer.waitForTurn(context.liveMap.line(submission.lineId));
       const { isNew, value: line } = await context.reportQueue.submit(submission);
       return answerCreated(reply, { isNew, value: await presentLine(context, line, viewer) });
     },
