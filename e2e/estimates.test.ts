@@ -63,9 +63,11 @@ test('a pin changes colour while the map stays open', async ({ city, spot, openA
 
   await city.report(line, 20);
   await app.expectPin(line, 'medium', /^15/);
-  await city.report(line, 70);
-  await city.report(line, 80);
-  await app.expectPin(line, 'medium', /^45/);
+  await city.report(line, 45);
   await city.report(line, 50);
+  await city.report(line, 55);
+  await app.expectPin(line, 'medium', /^45/);
+  await city.report(line, 55);
+  await city.report(line, 60);
   await app.expectPin(line, 'long', /^50/);
 });

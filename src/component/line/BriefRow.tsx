@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import { makeStyles } from '../theme/makeStyles';
-import { size, space } from '../theme/tokens';
+import { fonts, size, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -11,7 +11,9 @@ import { Touchable } from '../ui/Touchable';
 const WRAPS_FROM_SCALE = 1.3;
 
 export interface BriefRowProps {
-  line: Pick<Pin, 'placeName' | 'title'>;
+  place: string;
+  /** What the line is for. */
+  title: string | null;
   bullet: ReactNode;
   /** Follows the title, which gives way to it. */
   news: ReactNode;
@@ -27,26 +29,39 @@ export interface BriefRowProps {
 }
 
 /** What a line is for, unless its place's name has said so already. */
-export function titleBesidePlace({ placeName, title }: BriefRowProps['line']): string | null {
+export function titleBesidePlace({
+  placeName,
+  title,
+}: Pick<Pin, 'placeName' | 'title'>): string | null {
   return title.toLowerCase() === placeName.toLowerCase() ? null : title;
 }
 
 /** A bullet and two lines of text: the place, then what the line is for and its news. */
 export function BriefRow(props: BriefRowProps): ReactElement {
-  const { line, bullet, news, distance, label, onPress, trailing, extra, last = false } = props;
+  const {
+    place,
+    title,
+    bullet,
+    news,
+    distance,
+    label,
+    onPress,
+    trailing,
+    extra,
+    last = false,
+  } = props;
   const styles = useStyles();
   const wraps = useWindowDimensions().fontScale >= WRAPS_FROM_SCALE;
   const textLine = wraps ? undefined : styles.textLine;
   const numberOfLines = wraps ? 3 : 1;
-  const title = titleBesidePlace(line);
   return (
     <View style={[styles.row, !last && styles.ruled]}>
       <Touchable aria-label={label} onPress={onPress} style={styles.main}>
         <View style={styles.bullet}>{bullet}</View>
         <View style={styles.words}>
           <View style={textLine}>
-            <Text variant="heading" numberOfLines={numberOfLines} style={styles.place}>
-              {line.placeName}
+            <Text numberOfLines={numberOfLines} style={styles.place}>
+              {place}
             </Text>
             {!!distance && (
               <Text variant="meta" color="muted" style={styles.whole}>
@@ -88,7 +103,7 @@ const useStyles = makeStyles(({ colors }) => ({
   bullet: { alignSelf: 'flex-start' },
   words: { flex: 1 },
   textLine: { flexDirection: 'row', alignItems: 'baseline' },
-  place: { flexGrow: 1, flexShrink: 1, marginRight: space.sm },
+  place: { fontFamily: fonts.semibold, flexGrow: 1, flexShrink: 1, marginRight: space.sm },
   title: { flexShrink: 1 },
   whole: { flexShrink: 0, maxWidth: '100%' },
 }));

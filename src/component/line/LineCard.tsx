@@ -34,7 +34,6 @@ export function LineCard(props: Props): ReactElement {
   const { line, now, distanceMeters, trailing, onDetails, onReport } = props;
   const maxHeight = useWindowDimensions().height * FACTS_SHARE_OF_WINDOW;
   const category = categories[line.category];
-  const title = titleBesidePlace(line);
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
   const trend = line.status === 'active' && line.trend !== 'steady' && line.trend;
   const isPanned = 2 * line.worthItCount < line.ratingCount;
@@ -52,22 +51,20 @@ export function LineCard(props: Props): ReactElement {
               <Text variant="heading" numberOfLines={2}>
                 {line.placeName}
               </Text>
-              {!!title && (
-                <Text variant="meta" numberOfLines={2}>
-                  {title}
-                </Text>
-              )}
+              <Text variant="meta" color="muted">
+                {formatFacts(category.label, distance)}
+              </Text>
             </View>
           </Touchable>
           {trailing}
         </View>
+        <Fact icon={category.icon} color="text" text={titleBesidePlace(line)} numberOfLines={0} />
         <Fact icon="help-circle-outline" color="text" text={formatDoubt(line)} numberOfLines={0} />
         <Fact
           icon="time-outline"
           text={formatFacts(formatEvidence(line, now), trend)}
           numberOfLines={0}
         />
-        <Fact icon={category.icon} text={formatFacts(category.label, distance)} numberOfLines={0} />
         <Fact
           icon={isPanned ? 'thumbs-down-outline' : 'thumbs-up-outline'}
           text={formatShortVerdict(line)}

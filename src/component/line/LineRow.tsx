@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import { worthItShare } from '../../../core/rules/reviewTally';
 import { formatDistance } from '../../utils/formatDistance';
@@ -6,8 +7,11 @@ import { formatShortVerdict } from '../../utils/formatVerdict';
 import { formatFreshness, formatShortDoubt, formatSpokenLine } from '../../utils/formatWait';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { BriefRow, type BriefRowProps } from './BriefRow';
+import { BriefRow, type BriefRowProps, titleBesidePlace } from './BriefRow';
 import { WaitBullet } from './WaitBullet';
+
+/** On a narrower phone, the verdict would leave no room for what the line is for. */
+const VERDICT_FROM_WIDTH = 360;
 
 export interface LineRowProps extends Pick<
   BriefRowProps,
@@ -30,7 +34,7 @@ export function LineRow({
 }: LineRowProps): ReactElement {
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
   const doubt = formatShortDoubt(line);
-  const share = worthItShare(line);
+  const share = useWindowDimensions().width >= VERDICT_FROM_WIDTH ? worthItShare(line) : null;
   const spoken = [
     formatSpokenLine(line, now),
     line.status === 'active' && line.trend !== 'steady' && line.trend,
@@ -41,7 +45,9 @@ export function LineRow({
   ];
   return (
     <BriefRow
-      line={line}
+      place={line.placeName}
+      // There is room for one of the two, and the doubt matters more.
+      title={doubt ? null : titleBesidePlace(line)}
       label={spoken.filter(Boolean).join(', ')}
       bullet={<WaitBullet wait={line} trend={line.trend} />}
       distance={distance}

@@ -6,7 +6,7 @@ import { formatDistance } from '../../utils/formatDistance';
 import { formatRange } from '../../utils/formatUsual';
 import { useTheme } from '../theme/ThemeProvider';
 import { BulletShape } from '../ui/BulletShape';
-import { BriefRow } from './BriefRow';
+import { BriefRow, titleBesidePlace } from './BriefRow';
 import { BULLET_SIZE, BulletFigure, BulletWords } from './BulletWords';
 import type { LineRowProps } from './LineRow';
 
@@ -31,7 +31,8 @@ export function UsualRow({
   const spoken = [line.title, news, basis, line.placeName, distance, spokenExtra];
   return (
     <BriefRow
-      line={line}
+      place={line.placeName}
+      title={usual && titleBesidePlace(line)}
       label={spoken.filter(Boolean).join(', ')}
       bullet={<UsualBullet minutes={usual?.waitMin ?? null} />}
       distance={distance}

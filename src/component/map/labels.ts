@@ -11,6 +11,7 @@ export interface Labelled {
 }
 
 const EDGE_MARGIN = 4;
+const CUT_NAME_WIDTH = 104;
 /** The map's credit runs along its lower edge. */
 const CREDIT_HEIGHT = 20;
 
@@ -45,8 +46,10 @@ export function labelsFor(
   });
 }
 
-/** In full, and failing that the name alone. */
+/** In full, then the name alone, then the start of the name. */
 function waysToWrite(words: LabelWords): (LabelWords & Size)[] {
-  const ways = words.note ? [words, { ...words, note: null }] : [words];
-  return ways.map((way) => ({ ...way, ...labelSize(way) }));
+  const name = { ...words, note: null };
+  const brief = { ...name, ...labelSize(name) };
+  const cut = { ...brief, width: Math.min(brief.width, CUT_NAME_WIDTH) };
+  return [{ ...words, ...labelSize(words) }, brief, cut];
 }

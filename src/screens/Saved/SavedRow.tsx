@@ -133,7 +133,7 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  controls: { flexDirection: 'row', alignSelf: 'flex-start', marginLeft: -space.sm },
+  controls: { flexDirection: 'row', alignSelf: 'flex-start', marginLeft: -space.xs },
   options: { width: 44, marginTop: 6, marginRight: -space.xs },
   question: { alignSelf: 'flex-start', marginLeft: BULLET_SIZE + space.md, marginTop: -space.md },
   removed: { marginTop: space.xl },
