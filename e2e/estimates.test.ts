@@ -33,7 +33,7 @@ test('an old wait is never shown as live', async ({ city, server, spot, openApp 
 });
 
 test('no wait is not confused with no data', async ({ city, server, spot, openApp }) => {
-  const silent = await city.createLine(north(spot, 200), { title: 'Bagel window' });
+  const silent = await city.createLine(north(spot, 300), { title: 'Bagel window' });
   await server.advance(4 * HOUR);
   const walkIn = await city.createLine(spot, { waitMin: 0 });
 

@@ -129,7 +129,7 @@ test('the sheet follows a drag, which presses nothing under it', async ({
   ] as const) {
     await from.hover();
     await app.page.mouse.down();
-    await app.page.mouse.move(195, y, { steps: 6 });
+    await app.page.mouse.move(195, y, { steps: 40 });
     await app.page.mouse.up();
     await expect(title).toHaveAttribute('aria-expanded', expanded);
   }

@@ -77,7 +77,8 @@ export function MapStage({
   const [cardHeight, setCardHeight] = useState(0);
   const [stageHeight, setStageHeight] = useState(useWindowDimensions().height);
   const heights = sheetHeights(stageHeight, top);
-  const isCovered = cover !== null;
+  // Until the header is measured, the sheet alone would push the map's centre up under it.
+  const isCovered = cover !== null && top > 0;
   const bottom = cover?.card ? cardHeight : heights.peek;
   const insets = useMemo(() => (isCovered ? { top, bottom } : undefined), [isCovered, top, bottom]);
   const dashed = useMemo(

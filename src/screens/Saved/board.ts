@@ -58,9 +58,9 @@ export function narrow(items: SavedItem[], filter: Filter, search: string): Save
   return items.filter((item) => {
     if (!passes(item, filter)) return false;
     if (words.length === 0) return true;
-    const { line, event, note } = item;
+    const { line, event, note, formerName } = item;
     const text = foldText(
-      [line?.title, line?.placeName, event?.title, event?.place.name, note].join(' '),
+      [line?.title, line?.placeName, event?.title, event?.place.name, formerName, note].join(' '),
     );
     return words.every((word) => text.includes(word));
   });
