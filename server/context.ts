@@ -74,7 +74,7 @@ export async function createContext(
     secondOpinions: new SecondOpinions(forecasts, liveMap, clock),
     places: new PlaceDirectory(),
     reportLogs: new ReportLogs(database.db),
-    reportQueue: new GroupCommit((group) => fileReports(context, group)),
+    reportQueue: new GroupCommit((group) => fileReports(context, group), database.embedded ? 1 : 2),
     alerts: new AlertQueue((lineId) => alertSavers(context, lineId), log),
   };
   return context;

@@ -7,6 +7,7 @@ import type { OwnResource } from '../../core/contract/socket';
 import type { Target } from '../../core/contract/targets';
 import { SECOND } from '../../core/time/durations';
 import { CONNECT_TIMEOUT } from './database';
+import { prepared } from './prepared';
 
 /** Names what a commit changed. Whoever cares reads the rows again, so order does not matter. */
 export type Change =
@@ -86,7 +87,9 @@ export class ChangeBus {
       const part = changes.slice(start, start + CHANGES_PER_PAYLOAD);
       payloads.push(this.instanceId + JSON.stringify(part));
     }
-    return sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`;
+    return prepared(
+      sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`,
+    );
   }
 
   /** Never rejects: the changes are committed, so a handler's failure only calls for a resync. */

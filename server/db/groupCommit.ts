@@ -16,27 +16,34 @@ const DATA_ERROR = /^2[23]/;
 /** Shares one transaction, and so one disk sync, among the writes that arrive while another commits. */
 export class GroupCommit<In, Out> {
   private readonly waiting: Waiting<In, Out>[] = [];
-  private isDraining = false;
+  private underWay = 0;
 
-  /** `commit` answers each item in order, with its result or its refusal. */
-  constructor(private readonly commit: (items: In[]) => Promise<(Out | Refusal)[]>) {}
+  /**
+   * `commit` answers each item in order, with its result or its refusal. With two groups at once,
+   * one is prepared while the database works on the other.
+   */
+  constructor(
+    private readonly commit: (items: In[]) => Promise<(Out | Refusal)[]>,
+    private readonly groupsAtOnce = 1,
+  ) {}
 
   submit(item: In): Promise<Out> {
     if (this.waiting.length >= MAX_WAITING) return Promise.reject(new Refusal('UNAVAILABLE'));
     return new Promise((resolve, reject) => {
       this.waiting.push({ item, resolve, reject });
-      if (!this.isDraining) void this.drain();
+      if (this.waiting.length === 1 && this.underWay < this.groupsAtOnce) void this.drain();
     });
   }
 
   private async drain(): Promise<void> {
-    this.isDraining = true;
+    this.underWay += 1;
     while (this.waiting.length > 0) {
       // Lets more requests arrive, and keeps the embedded database from starving the event loop.
       await nextTurn();
-      await this.settle(this.waiting.splice(0, GROUP_SIZE));
+      const group = this.waiting.splice(0, GROUP_SIZE);
+      if (group.length > 0) await this.settle(group);
     }
-    this.isDraining = false;
+    this.underWay -= 1;
   }
 
   private async settle(group: Waiting<In, Out>[]): Promise<void> {

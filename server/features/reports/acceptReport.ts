@@ -39,9 +39,9 @@ export function acceptReport(
   const version = nextVersion(stored);
   const row = toReportRow(report, viewer, { lineId, createdAt, version });
   const logged = toLoggedReport({
-    ...row,
     authorName: viewer.displayName,
     authorIsModerator: viewer.isModerator,
+    ...row,
   });
   const amended = amendLog(log, [logged], { version, from: now - SHOWN_WINDOW });
   return {

@@ -43,7 +43,6 @@ export function toLine(
   const hasEnded = lineStatus(line, now) === 'ended';
   const waits = line.recentReports.filter(([, , said]) => typeof said === 'number');
   return {
-    ...pin,
     place: line.place,
     description: line.description,
     reportCount1h: waits.filter(([at]) => now - at <= FRESH_WINDOW).length,
@@ -56,6 +55,8 @@ export function toLine(
     reports: presentReports(listed, viewer, now),
     nextReportAt: toIsoOrNull(viewer && nextReportAt(log.reports, viewer.personId, now)),
     now: toIso(now),
+    // V8 is several times slower to add fields after a spread than before it.
+    ...pin,
   };
 }
 

@@ -22,7 +22,7 @@ export async function loadLineDetail(
     loadVerdict(context.db, line, view.pin),
     viewer && loadStanding(context.db, line, viewer),
   ]);
-  return { ...toLine(view, viewer), verdict, viewer: standing };
+  return { verdict, viewer: standing, ...toLine(view, viewer) };
 }
 
 async function loadStanding(db: Db, line: LineRow, viewer: Viewer): Promise<LineDetail['viewer']> {

@@ -42,7 +42,7 @@ export async function loadLineNews(
     },
     toUpdate(viewer) {
       const { nextReportAt, ...shared } = toLine(view, viewer, listed);
-      return { ...shared, verdict, since, removedReportIds, ...(viewer && { nextReportAt }) };
+      return { verdict, since, removedReportIds, ...shared, ...(viewer && { nextReportAt }) };
     },
   };
 }
