@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isKnownToRun } from '../../../core/forecast/knownHours';
 import { toWallMinute } from '../../../core/forecast/wallClock';
 import { DAY } from '../../../core/time/durations';
@@ -42,6 +43,8 @@ export class SecondOpinions {
       this.due.delete(id);
       const line = this.liveMap.line(id);
       if (line) await this.renew(line);
+      // The embedded database answers without ever letting a request in.
+      await nextTurn();
     }
   }
 
