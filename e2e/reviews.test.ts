@@ -69,7 +69,7 @@ test('report, time the wait, review, edit and delete', async ({ city, server, sp
   await app.choose('Not worth it');
   await app.choose('2 stars, Poor');
   await app.press('Save changes');
-  await expect(app.byId('verdict-tile')).toContainText(/0 of 1.*2\.0 average/);
+  await expect(app.byId('verdict-tile')).toContainText(/0 of 1.*2\.0 stars/);
   await expect(app.byId('review')).toContainText('edited');
 
   await app.press('Reviewed');
@@ -90,8 +90,8 @@ test('a guest reads, sorts, filters and pages through the reviews', async ({
   await addReview(city, line, { stars: 5, actualWaitMin: 45, text: 'Every minute' });
   const app = await openApp({ path: `line/${line.id}` });
 
-  await expect(app.byId('verdict-tile')).toContainText(/98%51 of 52 say yes.*4\.0 average/);
-  await expect(app.text('1 of 2 who waited 40 min or more say worth it')).toBeVisible();
+  await expect(app.byId('verdict-tile')).toContainText(/51 of 52 say it's worth it.*4\.0 stars/);
+  await expect(app.text('After waiting 40 min or more, 1 of 2 said yes')).toBeVisible();
   await expectAccessible(app.page);
   await app.byId('verdict-tile').click();
   const rows = app.byId('reviews').getByTestId('review');

@@ -12,7 +12,11 @@ export const reportsApi = linesApi.injectEndpoints({
       query: ({ reportId, ...body }) => ({ url: `/reports/${reportId}`, method: 'PATCH', body }),
       ...answersWithLine,
     }),
+    withdrawReport: build.mutation<Line, string>({
+      query: (reportId) => ({ url: `/reports/${reportId}`, method: 'DELETE' }),
+      ...answersWithLine,
+    }),
   }),
 });
 
-export const { useCorrectReportMutation } = reportsApi;
+export const { useCorrectReportMutation, useWithdrawReportMutation } = reportsApi;

@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { alertsReducer } from './alerts/alerts';
+import { chatReadReducer } from './chat/chatRead';
 import { clockReducer } from './connection/clock';
 import { connectionReducer } from './connection/connection';
 import { itineraryCopiesReducer } from './itineraries/itineraryCopies';
@@ -19,6 +20,7 @@ import { sessionReducer } from './session/session';
 export const rootReducer = combineReducers({
   [api.reducerPath]: api.reducer,
   alerts: alertsReducer,
+  chatRead: chatReadReducer,
   clock: clockReducer,
   connection: connectionReducer,
   itineraryCopies: itineraryCopiesReducer,

@@ -22,8 +22,8 @@ export type RootStackParams = {
   Search: { near: Point };
   /** The usual waits open on `usualAt`, if it is given. */
   LineDetail: { lineId: string; usualAt?: WeekHour };
-  /** A report leads to Line detail, unless `thenGoBack` is set. */
-  ReportWait: { lineId: string; thenGoBack?: boolean };
+  /** The dial starts at `waitMin`. A report leads to Line detail, unless `thenGoBack` is set. */
+  ReportWait: { lineId: string; waitMin?: number; thenGoBack?: boolean };
   /** With neither `place` nor `point`, the form offers the places around the user. */
   NewLine: { place?: Place; point?: Point; category?: Category } | undefined;
   /** `waitedMin` is what the line timer measured. */

@@ -4,6 +4,7 @@ import { worthItShare } from '../../core/rules/reviewTally';
 import { DAY } from '../../core/time/durations';
 import { inNewYork } from '../../core/time/newYork';
 import { formatAge } from './formatTime';
+import { formatWait } from './formatWait';
 
 type Votes = Pick<Pin, 'ratingCount' | 'worthItCount'>;
 
@@ -40,13 +41,15 @@ export function compareByVerdict(first: Votes, second: Votes): number {
   return gaps.find((gap) => gap !== 0) ?? 0;
 }
 
-/** "8 of 10 who waited 40 min or more say worth it". Null with no live wait or no review to go by. */
+/** "After waiting 40 min or more, 8 of 10 said yes". Null with no live wait or no review to go by. */
 export function formatVerdictNow(line: LineDetail): string | null {
   if (line.status !== 'active' || !line.estimateMin || line.ratingCount === 0) return null;
   const peers = line.verdict.atCurrentWait;
-  if (!peers) return `No reviewer has waited as long as ${line.estimateMin} min`;
+  if (!peers) return `No reviewer has waited as long as ${formatWait(line.estimateMin)}`;
+  const after = `After waiting ${formatWait(peers.minWaitMin)} or more`;
+  if (peers.count === 1) return `${after}, one person said ${peers.worthItCount ? 'yes' : 'no'}`;
   const votes = formatVotes({ ratingCount: peers.count, worthItCount: peers.worthItCount });
-  return `${votes} who waited ${peers.minWaitMin} min or more ${sayOrSays(peers.count)} worth it`;
+  return `${after}, ${votes} said yes`;
 }
 
 /** "3 days ago" for a week, then "Mar 4, 2027". */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { LineDetail } from '../../../core/contract/lines';
 import { formatCount } from '../../utils/formatCount';
 import { formatAverageStars, formatShortVerdict } from '../../utils/formatVerdict';
+import { formatWait } from '../../utils/formatWait';
 import { makeStyles } from '../theme/makeStyles';
 import { space } from '../theme/tokens';
 import { Card } from '../ui/Card';
@@ -40,9 +41,9 @@ export function VerdictSummary({ line }: { line: LineDetail }): ReactElement {
       </View>
       <View accessible style={[styles.spread, styles.ruled]}>
         <Text variant="meta" color="muted">
-          Median actual wait
+          Reviewers typically waited
         </Text>
-        <Text variant="heading">{verdict.medianWaitMin} min</Text>
+        <Text variant="heading">{formatWait(verdict.medianWaitMin ?? 0)}</Text>
       </View>
     </Card>
   );

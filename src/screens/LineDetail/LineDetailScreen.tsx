@@ -1,9 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { VerdictNow } from '../../component/review/VerdictNow';
-import { space } from '../../component/theme/tokens';
+import { Card } from '../../component/ui/Card';
 import { Screen } from '../../component/ui/Screen';
 import { Text } from '../../component/ui/Text';
+import { useFollowPosition } from '../../store/device/position';
 import { showToast } from '../../store/device/toasts';
 import { useLine } from '../../store/lines/useLine';
 import type { ScreenProps } from '../../types/navigation';
@@ -11,6 +11,7 @@ import { formatProse } from '../../utils/formatProse';
 import { Placeholder } from '../shared/loading/Placeholder';
 import { ActionRow } from './ActionRow';
 import { CorrectionNotice } from './CorrectionNotice';
+import { FromTheLine } from './FromTheLine';
 import { LineHeader } from './LineHeader';
 import { MainButtons } from './MainButtons';
 import { OwnerSection } from './OwnerSection';
@@ -18,14 +19,15 @@ import { PlaceStrip } from './PlaceStrip';
 import { ReportsSection } from './ReportsSection';
 import { ReviewsSection } from './ReviewsSection';
 import { StatusNotices } from './StatusNotices';
-import { TileRow } from './Tile';
 import { TrendSection } from './TrendSection';
-import { VerdictTile } from './VerdictTile';
-import { WaitTile } from './WaitTile';
+import { VerdictAnswer } from './VerdictAnswer';
+import { WaitAnswer } from './WaitAnswer';
+import { WhenAnswer } from './WhenAnswer';
 
 export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'>): ReactElement {
   const { lineId, usualAt } = route.params;
   const { line, pin, refusal, refetch, now } = useLine(lineId);
+  useFollowPosition(useIsFocused());
 
   const mergedIntoId = line && line.id !== lineId ? line.id : null;
   useEffect(() => {
@@ -34,12 +36,15 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
     showToast('That line was merged into this one');
   }, [mergedIntoId, navigation]);
 
+  const title = pin && `${pin.title} at ${pin.placeName}`;
+  useEffect(() => navigation.setOptions({ title }), [title, navigation]);
+
   const isPublic = pin && pin.status !== 'hidden';
   return (
     <Screen
       testID="line-detail"
       header={<LineHeader pin={pin} onBack={navigation.goBack} />}
-      subheader={pin && <PlaceStrip name={pin.placeName} address={line?.place.address} />}
+      subheader={pin && <PlaceStrip pin={pin} address={line?.place.address} />}
       // The user's new report brings the estimate back into view.
       topKey={line?.nextReportAt ?? undefined}
       footer={isPublic && <MainButtons pin={pin} line={line} now={now} />}
@@ -47,19 +52,18 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
     >
       {line && <StatusNotices line={line} now={now} refusal={refusal} onRetry={refetch} />}
       {pin && (
-        <View style={styles.answers}>
-          <TileRow>
-            <WaitTile pin={pin} reporterCount={line?.reporterCount} now={now} />
-            <VerdictTile pin={pin} line={line} />
-          </TileRow>
-          {line && <VerdictNow line={line} />}
-        </View>
+        <Card rows>
+          <WaitAnswer pin={pin} reporterCount={line?.reporterCount} now={now} />
+          <VerdictAnswer pin={pin} line={line} />
+          {line && <WhenAnswer line={line} now={now} />}
+        </Card>
       )}
       {isPublic && <ActionRow pin={pin} viewer={line?.viewer} />}
       {line ? (
         <>
           <CorrectionNotice line={line} now={now} />
           {!!line.description && <Text selectable>{formatProse(line.description)}</Text>}
+          {isPublic && <FromTheLine line={line} now={now} />}
           <TrendSection key={line.id} usualAt={usualAt} line={line} now={now} />
           <ReportsSection line={line} now={now} />
           <ReviewsSection line={line} now={now} />
@@ -76,5 +80,3 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ answers: { gap: space.md } });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Line, Pin } from '../../../core/contract/lines';
-import { Button } from '../../component/ui/Button';
 import { ButtonPair } from '../../component/ui/ButtonPair';
 import { selectClockOffset } from '../../store/connection/clock';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -9,6 +8,7 @@ import { timerStarted, useLineTimer } from '../../store/reviews/lineTimer';
 import { showToast } from '../../store/device/toasts';
 import { isForgotten, joinableWait, startTimer } from '../../utils/lineTimer';
 import { haptics } from '../../utils/platform/haptics';
+import { MainAction, reportLabel } from '../shared/lines/MainAction';
 
 interface Props {
   pin: Pin;
@@ -16,7 +16,7 @@ interface Props {
   now: number;
 }
 
-/** The Report wait button. Someone who has just reported also gets one that starts the line timer. */
+/** The main action. Someone who has just reported gets the button that starts the line timer. */
 export function MainButtons({ pin, line, now }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -28,7 +28,7 @@ export function MainButtons({ pin, line, now }: Props): ReactElement {
     label: reportLabel(pin, line),
     onPress: () => navigation.navigate('ReportWait', { lineId: pin.id }),
   };
-  if (waitMin === null) return <Button {...report} />;
+  if (waitMin === null) return <MainAction pin={pin} line={line} now={now} />;
 
   const join = (): void => {
     // `now` only ticks every few seconds, and the timer must start from zero.
@@ -39,9 +39,4 @@ export function MainButtons({ pin, line, now }: Props): ReactElement {
     showToast(`Stopped your timer at ${running.title}`, undo);
   };
   return <ButtonPair secondary={report} main={{ label: "I'm in this line", onPress: join }} />;
-}
-
-function reportLabel(pin: Pin, line: Line | undefined): string {
-  if (line?.needsRestart) return 'Start this line again';
-  return pin.status === 'ended' ? "Line's back? Report wait" : 'Report wait';
 }

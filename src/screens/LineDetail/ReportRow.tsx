@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Report } from '../../../core/contract/reports';
+import { canWithdrawReport } from '../../../core/rules/reporting';
 import { waitBand } from '../../../core/rules/waitBand';
 import { BandMark } from '../../component/line/BandMark';
 import { Byline } from '../../component/ui/Byline';
@@ -8,7 +9,9 @@ import { Text } from '../../component/ui/Text';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatProse } from '../../utils/formatProse';
+import { formatReport } from '../../utils/formatReport';
 import { formatAge } from '../../utils/formatTime';
+import { WithdrawButton } from '../shared/lines/WithdrawButton';
 import { FlagButton } from '../shared/moderation/FlagButton';
 
 interface Props {
@@ -25,11 +28,13 @@ export function ReportRow({ report, now, last }: Props): ReactElement {
       testID="report"
       leading={<BandMark band={waitMin === null ? 'ended' : waitBand(waitMin)} size={20} />}
       title={formatFacts(
-        waitMin === null ? 'Line ended' : `${waitMin} min`,
+        formatReport(report),
         peopleCount !== null && formatCount(peopleCount, 'person', 'people'),
       )}
       trailing={
-        !report.mine && (
+        report.mine ? (
+          canWithdrawReport(Date.parse(report.createdAt), now) && <WithdrawButton report={report} />
+        ) : (
           <FlagButton
             target={{ targetType: 'report', targetId: report.id }}
             authorName={report.authorName}

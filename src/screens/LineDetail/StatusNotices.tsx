@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import type { Line } from '../../../core/contract/lines';
 import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
-import { formatCount } from '../../utils/formatCount';
 import { formatSince } from '../../utils/formatTime';
 import { RefreshNotice } from '../shared/loading/RefreshNotice';
 
@@ -24,14 +23,6 @@ export function StatusNotices({ line, now, refusal, onRetry }: Props): ReactElem
           tone="danger"
           message="This line is hidden"
           detail="Other people can't see it or report on it."
-        />
-      )}
-      {line.endedVotes > 0 && (
-        <Banner
-          tone="info"
-          icon="flag-outline"
-          message={`${formatCount(line.endedVotes, 'person says', 'people say')} this has ended`}
-          detail="It ends when a second person says so."
         />
       )}
     </>

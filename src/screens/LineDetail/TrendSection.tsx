@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Line } from '../../../core/contract/lines';
-import { ForecastNote } from '../../component/line/ForecastNote';
 import { outlookPoints } from '../../component/line/outlook';
 import { TREND_HOURS } from '../../component/line/trend';
 import { TrendChart } from '../../component/line/TrendChart';
@@ -12,9 +11,7 @@ import { SectionHeading } from '../../component/ui/SectionHeading';
 import { Text } from '../../component/ui/Text';
 import { useForecast } from '../../store/lines/useForecast';
 import type { WeekHour } from '../../types/weekHour';
-import { formatFacts } from '../../utils/formatFacts';
 import { formatRange } from '../../utils/formatUsual';
-import { zoneNote } from '../../utils/wallTime';
 
 interface Props {
   line: Line;
@@ -25,14 +22,10 @@ interface Props {
 /** The waits reported today, those to come, and those of a usual week. */
 export function TrendSection({ line, now, usualAt }: Props): ReactElement {
   const forecast = useForecast(line);
-  const advice = forecast?.advice;
   const outlook = outlookPoints(forecast);
   const [, , inAnHour] = outlook;
   return (
     <>
-      {advice && Date.parse(advice.at) > now && (
-        <ForecastNote text={advice.text} detail={formatFacts('Forecast', zoneNote(now))} />
-      )}
       <Card style={styles.trend}>
         <SectionHeading title={`Last ${TREND_HOURS} hours`} />
         <TrendChart reports={line.reports} outlook={outlook} now={now} />

@@ -5,6 +5,7 @@ import type { Report } from '../../../core/contract/reports';
 import { cooldownMessage } from '../../../core/rules/reporting';
 import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
+import { formatReport } from '../../utils/formatReport';
 import { correctableReport } from '../shared/lines/CorrectionSheet';
 
 interface Props {
@@ -35,7 +36,7 @@ export function ReportNotice({ line, refusal, now, onCorrect }: Props): ReactEle
         tone={refusal ? 'danger' : 'info'}
         icon="time-outline"
         message={message}
-        detail={own && `Your last report was ${own.waitMin} min.`}
+        detail={own && `Your last report was ${formatReport(own).toLowerCase()}.`}
         action={own && { label: 'Change it', onPress: () => onCorrect(own) }}
       />
     );

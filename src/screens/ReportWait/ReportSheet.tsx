@@ -2,32 +2,34 @@ import { type ReactElement, useState } from 'react';
 import type { Line, Pin } from '../../../core/contract/lines';
 import type { Report } from '../../../core/contract/reports';
 import { distanceMeters } from '../../../core/rules/geo';
-import { WaitPicker } from '../../component/line/WaitPicker';
 import { Button } from '../../component/ui/Button';
 import { usePosition } from '../../store/device/position';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatFacts } from '../../utils/formatFacts';
-import { haptics } from '../../utils/platform/haptics';
+import { formatReport } from '../../utils/formatReport';
 import { CorrectionSheet } from '../shared/lines/CorrectionSheet';
 import { NotNear } from '../shared/lines/NotNear';
-import { draftFor, type ReportDraft, typedIn } from './draft';
-import { ReportExtras } from './ReportExtras';
-import { isCoolingDown, ReportNotice } from './ReportNotice';
-import { useSendReport } from './useSendReport';
+import { draftAt, type ReportDraft, typedIn } from '../shared/lines/reportDraft';
+import { ReportFields } from '../shared/lines/ReportFields';
+import { useSendReport } from '../shared/lines/useSendReport';
 import { WriteSheet } from '../shared/writing/WriteSheet';
+import { isCoolingDown, ReportNotice } from './ReportNotice';
 
 interface Props {
   pin: Pin;
   /** Undefined until the whole line has been fetched. */
   line: Line | undefined;
+  /** Where the dial starts. By default it is the wait on show, so that confirming takes one tap. */
+  startMin?: number;
   now: number;
   visible: boolean;
   onClose: () => void;
   onSent: () => void;
 }
 
-export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props): ReactElement {
-  const [draft, setDraft] = useState(() => draftFor(pin));
+export function ReportSheet(props: Props): ReactElement {
+  const { pin, line, startMin = pin.headlineMin, now, visible, onClose, onSent } = props;
+  const [draft, setDraft] = useState(() => draftAt(startMin));
   const [correcting, setCorrecting] = useState<Report | null>(null);
   const { run, busy, refusal, clearRefusal } = useSendReport(pin, onSent);
   const position = usePosition();
@@ -37,11 +39,6 @@ export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props)
   function change(part: Partial<ReportDraft>): void {
     clearRefusal();
     setDraft((current) => ({ ...current, ...part }));
-  }
-
-  function choose(waitMin: number): void {
-    haptics.selection();
-    change({ waitMin, ended: false });
   }
 
   if (correcting) {
@@ -80,24 +77,17 @@ export function ReportSheet({ pin, line, now, visible, onClose, onSent }: Props)
         </>
       }
     >
-      <ReportExtras
+      <ReportFields
         draft={draft}
         errors={errors}
         canEnd={pin.status !== 'ended'}
         onChange={change}
       />
-      <WaitPicker
-        value={draft.ended ? null : draft.waitMin}
-        placeholder={draft.ended ? 'The line is gone' : undefined}
-        error={errors.waitMin}
-        onChange={choose}
-      />
     </WriteSheet>
   );
 }
 
-function submitLabel({ waitMin, ended }: ReportDraft, restart: boolean): string {
-  if (ended) return 'Report line ended';
-  if (restart) return 'Start this line again';
-  return waitMin === null ? 'Report wait' : `Report ${waitMin} min`;
+function submitLabel(draft: ReportDraft, restart: boolean): string {
+  if (restart && !draft.ended) return 'Start this line again';
+  return `Report ${formatReport(draft).toLowerCase()}`;
 }

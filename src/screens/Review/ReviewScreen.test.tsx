@@ -136,12 +136,12 @@ test('the timer survives a restart, offers a fresh report and fills in the revie
   await choose('Worth it');
   await choose('5 stars, Great');
   await press('Post review');
-  await expectContent('verdict-tile', /1 of 1says yes/);
+  await expectContent('verdict-tile', /1 of 1 says it's worth it/);
 
   await press('Edit your review');
   await choose('3 stars, Okay');
   await press('Save changes');
-  await expectContent('verdict-tile', /3\.0 average/);
+  await expectContent('verdict-tile', /3\.0 stars/);
   await press('Reviewed');
   await press('Delete review');
   await press('Delete');
@@ -224,7 +224,7 @@ test("the list leads with one's own review, and follows other people's", async (
 
   await addReview(city, line, { worthIt: false, stars: 1, actualWaitMin: 50, text: 'Worst' });
   await expectText('67% say worth it');
-  await expectText('1 of 2 who waited 30 min or more say worth it');
+  await expectText('After waiting 30 min or more, 1 of 2 said yes');
   const expectOrder = (...texts: string[]) =>
     waitFor(() =>
       expect(screen.getAllByText(/^(Mine|Best|Worst)$/).map(({ props }) => props.children)).toEqual(

@@ -12,11 +12,12 @@ import { useNow } from '../../store/connection/clock';
 import { useUser } from '../../store/session/session';
 import { shownWait } from '../../utils/formatWait';
 import { NotificationsOffNotice } from '../shared/alerts/NotificationsOffNotice';
+import { ALERT_LIMITS } from '../shared/saving/saveActions';
 
 const UNDER = 'Tell me when it is under';
 const limitOptions = [
   { value: 0, label: 'Off' },
-  ...[5, 10, 15, 30, 45, 60].map((value) => ({ value, label: `${value}`, spoken: `${value} min` })),
+  ...ALERT_LIMITS.map((value) => ({ value, label: `${value}`, spoken: `${value} min` })),
 ];
 
 type Alerts = Pick<SavedItem, 'muted' | 'alertUnderMin'>;

@@ -5,13 +5,12 @@ import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import { AlertHost } from '../Inbox/AlertHost';
 import { LineTimerFrame } from '../shared/reviews/LineTimerFrame';
 import { navigationRef } from '../shared/navigationRef';
+import { documentTitle } from './documentTitle';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
 import { SampleDataLabel } from './SampleDataLabel';
 import { StandingQueries } from './StandingQueries';
 import { ToastHost } from './ToastHost';
-
-const documentTitle = { enabled: false };
 
 function useNavigationTheme(): Theme {
   const { scheme, colors } = useTheme();

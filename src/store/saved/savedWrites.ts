@@ -5,8 +5,8 @@ import { withoutLine } from '../../api/lineIds';
 import { type ApiRefusal, refusalOf } from '../../api/refusal';
 import { savedApi } from '../../api/saved';
 import { selectServerNow } from '../connection/clock';
-import { type PendingSave, saveRequested, saveSettled } from './saved';
-import type { AppThunk } from '../store';
+import { type PendingSave, saveRequested, saveSettled, selectSavesById } from './saved';
+import type { AppThunk, RootState } from '../store';
 
 /** Resolves with the reason if the write was rolled back. */
 export type SavedWrite = AppThunk<Promise<ApiRefusal | null>>;
@@ -39,20 +39,35 @@ function write(item: SavedItem | null, request: Save): SavedWrite {
   };
 }
 
+function newSave(target: ShownDestination, state: RootState): SavedItem {
+  const createdAt = toIso(selectServerNow(state));
+  return {
+    ...target,
+    createdAt,
+    note: null,
+    muted: false,
+    alertUnderMin: null,
+    awaitsReview: false,
+  };
+}
+
+/** Sets or clears a line's "under N minutes" alert, saving the line if it is not saved yet. */
+export function saveWithAlert(target: ShownDestination, alertUnderMin: number | null): SavedWrite {
+  return (dispatch, getState) => {
+    const { targetType, targetId } = target;
+    const item = selectSavesById(getState())[targetId] ?? newSave(target, getState());
+    const alert = { alertUnderMin, muted: false };
+    return dispatch(write({ ...item, ...alert }, { targetType, targetId, saved: true, ...alert }));
+  };
+}
+
 /** Saving something that was just removed restores its settings. A new save sends no settings. */
 export function addSave(target: ShownDestination): SavedWrite {
   return (dispatch, getState) => {
     const { targetType, targetId } = target;
     const removed = getState().saved.removed[targetId];
     if (removed) return dispatch(restoreSave({ ...removed, ...target }));
-    const item = {
-      ...target,
-      createdAt: toIso(selectServerNow(getState())),
-      note: null,
-      muted: false,
-      alertUnderMin: null,
-      awaitsReview: false,
-    };
+    const item = newSave(target, getState());
     return dispatch(write(item, { targetType, targetId, saved: true }));
   };
 }

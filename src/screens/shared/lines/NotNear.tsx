@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 import { ERRORS } from '../../../../core/contract/errors';
-import {
-  distanceMeters,
-  isNearEnoughToReport,
-  type Point,
-  REPORT_RADIUS_M,
-} from '../../../../core/rules/geo';
+import { distanceMeters, isNearEnoughToReport, type Point } from '../../../../core/rules/geo';
 import { Banner } from '../../../component/ui/Banner';
 import type { Action } from '../../../component/ui/Button';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -33,7 +28,7 @@ function distanceCause(fix: Fix, target: Point): string | null {
   const distance = formatDistance(distanceMeters(fix, target));
   return fix.quality === 'weak'
     ? `The signal is weak and puts you ${distance} away. Step outside and try again.`
-    : `You're ${distance} away. Get within ${formatDistance(REPORT_RADIUS_M)}.`;
+    : `You're ${distance} away. Reports come from people within a few blocks.`;
 }
 
 /**

@@ -1,7 +1,12 @@
 import type { ShownDestination } from '../../../../core/contract/targets';
 import { askForAlertsOnce } from '../../../store/alerts/alerts';
 import { selectSavesById } from '../../../store/saved/saved';
-import { addSave, removeSave, type SavedWrite } from '../../../store/saved/savedWrites';
+import {
+  addSave,
+  removeSave,
+  type SavedWrite,
+  saveWithAlert,
+} from '../../../store/saved/savedWrites';
 import type { AppThunk } from '../../../store/store';
 import { dismissToast, showToast } from '../../../store/device/toasts';
 import { haptics } from '../../../utils/platform/haptics';
@@ -22,6 +27,20 @@ function writeSignedIn(write: SavedWrite, failure: string): AppThunk<Promise<boo
     haptics.warning();
     showToast(`${failure}. ${refusal.message}`);
     return false;
+  };
+}
+
+/** The waits that an alert can be set under, in minutes. */
+export const ALERT_LIMITS = [5, 10, 15, 30, 45, 60];
+
+export function setWaitAlert(
+  target: ShownDestination,
+  limit: number | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    haptics.selection();
+    const isSet = await dispatch(writeSignedIn(saveWithAlert(target, limit), 'Alert not changed'));
+    if (isSet && limit) await dispatch(askForAlertsOnce());
   };
 }
 

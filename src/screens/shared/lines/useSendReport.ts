@@ -1,11 +1,11 @@
-import type { Pin } from '../../../core/contract/lines';
-import { useAppDispatch } from '../../store/hooks';
-import { reportWait } from '../../store/lines/reportWait';
-import { haptics } from '../../utils/platform/haptics';
-import { useDraftId } from '../../utils/useDraftId';
-import { checkGuestIsNear, locateNear } from '../shared/lines/locateNear';
-import { useWrite, type Write } from '../shared/writing/useWrite';
-import { parseDraft, type ReportDraft } from './draft';
+import type { Pin } from '../../../../core/contract/lines';
+import { useAppDispatch } from '../../../store/hooks';
+import { reportWait } from '../../../store/lines/reportWait';
+import { haptics } from '../../../utils/platform/haptics';
+import { useDraftId } from '../../../utils/useDraftId';
+import { checkGuestIsNear, locateNear } from './locateNear';
+import { useWrite, type Write } from '../writing/useWrite';
+import { parseContent, type ReportDraft } from './reportDraft';
 
 type SendReport = Write<[draft: ReportDraft, restart: boolean]>;
 
@@ -16,7 +16,7 @@ export function useSendReport(pin: Pin, onSent: () => void): SendReport {
 
   async function send(draft: ReportDraft, restart: boolean): Promise<void> {
     const here = await dispatch(locateNear(pin));
-    const report = { ...parseDraft(draft, pin), ...here, restart };
+    const report = { ...parseContent(draft), ...here, restart };
     await dispatch(reportWait({ ...report, id: idFor(draft), lineId: pin.id }));
     haptics.success();
     onSent();
@@ -25,7 +25,7 @@ export function useSendReport(pin: Pin, onSent: () => void): SendReport {
   return useWrite(send, {
     reason: 'Sign in to report a wait',
     check(draft) {
-      parseDraft(draft, pin);
+      parseContent(draft);
       return dispatch(checkGuestIsNear(pin));
     },
     onRefused: () => haptics.warning(),

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Line } from '../../../core/contract/lines';
+import { space } from '../../component/theme/tokens';
+import { Button } from '../../component/ui/Button';
+import { Card } from '../../component/ui/Card';
+import { SectionHeading } from '../../component/ui/SectionHeading';
+import { Text } from '../../component/ui/Text';
+import { useUnreadCount } from '../../store/chat/chatRead';
+import { useMessages } from '../../store/chat/useMessages';
+import { formatFacts } from '../../utils/formatFacts';
+import { formatAge } from '../../utils/formatTime';
+
+const SHOWN = 3;
+
+/** The latest words from people there: the notes on reports, and the chat. */
+export function FromTheLine({ line, now }: { line: Line; now: number }): ReactElement {
+  const navigation = useNavigation();
+  const { messages, isLoaded } = useMessages(line.id);
+  const unread = useUnreadCount(line.id, messages);
+  const notes = line.reports.flatMap(({ id, note, createdAt }) =>
+    note ? [{ id, text: note, createdAt }] : [],
+  );
+  const latest = [...notes, ...messages.filter(({ hidden }) => !hidden)]
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt))
+    .slice(0, SHOWN);
+  return (
+    <Card testID="from-the-line" style={styles.card}>
+      <SectionHeading title="From the line" />
+      {latest.map(({ id, text, createdAt }) => (
+        <Text key={id} numberOfLines={3}>
+          “{text.replace(/\s+/g, ' ')}”
+          <Text variant="meta" color="muted">{` · ${formatAge(createdAt, now)}`}</Text>
+        </Text>
+      ))}
+      {latest.length === 0 && isLoaded && (
+        <Text color="muted">Nothing yet. Ask a question or leave a tip.</Text>
+      )}
+      <Button
+        variant="link"
+        label={formatFacts('Open the chat', unread > 0 && `${unread} new`)}
+        style={styles.link}
+        onPress={() => navigation.navigate('Chat', { lineId: line.id })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingBottom: space.xs },
+  link: { alignSelf: 'flex-start' },
+});

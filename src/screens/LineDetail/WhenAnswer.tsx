@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import type { Line } from '../../../core/contract/lines';
+import { useForecast } from '../../store/lines/useForecast';
+import { formatFacts } from '../../utils/formatFacts';
+import { zoneNote } from '../../utils/wallTime';
+import { Answer } from './Answer';
+
+/** When to go. Without enough history it says nothing. */
+export function WhenAnswer({ line, now }: { line: Line; now: number }): ReactElement | null {
+  const { advice, sellOut } = useForecast(line) ?? {};
+  // A shorter wait later is no reason to come back to a line that will have sold out.
+  const sentence = sellOut?.text ?? (advice && Date.parse(advice.at) > now && advice.text);
+  if (!sentence) return null;
+  return (
+    <Answer
+      testID="forecast-note"
+      icon="time-outline"
+      sentence={sentence}
+      details={[formatFacts('Forecast', zoneNote(now))]}
+    />
+  );
+}
