@@ -1,18 +1,24 @@
 import * as z from 'zod';
 import { LIMITS } from '../../core/contract/limits';
 import type { Line, Pin } from '../../core/contract/lines';
+import { headCountSchema } from '../../core/inLine/headCounts';
+import { NO_PROMPTS, planOnJoining, promptPlanSchema } from '../../core/inLine/prompts';
 import { MINUTE } from '../../core/time/durations';
 
 const SLACK_MIN = 90;
 const JOIN_WINDOW = 30 * MINUTE;
 
-/** Times are the server's, in milliseconds. */
+/** Times are the server's, in milliseconds. The defaults are for a timer of the first release. */
 export const lineTimerSchema = z.object({
   lineId: z.string(),
   title: z.string(),
   startedAt: z.number(),
   /** After this time the timer counts as forgotten, since so long a wait is unlikely. */
   trustedUntil: z.number(),
+  /** The wait on show when the user joined. */
+  headlineMin: z.number().nullable().default(null),
+  counts: z.array(headCountSchema).default([]),
+  prompts: promptPlanSchema.default(NO_PROMPTS),
 });
 export type LineTimer = z.infer<typeof lineTimerSchema>;
 
@@ -28,7 +34,15 @@ export function startTimer(
   waitMin: number,
   now: number,
 ): LineTimer {
-  const timer = { lineId: line.id, title: line.title, startedAt: now, trustedUntil: now };
+  const timer = {
+    lineId: line.id,
+    title: line.title,
+    startedAt: now,
+    trustedUntil: now,
+    headlineMin: waitMin,
+    counts: [],
+    prompts: planOnJoining(null, now),
+  };
   return confirmTimer(timer, waitMin, now);
 }
 

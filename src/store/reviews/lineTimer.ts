@@ -1,6 +1,8 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
-import { type LineTimer, lineTimerSchema } from '../../utils/lineTimer';
+import { addCount, type HeadCount } from '../../../core/inLine/headCounts';
+import { planAfterAsk, planAfterReport } from '../../../core/inLine/prompts';
+import { confirmTimer, type LineTimer, lineTimerSchema } from '../../utils/lineTimer';
 import { useAppSelector } from '../hooks';
 import { selectLineId, selectPin } from '../lines/selectLines';
 import { persisted } from '../persistence/persisted';
@@ -16,12 +18,33 @@ const slice = createSlice({
   reducers: {
     timerStarted: (_state, { payload: timer }: PayloadAction<LineTimer>) => ({ timer }),
     timerStopped: () => initialState,
+    headsCounted({ timer }, { payload: count }: PayloadAction<HeadCount>) {
+      if (timer) timer.counts = addCount(timer.counts, count);
+    },
+    reportedInLine(state, { payload }: PayloadAction<{ waitMin: number; at: number }>) {
+      if (!state.timer) return;
+      const prompts = planAfterReport(state.timer.prompts, payload.at);
+      state.timer = { ...confirmTimer(state.timer, payload.waitMin, payload.at), prompts };
+    },
+    askHeard({ timer }, { payload }: PayloadAction<{ askedAt: number; now: number }>) {
+      if (timer) timer.prompts = planAfterAsk(timer.prompts, payload.askedAt, payload.now);
+    },
+    promptDismissed({ timer }, { payload: at }: PayloadAction<number>) {
+      if (timer) timer.prompts.dismissedAt = at;
+    },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
 export const lineTimerReducer = persisted(slice, { version: 1, schema: stateSchema });
-export const { timerStarted, timerStopped } = slice.actions;
+export const {
+  timerStarted,
+  timerStopped,
+  headsCounted,
+  reportedInLine,
+  askHeard,
+  promptDismissed,
+} = slice.actions;
 
 /** Follows a merge and a new title. The timer's own title is for a line that has been removed. */
 export const selectLineTimer = createSelector(

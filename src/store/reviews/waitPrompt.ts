@@ -1,0 +1,31 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isPromptOpen } from '../../../core/inLine/prompts';
+import { isLive } from '../../../core/rules/lineStatus';
+import { agePin } from '../../../core/rules/pinAge';
+import { shownWait } from '../../utils/formatWait';
+import { isForgotten } from '../../utils/lineTimer';
+import { selectPin } from '../lines/selectLines';
+import type { RootState } from '../store';
+import { selectLineTimer } from './lineTimer';
+
+export interface WaitPrompt {
+  lineId: string;
+  /** When it is due, by the server's clock. No two prompts of a wait share a time. */
+  at: number;
+  /** The wait to confirm, as it will stand by then; null if there is none. */
+  waitMin: number | null;
+}
+
+/** The prompt that is open or comes next. Null once it is answered, or the line or the wait is over. */
+export const selectWaitPrompt = createSelector(
+  selectLineTimer,
+  (state: RootState) => state.lineTimer.timer && selectPin(state, state.lineTimer.timer.lineId),
+  (timer, held): WaitPrompt | null => {
+    const at = timer?.prompts.times.at(-1);
+    if (!timer || !held || at === undefined) return null;
+    const pin = agePin(held, at);
+    const isWanted =
+      isLive(pin.status) && isPromptOpen(timer.prompts, at) && !isForgotten(timer, at);
+    return isWanted ? { lineId: timer.lineId, at, waitMin: shownWait(pin) } : null;
+  },
+);
