@@ -201,6 +201,8 @@ it("neither suspends nor undoes a moderator's alias", async () => {
 it('forgets a deleted mailbox once no limit needs it, unless it is suspended', async () => {
   const [leaver, banned] = [await city.person(), await city.person()];
   const line = await city.line({ waitMin: 10 }, leaver);
+  // The latest suspension is listed first, and those of earlier tests would tie with this one.
+  await city.pass(MINUTE);
   await ok(act('suspend', target('line', await city.line({}, banned))));
   const hashCount = async () =>
     (await city.context.db.selectFrom('signInHashes').selectAll().execute()).length;
