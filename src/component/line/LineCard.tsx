@@ -6,7 +6,7 @@ import { formatFacts } from '../../utils/formatFacts';
 import { formatShortVerdict } from '../../utils/formatVerdict';
 import { formatDoubt, formatEvidence, formatSpokenLine } from '../../utils/formatWait';
 import { size, space } from '../theme/tokens';
-import { ButtonPair } from '../ui/ButtonPair';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -26,12 +26,12 @@ interface Props {
   /** Controls beside the name, such as the bookmark. */
   trailing: ReactNode;
   onDetails: () => void;
-  onReport: () => void;
+  mainAction: ReactNode;
 }
 
 /** The card that a pin opens over the map. */
 export function LineCard(props: Props): ReactElement {
-  const { line, now, distanceMeters, trailing, onDetails, onReport } = props;
+  const { line, now, distanceMeters, trailing, onDetails, mainAction } = props;
   const maxHeight = useWindowDimensions().height * FACTS_SHARE_OF_WINDOW;
   const category = categories[line.category];
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
@@ -58,25 +58,35 @@ export function LineCard(props: Props): ReactElement {
           </Touchable>
           {trailing}
         </View>
-        <Fact icon={category.icon} color="text" text={titleBesidePlace(line)} numberOfLines={0} />
-        <Fact icon="help-circle-outline" color="text" text={formatDoubt(line)} numberOfLines={0} />
-        <Fact
-          icon="time-outline"
-          text={formatFacts(formatEvidence(line, now), trend)}
-          numberOfLines={0}
-        />
-        <Fact
-          icon={isPanned ? 'thumbs-down-outline' : 'thumbs-up-outline'}
-          text={formatShortVerdict(line)}
-          numberOfLines={0}
-        />
+        <View style={styles.body}>
+          <View style={styles.lines}>
+            <Fact
+              icon={category.icon}
+              color="text"
+              text={titleBesidePlace(line)}
+              numberOfLines={0}
+            />
+            <Fact
+              icon="help-circle-outline"
+              color="text"
+              text={formatDoubt(line)}
+              numberOfLines={0}
+            />
+            <Fact
+              icon="time-outline"
+              text={formatFacts(formatEvidence(line, now), trend)}
+              numberOfLines={0}
+            />
+            <Fact
+              icon={isPanned ? 'thumbs-down-outline' : 'thumbs-up-outline'}
+              text={formatShortVerdict(line)}
+              numberOfLines={0}
+            />
+          </View>
+          <Button compact variant="secondary" label="Details" onPress={onDetails} />
+        </View>
       </ScrollView>
-      <View style={styles.actions}>
-        <ButtonPair
-          secondary={{ label: 'Details', onPress: onDetails }}
-          main={{ label: 'Report wait', onPress: onReport }}
-        />
-      </View>
+      <View style={styles.actions}>{mainAction}</View>
     </Card>
   );
 }
@@ -93,5 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
+  body: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  lines: { flex: 1, gap: 2 },
   actions: { paddingHorizontal: space.lg },
 });

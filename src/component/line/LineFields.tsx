@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '../../../core/contract/limits';
 import type { Category } from '../../../core/contract/lines';
@@ -19,18 +19,24 @@ interface Props {
   value: LineWords;
   errors?: Record<string, string>;
   onChange: (change: Partial<LineWords>) => void;
-  /** More required fields, drawn ahead of the optional description. */
-  children?: ReactNode;
+  /** The title was filled in for the user, so typing replaces it. */
+  isTitleSuggested?: boolean;
 }
 
 /** The fields that say what a line is for. */
-export function LineFields({ value, errors = {}, onChange, children }: Props): ReactElement {
+export function LineFields({
+  value,
+  errors = {},
+  onChange,
+  isTitleSuggested,
+}: Props): ReactElement {
   return (
     <>
       <Field
         label="What is it for?"
         placeholder="Croissant drop"
         value={value.title}
+        selectTextOnFocus={isTitleSuggested}
         counter={formatCounter(value.title, LIMITS.title)}
         error={errors.title}
         onChangeText={(title) => onChange({ title })}
@@ -46,7 +52,6 @@ export function LineFields({ value, errors = {}, onChange, children }: Props): R
         />
         <FieldError message={errors.category} />
       </View>
-      {children}
       <Field
         multiline
         label="Description (optional)"

@@ -16,6 +16,8 @@ interface Props {
   onClose?: () => void;
   /** IconButtons with `color="onSign"`. */
   actions?: ReactNode;
+  /** For a band that goes on below: it is lower, and a long title shrinks sooner. */
+  compact?: boolean;
 }
 
 /** The black band with a white rule that heads a screen. It covers the status bar. */
@@ -26,14 +28,16 @@ export function SignBand({
   onBack,
   onClose,
   actions,
+  compact = false,
 }: Props): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const isLong = title.length > (compact ? ONE_LINE_TITLE : LONG_TITLE);
   return (
     <View style={[styles.band, { paddingTop: Math.max(top + space.xs, space.lg) }]}>
       <View style={styles.rule} />
       <View style={{ paddingLeft: left, paddingRight: right }}>
-        <View style={styles.row}>
+        <View style={[styles.row, compact && styles.compact]}>
           {onBack && <IconButton icon="arrow-back" label="Back" color="onSign" onPress={onBack} />}
           <View style={[styles.words, !onBack && styles.gutter]}>
             {!!overline && (
@@ -44,7 +48,7 @@ export function SignBand({
             <Text
               role="heading"
               aria-level={1}
-              variant={title.length > LONG_TITLE ? 'subtitle' : 'title'}
+              variant={isLong ? 'subtitle' : 'title'}
               color="onSign"
               maxFontSizeMultiplier={1.4}
             >
@@ -66,6 +70,7 @@ export function SignBand({
 
 /** Past this many characters a title would take three lines at full size. */
 const LONG_TITLE = 32;
+const ONE_LINE_TITLE = 14;
 
 const useStyles = makeStyles(({ colors }) => ({
   band: { backgroundColor: colors.sign },
@@ -78,6 +83,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.xs,
     paddingVertical: space.md,
   },
+  compact: { minHeight: 0, paddingTop: space.xs, paddingBottom: 0 },
   words: { flex: 1, gap: 2, paddingRight: space.md },
   gutter: { paddingLeft: space.md },
 }));

@@ -11,6 +11,7 @@ interface Props {
 export function LineHeader({ pin, onBack }: Props): ReactElement {
   return (
     <SignBand
+      compact
       title={pin?.placeName ?? 'Line'}
       onBack={onBack}
       actions={pin && pin.status !== 'hidden' && <ShareButton line={pin} />}

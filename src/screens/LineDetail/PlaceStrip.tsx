@@ -39,8 +39,8 @@ export function PlaceStrip({ pin, address }: { pin: Pin; address?: string }): Re
           {formatFacts(
             categories[pin.category].label,
             statusLabels[pin.status],
-            address,
             meters !== null && formatDistance(meters),
+            address,
           )}
         </Text>
         <View style={styles.links}>
@@ -62,5 +62,5 @@ export function PlaceStrip({ pin, address }: { pin: Pin; address?: string }): Re
 const useStyles = makeStyles(({ colors }) => ({
   strip: { backgroundColor: colors.sign },
   words: { ...column, paddingHorizontal: space.lg },
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, marginTop: -space.sm },
 }));

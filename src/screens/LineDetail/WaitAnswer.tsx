@@ -66,7 +66,7 @@ export function WaitAnswer({ pin, reporterCount, now }: Props): ReactElement {
 function lead(pin: Pin, now: number): string {
   if (pin.status === 'hidden') return 'Hidden';
   if (pin.status === 'ended') return describeEnding(pin, now);
-  if (pin.doubt === 'maybe_ended') return `${endingWord(pin)}?`;
+  if (pin.doubt === 'maybe_ended') return `May have ${endingWord(pin).toLowerCase()}`;
   if (pin.headlineMin === null) return waitLabels.unknown;
   if (pin.status === 'stale') return `Was ${formatWait(pin.headlineMin)}`;
   return pin.headlineMin === 0 ? 'No line' : `About ${formatWait(pin.headlineMin)}`;

@@ -53,6 +53,22 @@ test("check 3: a pin's card leads to the median of its reports", async () => {
   expect(await screen.findByTestId('wait-tile')).toHaveTextContent(/40 min.*from 3 reports/);
 });
 
+test('the card confirms a wait in one tap, and again after the cooldown', async () => {
+  const line = await city.createLine(spot);
+  await openApp({ as: await city.person() });
+  await pressPin(line);
+  await screen.findByText('Still 30 min?');
+  await press('Yes');
+  await screen.findByText(/^2 reports/);
+  await waitForGone(() => screen.queryAllByText('Still 30 min?'));
+
+  act(() => device.setOnline(false));
+  await server.advance(11 * MINUTE);
+  act(() => device.setOnline(true));
+  await press('Yes');
+  await screen.findByText(/^3 reports/);
+});
+
 test('check 4: a line last reported 2 h 5 min ago is stale', async () => {
   const line = await city.createLine(spot);
   await server.advance(2 * HOUR + 5 * MINUTE);

@@ -6,6 +6,7 @@ import { LineCard } from '../../component/line/LineCard';
 import { space } from '../../component/theme/tokens';
 import { IconButton } from '../../component/ui/IconButton';
 import { useLines } from '../../store/lines/selectLines';
+import { MainAction } from '../shared/lines/MainAction';
 import { SaveButton } from '../shared/saving/SaveButton';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
 
@@ -23,9 +24,10 @@ export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
     if (!pin) onClose();
   }, [pin, onClose]);
   if (!pin) return null;
+  const aged = agePin(pin, now);
   return (
     <LineCard
-      line={agePin(pin, now)}
+      line={aged}
       now={now}
       distanceMeters={distanceTo(pin)}
       trailing={
@@ -41,7 +43,7 @@ export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
         </>
       }
       onDetails={() => navigation.navigate('LineDetail', { lineId: pin.id })}
-      onReport={() => navigation.navigate('ReportWait', { lineId: pin.id })}
+      mainAction={<MainAction key={pin.id} pin={aged} now={now} />}
     />
   );
 }

@@ -39,6 +39,17 @@ test('check 2: a line created at a bakery shows 30 min from 1 report', async () 
   expect(device.haptics).toContain('notificationSuccess');
 });
 
+test('a line at the nearest place takes four taps and no typing', async () => {
+  const bakery = await city.place('Levain Bakery');
+  await openApp({ as: await city.person(), at: bakery });
+  await press('New line');
+  await press(new RegExp(`^${bakery.name}, `));
+  await choose('20 min');
+  await press('Create line');
+  await expectDetail(/20 min/);
+  expect(await liveLines()).toMatchObject([{ title: bakery.name, category: 'food' }]);
+});
+
 test('check 11: a place in New Jersey is rejected before anyone signs in', async () => {
   await openApp();
   await fillForm('Hoboken Terminal');

@@ -13,7 +13,14 @@ import { useFollowPosition } from '../../store/device/position';
 import type { ScreenProps } from '../../types/navigation';
 import { PlacePicker } from '../shared/places/PlacePicker';
 import { useLeaveGuard } from '../shared/writing/useLeaveGuard';
-import { draftErrors, hasTypedText, type LineDraft, startDraft, withPlace } from './draft';
+import {
+  draftErrors,
+  hasTypedText,
+  isTitleSuggested,
+  type LineDraft,
+  startDraft,
+  withPlace,
+} from './draft';
 import { DuplicateSheet } from './DuplicateSheet';
 import { SubmitNotice } from './SubmitNotice';
 import { type SameAs, useSubmitLine } from './useSubmitLine';
@@ -57,20 +64,20 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
         errors={errors}
         onChange={(where) => edit(withPlace(draft, where))}
       />
+      <View style={styles.wait}>
+        <Text variant="label">How long if you join now?</Text>
+        <WaitPicker
+          value={draft.waitMin}
+          error={errors.waitMin}
+          onChange={(waitMin) => edit({ waitMin })}
+        />
+      </View>
       <LineFields
         value={draft}
         errors={errors}
+        isTitleSuggested={isTitleSuggested(draft)}
         onChange={(words) => edit({ ...words, ...(words.category && { isCategoryChosen: true }) })}
-      >
-        <View style={styles.wait}>
-          <Text variant="label">How long if you join now?</Text>
-          <WaitPicker
-            value={draft.waitMin}
-            error={errors.waitMin}
-            onChange={(waitMin) => edit({ waitMin })}
-          />
-        </View>
-      </LineFields>
+      />
       {refusal?.candidates && focused && (
         <DuplicateSheet
           candidates={refusal.candidates}

@@ -4,10 +4,10 @@ import { type NewLine, newLineSchema } from '../../../core/contract/lines';
 import { isInsideCity } from '../../../core/rules/cityLimit';
 import type { Point } from '../../../core/rules/geo';
 import { textLength } from '../../../core/rules/text';
-import { categoryOfKind } from '../../component/line/categories';
 import type { LineWords } from '../../component/line/LineFields';
 import type { RootStackParams } from '../../types/navigation';
 import { type PlaceChoice, pointOf, toWhere } from '../shared/places/placeChoice';
+import { suggestCategory, suggestTitle } from './suggestions';
 
 export interface LineDraft extends LineWords {
   where: PlaceChoice | null;
@@ -18,10 +18,21 @@ export interface LineDraft extends LineWords {
 
 const contentSchema = newLineSchema.omit({ lat: true, lon: true });
 
-/** Choosing a place also answers the category, if the place tells it and the user has not. */
+export function isTitleSuggested({ where, title }: LineDraft): boolean {
+  return !!where && 'place' in where && title === suggestTitle(where.place);
+}
+
+const typedTitle = (draft: LineDraft): string => (isTitleSuggested(draft) ? '' : draft.title);
+
+/** Choosing a place also fills in the title and the category, unless the user has. */
 export function withPlace(draft: LineDraft, where: PlaceChoice | null): LineDraft {
-  const suggested = where && 'place' in where ? categoryOfKind(where.place.kind) : undefined;
-  return { ...draft, where, category: draft.isCategoryChosen ? draft.category : suggested };
+  const place = where && 'place' in where ? where.place : undefined;
+  return {
+    ...draft,
+    where,
+    title: typedTitle(draft) || (place ? suggestTitle(place) : ''),
+    category: draft.isCategoryChosen ? draft.category : place && suggestCategory(place),
+  };
 }
 
 export function startDraft({ place, point, category }: RootStackParams['NewLine'] = {}): LineDraft {
@@ -30,9 +41,10 @@ export function startDraft({ place, point, category }: RootStackParams['NewLine'
   return withPlace({ ...blank, category, isCategoryChosen: category !== undefined }, where);
 }
 
-export function hasTypedText({ title, description, where }: LineDraft): boolean {
+export function hasTypedText(draft: LineDraft): boolean {
+  const { description, where } = draft;
   const placeName = where && 'name' in where ? where.name : '';
-  return `${title}${description}${placeName}`.trim() !== '';
+  return `${typedTitle(draft)}${description}${placeName}`.trim() !== '';
 }
 
 /** When the wait goes to an existing line, the description becomes its note, or else a chat message. */

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import type { Line, Pin } from '../../../core/contract/lines';
 import type { Report } from '../../../core/contract/reports';
 import { distanceMeters } from '../../../core/rules/geo';
+import { titleBesidePlace } from '../../component/line/BriefRow';
 import { Button } from '../../component/ui/Button';
 import { usePosition } from '../../store/device/position';
 import { formatDistance } from '../../utils/formatDistance';
@@ -59,7 +60,7 @@ export function ReportSheet(props: Props): ReactElement {
       asScreen
       visible={visible}
       title="How long if you join now?"
-      subtitle={formatFacts(pin.title, distance)}
+      subtitle={formatFacts(pin.placeName, titleBesidePlace(pin), distance)}
       dirty={draft.note !== '' || draft.people !== ''}
       onClose={onClose}
       footer={

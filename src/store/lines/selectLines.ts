@@ -27,6 +27,12 @@ function listedPinOf(lines: StoredLines, id: string): Pin | undefined {
 export const selectPin = (state: RootState, id: string): Pin | undefined =>
   pinOf(selectLines(state), id);
 
+/** When the user may report again: 0 for now, and undefined for a line that was never opened. */
+export function selectNextReportAt({ lines }: RootState, id: string): number | undefined {
+  const detail = lines.details[id];
+  return detail && (detail.nextReportAt ? Date.parse(detail.nextReportAt) : 0);
+}
+
 export const selectMapPins = createSelector(
   (state: RootState) => selectLines(state).byId,
   (state: RootState) => selectLines(state).offMap,

@@ -8,6 +8,8 @@ import { type Action, Button } from '../../../component/ui/Button';
 import { QuickAnswers } from '../../../component/line/QuickAnswers';
 import { usePosition } from '../../../store/device/position';
 import { showToast } from '../../../store/device/toasts';
+import { useAppSelector } from '../../../store/hooks';
+import { selectNextReportAt } from '../../../store/lines/selectLines';
 import { formatWait, shownWait } from '../../../utils/formatWait';
 import { draftAt, reportableWait, type ReportDraft } from './reportDraft';
 import { ShorterAlert, shorterLimit } from './ShorterAlert';
@@ -28,7 +30,9 @@ interface Props {
 export function MainAction({ pin, line, now }: Props): ReactElement {
   const navigation = useNavigation();
   const position = usePosition();
-  const [sentAt, setSentAt] = useState<number | null>(null);
+  const isUnlocated = useAppSelector((state) => state.position.failure !== null);
+  const nextReportAt = useAppSelector((state) => selectNextReportAt(state, pin.id));
+  const [sentAt, setSentAt] = useState(0);
   const { run, busy, refusal } = useSendReport(pin, () => {
     setSentAt(now);
     showToast('Thanks. Your report is in');
@@ -40,14 +44,12 @@ export function MainAction({ pin, line, now }: Props): ReactElement {
 
   const waitMin = shownWait(pin);
   const isNear = position !== null && isNearEnoughToReport(position, pin);
-  const limit = position && !isNear && waitMin !== null && shorterLimit(waitMin);
+  const limit = (position ?? isUnlocated) && !isNear && waitMin !== null && shorterLimit(waitMin);
   if (limit) return <ShorterAlert pin={pin} limit={limit} report={report} />;
 
-  // The map's card has only the pin, and so knows only of the report that it sent itself.
-  const allowedAt = line
-    ? line.nextReportAt && Date.parse(line.nextReportAt)
-    : sentAt && sentAt + REPORT_COOLDOWN;
-  if (!isNear || (allowedAt && allowedAt > now)) return <Button {...report} />;
+  // The store knows the cooldown only of a line that has been opened, which a card's may not be.
+  const allowedAt = nextReportAt ?? sentAt + REPORT_COOLDOWN;
+  if (!isNear || allowedAt > now) return <Button {...report} />;
 
   const shared = { aside: report, busy, error: refusal?.message };
   if (pin.doubt === 'maybe_ended') {

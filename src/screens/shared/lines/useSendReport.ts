@@ -18,6 +18,8 @@ export function useSendReport(pin: Pin, onSent: () => void): SendReport {
     const here = await dispatch(locateNear(pin));
     const report = { ...parseContent(draft), ...here, restart };
     await dispatch(reportWait({ ...report, id: idFor(draft), lineId: pin.id }));
+    // The same answer, given again after the cooldown, is a new report and needs a new id.
+    idFor(null);
     haptics.success();
     onSent();
   }
