@@ -13,7 +13,8 @@ interface Corner extends Point {
 
 const CONNECTOR = /[&+/@]|\b(?:and|at)\b/i;
 const PADDING = /^\s*(?:the )?corner of |,.*/gi;
-const COMMON_WORDS = new Set(keywordsOf('st ave blvd rd pl dr ln pkwy north south east west'));
+const STREET_TYPES = new Set(keywordsOf('st ave blvd rd pl dr ln pkwy'));
+const DIRECTIONS = new Set(keywordsOf('north south east west'));
 /** One crossing may be listed twice, as E 23 St and as W 23 St. */
 const SAME_CORNER_M = 150;
 const ID_PREFIX = 'c0c0c0c0-0000-8000-8000-';
@@ -24,7 +25,7 @@ const streetsByName = new Map<string, Street>();
 for (const [name, lat, lon] of [...crossStreets, ...inferredCorners]) {
   const corner = { name, lat, lon, streets: name.split(' & ').map(streetNamed) };
   corners.push(corner);
-  for (const word of corner.streets.flat().filter(isTelling)) {
+  for (const word of corner.streets.flatMap(namingWords)) {
     if (!cornersByWord.get(word)?.push(corner)) cornersByWord.set(word, [corner]);
   }
 }
@@ -32,26 +33,32 @@ for (const [name, lat, lon] of [...crossStreets, ...inferredCorners]) {
 /** The two streets of "bedford & north 7th", or nothing if the query is not of that form. */
 export function streetsIn(query: string): [Street, Street] | undefined {
   if (!CONNECTOR.test(query)) return undefined;
-  const [one, other, ...more] = query.replace(PADDING, '').split(CONNECTOR).map(keywordsOf);
-  return one?.some(isTelling) && other?.some(isTelling) && more.length === 0
-    ? [one, other]
-    : undefined;
+  const streets = query.replace(PADDING, '').split(CONNECTOR).map(keywordsOf);
+  const [one, other] = streets.filter((street) => namingWords(street).length > 0);
+  return one && other && streets.length === 2 ? [one, other] : undefined;
 }
 
 export function isOn(street: Street, typed: Street): boolean {
-  return typed.every((word) => street.includes(word));
+  return holds(street, typed) && holds(namingWords(street), namingWords(typed));
 }
 
-/** Park Av before Central Park, and then the nearest: "5th & 23rd" is in more than one borough. */
+/**
+ * Park Av comes before Central Park, Broadway before West Broadway, and then the nearest:
+ * "5th & 23rd" is in more than one borough.
+ */
 export function cornersOf([one, other]: [Street, Street], near: Point): Place[] {
-  const found = (cornersByWord.get(one.find(isTelling) ?? '') ?? [])
+  const typedInFull = ({ streets }: Corner): number =>
+    streets.filter((street) => isOn(one, street) || isOn(other, street)).length;
+  const found = (cornersByWord.get(namingWords(one)[0] ?? '') ?? [])
     .filter(
       ({ streets: [a = [], b = []] }) =>
         (isOn(a, one) && isOn(b, other)) || (isOn(b, one) && isOn(a, other)),
     )
     .sort(
       (a, b) =>
-        tellingWords(a) - tellingWords(b) || distanceMeters(near, a) - distanceMeters(near, b),
+        namingWordCount(a) - namingWordCount(b) ||
+        typedInFull(b) - typedInFull(a) ||
+        distanceMeters(near, a) - distanceMeters(near, b),
     );
   return found
     .filter((corner, at) =>
@@ -78,10 +85,17 @@ function streetNamed(name: string): Street {
   return streetsByName.get(name) as Street;
 }
 
-function tellingWords({ streets }: Corner): number {
-  return streets.flat().filter(isTelling).length;
+function holds(words: Street, some: Street): boolean {
+  return some.every((word) => words.includes(word));
 }
 
-function isTelling(word: string): boolean {
-  return !COMMON_WORDS.has(word);
+function namingWordCount({ streets }: Corner): number {
+  return streets.flatMap(namingWords).length;
+}
+
+/** "Houston" of West Houston Street, but "West" of West Street. */
+function namingWords(street: Street): Street {
+  const words = street.filter((word) => !STREET_TYPES.has(word));
+  const distinctive = words.filter((word) => !DIRECTIONS.has(word));
+  return distinctive.length > 0 ? distinctive : words;
 }

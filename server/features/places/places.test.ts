@@ -42,6 +42,8 @@ describe('GET /places', () => {
     ['1048 5 th ave', expect.stringMatching(/Sabarsky|Neue/)],
     ['bedford & north 7th', 'Bedford Av & N 7 St'],
     ['corner of prince and mott', 'Prince St & Mott St'],
+    ['prince & broadway', 'Broadway & Prince St'],
+    ['chambers and west street', 'Chambers St & West St'],
     ['russ & daughters', 'Russ & Daughters'],
     ['pizza lucali', 'Lucali'],
     ['line at veselka', 'Veselka'],
