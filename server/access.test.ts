@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import type { Point } from '../core/rules/geo';
 import { toIso } from '../core/time/durations';
 import { plan, review, say, target } from './testing/actions';
 import { ok, type Client } from './testing/client';
@@ -7,6 +8,8 @@ import { useCity, type Person } from './testing/testCity';
 
 const city = useCity();
 const ROLES = ['guest', 'stranger', 'owner', 'suspended', 'moderator'] as const;
+
+const finishAt = ({ lat, lon }: Point) => ({ waitedMin: 12, lat, lon });
 
 /** One of everything, all made by one owner. */
 async function buildWorld() {
@@ -19,6 +22,7 @@ async function buildWorld() {
     line,
     otherLine,
     otherMessage,
+    finish: await ok(owner.post(`/lines/${otherLine.id}/finishes`, finishAt(otherLine))),
     review: await ok(review(owner, line)),
     message: await say(owner, line, 'Hello'),
     event: await city.event({}, owner),
@@ -106,6 +110,13 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
     ({ line }) => ({ id: line.reports[0]!.id, body: { waitMin: 5 } }),
   ],
   ['DELETE /reports/{id}', AUTHOR, ({ line }) => ({ id: line.reports[0]!.id })],
+  ['GET /lines/{id}/pace', PUBLIC, on('line')],
+  [
+    'POST /lines/{id}/finishes',
+    CONTRIBUTORS,
+    ({ line }) => ({ id: line.id, body: finishAt(line) }),
+  ],
+  ['DELETE /finishes/{id}', AUTHOR, ({ finish }) => ({ id: finish.finishId })],
   ['GET /lines/{id}/reviews', PUBLIC, on('line')],
   [
     'POST /reviews',

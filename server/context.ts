@@ -9,6 +9,7 @@ import type { Db } from './db/tables';
 import type { Submission } from './features/reports/acceptReport';
 import { fileReports } from './features/reports/fileReports';
 import type { Created } from './http/api';
+import { Audience } from './records/lines/audience';
 import type { LineRow } from './records/lines/pin';
 import { Sessions } from './records/people/sessions';
 import { createProviders, type Providers } from './features/identity/providers';
@@ -35,6 +36,7 @@ export interface AppContext {
   changes: ChangeBus;
   sessions: Sessions;
   liveMap: LiveMap;
+  audience: Audience;
   forecasts: Forecasts;
   secondOpinions: SecondOpinions;
   places: PlaceDirectory;
@@ -70,6 +72,7 @@ export async function createContext(
     changes: new ChangeBus(config.DATABASE_URL, log),
     sessions: new Sessions(database.db, clock),
     liveMap,
+    audience: new Audience(),
     forecasts,
     secondOpinions: new SecondOpinions(forecasts, liveMap, clock),
     places: new PlaceDirectory(),

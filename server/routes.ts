@@ -5,6 +5,7 @@ import { authRoutes } from './features/auth/routes';
 import { blockRoutes } from './features/blocks/routes';
 import { chatRoutes } from './features/chat/routes';
 import { eventRoutes } from './features/events/routes';
+import { finishRoutes } from './features/finishes/routes';
 import { forecastRoutes } from './features/forecast/routes';
 import { identityRoutes } from './features/identity/routes';
 import { itineraryRoutes } from './features/itineraries/routes';
@@ -33,6 +34,7 @@ export const ROUTES: ((api: Api, context: AppContext) => void)[] = [
   lineRoutes,
   lineDetailRoutes,
   reportRoutes,
+  finishRoutes,
   savedRoutes,
   forecastRoutes,
   notificationRoutes,

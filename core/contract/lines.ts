@@ -50,6 +50,10 @@ export const pinSchema = z.object({
   lastReportAt: timeSchema,
   estimateAt: timeSchema.nullable().describe('The newest report behind estimateMin'),
   validUntil: timeSchema.nullable().describe('When the clock alone will change this pin'),
+  lastThrough: z
+    .object({ waitedMin: z.int(), at: timeSchema })
+    .nullable()
+    .describe('The last person to get through, however long ago. It never feeds the estimate'),
   ratingCount: z.int(),
   worthItCount: z.int(),
   version: z.int().describe('Rises with every write to the line'),

@@ -61,3 +61,9 @@ export const newReportSchema = reportContentSchema.safeExtend({
   restart: z.boolean().optional(),
 });
 export type NewReport = z.output<typeof newReportSchema>;
+
+/** `GET /lines/:id/pace`. */
+export const paceSchema = z.object({
+  minutesPerPerson: z.number().nullable().describe('Null unless past head counts agree on it'),
+});
+export type Pace = z.infer<typeof paceSchema>;

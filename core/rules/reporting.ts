@@ -15,6 +15,9 @@ export interface ReportAttempt extends Point {
   restart?: boolean;
 }
 
+/** What the cooldown needs to know of an earlier report or finish. */
+export type LimitedWrite = Pick<PastReport, 'personId' | 'createdAt' | 'withdrawn'>;
+
 /** Throws the refusal, unless the line takes this report now. */
 export function judgeReport(
   line: LineTimes & { place: Point },
@@ -35,13 +38,13 @@ export function judgeReport(
 
 /** When this person may report on the line again; null if they may now. */
 export function nextReportAt(
-  earlier: readonly PastReport[],
+  earlier: readonly LimitedWrite[],
   personId: string,
   now: number,
 ): number | null {
   let mayReplace = true;
   for (let index = earlier.length - 1; index >= 0; index -= 1) {
-    const report = earlier[index] as PastReport;
+    const report = earlier[index] as LimitedWrite;
     if (now - report.createdAt >= REPORT_COOLDOWN) break;
     if (report.personId !== personId || isAhead(report.createdAt, now)) continue;
     // One withdrawn report may be replaced at once.

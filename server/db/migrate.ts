@@ -9,6 +9,7 @@ import * as placeSources from './migrations/0006-place-sources';
 import * as alerts from './migrations/0007-alerts';
 import * as people from './migrations/0008-people';
 import * as recentReports from './migrations/0009-recent-reports';
+import * as finishes from './migrations/0012-finishes';
 import type { Db } from './tables';
 
 /** Imported by name so that the bundle holds them. A released migration is never edited. */
@@ -22,6 +23,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0007-alerts': alerts,
   '0008-people': people,
   '0009-recent-reports': recentReports,
+  '0012-finishes': finishes,
 };
 
 /** Safe to run from several instances at once: Kysely holds an advisory lock. */

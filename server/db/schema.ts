@@ -19,6 +19,7 @@ const CURRENT_TABLES: Record<keyof Tables, true> = {
   jobTimes: true,
   lines: true,
   reports: true,
+  finishes: true,
   lineHabits: true,
   reviews: true,
   hiddenReviews: true,

@@ -135,6 +135,8 @@ interface Lines {
   lastReportAt: number;
   endedAt: number | null;
   recentReports: Json<RecentReport[]>;
+  /** The latest finish that counts. */
+  lastThrough: ColumnType<{ waitedMin: number; at: number } | null, never, string | null>;
   ratingCount: Generated<number>;
   starTotal: Generated<number>;
   worthItCount: Generated<number>;
@@ -170,6 +172,22 @@ interface Reports {
   withdrawn: Generated<boolean>;
   /** The version of its line at which it was last written. */
   version: Generated<number>;
+  createdAt: number;
+}
+
+/** Someone near a line said that they got through it. */
+interface Finishes {
+  id: string;
+  seq: Generated<number>;
+  lineId: string;
+  userId: string | null;
+  personId: string;
+  waitedMin: number;
+  /** Kept so that a repeat gets the first answer. */
+  toldCount: number;
+  /** It counts nowhere. A withdrawn finish is hidden too. */
+  hidden: Generated<boolean>;
+  withdrawn: Generated<boolean>;
   createdAt: number;
 }
 
@@ -352,6 +370,7 @@ export interface Tables {
   jobTimes: JobTimes;
   lines: Lines;
   reports: Reports;
+  finishes: Finishes;
   lineHabits: LineHabits;
   reviews: Reviews;
   hiddenReviews: HiddenReviews;

@@ -5,10 +5,14 @@ import type { AppContext } from '../context';
 import { isVisibleTo, lineNotFound, resolveLine } from '../records/lines/lineStore';
 import { loadLineNews, NO_VERSION } from '../workflows/lineDetail/lineNews';
 import { answer } from './answer';
-import { rooms, type ClientSocket, type Io } from './types';
+import { rooms, socketsIn, type ClientSocket, type Io } from './types';
 
 /** Lets a socket join and leave lines, and catches it up on what it missed. */
 export function keepLineRooms(io: Io, context: AppContext): void {
+  context.audience.readFrom((lineId) =>
+    socketsIn(io, rooms.line(lineId)).map(({ data }) => data.viewer),
+  );
+
   io.on('connection', (socket) => {
     answer(context, socket, 'join line', joinLineSchema, ({ lineId, since }) =>
       join(context, socket, lineId, since),

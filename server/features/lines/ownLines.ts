@@ -103,6 +103,7 @@ export function deleteLine(context: AppContext, viewer: Viewer, id: string): Pro
         .execute();
       await dropFlags(tx.db, deleted);
     }
+    await tx.db.deleteFrom('finishes').where('lineId', '=', line.id).execute();
     await dropFlags(tx.db, [line]);
     await keepFormerName(context, tx.db, 'line', line);
     await recountLine(context, tx, line, {
@@ -110,6 +111,7 @@ export function deleteLine(context: AppContext, viewer: Viewer, id: string): Pro
       deleted: true,
       title: '',
       description: null,
+      lastThrough: null,
     });
   });
 }

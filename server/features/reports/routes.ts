@@ -1,10 +1,15 @@
 import { idParamsSchema } from '../../../core/contract/fields';
 import { lineSchema } from '../../../core/contract/lines';
-import { newReportSchema, reportCorrectionSchema } from '../../../core/contract/reports';
+import {
+  newReportSchema,
+  paceSchema,
+  reportCorrectionSchema,
+} from '../../../core/contract/reports';
 import type { AppContext } from '../../context';
 import { caller } from '../../http/access';
 import { answerCreated, createdResponse, type Api } from '../../http/api';
 import { presentLine } from '../../records/lines/presentLine';
+import { loadPace } from './loadPace';
 import { correctReport, withdrawReport } from './reviseReports';
 import { WritePacer } from './writePacer';
 
@@ -29,6 +34,19 @@ export function reportRoutes(api: Api, context: AppContext): void {
       const { isNew, value: line } = await context.reportQueue.submit(submission);
       return answerCreated(reply, { isNew, value: await presentLine(context, line, viewer) });
     },
+  );
+
+  api.get(
+    '/lines/:id/pace',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: "The wait that each person in a line adds, from its reports' head counts",
+        params: idParamsSchema,
+        response: { 200: paceSchema },
+      },
+    },
+    (request) => loadPace(context, request.params.id, request.viewer),
   );
 
   api.patch(

@@ -36,6 +36,10 @@ export function toPin(line: LineRow, now: number): Pin {
     lastReportAt: toIso(line.lastReportAt),
     estimateAt: toIsoOrNull(estimate?.at ?? null),
     validUntil: toIsoOrNull(statusUntil && Math.min(statusUntil, estimate?.changesAt ?? Infinity)),
+    lastThrough: line.lastThrough && {
+      waitedMin: line.lastThrough.waitedMin,
+      at: toIso(line.lastThrough.at),
+    },
     ratingCount: line.ratingCount,
     worthItCount: line.worthItCount,
     version: line.version,

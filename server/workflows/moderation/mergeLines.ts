@@ -6,6 +6,7 @@ import { anyOf } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { batchLimit } from '../../inBatches';
+import { findLastThrough } from '../../features/finishes/lastThrough';
 import { moveStops } from '../../features/itineraries/writeItineraries';
 import { lineNotFound, lockLines } from '../../records/lines/lineStore';
 import { nextVersion, recountLine, updateLine } from '../../records/lines/lineWrites';
@@ -34,6 +35,7 @@ export async function mergeLines(
     lineId: target.id,
     version: nextVersion(target),
   });
+  await moveHistory(db, 'finishes', 'createdAt', fromId, { lineId: target.id });
   await moveHistory(db, 'messages', 'seq', fromId, { lineId: target.id });
   await db
     .updateTable('notifications')
@@ -56,6 +58,7 @@ export async function mergeLines(
 
   const merged = await recountLine(context, tx, target, {
     ...(await recountReviews(db, target)),
+    ...(await findLastThrough(db, target.id)),
     historyVersion: target.historyVersion + 1,
     // Ending a duplicate by hand says nothing of the target, unless that had ended before it.
     endedByHandAt:
@@ -69,7 +72,7 @@ export async function mergeLines(
 /** In parts, along the index that begins with the line, so that the embedded database lets go. */
 async function moveHistory(
   db: Db,
-  table: 'reports' | 'messages',
+  table: 'reports' | 'finishes' | 'messages',
   order: 'createdAt' | 'seq',
   fromId: string,
   destination: { lineId: string; version?: number },

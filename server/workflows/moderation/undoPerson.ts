@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../core/contract/limits';
 import type { AppContext } from '../../context';
 import type { Tx } from '../../db/transact';
+import { hideFinishesBy } from '../../features/finishes/writeFinishes';
 import { closeCase, openCase, settleCases } from '../../records/cases/cases';
 import { findItem, readItems } from '../../records/cases/items';
 import { lockAnyLine } from '../../records/lines/lineStore';
@@ -8,10 +9,11 @@ import { reviseReports } from '../../records/lines/reportWrites';
 import { reportsBy } from '../../records/people/reportsBy';
 import { setHidden } from './visibility';
 
-/** Dismisses all of a person's pending flags and hides all of their reports. */
+/** Dismisses all of a person's pending flags and hides all of their reports and finishes. */
 export async function undoPerson(context: AppContext, tx: Tx, personId: string): Promise<void> {
   await dismissFlagsBy(context, tx, personId);
   await hideReportsBy(context, tx, personId);
+  await hideFinishesBy(context, tx, personId);
 }
 
 /** A line comes back if it would not have been hidden without them. */

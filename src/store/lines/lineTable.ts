@@ -50,6 +50,10 @@ interface Timing {
 const isOvertaken = ({ heardAt }: LineTable, id: string, askedAt = 0): boolean =>
   (heardAt[id] ?? 0) > askedAt;
 
+const isSamePin = (one: Pin, other: Pin): boolean =>
+  shallowEqual(one.lastThrough, other.lastThrough) &&
+  shallowEqual(one, { ...other, lastThrough: one.lastThrough });
+
 /**
  * The one version check. An answer that nothing has overtaken is the truth even if its version is
  * lower, as after a restored backup. Any other news must not be older than the pin held.
@@ -66,7 +70,7 @@ export function putPin(table: LineTable, pin: Pin, { askedAt, heardAt }: Timing)
     Reflect.deleteProperty(offMap, pin.id);
   }
   // An unchanged pin keeps its identity, so that its marker does not render again.
-  if (!shallowEqual(held, pin)) byId[pin.id] = pin;
+  if (!held || !isSamePin(held, pin)) byId[pin.id] = pin;
   table.heardAt[pin.id] = heardAt;
 }
 

@@ -31,6 +31,7 @@ export async function fillCity(city: TestCity): Promise<void> {
 
   await ok(ada.patch('/me', { homeArea: { lat: 40.71234567890123, lon: -73.9 } }));
   await ok(ada.put('/saved', { ...target, saved: true, note: 'Saturdays' }));
+  await ok(ada.post(`/lines/${line.id}/finishes`, { waitedMin: 25, lat: line.lat, lon: line.lon }));
   await ok(ada.post('/reviews', { lineId: line.id, stars: 4, worthIt: true, actualWaitMin: 25 }));
   await ok(
     ada.put(`/itineraries/${randomUUID()}`, {
