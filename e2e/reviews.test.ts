@@ -59,7 +59,7 @@ test('report, time the wait, review, edit and delete', async ({ city, server, sp
   await app.field(TEXT).fill('<b>Warm</b> and flaky');
   await app.press('Post review');
   await app.pin(line).click();
-  await expect(app.byId('line-card')).toContainText('1 of 1 says worth it');
+  await expect(app.byId('line-card')).toContainText("1 person says it's worth it");
 
   await app.press('Details');
   await expect(app.byId('review')).toContainText(
@@ -69,7 +69,9 @@ test('report, time the wait, review, edit and delete', async ({ city, server, sp
   await app.choose('Not worth it');
   await app.choose('2 stars, Poor');
   await app.press('Save changes');
-  await expect(app.byId('verdict-tile')).toContainText(/0 of 1.*2\.0 stars/);
+  await expect(app.byId('verdict-tile')).toContainText(
+    /1 person says it's not worth it.*2\.0 stars/,
+  );
   await expect(app.byId('review')).toContainText('edited');
 
   await app.press('Reviewed');
@@ -90,8 +92,10 @@ test('a guest reads, sorts, filters and pages through the reviews', async ({
   await addReview(city, line, { stars: 5, actualWaitMin: 45, text: 'Every minute' });
   const app = await openApp({ path: `line/${line.id}` });
 
-  await expect(app.byId('verdict-tile')).toContainText(/51 of 52 say it's worth it.*4\.0 stars/);
-  await expect(app.text('After waiting 40 min or more, 1 of 2 said yes')).toBeVisible();
+  await expect(app.byId('verdict-tile')).toContainText(
+    /Worth it up to about 45 min.*51 of 52 say yes · 4\.0 stars/,
+  );
+  await expect(app.byId('worth-split')).toContainText(/Waited longer.*1 person says no/);
   await expectAccessible(app.page);
   await app.byId('verdict-tile').click();
   const rows = app.byId('reviews').getByTestId('review');

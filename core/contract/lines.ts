@@ -56,6 +56,7 @@ export const pinSchema = z.object({
     .describe('The last person to get through, however long ago. It never feeds the estimate'),
   ratingCount: z.int(),
   worthItCount: z.int(),
+  worthUpToMin: verdictSchema.shape.worthUpToMin,
   version: z.int().describe('Rises with every write to the line'),
 });
 export type Pin = z.infer<typeof pinSchema>;

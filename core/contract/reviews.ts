@@ -13,17 +13,29 @@ export const reviewSchema = z.object({
   text: z.string().nullable(),
   createdAt: timeSchema,
   editedAt: timeSchema.nullable(),
-  reportedFromLine: z.boolean(),
+  reportedFromLine: z.boolean().describe('Its author was within 300 m of the line'),
   mine: z.boolean(),
   hidden: z.boolean().describe("Only ever true on the caller's own review"),
 });
 export type Review = z.infer<typeof reviewSchema>;
 
+const votesSchema = z.object({ count: z.int(), worthItCount: z.int() });
+
 export const verdictSchema = z.object({
   starCounts: z.array(z.int()).length(5).describe('Reviews with one to five stars'),
   medianWaitMin: z.int().nullable(),
-  atCurrentWait: z
-    .object({ minWaitMin: z.int(), count: z.int(), worthItCount: z.int() })
+  worthUpToMin: z
+    .int()
+    .nullable()
+    .describe(
+      'The wait at which yes turns to no, from five or more reviewers who were at the line',
+    ),
+  worthUpToVotes: z
+    .object({ within: votesSchema, beyond: votesSchema })
+    .nullable()
+    .describe('Those reviewers, on each side of worthUpToMin'),
+  atCurrentWait: votesSchema
+    .extend({ minWaitMin: z.int() })
     .nullable()
     .describe('Reviewers who waited at least as long as the wait is now'),
 });

@@ -1,5 +1,6 @@
 import type { Verdict } from '../contract/reviews';
 import { median } from './median';
+import { sumVotes, worthUpTo, type VotesByWait } from './worthUpTo';
 
 /** A percentage of fewer reviews than this would mislead. */
 export const MIN_REVIEWS_FOR_SHARE = 3;
@@ -8,22 +9,27 @@ export interface Rating {
   stars: number;
   worthIt: boolean;
   actualWaitMin: number;
+  reportedFromLine: boolean;
 }
 
 /** All that a verdict needs of a line's reviews, in a size that does not grow with their number. */
 export interface ReviewTally {
   starCounts: number[];
-  /** Shortest wait first. */
-  byWait: [waitMin: number, count: number, worthItCount: number][];
+  byWait: VotesByWait;
+  /** Only the reviewers who were at the line. */
+  fromLine: VotesByWait;
 }
 
 export interface RatingTotals {
   ratingCount: number;
   starTotal: number;
   worthItCount: number;
+  worthUpToMin: number | null;
+  /** Reviews by people who were never seen at the line. */
+  remoteReviewCount: number;
 }
 
-export const EMPTY_TALLY: ReviewTally = { starCounts: [0, 0, 0, 0, 0], byWait: [] };
+export const EMPTY_TALLY: ReviewTally = { starCounts: [0, 0, 0, 0, 0], byWait: [], fromLine: [] };
 
 export function adjustTally(
   tally: ReviewTally,
@@ -31,36 +37,54 @@ export function adjustTally(
   removed: readonly Rating[],
 ): ReviewTally {
   const starCounts = [...tally.starCounts];
-  const byWait = new Map(tally.byWait.map((entry) => [entry[0], entry]));
-  const count = ({ stars, worthIt, actualWaitMin }: Rating, step: number): void => {
-    starCounts[stars - 1] = (starCounts[stars - 1] ?? 0) + step;
+  for (const { stars } of added) starCounts[stars - 1] = (starCounts[stars - 1] ?? 0) + 1;
+  for (const { stars } of removed) starCounts[stars - 1] = (starCounts[stars - 1] ?? 0) - 1;
+  const wasThere = ({ reportedFromLine }: Rating): boolean => reportedFromLine;
+  return {
+    starCounts,
+    byWait: adjustVotes(tally.byWait, added, removed),
+    fromLine: adjustVotes(tally.fromLine, added.filter(wasThere), removed.filter(wasThere)),
+  };
+}
+
+function adjustVotes(
+  votes: VotesByWait,
+  added: readonly Rating[],
+  removed: readonly Rating[],
+): VotesByWait {
+  const byWait = new Map(votes.map((entry) => [entry[0], entry]));
+  const count = ({ worthIt, actualWaitMin }: Rating, step: number): void => {
     const [, total, yes] = byWait.get(actualWaitMin) ?? [0, 0, 0];
     byWait.set(actualWaitMin, [actualWaitMin, total + step, yes + (worthIt ? step : 0)]);
   };
   for (const rating of added) count(rating, 1);
   for (const rating of removed) count(rating, -1);
+  return [...byWait.values()].filter(([, total]) => total > 0).sort((a, b) => a[0] - b[0]);
+}
+
+export function ratingTotals({ starCounts, byWait, fromLine }: ReviewTally): RatingTotals {
+  const { count, worthItCount } = sumVotes(byWait);
   return {
-    starCounts,
-    byWait: [...byWait.values()].filter(([, total]) => total > 0).sort((a, b) => a[0] - b[0]),
+    ratingCount: count,
+    starTotal: starCounts.reduce((sum, reviews, index) => sum + reviews * (index + 1), 0),
+    worthItCount,
+    worthUpToMin: worthUpTo(fromLine),
+    remoteReviewCount: count - sumVotes(fromLine).count,
   };
 }
 
-export function ratingTotals(tally: ReviewTally): RatingTotals {
-  const { count, worthItCount } = countFrom(tally, 0);
-  const starTotal = tally.starCounts.reduce(
-    (sum, reviews, index) => sum + reviews * (index + 1),
-    0,
-  );
-  return { ratingCount: count, starTotal, worthItCount };
-}
-
-/** `currentWaitMin` is null when there is no live estimate to judge. */
-export function toVerdict(tally: ReviewTally, currentWaitMin: number | null): Verdict {
-  const peers = currentWaitMin === null ? null : countFrom(tally, currentWaitMin);
+/** `currentWaitMin` is null when there is no live wait to judge. */
+export function toVerdict(
+  tally: ReviewTally,
+  worthUpToMin: number | null,
+  currentWaitMin: number | null,
+): Verdict {
   return {
     starCounts: tally.starCounts,
     medianWaitMin: medianWait(tally),
-    atCurrentWait: peers?.count ? peers : null,
+    worthUpToMin,
+    worthUpToVotes: worthUpToMin === null ? null : votesAround(tally.fromLine, worthUpToMin),
+    atCurrentWait: currentWaitMin === null ? null : votesFrom(tally.byWait, currentWaitMin),
   };
 }
 
@@ -68,14 +92,14 @@ export function toVerdict(tally: ReviewTally, currentWaitMin: number | null): Ve
 export function worthItShare({
   ratingCount,
   worthItCount,
-}: Omit<RatingTotals, 'starTotal'>): number | null {
+}: Pick<RatingTotals, 'ratingCount' | 'worthItCount'>): number | null {
   return ratingCount < MIN_REVIEWS_FOR_SHARE
     ? null
     : Math.round((100 * worthItCount) / ratingCount);
 }
 
 function medianWait(tally: ReviewTally): number | null {
-  const { count: total } = countFrom(tally, 0);
+  const { count: total } = sumVotes(tally.byWait);
   const waitAt = (rank: number): number[] => {
     let passed = 0;
     return tally.byWait.find(([, count]) => (passed += count) > rank)?.slice(0, 1) ?? [];
@@ -83,12 +107,14 @@ function medianWait(tally: ReviewTally): number | null {
   return median([...waitAt((total - 1) >> 1), ...waitAt(total >> 1)]);
 }
 
-function countFrom(tally: ReviewTally, minWaitMin: number): NonNullable<Verdict['atCurrentWait']> {
-  const totals = { minWaitMin, count: 0, worthItCount: 0 };
-  for (const [waitMin, count, worthItCount] of tally.byWait) {
-    if (waitMin < minWaitMin) continue;
-    totals.count += count;
-    totals.worthItCount += worthItCount;
-  }
-  return totals;
+function votesAround(byWait: VotesByWait, limitMin: number): Verdict['worthUpToVotes'] {
+  return {
+    within: sumVotes(byWait.filter(([waitMin]) => waitMin <= limitMin)),
+    beyond: sumVotes(byWait.filter(([waitMin]) => waitMin > limitMin)),
+  };
+}
+
+function votesFrom(byWait: VotesByWait, minWaitMin: number): Verdict['atCurrentWait'] {
+  const votes = sumVotes(byWait.filter(([waitMin]) => waitMin >= minWaitMin));
+  return votes.count > 0 ? { minWaitMin, ...votes } : null;
 }

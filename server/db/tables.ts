@@ -140,6 +140,9 @@ interface Lines {
   ratingCount: Generated<number>;
   starTotal: Generated<number>;
   worthItCount: Generated<number>;
+  worthUpToMin: number | null;
+  /** Lets reports skip the reviews on a line whose reviewers have all been seen there. */
+  remoteReviewCount: Generated<number>;
   hidden: Generated<boolean>;
   deleted: Generated<boolean>;
   mergedInto: string | null;
@@ -211,6 +214,8 @@ interface Reviews {
   worthIt: boolean;
   actualWaitMin: number;
   text: string | null;
+  /** Whether its author was at the line, as the line's tally counts it. */
+  reportedFromLine: Generated<boolean>;
   hidden: Generated<boolean>;
   /** A merge left its author with two reviews, and the other stands. It is then hidden too. */
   superseded: Generated<boolean>;

@@ -1,55 +1,97 @@
-import type { LineDetail, Pin } from '../../core/contract/lines';
+import type { Pin } from '../../core/contract/lines';
 import type { Verdict } from '../../core/contract/reviews';
 import { worthItShare } from '../../core/rules/reviewTally';
+import type { Votes } from '../../core/rules/worthUpTo';
 import { DAY } from '../../core/time/durations';
 import { inNewYork } from '../../core/time/newYork';
+import { formatCount, formatFigure } from './formatCount';
 import { formatAge } from './formatTime';
-import { formatWait } from './formatWait';
+import { formatWait, shownWait, type Wait } from './formatWait';
 
-type Votes = Pick<Pin, 'ratingCount' | 'worthItCount'>;
+type Rated = Pick<Pin, 'ratingCount' | 'worthItCount'>;
+type Judged = Rated & Pick<Pin, 'worthUpToMin'>;
 
-export const sayOrSays = (voters: number): string => (voters === 1 ? 'says' : 'say');
-
-/** "14 of 17", "900 of 1,200". */
-export function formatVotes({ ratingCount, worthItCount }: Votes): string {
-  return [worthItCount, ratingCount].map((count) => count.toLocaleString('en-US')).join(' of ');
+/** "14 of 17 say yes". Nobody speaks of "0 of 2" or "1 of 1", so those read "2 people say no". */
+function formatSaying({ count, worthItCount }: Votes, yes: string, no: string): string {
+  if (worthItCount === 0 || count === 1) {
+    return `${formatCount(count, 'person says', 'people say')} ${worthItCount ? yes : no}`;
+  }
+  const verb = worthItCount === 1 ? 'says' : 'say';
+  return `${formatFigure(worthItCount)} of ${formatFigure(count)} ${verb} ${yes}`;
 }
 
-/** "82% say worth it", or "1 of 2 say worth it" while a percentage would mislead. */
-export function formatShortVerdict(votes: Votes): string | null {
-  if (votes.ratingCount === 0) return null;
-  const share = worthItShare(votes);
-  return `${share === null ? formatVotes(votes) : `${share}%`} ${sayOrSays(votes.ratingCount)} worth it`;
+export const formatYeses = (votes: Votes): string => formatSaying(votes, 'yes', 'no');
+
+/** "Worth it up to about 40 min", or else "2 of 3 say it's worth it". Null with no reviews. */
+export function formatVerdict({ ratingCount, worthItCount, worthUpToMin }: Judged): string | null {
+  if (worthUpToMin !== null) return `Worth it up to about ${formatWait(worthUpToMin)}`;
+  if (ratingCount === 0) return null;
+  return formatSaying({ count: ratingCount, worthItCount }, "it's worth it", "it's not worth it");
 }
+
+/** A line that may have ended shows no minutes, so there is no wait to judge. */
+const waitToJudge = (wait: Wait): number | null =>
+  wait.doubt === 'maybe_ended' ? null : shownWait(wait);
+
+/** "Today's 60 min is past that", to follow "Worth it up to". Null unless it is. */
+export function formatPastWorth(line: Judged & Wait): string | null {
+  const waitMin = waitToJudge(line);
+  if (waitMin === null || line.worthUpToMin === null || waitMin <= line.worthUpToMin) return null;
+  return `Today's ${line.rough ? 'rough ' : ''}${formatWait(waitMin)} is past that`;
+}
+
+/** The verdict and any warning on one line, for a card or a screen reader. */
+export function formatWholeVerdict(line: Judged & Wait): string | null {
+  return [formatVerdict(line), formatPastWorth(line)].filter(Boolean).join('. ') || null;
+}
+
+/** Whether reviewers would join the line as it is now. */
+export function verdictIcon(line: Judged & Wait): 'thumbs-up-outline' | 'thumbs-down-outline' {
+  const isAgainst = line.worthUpToMin === null ? isPanned(line) : formatPastWorth(line) !== null;
+  return isAgainst ? 'thumbs-down-outline' : 'thumbs-up-outline';
+}
+
+const isPanned = ({ ratingCount, worthItCount }: Rated): boolean => 2 * worthItCount < ratingCount;
 
 /** "4.4" for 4.35, which `toFixed` alone rounds down. Null with no reviews. */
-export function formatAverageStars({ starCounts }: Verdict): string | null {
+export function formatAverageStars({ starCounts }: Pick<Verdict, 'starCounts'>): string | null {
   const count = starCounts.reduce((sum, reviews) => sum + reviews, 0);
   const stars = starCounts.reduce((sum, reviews, index) => sum + reviews * (index + 1), 0);
   return count === 0 ? null : (Math.round((10 * stars) / count) / 10).toFixed(1);
 }
 
-function rank(votes: Votes): number[] {
-  const { ratingCount, worthItCount } = votes;
-  return [worthItShare(votes) ?? -1, ratingCount ? worthItCount / ratingCount : -1, ratingCount];
+function rank(line: Rated): number[] {
+  const { ratingCount, worthItCount } = line;
+  if (ratingCount === 0) return [0];
+  const share = worthItCount / ratingCount;
+  if (isPanned(line)) return [-1, share, -ratingCount];
+  return [worthItShare(line) === null ? 1 : 2, share, ratingCount];
 }
 
-/** Highest percentage first, then lines with too few reviews for one, then those with none. */
-export function compareByVerdict(first: Votes, second: Votes): number {
+/**
+ * Lines that at least half say are worth it come first, those with a percentage before those with
+ * too few reviews for one. Unrated lines follow, and last come those that most say are not.
+ */
+export function compareByVerdict(first: Rated, second: Rated): number {
   const rival = rank(first);
   const gaps = rank(second).map((value, index) => value - (rival[index] ?? 0));
   return gaps.find((gap) => gap !== 0) ?? 0;
 }
 
-/** "After waiting 40 min or more, 8 of 10 said yes". Null with no live wait or no review to go by. */
-export function formatVerdictNow(line: LineDetail): string | null {
-  if (line.status !== 'active' || !line.estimateMin || line.ratingCount === 0) return null;
+/** How today's wait stands with the reviewers. Null when there is nothing to add to the verdict. */
+export function formatVerdictNow(
+  line: Judged & Wait & { verdict: Pick<Verdict, 'atCurrentWait'> },
+): string | null {
+  const waitMin = waitToJudge(line);
+  if (!waitMin || line.ratingCount === 0) return null;
+  if (line.worthUpToMin !== null) return formatPastWorth(line);
   const peers = line.verdict.atCurrentWait;
-  if (!peers) return `No reviewer has waited as long as ${formatWait(line.estimateMin)}`;
-  const after = `After waiting ${formatWait(peers.minWaitMin)} or more`;
-  if (peers.count === 1) return `${after}, one person said ${peers.worthItCount ? 'yes' : 'no'}`;
-  const votes = formatVotes({ ratingCount: peers.count, worthItCount: peers.worthItCount });
-  return `${after}, ${votes} said yes`;
+  if (!peers) return `No reviewer waited as long as today's ${formatWait(waitMin)}`;
+  const people = formatCount(peers.count, 'person', 'people');
+  const waited = `${people} waited at least ${formatWait(peers.minWaitMin)}`;
+  if (peers.worthItCount === 0) return `${waited} and said no`;
+  if (peers.worthItCount === peers.count) return `${waited} and said yes`;
+  return `${waited}, and ${formatFigure(peers.worthItCount)} said yes`;
 }
 
 /** "3 days ago" for a week, then "Mar 4, 2027". */

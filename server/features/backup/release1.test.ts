@@ -124,6 +124,7 @@ describe.each([
       { authorName: 'Ada', stars: 4, worthIt: true, actualWaitMin: 25, text: 'Flaky and warm' },
       { authorName: 'Bo', stars: 2, worthIt: false, text: 'Sold out of plain' },
     ]);
+    expect(reviews).toMatchObject([{ reportedFromLine: true }, { reportedFromLine: true }]);
     expect((await ok(guest.get(`/lines/${BAKERY}/messages`))).messages).toMatchObject([
       { authorName: 'Ada', text: 'How long?' },
       { authorName: 'Bo', text: 'Ada, about half an hour' },

@@ -3,6 +3,7 @@ import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { updateLine } from '../../records/lines/lineWrites';
 import type { LineRow } from '../../records/lines/pin';
+import { recheckReviewers } from '../../records/reviews/tallies';
 
 /** A locked line's latest finish, as its row holds it so that a pin needs no other table. */
 export async function findLastThrough(
@@ -20,10 +21,13 @@ export async function findLastThrough(
   return { lastThrough: latest ? JSON.stringify(latest) : null };
 }
 
-export async function publishLastThrough(
+/** Brings a locked line up to date after these users' finishes changed. */
+export async function publishFinishes(
   context: AppContext,
   tx: Tx,
   lineId: string,
+  userIds: readonly (string | null)[],
 ): Promise<LineRow> {
-  return updateLine(context, tx, lineId, await findLastThrough(tx.db, lineId));
+  const line = await updateLine(context, tx, lineId, await findLastThrough(tx.db, lineId));
+  return recheckReviewers(context, tx, line, userIds);
 }

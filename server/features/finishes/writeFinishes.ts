@@ -16,7 +16,7 @@ import { lockAnyLine, lockLine } from '../../records/lines/lineStore';
 import { presentLine } from '../../records/lines/presentLine';
 import { lockUser, reusedId } from '../../records/people/acceptedWrites';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
-import { publishLastThrough } from './lastThrough';
+import { publishFinishes } from './lastThrough';
 
 export async function fileFinish(
   context: AppContext,
@@ -44,7 +44,11 @@ export async function fileFinish(
       .insertInto('finishes')
       .values({ id, lineId: line.id, userId, personId, waitedMin, toldCount, createdAt })
       .execute();
-    return { isNew: true, line: await publishLastThrough(context, tx, line.id), toldCount };
+    return {
+      isNew: true,
+      line: await publishFinishes(context, tx, line.id, [viewer.id]),
+      toldCount,
+    };
   });
   return {
     isNew,
@@ -72,7 +76,7 @@ export async function withdrawFinish(
       .set({ hidden: true, withdrawn: true })
       .where('id', '=', id)
       .execute();
-    return publishLastThrough(context, tx, line.id);
+    return publishFinishes(context, tx, line.id, [viewer.id]);
   });
   return presentLine(context, withdrawn, viewer);
 }
@@ -87,12 +91,14 @@ export async function hideFinishesBy(context: AppContext, tx: Tx, personId: stri
     .execute();
   for (const named of lines) {
     const { id: lineId } = await lockAnyLine(context, tx, named.lineId);
-    await tx.db
+    const hidden = await tx.db
       .updateTable('finishes')
       .set({ hidden: true })
       .where((eb) => eb.and({ personId, lineId }))
+      .returning('userId')
       .execute();
-    await publishLastThrough(context, tx, lineId);
+    const userIds = hidden.map(({ userId }) => userId);
+    await publishFinishes(context, tx, lineId, userIds);
   }
 }
 

@@ -14,6 +14,7 @@ import { isListed, type LineRow } from '../../records/lines/pin';
 import type { ReportLog } from '../../records/lines/reportLog';
 import { contentOf, readReports, type ReportRow } from '../../records/lines/reportRows';
 import { lockUser, recordWrite, reusedId } from '../../records/people/acceptedWrites';
+import { recheckReviewers } from '../../records/reviews/tallies';
 import { filterWords } from '../../text/wordFilter';
 import { acceptReport, toPendingLine, type PendingLine, type Submission } from './acceptReport';
 
@@ -45,7 +46,13 @@ export function fileReports(context: AppContext, submissions: Submission[]): Pro
     }
 
     const changed = [...group.lines.values()].filter(({ reports }) => reports.length > 0);
-    const stored = new Map((await addReports(context, tx, changed)).map((line) => [line.id, line]));
+    const stored = new Map<string, LineRow>();
+    for (const line of await addReports(context, tx, changed)) {
+      stored.set(line.id, line);
+      if (line.remoteReviewCount === 0) continue;
+      const reporterIds = group.lines.get(line.id)?.reports.map(({ userId }) => userId) ?? [];
+      stored.set(line.id, await recheckReviewers(context, tx, line, reporterIds));
+    }
     for (const targetId of group.doubtfulIds)
       await askForReview(tx.db, { targetType: 'report', targetId }, group.now);
     return outcomes.map((outcome) =>

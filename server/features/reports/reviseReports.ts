@@ -12,6 +12,7 @@ import { presentLine } from '../../records/lines/presentLine';
 import { contentOf, readReports, type ReportRow } from '../../records/lines/reportRows';
 import { refreshReportsBy, reviseReports } from '../../records/lines/reportWrites';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
+import { recheckReviewers } from '../../records/reviews/tallies';
 
 interface LockedReport {
   line: LineRow;
@@ -63,7 +64,9 @@ export async function withdrawReport(
 
     await dropFlags(tx.db, [report]);
     const emptied = { hidden: true, withdrawn: true, note: null, lat: null, lon: null };
-    return reviseReports(context, tx, line, { ids: [id], changedBy: viewer.id }, emptied);
+    const own = { ids: [id], changedBy: viewer.id };
+    const revised = await reviseReports(context, tx, line, own, emptied);
+    return recheckReviewers(context, tx, revised, [viewer.id]);
   });
   return presentLine(context, withdrawn, viewer);
 }
@@ -76,7 +79,8 @@ export async function setReportHidden(
 ): Promise<void> {
   const { line, report } = await lockReport(context, tx, id);
   if (report.withdrawn) throw reportNotFound();
-  await reviseReports(context, tx, line, { ids: [id] }, { hidden });
+  const revised = await reviseReports(context, tx, line, { ids: [id] }, { hidden });
+  await recheckReviewers(context, tx, revised, [report.userId]);
 }
 
 /** The reports still count as one person's, but nothing ties them to the account or a position. */

@@ -9,7 +9,7 @@ import type { Db, Row, Tables } from '../../db/tables';
 import { bylineOf, toByline, type StoredByline } from '../../records/people/byline';
 import { isAuthor, type Viewer } from '../../records/people/viewer';
 
-type ShownReview = Row<'reviews'> & StoredByline & { reportedFromLine: boolean };
+type ShownReview = Row<'reviews'> & StoredByline;
 
 interface Order {
   columns: RawBuilder<unknown>[];
@@ -70,18 +70,7 @@ export async function findOwnReview(
 }
 
 export function selectReviews(db: Db): SelectQueryBuilder<Tables, 'reviews', ShownReview> {
-  return db
-    .selectFrom('reviews')
-    .selectAll()
-    .select([
-      ...bylineOf('reviews.userId'),
-      // A scalar subquery: with EXISTS the planner may hash the whole reports table for one page.
-      sql<boolean>`(
-        select true from reports
-        where reports."userId" = reviews."userId" and reports."lineId" = reviews."lineId" and not reports.hidden
-        limit 1
-      ) is not null`.as('reportedFromLine'),
-    ]);
+  return db.selectFrom('reviews').selectAll().select(bylineOf('reviews.userId'));
 }
 
 export function toReview(review: ShownReview, viewer: Viewer | null): Review {

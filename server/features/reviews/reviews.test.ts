@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { reviewPageSchema } from '../../../core/contract/reviews';
 import { DAY, MINUTE } from '../../../core/time/durations';
+import * as worthMigration from '../../db/migrations/0013-worth';
 import { plan, review, target } from '../../testing/actions';
 import { ok, type Client } from '../../testing/client';
 import { useCity } from '../../testing/testCity';
@@ -114,6 +116,126 @@ it('gives the verdict of those who waited at least as long as the wait is now', 
   });
   city.clock.advance(125 * MINUTE);
   expect((await city.read(line)).verdict.atCurrentWait).toBeNull();
+});
+
+describe('the wait that a line is worth', () => {
+  /** Four who were at the line: one short of a sentence. */
+  async function nearlyJudgedLine() {
+    const line = await city.line();
+    for (const actualWaitMin of [10, 25, 60, 75]) {
+      const worthIt = actualWaitMin < 60;
+      await ok(review(await city.reporter(line), line, { actualWaitMin, worthIt }));
+    }
+    return line;
+  }
+  async function reviewFromAfar(line: { id: string }) {
+    const visitor = await city.person();
+    await ok(plan(visitor, [{ ...target('line', line), checkedIn: true }]));
+    return { visitor, posted: await ok(review(visitor, line, { actualWaitMin: 40 })) };
+  }
+  async function standing(line: { id: string }, author: Client) {
+    const { worthUpToMin, verdict, viewer } = await city.read(line, author);
+    expect(verdict.worthUpToMin).toBe(worthUpToMin);
+    return [worthUpToMin, viewer.review.reportedFromLine];
+  }
+  const moderate = async (action: string, item: object) =>
+    ok((await city.moderator()).post('/moderation', { action, ...item }));
+
+  it('comes with the fifth reviewer, to the map and to an open line', async () => {
+    const line = await nearlyJudgedLine();
+    const [fifth, listener] = [await city.reporter(line), await city.guest.listen()];
+    await listener.send('join line', { lineId: line.id });
+    const { id } = await ok(review(fifth, line, { actualWaitMin: 38 }));
+    await expect
+      .poll(() => listener.received('line').at(-1)?.verdict)
+      .toMatchObject({
+        worthUpToMin: 40,
+        worthUpToVotes: {
+          within: { count: 3, worthItCount: 3 },
+          beyond: { count: 2, worthItCount: 0 },
+        },
+      });
+    expect(await city.pinsAround(line)).toMatchObject([{ worthUpToMin: 40 }]);
+    await ok(fifth.delete(`/reviews/${id}`));
+    expect((await city.read(line)).verdict.worthUpToMin).toBeNull();
+  });
+
+  it('counts a reviewer only while a report shows that they were there', async () => {
+    const line = await nearlyJudgedLine();
+    const { visitor } = await reviewFromAfar(line);
+    expect(await standing(line, visitor)).toEqual([null, false]);
+    expect(await city.read(line)).toMatchObject({ ratingCount: 5, worthItCount: 3 });
+
+    const report = { id: randomUUID(), waitMin: 30 };
+    expect((await ok(city.report(line, report, visitor))).worthUpToMin).toBe(40);
+    expect(await standing(line, visitor)).toEqual([40, true]);
+    await moderate('hide', target('report', report));
+    expect(await standing(line, visitor)).toEqual([null, false]);
+    await moderate('restore', target('report', report));
+    expect(await standing(line, visitor)).toEqual([40, true]);
+    await ok(visitor.delete(`/reports/${report.id}`));
+    expect(await standing(line, visitor)).toEqual([null, false]);
+  });
+
+  it('takes getting through as being there, which also allows a review', async () => {
+    const line = await nearlyJudgedLine();
+    const finish = (by: Client) =>
+      ok(by.post(`/lines/${line.id}/finishes`, { waitedMin: 40, lat: line.lat, lon: line.lon }));
+    const { visitor } = await reviewFromAfar(line);
+    const { finishId } = await finish(visitor);
+    expect(await standing(line, visitor)).toEqual([40, true]);
+    await ok(visitor.delete(`/finishes/${finishId}`));
+    expect(await standing(line, visitor)).toEqual([null, false]);
+
+    const stranger = await city.person();
+    await finish(stranger);
+    await ok(review(stranger, line, { actualWaitMin: 45 }));
+    expect(await standing(line, stranger)).toEqual([45, true]);
+  });
+
+  it('counts a reviewer who came while their review was hidden', async () => {
+    const line = await nearlyJudgedLine();
+    const { visitor, posted } = await reviewFromAfar(line);
+    await moderate('hide', target('review', posted));
+    await ok(city.report(line, { waitMin: 30 }, visitor));
+    await moderate('restore', target('review', posted));
+    expect(await standing(line, visitor)).toEqual([40, true]);
+  });
+
+  it('counts a reviewer whose report comes in with a merge', async () => {
+    const line = await nearlyJudgedLine();
+    const { visitor } = await reviewFromAfar(line);
+    await moderate('merge', { ...target('line', await city.line({}, visitor)), intoId: line.id });
+    expect(await standing(line, visitor)).toEqual([40, true]);
+  });
+
+  it('is worked out by the upgrade for reviews that were stored before it', async () => {
+    const line = await nearlyJudgedLine();
+    await reviewFromAfar(line);
+    await ok(review(await city.reporter(line), line));
+    await moderate('hide', target('review', await ok(review(await city.reporter(line), line))));
+    const { db } = city.context;
+    const stored = () =>
+      db
+        .selectFrom('reviews')
+        .innerJoin('lines', 'lines.id', 'reviews.lineId')
+        .innerJoin('reviewTallies', 'reviewTallies.lineId', 'lines.id')
+        .select(['reviews.id', 'reportedFromLine', 'tally', 'worthUpToMin', 'remoteReviewCount'])
+        .orderBy('reviews.id')
+        .execute();
+    const counted = await stored();
+    expect(counted).toContainEqual(
+      expect.objectContaining({ worthUpToMin: 30, remoteReviewCount: 1 }),
+    );
+
+    await sql`
+      alter table reviews drop "reportedFromLine";
+      alter table lines drop "worthUpToMin", drop "remoteReviewCount";
+      update "reviewTallies" set tally = tally::jsonb - 'fromLine'
+    `.execute(db);
+    await db.transaction().execute((tx) => worthMigration.up(tx as never));
+    expect(await stored()).toEqual(counted);
+  });
 });
 
 it('keeps the aggregates equal to a recount after any writes, made together or in turn', async () => {

@@ -43,7 +43,7 @@ export function reviewRoutes(api: Api, context: AppContext): void {
     {
       config: { access: 'contributor' },
       schema: {
-        summary: 'Review a line you reported on or checked in at',
+        summary: 'Review a line you reported on, got through or checked in at',
         body: newReviewSchema,
         response: createdResponse(reviewSchema),
       },

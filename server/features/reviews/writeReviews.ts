@@ -13,7 +13,7 @@ import { allowFlagsAgain, dropFlags, openCase } from '../../records/cases/cases'
 import { findItem } from '../../records/cases/items';
 import { screenWords } from '../../records/cases/screenWords';
 import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
-import { mayReview } from '../../records/reviews/eligibility';
+import { AUTHOR_WAS_SEEN, mayReview } from '../../records/reviews/eligibility';
 import { hadReviewHidden, moveHiddenReviews, noteReviewHidden } from './hiddenReviews';
 import { findOwnReview, selectReviews, toReview } from './readReviews';
 import { tallyReview } from '../../records/reviews/tallies';
@@ -48,7 +48,7 @@ export function createReview(
     const target = { targetType: 'review', targetId: id } as const;
     await screenWords(tx.db, target, content, createdAt);
     if (hidden) await openCase(tx.db, await findItem(tx.db, target), createdAt, 'reposted');
-    await tallyReview(context, tx, line, { after: { ...content, id, hidden } });
+    await tallyReview(context, tx, line, { after: await markPresence(tx.db, id) });
     return { value: await showReview(tx.db, id, viewer), isNew: true };
   });
 }
@@ -105,7 +105,7 @@ export async function setReviewHidden(
   const { line, review: before } = await lockReview(context, tx, id);
   await tx.db.updateTable('reviews').set({ hidden }).where('id', '=', id).execute();
   await noteReviewHidden(tx.db, before, hidden);
-  await tallyReview(context, tx, line, { before, after: { ...before, hidden } });
+  await tallyReview(context, tx, line, { before, after: await markPresence(tx.db, id) });
 }
 
 /**
@@ -124,6 +124,16 @@ export async function moveReviews(db: Db, fromId: string, intoId: string): Promi
   await dropFlags(db, superseded);
   await moveHiddenReviews(db, fromId, intoId);
   await db.updateTable('reviews').set({ lineId: intoId }).where('lineId', '=', fromId).execute();
+}
+
+/** Stores whether the author was at the line, for a review that is about to be counted. */
+function markPresence(db: Db, id: string): Promise<Row<'reviews'>> {
+  return db
+    .updateTable('reviews')
+    .set({ reportedFromLine: AUTHOR_WAS_SEEN })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 async function removeReview(

@@ -42,6 +42,7 @@ export function toPin(line: LineRow, now: number): Pin {
     },
     ratingCount: line.ratingCount,
     worthItCount: line.worthItCount,
+    worthUpToMin: line.worthUpToMin,
     version: line.version,
   };
 }

@@ -10,10 +10,14 @@ import {
   type ReviewTally,
 } from '../../../core/rules/reviewTally';
 import type { AppContext } from '../../context';
+import { anyOf } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { updateLine } from '../lines/lineWrites';
 import type { LineRow } from '../lines/pin';
+import { AUTHOR_WAS_SEEN } from './eligibility';
+
+const RATING = ['stars', 'worthIt', 'actualWaitMin', 'reportedFromLine'] as const;
 
 type CountedReview = Rating & { id: string; hidden: boolean };
 
@@ -31,7 +35,7 @@ export async function loadVerdict(db: Db, line: LineRow, pin: Pin): Promise<Verd
     loading.catch(() => tallyOfRow.delete(line));
   }
   const tally = (await tallyOfRow.get(line)) ?? EMPTY_TALLY;
-  return toVerdict(tally, pin.status === 'active' ? pin.estimateMin : null);
+  return toVerdict(tally, line.worthUpToMin, pin.status === 'active' ? pin.headlineMin : null);
 }
 
 /** Moves a locked line's aggregates from one state of a review to another. */
@@ -47,11 +51,42 @@ export async function tallyReview(
   if (after) tx.announce({ kind: 'review', id: after.id });
 }
 
+/** Marks and counts these users' reviews of a locked line anew, after their sightings changed. */
+export async function recheckReviewers(
+  context: AppContext,
+  tx: Tx,
+  line: LineRow,
+  userIds: readonly (string | null)[],
+): Promise<LineRow> {
+  const changed = await tx.db
+    .updateTable('reviews')
+    .set((eb) => ({ reportedFromLine: eb.not('reportedFromLine') }))
+    .where('lineId', '=', line.id)
+    .where('userId', '=', anyOf(userIds.filter((id) => id !== null)))
+    .where('reportedFromLine', '<>', AUTHOR_WAS_SEEN)
+    .returning(['id', 'hidden', ...RATING])
+    .execute();
+  const after = changed.filter(({ hidden }) => !hidden);
+  if (after.length === 0) return line;
+  for (const { id } of after) tx.announce({ kind: 'review', id });
+  const before = after.map((review) => ({ ...review, reportedFromLine: !review.reportedFromLine }));
+  const tally = adjustTally(await loadTally(tx.db, line.id), after, before);
+  const totals = await storeTally(tx.db, line, tally);
+  return updateLine(context, tx, line.id, { ...totals, changedBy: line.changedBy });
+}
+
 /** Counts a locked line's reviews afresh, and gives the totals for its row. */
 export async function recountReviews(db: Db, line: Reviewed): Promise<ReviewColumns> {
+  // A merge may have brought their authors' sightings along.
+  await db
+    .updateTable('reviews')
+    .set({ reportedFromLine: true })
+    .where((eb) => eb.and({ lineId: line.id, reportedFromLine: false }))
+    .where(AUTHOR_WAS_SEEN)
+    .execute();
   const ratings = await db
     .selectFrom('reviews')
-    .select(['stars', 'worthIt', 'actualWaitMin'])
+    .select(RATING)
     .where((eb) => eb.and({ lineId: line.id, hidden: false }))
     .execute();
   return storeTally(db, line, adjustTally(EMPTY_TALLY, ratings, []));

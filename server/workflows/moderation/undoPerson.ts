@@ -7,6 +7,7 @@ import { findItem, readItems } from '../../records/cases/items';
 import { lockAnyLine } from '../../records/lines/lineStore';
 import { reviseReports } from '../../records/lines/reportWrites';
 import { reportsBy } from '../../records/people/reportsBy';
+import { recheckReviewers } from '../../records/reviews/tallies';
 import { setHidden } from './visibility';
 
 /** Dismisses all of a person's pending flags and hides all of their reports and finishes. */
@@ -44,7 +45,9 @@ async function hideReportsBy(context: AppContext, tx: Tx, personId: string): Pro
     const visible = [...(await readItems(tx.db, targets)).values()].filter(({ hidden }) => !hidden);
     if (visible.length === 0) continue;
     const ids = visible.map(({ targetId }) => targetId);
-    await reviseReports(context, tx, line, { ids }, { hidden: true });
+    const revised = await reviseReports(context, tx, line, { ids }, { hidden: true });
+    const authorIds = visible.map(({ authorId }) => authorId);
+    await recheckReviewers(context, tx, revised, authorIds);
     for (const report of visible) {
       await closeCase(tx.db, { ...report, hidden: true }, context.clock.now());
       tx.announce({ kind: 'removed', targetType: 'report', targetId: report.targetId, lineId });

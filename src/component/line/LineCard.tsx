@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { Pin } from '../../../core/contract/lines';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatFacts } from '../../utils/formatFacts';
-import { formatShortVerdict } from '../../utils/formatVerdict';
+import { formatWholeVerdict, verdictIcon } from '../../utils/formatVerdict';
 import { formatDoubt, formatEvidence, formatSpokenLine } from '../../utils/formatWait';
 import { size, space } from '../theme/tokens';
 import { Button } from '../ui/Button';
@@ -36,7 +36,6 @@ export function LineCard(props: Props): ReactElement {
   const category = categories[line.category];
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
   const trend = line.status === 'active' && line.trend !== 'steady' && line.trend;
-  const isPanned = 2 * line.worthItCount < line.ratingCount;
   return (
     <Card floating testID="line-card" style={styles.card}>
       <ScrollView style={{ maxHeight }} contentContainerStyle={styles.facts}>
@@ -77,11 +76,7 @@ export function LineCard(props: Props): ReactElement {
               text={formatFacts(formatEvidence(line, now), trend)}
               numberOfLines={0}
             />
-            <Fact
-              icon={isPanned ? 'thumbs-down-outline' : 'thumbs-up-outline'}
-              text={formatShortVerdict(line)}
-              numberOfLines={0}
-            />
+            <Fact icon={verdictIcon(line)} text={formatWholeVerdict(line)} numberOfLines={0} />
           </View>
           <Button compact variant="secondary" label="Details" onPress={onDetails} />
         </View>

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import { worthItShare } from '../../../core/rules/reviewTally';
 import { formatDistance } from '../../utils/formatDistance';
-import { formatShortVerdict } from '../../utils/formatVerdict';
+import { formatWholeVerdict } from '../../utils/formatVerdict';
 import { formatFreshness, formatShortDoubt, formatSpokenLine } from '../../utils/formatWait';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -40,7 +40,7 @@ export function LineRow({
     line.status === 'active' && line.trend !== 'steady' && line.trend,
     line.placeName,
     distance,
-    formatShortVerdict(line),
+    formatWholeVerdict(line),
     spokenExtra,
   ];
   return (

@@ -27,6 +27,7 @@ interface Props {
 export function ReviewRow({ review, now, action, heading, maxLines, last }: Props): ReactElement {
   const styles = useStyles();
   const { worthIt, actualWaitMin, stars, text, mine, authorName, createdAt, editedAt } = review;
+  const { reportedFromLine } = review;
   return (
     <View testID="review" style={[styles.review, !last && styles.ruled]}>
       {heading}
@@ -38,14 +39,16 @@ export function ReviewRow({ review, now, action, heading, maxLines, last }: Prop
           </Text>
           <View style={styles.marks}>
             <Stars count={stars} />
-            {review.reportedFromLine && (
-              <View style={styles.proof}>
-                <Icon name="location" size={13} color="muted" />
-                <Text variant="caption" color="muted">
-                  Reported from the line
-                </Text>
-              </View>
-            )}
+            <View style={styles.proof}>
+              <Icon
+                name={reportedFromLine ? 'location' : 'help-circle-outline'}
+                size={13}
+                color="muted"
+              />
+              <Text variant="caption" color="muted">
+                {reportedFromLine ? 'Reported from the line' : 'Not confirmed at the line'}
+              </Text>
+            </View>
           </View>
         </View>
         <View style={styles.action}>{action}</View>

@@ -6,7 +6,7 @@ import { makeStyles } from '../theme/makeStyles';
 import { radius, space } from '../theme/tokens';
 import { Text } from '../ui/Text';
 
-/** What the people who waited at least as long as the wait is now made of it. */
+/** How today's wait stands with the reviewers. */
 export function VerdictNow({ line }: { line: LineDetail }): ReactElement | null {
   const styles = useStyles();
   const sentence = formatVerdictNow(line);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LineDetail } from '../../../core/contract/lines';
 import { formatCount } from '../../utils/formatCount';
-import { formatAverageStars, formatShortVerdict } from '../../utils/formatVerdict';
+import { formatAverageStars, formatVerdict } from '../../utils/formatVerdict';
 import { formatWait } from '../../utils/formatWait';
 import { makeStyles } from '../theme/makeStyles';
 import { space } from '../theme/tokens';
@@ -11,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Meter } from './Meter';
 import { StarCounts } from './StarCounts';
+import { WorthSplit } from './WorthSplit';
 
 /** The whole verdict of a line that has at least one review. */
 export function VerdictSummary({ line }: { line: LineDetail }): ReactElement {
@@ -20,12 +21,16 @@ export function VerdictSummary({ line }: { line: LineDetail }): ReactElement {
     <Card testID="verdict-summary" style={styles.card}>
       <View style={styles.share}>
         <View style={styles.spread}>
-          <Text variant="heading">{formatShortVerdict(line)}</Text>
+          <Text variant="heading">{formatVerdict(line)}</Text>
           <Text variant="meta" color="muted">
             {formatCount(ratingCount, 'review')}
           </Text>
         </View>
-        <Meter share={worthItCount / ratingCount} height={10} />
+        {verdict.worthUpToMin === null ? (
+          <Meter share={worthItCount / ratingCount} height={10} />
+        ) : (
+          <WorthSplit verdict={verdict} />
+        )}
       </View>
       <View style={styles.stars}>
         <View accessible style={styles.average}>

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { LineDetail, Pin } from '../../../core/contract/lines';
+import { formatFacts } from '../../utils/formatFacts';
 import {
   formatAverageStars,
+  formatPastWorth,
+  formatVerdict,
   formatVerdictNow,
-  formatVotes,
-  sayOrSays,
+  formatYeses,
+  verdictIcon,
 } from '../../utils/formatVerdict';
 import { Answer } from './Answer';
 
@@ -15,11 +18,12 @@ interface Props {
   line: LineDetail | undefined;
 }
 
-/** Worth it: what reviewers say, and what those who waited as long as it is now say. */
+/** Worth it: what reviewers say, and how today's wait stands with them. */
 export function VerdictAnswer({ pin, line }: Props): ReactElement {
   const navigation = useNavigation();
   const { id: lineId, ratingCount, worthItCount } = pin;
-  if (ratingCount === 0) {
+  const sentence = formatVerdict(pin);
+  if (sentence === null) {
     return (
       <Answer
         testID="verdict-tile"
@@ -31,13 +35,16 @@ export function VerdictAnswer({ pin, line }: Props): ReactElement {
     );
   }
   const stars = line && formatAverageStars(line.verdict);
-  const isPanned = 2 * worthItCount < ratingCount;
+  const yeses = pin.worthUpToMin !== null && formatYeses({ count: ratingCount, worthItCount });
   return (
     <Answer
       testID="verdict-tile"
-      icon={isPanned ? 'thumbs-down-outline' : 'thumbs-up-outline'}
-      sentence={`${formatVotes(pin)} ${sayOrSays(ratingCount)} it's worth it`}
-      details={[stars && `${stars} stars`, line && formatVerdictNow(line)]}
+      icon={verdictIcon(pin)}
+      sentence={sentence}
+      details={[
+        line ? formatVerdictNow(line) : formatPastWorth(pin),
+        formatFacts(yeses, stars && `${stars} stars`),
+      ]}
       onPress={() => navigation.navigate('Reviews', { lineId })}
     />
   );

@@ -136,7 +136,7 @@ test('the timer survives a restart, offers a fresh report and fills in the revie
   await choose('Worth it');
   await choose('5 stars, Great');
   await press('Post review');
-  await expectContent('verdict-tile', /1 of 1 says it's worth it/);
+  await expectContent('verdict-tile', /1 person says it's worth it/);
 
   await press('Edit your review');
   await choose('3 stars, Okay');
@@ -220,11 +220,11 @@ test("the list leads with one's own review, and follows other people's", async (
   await addReview(city, line, { stars: 5, text: 'Best' });
   await open(line, me);
   await press('Read 2 reviews');
-  await expectText('2 of 2 say worth it');
+  await expectText("2 of 2 say it's worth it");
 
   await addReview(city, line, { worthIt: false, stars: 1, actualWaitMin: 50, text: 'Worst' });
-  await expectText('67% say worth it');
-  await expectText('After waiting 30 min or more, 1 of 2 said yes');
+  await expectText("2 of 3 say it's worth it");
+  await expectText('2 people waited at least 30 min, and 1 said yes');
   const expectOrder = (...texts: string[]) =>
     waitFor(() =>
       expect(screen.getAllByText(/^(Mine|Best|Worst)$/).map(({ props }) => props.children)).toEqual(

@@ -10,15 +10,12 @@ import { Text } from '../../component/ui/Text';
 import { ToggleRow } from '../../component/ui/ToggleRow';
 import { useNow } from '../../store/connection/clock';
 import { useUser } from '../../store/session/session';
-import { shownWait } from '../../utils/formatWait';
+import { limitChoices } from '../../utils/alertLimits';
+import { formatWait, shownWait } from '../../utils/formatWait';
 import { NotificationsOffNotice } from '../shared/alerts/NotificationsOffNotice';
-import { ALERT_LIMITS } from '../shared/saving/saveActions';
 
 const UNDER = 'Tell me when it is under';
-const limitOptions = [
-  { value: 0, label: 'Off' },
-  ...ALERT_LIMITS.map((value) => ({ value, label: `${value}`, spoken: `${value} min` })),
-];
+const OFF = 0;
 
 type Alerts = Pick<SavedItem, 'muted' | 'alertUnderMin'>;
 
@@ -34,22 +31,36 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
   const waitMin = line ? shownWait(line) : null;
   const isUnderAlready = waitMin !== null && alertUnderMin !== null && waitMin < alertUnderMin;
   const isOffInProfile = useUser()?.notifySaved === false;
+  const worthUpToMin = line?.worthUpToMin ?? null;
+  const limits = limitChoices(worthUpToMin, alertUnderMin).map((value) => ({
+    value,
+    label: `${value}`,
+    spoken: `${value} min`,
+  }));
+  const setLimit = (limit: number): void =>
+    onChange(limit === OFF ? { alertUnderMin: null } : { alertUnderMin: limit, muted: false });
   return (
     <View style={styles.fields}>
       {isOffInProfile && <Banner tone="info" message="Alerts for saved lines are off in Profile" />}
       {!muted && !isOffInProfile && <NotificationsOffNotice />}
       {targetType === 'line' && (
         <>
+          {worthUpToMin !== null && (
+            <ToggleRow
+              label="Tell me when it's worth it"
+              detail={`Under ${formatWait(worthUpToMin)}, going by its reviews`}
+              value={alertUnderMin === worthUpToMin}
+              onChange={(on) => setLimit(on ? worthUpToMin : OFF)}
+            />
+          )}
           <Text variant="heading">
             {alertUnderMin ? `${UNDER} ${alertUnderMin} min` : `${UNDER}… (min)`}
           </Text>
           <Segments
             label={UNDER}
-            options={limitOptions}
-            value={alertUnderMin ?? 0}
-            onChange={(limit) =>
-              onChange(limit ? { alertUnderMin: limit, muted: false } : { alertUnderMin: null })
-            }
+            options={[{ value: OFF, label: 'Off' }, ...limits]}
+            value={alertUnderMin ?? OFF}
+            onChange={setLimit}
           />
           <Text variant="meta" color="muted">
             {isUnderAlready && `It is ${waitMin} min now, so you hear the next time it drops. `}

@@ -41,7 +41,7 @@ const items = [
 test.each([
   ['wait', ['none', 'rough', 'long']],
   ['distance', ['long', 'rough', 'none']],
-  ['verdict', ['long', 'none', 'rough']],
+  ['verdict', ['long', 'rough', 'none']],
   ['saved', ['rough', 'long', 'none']],
 ] as const)('sorting by %s stays within the sections, with what is gone last', (sort, live) => {
   expect(arrange(items, sort, ({ lat }) => lat)).toEqual([

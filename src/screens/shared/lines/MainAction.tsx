@@ -10,9 +10,10 @@ import { usePosition } from '../../../store/device/position';
 import { showToast } from '../../../store/device/toasts';
 import { useAppSelector } from '../../../store/hooks';
 import { selectNextReportAt } from '../../../store/lines/selectLines';
+import { shorterLimit } from '../../../utils/alertLimits';
 import { formatWait, shownWait } from '../../../utils/formatWait';
 import { draftAt, reportableWait, type ReportDraft } from './reportDraft';
-import { ShorterAlert, shorterLimit } from './ShorterAlert';
+import { ShorterAlert } from './ShorterAlert';
 import { useSendReport } from './useSendReport';
 
 /** "Shorter" and "Longer" open the sheet this far from the wait, and never less than one step. */
@@ -44,7 +45,11 @@ export function MainAction({ pin, line, now }: Props): ReactElement {
 
   const waitMin = shownWait(pin);
   const isNear = position !== null && isNearEnoughToReport(position, pin);
-  const limit = (position ?? isUnlocated) && !isNear && waitMin !== null && shorterLimit(waitMin);
+  const limit =
+    (position ?? isUnlocated) &&
+    !isNear &&
+    waitMin !== null &&
+    shorterLimit(waitMin, pin.worthUpToMin);
   if (limit) return <ShorterAlert pin={pin} limit={limit} report={report} />;
 
   // The store knows the cooldown only of a line that has been opened, which a card's may not be.

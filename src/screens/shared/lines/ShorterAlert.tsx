@@ -4,11 +4,7 @@ import { QuickAnswers } from '../../../component/line/QuickAnswers';
 import type { Action } from '../../../component/ui/Button';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSavesById } from '../../../store/saved/saved';
-import { ALERT_LIMITS, setWaitAlert } from '../saving/saveActions';
-
-/** The highest limit that is clearly under this wait, if there is one. */
-export const shorterLimit = (waitMin: number): number | undefined =>
-  ALERT_LIMITS.filter((limit) => limit <= (2 * waitMin) / 3).at(-1);
+import { setWaitAlert } from '../saving/saveActions';
 
 interface Props {
   pin: Pin;
@@ -24,9 +20,11 @@ export function ShorterAlert({ pin, limit, report }: Props): ReactElement {
     return save && !save.muted ? save.alertUnderMin : null;
   });
   const target = { targetType: 'line', targetId: pin.id, line: pin } as const;
+  const offer =
+    limit === pin.worthUpToMin ? `Worth it under ${limit} min` : `Rather wait under ${limit} min?`;
   return (
     <QuickAnswers
-      question={setAt ? `Alert set: under ${setAt} min` : `Rather wait under ${limit} min?`}
+      question={setAt ? `Alert set: under ${setAt} min` : offer}
       aside={report}
       answers={[
         {

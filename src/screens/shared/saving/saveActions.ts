@@ -30,9 +30,6 @@ function writeSignedIn(write: SavedWrite, failure: string): AppThunk<Promise<boo
   };
 }
 
-/** The waits that an alert can be set under, in minutes. */
-export const ALERT_LIMITS = [5, 10, 15, 30, 45, 60];
-
 export function setWaitAlert(
   target: ShownDestination,
   limit: number | null,
