@@ -17,6 +17,7 @@ import { securePages } from './http/pageHeaders';
 import { sendRefusal, toRefusal } from './http/refusals';
 import { serveWebApp } from './http/webApp';
 import { ROUTES } from './routes';
+import { findPreview } from './workflows/linkPreviews/linkPreviews';
 
 export interface AppOptions {
   webRoot: string;
@@ -55,7 +56,11 @@ export async function buildApp(context: AppContext, options: AppOptions): Promis
   });
   await app.register(async (pages) => {
     await securePages(pages, context.config);
-    await serveWebApp(pages, options.webRoot);
+    await serveWebApp(pages, options.webRoot, async ({ raw, url }) => {
+      // A preview may need the database, so an address past its limit gets the page without one.
+      const isLimited = options.limits.countRequest(options.limits.addressOf(raw));
+      return isLimited ? null : findPreview(context, url);
+    });
     await serveApiDocs(pages);
   });
   await app.register(async (api: Api) => {

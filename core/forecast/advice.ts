@@ -1,5 +1,6 @@
 import type { Advice, WaitRange } from '../contract/forecast';
 import { LIMITS } from '../contract/limits';
+import { formatRange } from '../rules/waitWords';
 import { toIso } from '../time/durations';
 import { inNewYork } from '../time/newYork';
 
@@ -48,6 +49,6 @@ function word(kind: Advice['kind'], later: Moment): Advice {
   return {
     kind,
     at: toIso(later.at),
-    text: `Usually ${kind} after ${clock}: ${low} to ${high} min`,
+    text: `Usually ${kind} after ${clock}: ${formatRange({ lowMin: low, highMin: high })}`,
   };
 }

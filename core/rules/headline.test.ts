@@ -39,14 +39,14 @@ describe('the headline', () => {
       'a20 b20 c600 c600 c600',
       20,
       'one_person',
-      'Counting each person once gives 20; repeated reports make it 600',
+      'Counting each person once gives 20 min; repeated reports make it 10 h',
     ],
     ['a60 b60 c60 d0 e0', 0, 'changed', 'Two people now say 0; it was 60'],
     ['a60 b60 c60 d0 d0', 60, null, null],
     ['a20 b20 c20 d35 e600', 35, 'changed', 'Two people now say 35; it was 20'],
-    ['a10 b350', 10, 'disagree', 'Reports disagree: it may be 10 or 350'],
-    ['a350 b10', 10, 'disagree', 'Reports disagree: it may be 10 or 350'],
-    ['a0 b350', 0, 'disagree', 'Reports disagree: it may be 0 or 350'],
+    ['a10 b350', 10, 'disagree', 'Reports disagree: it may be 10 min or 5 h 50 min'],
+    ['a350 b10', 10, 'disagree', 'Reports disagree: it may be 10 min or 5 h 50 min'],
+    ['a0 b350', 0, 'disagree', 'Reports disagree: it may be 0 min or 5 h 50 min'],
     ['a90 b0', 90, 'disagree', 'Reports disagree: it may be 90 or 0'],
     ['a40 bsold_out', null, 'maybe_ended', 'One person says this has sold out; the wait was 40'],
     ['aended', null, 'maybe_ended', 'One person says this has ended; nobody has confirmed it'],
@@ -74,7 +74,7 @@ describe('the headline', () => {
   it('is unusual when the forecast is off it and nothing else is in doubt', () => {
     const against = (reports: string, forecastMin: number | null) =>
       describeDoubt(checkAgainstForecast(shown(said(reports)), forecastMin));
-    expect(against('a200', 30)).toBe('One report says 200; usually 30 at this hour');
+    expect(against('a200', 30)).toBe('One report says 3 h 20 min; usually 30 min at this hour');
     expect(against('a41 b41', 30)).toBe('Reports say 41; usually 30 at this hour');
     expect([against('a40', 30), against('a200', null)]).toEqual([null, null]);
   });

@@ -1,5 +1,6 @@
 import type { Pin } from '../contract/lines';
 import { inNewYork, newYorkDay } from '../time/newYork';
+import { formatWait, IN_HOURS_FROM_MIN } from './waitWords';
 
 const ENDINGS = { sold_out: 'Sold out', closed: 'Closed' };
 
@@ -25,26 +26,32 @@ export type DoubtedPin = Pick<
   'headlineMin' | 'doubt' | 'otherMin' | 'endedReason' | 'reportCount' | 'rough'
 >;
 
+/** Bare minutes, unless one of the waits is long enough to be given in hours. */
+function inLikeUnits(waits: (number | null)[]): (string | null)[] {
+  const format = waits.some((wait) => (wait ?? 0) >= IN_HOURS_FROM_MIN) ? formatWait : String;
+  return waits.map((wait) => (wait === null ? null : format(wait)));
+}
+
 /** The doubt as one sentence with no full stop, or null where there is none. */
 export function describeDoubt(pin: DoubtedPin): string | null {
-  const { headlineMin, otherMin } = pin;
+  const [headline, other] = inLikeUnits([pin.headlineMin, pin.otherMin]);
   const [says, say] = pin.rough ? ['said', 'said'] : ['says', 'say'];
   switch (pin.doubt) {
     case null:
       return null;
     case 'one_person':
-      return `Counting each person once gives ${headlineMin}; repeated reports make it ${otherMin}`;
+      return `Counting each person once gives ${headline}; repeated reports make it ${other}`;
     case 'changed':
-      return `Two people ${pin.rough ? 'last said' : 'now say'} ${headlineMin}; it was ${otherMin}`;
+      return `Two people ${pin.rough ? 'last said' : 'now say'} ${headline}; it was ${other}`;
     case 'disagree':
-      return `Reports disagree: it may be ${headlineMin} or ${otherMin}`;
+      return `Reports disagree: it may be ${headline} or ${other}`;
     case 'unusual': {
       const whoSays = pin.reportCount === 1 ? `One report ${says}` : `Reports ${say}`;
-      return `${whoSays} ${headlineMin}; usually ${otherMin} at this hour`;
+      return `${whoSays} ${headline}; usually ${other} at this hour`;
     }
     case 'maybe_ended': {
       const claim = `One person ${says} this has ${endingWord(pin).toLowerCase()}`;
-      return `${claim}; ${otherMin === null ? 'nobody has confirmed it' : `the wait was ${otherMin}`}`;
+      return `${claim}; ${other === null ? 'nobody has confirmed it' : `the wait was ${other}`}`;
     }
   }
 }

@@ -3,6 +3,8 @@ import { isAhead } from '../../core/rules/clockSkew';
 import { inNewYork, newYorkDay } from '../../core/time/newYork';
 import { formatCount } from './formatCount';
 
+export { formatDuration } from '../../core/rules/waitWords';
+
 const DATE_AND_TIME = 'MMM D, h:mm a';
 
 function elapsed(
@@ -31,13 +33,6 @@ export function formatSpokenAge(since: string | number, now: number): string {
   const { minutes, hours, days } = elapsed(since, now);
   if (days > 0 || minutes === 0) return formatAge(since, now);
   return `${hours > 0 ? formatCount(hours, 'hour') : formatCount(minutes, 'minute')} ago`;
-}
-
-/** "45 min", "2 h", "1 h 35 min". */
-export function formatDuration(totalMinutes: number): string {
-  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
 /** "9:05 pm", on New York's clocks. */

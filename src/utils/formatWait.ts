@@ -1,15 +1,16 @@
 import type { Pin } from '../../core/contract/lines';
 import { describeDoubt, describeEnding, endingWord } from '../../core/rules/headlineWords';
 import { type PinBand, pinBand } from '../../core/rules/waitBand';
+import { formatWait, IN_HOURS_FROM_MIN } from '../../core/rules/waitWords';
 import { formatCount } from './formatCount';
 import { formatFacts } from './formatFacts';
-import { formatAge, formatDuration, formatSpokenAge } from './formatTime';
+import { formatAge, formatSpokenAge } from './formatTime';
 
 export type Wait = Pick<Pin, 'status' | 'headlineMin' | 'doubt' | 'endedReason' | 'rough'>;
 export type DatedWait = Wait &
   Pick<Pin, 'otherMin' | 'reportCount' | 'estimateAt' | 'lastReportAt'>;
 
-export const IN_HOURS_FROM_MIN = 120;
+export { formatWait };
 
 export const statusLabels: Record<Pin['status'], string> = {
   active: 'Active',
@@ -31,11 +32,6 @@ export const waitLabels: Record<PinBand, string> = {
 /** The minutes that a line's bullet shows. A stale or ended line shows none. */
 export function shownWait({ status, headlineMin }: Wait): number | null {
   return status === 'active' ? headlineMin : null;
-}
-
-/** "90 min", and from two hours on "2 h 15 min". */
-export function formatWait(minutes: number): string {
-  return minutes < IN_HOURS_FROM_MIN ? `${minutes} min` : formatDuration(minutes);
 }
 
 /** A wait that fits a bullet: 90 "min", and from two hours on the nearest half, as "2½" "hr". */

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { Pin } from '../../../core/contract/lines';
 import { makeStyles } from '../theme/makeStyles';
 import { fonts, size, space } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+export { titleBesidePlace } from '../../../core/rules/lineName';
 
 /** From this text size on, words wrap instead of being cut short. */
 const WRAPS_FROM_SCALE = 1.3;
@@ -26,14 +27,6 @@ export interface BriefRowProps {
   /** More lines of text, such as a note. */
   extra?: ReactNode;
   last?: boolean;
-}
-
-/** What a line is for, unless its place's name has said so already. */
-export function titleBesidePlace({
-  placeName,
-  title,
-}: Pick<Pin, 'placeName' | 'title'>): string | null {
-  return title.toLowerCase() === placeName.toLowerCase() ? null : title;
 }
 
 /** A bullet and two lines of text: the place, then what the line is for and its news. */

@@ -22,7 +22,7 @@ test.each([
   [[], 'No waits reported in the last 6 hours.'],
   [[report(4, 30)], 'One report so far: 30 min, 4 min ago.'],
   [[report(4, 30), report(9, 30)], 'Steady at 30 min.'],
-  [[report(4, 40), report(9, 90), report(20, 20)], 'Between 20 and 90 min, most recently 40.'],
+  [[report(4, 40), report(9, 90), report(20, 20)], 'From 20 to 90 min, most recently 40 min.'],
 ])('sums up chart %#', (reports, sentence) => {
   expect(summarizeTrend(trendPoints(reports, now), now)).toBe(sentence);
 });

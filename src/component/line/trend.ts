@@ -1,4 +1,5 @@
 import type { Report } from '../../../core/contract/reports';
+import { formatRange, formatWait } from '../../../core/rules/waitWords';
 import { HOUR } from '../../../core/time/durations';
 import { formatAge } from '../../utils/formatTime';
 
@@ -39,11 +40,11 @@ export function summarizeTrend(points: readonly TrendPoint[], now: number): stri
   const latest = points.at(-1);
   if (!latest) return `No waits reported in the last ${TREND_HOURS} hours.`;
   if (points.length === 1)
-    return `One report so far: ${latest.waitMin} min, ${formatAge(latest.at, now)}.`;
+    return `One report so far: ${formatWait(latest.waitMin)}, ${formatAge(latest.at, now)}.`;
   const waits = points.map(({ waitMin }) => waitMin);
   const [low, high] = [Math.min(...waits), Math.max(...waits)];
-  if (low === high) return `Steady at ${low} min.`;
-  return `Between ${low} and ${high} min, most recently ${latest.waitMin}.`;
+  if (low === high) return `Steady at ${formatWait(low)}.`;
+  return `From ${formatRange({ lowMin: low, highMin: high })}, most recently ${formatWait(latest.waitMin)}.`;
 }
 
 /** Where a time and a wait fall on the chart. */

@@ -1,13 +1,14 @@
 import type { Pin } from '../../../../core/contract/lines';
+import { nameLine } from '../../../../core/rules/lineName';
 import { showToast } from '../../../store/device/toasts';
 import { serverUrl } from '../../../utils/platform/serverUrl';
 import { shareLink } from '../../../utils/platform/share';
 
 /** The wait is left out: a message is read long after it is sent, and the link stays current. */
-export async function shareLine({ id, title, placeName }: Pin): Promise<void> {
+export async function shareLine(line: Pin): Promise<void> {
   const outcome = await shareLink({
-    title: `${title} at ${placeName}`,
-    url: `${serverUrl()}/app/line/${id}`,
+    title: nameLine(line),
+    url: `${serverUrl()}/app/line/${line.id}`,
   });
   if (outcome === 'copied') showToast('Link copied');
   if (outcome === 'failed') showToast("Couldn't share the link");
