@@ -135,6 +135,8 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
   ['PUT /saved', CONTRIBUTORS, ({ line }) => ({ body: { ...target('line', line), saved: true } })],
   ['GET /notifications', MEMBERS, plain],
   ['POST /notifications/read', MEMBERS, () => ({ body: { upToId: randomUUID() } })],
+  ['POST /alerts/token', MEMBERS, plain],
+  ['GET /alerts', refusedAlike(SIGN_IN), plain],
   ['GET /events', PUBLIC, query('day=2027-01-15')],
   ['GET /events/live', PUBLIC, query('bbox=-75,40,-73,41')],
   ['POST /events', CONTRIBUTORS, () => ({ body: city.newEvent() })],

@@ -33,3 +33,20 @@ export type NotificationPage = z.infer<typeof notificationPageSchema>;
 
 /** `POST /notifications/read` marks this one and all before it. */
 export const notificationsReadSchema = z.object({ upToId: idSchema });
+
+/** `POST /alerts/token`. The token opens `GET /alerts` and nothing else. */
+export const alertsTokenSchema = z.object({ token: z.string() });
+export type AlertsToken = z.infer<typeof alertsTokenSchema>;
+
+export const alertPollQuerySchema = z.object({
+  after: z.coerce.number().int().min(0).default(0).describe("The last answer's `nextAfter`"),
+});
+
+/** `GET /alerts`. */
+export const alertPollSchema = z.object({
+  notifications: z
+    .array(notificationSchema)
+    .describe('Unread and still true, newest first. One may come twice, with the same `id`'),
+  nextAfter: z.int(),
+});
+export type AlertPoll = z.infer<typeof alertPollSchema>;

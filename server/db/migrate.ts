@@ -11,6 +11,7 @@ import * as people from './migrations/0008-people';
 import * as recentReports from './migrations/0009-recent-reports';
 import * as finishes from './migrations/0012-finishes';
 import * as worth from './migrations/0013-worth';
+import * as alertsToken from './migrations/0014-alerts-token';
 import type { Db } from './tables';
 
 /** Imported by name so that the bundle holds them. A released migration is never edited. */
@@ -26,6 +27,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0009-recent-reports': recentReports,
   '0012-finishes': finishes,
   '0013-worth': worth,
+  '0014-alerts-token': alertsToken,
 };
 
 /** Safe to run from several instances at once: Kysely holds an advisory lock. */

@@ -57,6 +57,7 @@ interface Secrets {
 
 interface Sessions {
   tokenHash: string;
+  alertsTokenHash: string | null;
   userId: string;
   lastUsedAt: number;
 }

@@ -14,6 +14,10 @@ declare module 'fastify' {
   }
 }
 
+export function bearerToken({ headers }: Pick<FastifyRequest, 'headers'>): string | undefined {
+  return /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+}
+
 /** Checks each route's `config.access` before its body is read. */
 export function enforceAccess(api: Api, context: AppContext): void {
   api.decorateRequest('viewer', null);
@@ -21,7 +25,7 @@ export function enforceAccess(api: Api, context: AppContext): void {
     const access = route.config?.access;
     if (!access) return;
     const identify = async (request: FastifyRequest): Promise<void> => {
-      const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      const token = bearerToken(request);
       request.viewer = token ? await context.sessions.viewerFor(token) : null;
       if (access !== 'anyone') requireAccess(request.viewer, access);
     };

@@ -24,6 +24,8 @@ const SOCKET_EVENTS: Record<keyof ClientEvents, z.ZodType> = {
   flag: newFlagSchema,
 };
 
+const BEARER = { type: 'http', scheme: 'bearer' } as const;
+
 const ACCESS_NOTES: Record<Access, string> = {
   anyone: 'Open to guests. With a token, the answer includes what is particular to the caller.',
   member: 'Needs a session.',
@@ -46,7 +48,7 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
     openapi: {
       openapi: '3.1.0',
       info: { title: TITLE, version, description: DESCRIPTION },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: { securitySchemes: { session: BEARER, alerts: BEARER } },
     },
     transform: describeRoute,
   });

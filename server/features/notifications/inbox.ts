@@ -84,12 +84,12 @@ export function markRead(context: AppContext, userId: string, upToId: string): P
   });
 }
 
-function selectNotifications(db: Db): SelectQueryBuilder<Tables, 'notifications', Stored> {
+export function selectNotifications(db: Db): SelectQueryBuilder<Tables, 'notifications', Stored> {
   const read = sql<boolean>`seq <= (select "readUpToSeq" from users where users.id = "userId")`;
   return db.selectFrom('notifications').selectAll().select(read.as('read'));
 }
 
-async function presenterFor(
+export async function presenterFor(
   context: AppContext,
   rows: Stored[],
 ): Promise<(row: Stored) => AppNotification> {

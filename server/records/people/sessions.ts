@@ -105,7 +105,7 @@ export function followAccounts({ changes, sessions }: AppContext): void {
 
 /** Returns the token, of which only a hash is kept. */
 export async function startSession(db: Db, userId: string, now: number): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db
     .insertInto('sessions')
     .values({ tokenHash: hashToken(token), userId, lastUsedAt: now })
@@ -118,6 +118,10 @@ export function endSession(context: AppContext, viewer: Viewer): Promise<void> {
     await tx.db.deleteFrom('sessions').where('tokenHash', '=', viewer.tokenHash).execute();
     tx.announce({ kind: 'account', userId: viewer.id });
   });
+}
+
+export function newToken(): string {
+  return randomBytes(32).toString('base64url');
 }
 
 export function hashToken(token: string): string {
