@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
+import { nameLine } from '../../../core/rules/lineName';
+import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import { Card } from '../../component/ui/Card';
 import { Screen } from '../../component/ui/Screen';
 import { Text } from '../../component/ui/Text';
@@ -36,7 +38,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
     showToast('That line was merged into this one');
   }, [mergedIntoId, navigation]);
 
-  const title = pin && `${pin.title} at ${pin.placeName}`;
+  const title = pin && nameLine(pin);
   useEffect(() => navigation.setOptions({ title }), [title, navigation]);
 
   const isPublic = pin && pin.status !== 'hidden';
@@ -64,10 +66,12 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
           <CorrectionNotice line={line} now={now} />
           {!!line.description && <Text selectable>{formatProse(line.description)}</Text>}
           {isPublic && <FromTheLine line={line} now={now} />}
-          <TrendSection key={line.id} usualAt={usualAt} line={line} now={now} />
-          <ReportsSection line={line} now={now} />
-          <ReviewsSection line={line} now={now} />
-          {line.viewer?.isOwner && <OwnerSection line={line} onDeleted={navigation.goBack} />}
+          <AfterFirstFrame>
+            <TrendSection key={line.id} usualAt={usualAt} line={line} now={now} />
+            <ReportsSection line={line} now={now} />
+            <ReviewsSection line={line} now={now} />
+            {line.viewer?.isOwner && <OwnerSection line={line} onDeleted={navigation.goBack} />}
+          </AfterFirstFrame>
         </>
       ) : (
         <Placeholder
