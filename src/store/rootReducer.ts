@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { api } from '../api/api';
+import { alertPollReducer } from './alerts/alertPoll';
 import { alertsReducer } from './alerts/alerts';
 import { chatReadReducer } from './chat/chatRead';
 import { clockReducer } from './connection/clock';
@@ -19,6 +20,7 @@ import { sessionReducer } from './session/session';
 
 export const rootReducer = combineReducers({
   [api.reducerPath]: api.reducer,
+  alertPoll: alertPollReducer,
   alerts: alertsReducer,
   chatRead: chatReadReducer,
   clock: clockReducer,
