@@ -90,6 +90,8 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
   ['GET /me/lines', MEMBERS, plain],
   ['GET /me/reviews', MEMBERS, plain],
   ['GET /places', PUBLIC, query('q=pizza')],
+  ['GET /spots', PUBLIC, query('lat=40.72&lon=-73.99')],
+  ['GET /places/{id}', PUBLIC, ({ line }) => ({ id: line.place.id })],
   ['GET /places/{id}/lines', PUBLIC, ({ line }) => ({ id: line.place.id })],
   ['GET /lines', PUBLIC, query('bbox=-75,40,-73,41')],
   ['GET /lines/search', PUBLIC, query('q=croissant')],

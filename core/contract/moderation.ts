@@ -1,12 +1,19 @@
 import * as z from 'zod';
-import { idSchema, timeSchema } from './fields';
+import { idSchema, pointSchema, timeSchema } from './fields';
 import { targetSchema } from './targets';
 
 export const FLAG_REASONS = ['spam', 'wrong', 'offensive', 'duplicate'] as const;
-export const flagReasonSchema = z.enum(FLAG_REASONS, 'Choose a reason');
+export const PLACE_ONLY_REASONS = ['closed', 'misplaced'] as const;
+export const flagReasonSchema = z.enum([...FLAG_REASONS, ...PLACE_ONLY_REASONS], 'Choose a reason');
 export type FlagReason = z.infer<typeof flagReasonSchema>;
 
-export const newFlagSchema = targetSchema.extend({ reason: flagReasonSchema });
+export const newFlagSchema = targetSchema
+  .extend({ reason: flagReasonSchema })
+  .refine(
+    ({ targetType, reason }) =>
+      targetType === 'place' || FLAG_REASONS.some((each) => each === reason),
+    { path: ['reason'], error: 'That reason is only for a place' },
+  );
 export type NewFlag = z.output<typeof newFlagSchema>;
 
 export const flagResultSchema = z.object({
@@ -56,6 +63,7 @@ const actionNameSchema = z.enum([
   'restore',
   'end',
   'merge',
+  'move',
   'suspend',
   'reinstate',
   'undo',
@@ -85,6 +93,7 @@ export type ItemStanding = z.infer<typeof itemStandingSchema>;
 export const moderationActionSchema = targetSchema.extend({
   action: actionNameSchema,
   intoId: idSchema.optional(),
+  to: pointSchema.optional().describe('Where `move` puts a place'),
   flagId: idSchema.optional(),
 });
 export type ModerationAction = z.output<typeof moderationActionSchema>;

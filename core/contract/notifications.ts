@@ -6,6 +6,7 @@ export const notificationSchema = z.object({
   kind: z.enum([
     'wait_changed',
     'wait_under',
+    'line_started',
     'line_ended',
     'event_live',
     'event_deleted',

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { optionalText, timeInputSchema, timeSchema, wholeNumber } from './fields';
 import { LIMITS } from './limits';
-import { destinationSchema, shownDestinationSchema } from './targets';
+import { savableSchema, shownSavableSchema } from './targets';
 
-export const savedItemSchema = shownDestinationSchema.extend({
+export const savedItemSchema = shownSavableSchema.extend({
   createdAt: timeSchema,
   note: z.string().nullable(),
   muted: z.boolean(),
@@ -13,7 +13,7 @@ export const savedItemSchema = shownDestinationSchema.extend({
 export type SavedItem = z.infer<typeof savedItemSchema>;
 
 /** Sets a state, never toggles. Settings that are left out stay as they are. */
-export const saveSchema = destinationSchema.extend({
+export const saveSchema = savableSchema.extend({
   saved: z.boolean(),
   note: optionalText(LIMITS.mergedNote).describe(
     `At most ${LIMITS.note.max} characters, unless a merge has already made it longer`,

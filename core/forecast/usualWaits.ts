@@ -5,7 +5,7 @@ import type { HeardReport } from './tracker';
 import { countPeople } from './voices';
 import { HALF_HOUR_MIN, hourOfWeek, MINUTES_PER_WEEK } from './wallClock';
 
-const LEAST_REPORTS = 3;
+export const LEAST_REPORTS = 3;
 const LEAST_PEOPLE = 2;
 const HALF_LIFE_MIN = 4 * MINUTES_PER_WEEK;
 

@@ -35,7 +35,7 @@ export interface WaitAlert {
 }
 
 export interface AlertDecision extends SaveMemory {
-  alert: WaitAlert | { kind: 'line_ended' } | null;
+  alert: WaitAlert | { kind: 'line_started' } | { kind: 'line_ended' } | null;
 }
 
 /** A rough wait is old news, and an unconfirmed ending may be a prank. Neither alerts anyone. */

@@ -19,6 +19,7 @@ export type Change =
   | { kind: 'account'; userId: string }
   | { kind: 'own'; userId: string; resource: OwnResource }
   | { kind: 'notifications'; batchId: string }
+  | { kind: 'place'; id: string }
   | { kind: 'places' }
   | { kind: 'everything' };
 

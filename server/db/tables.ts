@@ -5,7 +5,7 @@ import type { CaseCause, FlagReason } from '../../core/contract/moderation';
 import type { NotificationKind } from '../../core/contract/notifications';
 import type { Place, PlaceDetails } from '../../core/contract/places';
 import type { EndedReason } from '../../core/contract/reports';
-import type { Destination, TargetType } from '../../core/contract/targets';
+import type { Destination, Savable, TargetType } from '../../core/contract/targets';
 import type { Habits } from '../../core/forecast/habits';
 import type { Point } from '../../core/rules/geo';
 import type { RecentReport } from '../../core/rules/lineState';
@@ -102,10 +102,15 @@ interface Receipts {
 }
 
 interface Places extends Omit<Place, keyof PlaceDetails> {
-  source: 'import' | 'pin';
+  /** A bundled place gets a row only once there is something to store about it. */
+  source: 'import' | 'pin' | 'bundle';
   providerPlaceId: string | null;
   details: ColumnType<PlaceDetails | null, string | null | undefined, string | null>;
   retired: Generated<boolean>;
+  hidden: Generated<boolean>;
+  mergedInto: string | null;
+  /** Rises when it is hidden, restored, moved or merged. */
+  version: Generated<number>;
 }
 
 /** Each imported data set, as its last whole export showed it. */
@@ -241,7 +246,7 @@ interface Kept extends Destination {
   formerName: string | null;
 }
 
-interface Saves extends Kept {
+interface Saves extends Omit<Kept, 'targetType'>, Savable {
   userId: string;
   note: string | null;
   muted: Generated<boolean>;

@@ -14,6 +14,7 @@ import { feedLines } from './lineFeed';
 import { keepLineRooms } from './lineRooms';
 import { feedModeration } from './moderationFeed';
 import { feedNotifications } from './notificationFeed';
+import { feedPlaces } from './placeFeed';
 import { feedReviews } from './reviewFeed';
 import { feedSaved } from './savedFeed';
 import type { ClientSocket, Io } from './types';
@@ -25,6 +26,7 @@ const FEEDS = [
   feedLines,
   feedReviews,
   feedSaved,
+  feedPlaces,
   feedNotifications,
   feedChat,
   feedEvents,

@@ -1,14 +1,14 @@
 import type { AppContext } from '../context';
-import { savedLineIds } from '../features/saved/saves';
+import { followedIds } from '../features/saved/saves';
 import { rooms, socketsIn, type ClientSocket, type Io } from './types';
 
-/** Keeps each signed-in socket in the rooms of the lines that its user has saved. */
+/** Keeps each signed-in socket in the rooms of the lines and places that its user has saved. */
 export function feedSaved(io: Io, { changes, db }: AppContext): void {
   function followSaves(socket: ClientSocket, userId: string): Promise<unknown> {
     // In the socket's turn, so that an older list can never be applied over a newer one.
     return (socket.data.turn = socket.data.turn
       .then(async () => {
-        const wanted = new Set((await savedLineIds(db, userId)).map(rooms.savers));
+        const wanted = new Set((await followedIds(db, userId)).map(rooms.savers));
         for (const room of socket.rooms) {
           if (room.startsWith(rooms.savers('')) && !wanted.has(room)) await socket.leave(room);
         }

@@ -20,7 +20,7 @@ export const rooms = {
   line: (lineId: string): string => `line:${lineId}`,
   /** Those who were refused the line while it was hidden. */
   awaiting: (lineId: string): string => `awaiting:${lineId}`,
-  savers: (lineId: string): string => `savers:${lineId}`,
+  savers: (targetId: string): string => `savers:${targetId}`,
 };
 
 export function socketIdsIn(io: Io, room: string): string[] {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { messageSchema } from '../../core/contract/chat';
 import { eventSchema } from '../../core/contract/events';
-import { lineUpdateSchema } from '../../core/contract/lines';
+import { lineUpdateSchema, pinSchema } from '../../core/contract/lines';
 import { notificationSchema } from '../../core/contract/notifications';
 import { reviewSchema } from '../../core/contract/reviews';
 import type { ServerEvents } from '../../core/contract/socket';
@@ -12,6 +12,7 @@ const SCHEMAS: Record<keyof ServerEvents, z.ZodType> = {
   hello: z.unknown(),
   // A pin is an update with fewer fields.
   line: lineUpdateSchema,
+  place: z.object({ line: pinSchema.nullable() }),
   review: reviewSchema,
   event: eventSchema,
   message: messageSchema,

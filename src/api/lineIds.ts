@@ -1,16 +1,25 @@
 import type { Pin } from '../../core/contract/lines';
-import type { ShownDestination } from '../../core/contract/targets';
+import type { ShownSavable } from '../../core/contract/targets';
 import type { Exchange } from './baseQuery';
 import { linesListed } from './signals';
 
 // For `transformResponse`: an answer's lines go to the store's table, and the answer keeps their ids.
 
-/** A save or a stop as the app holds it. Its line is in the table, under `targetId`. */
-export type WithoutLine<Item extends ShownDestination> = Omit<Item, 'line'>;
+/** A save or a stop as the app holds it. Its line is in the table, under `lineIdOf` it. */
+export type WithoutLine<Item extends ShownSavable> = Omit<Item, 'line'> & {
+  /** The line that is running at a saved place. */
+  lineId?: string;
+};
 
-export function withoutLine<Item extends ShownDestination>(item: Item): WithoutLine<Item> {
-  const { line: _line, ...rest } = item;
-  return rest;
+export const lineIdOf = ({
+  targetType,
+  targetId,
+  lineId,
+}: WithoutLine<ShownSavable>): string | undefined => (targetType === 'line' ? targetId : lineId);
+
+export function withoutLine<Item extends ShownSavable>(item: Item): WithoutLine<Item> {
+  const { line, ...rest } = item;
+  return item.place ? { ...rest, lineId: line?.id } : rest;
 }
 
 export function keepLines(lines: Pin[], exchange?: Exchange, goneIds: string[] = []): string[] {
@@ -18,7 +27,7 @@ export function keepLines(lines: Pin[], exchange?: Exchange, goneIds: string[] =
   return lines.map(({ id }) => id);
 }
 
-export function keepLinesOf<Item extends ShownDestination>(
+export function keepLinesOf<Item extends ShownSavable>(
   items: Item[],
   exchange?: Exchange,
 ): WithoutLine<Item>[] {

@@ -36,6 +36,13 @@ export function watchBox(bbox: Bbox): void {
   connectedSocket()?.emit('watch', { bbox }, ignoreAck);
 }
 
+/** Widens the watched box to take in another, until the map next sets its own. */
+export function alsoWatch(box: Bbox): void {
+  const [west, south, east, north] = watchedBox ?? box;
+  const { min, max } = Math;
+  watchBox([min(west, box[0]), min(south, box[1]), max(east, box[2]), max(north, box[3])]);
+}
+
 interface SocketHandlers {
   /** The socket has connected, and watches the map's box again. */
   onConnected: () => void;

@@ -20,6 +20,8 @@ export type RootStackParams = {
   SignIn: { reason?: string } | undefined;
   /** Matches nearer to `near` come first. */
   Search: { near: Point };
+  /** `known` is shown until the server answers. */
+  Place: { placeId: string; known?: Place };
   /** The usual waits open on `usualAt`, if it is given. */
   LineDetail: { lineId: string; usualAt?: WeekHour };
   /** The dial starts at `waitMin`. A report leads to Line detail, unless `thenGoBack` is set. */

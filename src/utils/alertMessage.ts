@@ -7,6 +7,7 @@ import { formatClock } from './formatTime';
 const channels: Record<NotificationKind, PushChannel> = {
   wait_changed: 'saved',
   wait_under: 'saved',
+  line_started: 'saved',
   line_ended: 'saved',
   event_live: 'saved',
   event_deleted: 'saved',

@@ -1,13 +1,13 @@
-import type { ShownDestination } from '../../core/contract/targets';
+import type { ShownSavable } from '../../core/contract/targets';
 
 const GONE = 'No longer available';
 
 /** The name of what a save or a stop is for, also once that is gone. */
-export const titleOf = ({ line, event, formerName }: ShownDestination): string =>
-  (line ?? event)?.title ?? formerName ?? GONE;
+export const titleOf = ({ place, line, event, formerName }: ShownSavable): string =>
+  place?.name ?? (line ?? event)?.title ?? formerName ?? GONE;
 
-/** The row of a save or a stop whose line or event was deleted or hidden. */
-export function formatGone({ targetType, formerName }: ShownDestination): {
+/** The row of a save or a stop whose target was deleted or hidden. */
+export function formatGone({ targetType, formerName }: ShownSavable): {
   title: string;
   detail: string;
 } {

@@ -34,7 +34,7 @@ export function createEvent(
     }
     const times = { startAt: Date.parse(content.startAt), endAt: Date.parse(content.endAt) };
     requireValidTimes(times, now);
-    const place = await resolvePlace(context, tx.db, content);
+    const place = await resolvePlace(context, tx, content);
     await recordWrite(tx.db, write, now);
 
     const { title, type, description, expectedLine = false } = content;
@@ -86,7 +86,7 @@ export function editEvent(
       startAt,
       endAt,
       place: namesPlace(edit)
-        ? JSON.stringify(await resolvePlace(context, tx.db, edit))
+        ? JSON.stringify(await resolvePlace(context, tx, edit))
         : undefined,
       expectedLine: expectedLine || type === 'forecast',
       announcedLive: event.announcedLive && startAt <= now,

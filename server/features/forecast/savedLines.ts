@@ -4,7 +4,7 @@ import { Refusal } from '../../../core/contract/errors';
 import type { SavedUsual } from '../../../core/contract/forecast';
 import { usualHourAt } from '../../../core/forecast/usualWaits';
 import { toWallMinute } from '../../../core/forecast/wallClock';
-import { DAY, SECOND } from '../../../core/time/durations';
+import { SECOND } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { fetchInBulk } from '../../db/sql';
 import type { Db, Tables } from '../../db/tables';
@@ -13,14 +13,13 @@ import {
   editionAt,
   memoryStart,
   relearnHabits,
+  USUAL_GOOD_FOR,
   usualHourSql,
 } from '../../records/forecasts/habitStore';
 
 /** Each run leaves most of its minute to the server, and is short enough not to delay a stop. */
 const RUN_LENGTH = 5 * SECOND;
 const LINES_PER_RUN = 2000;
-/** A ranking does not wait for the job: a few days change eight weeks' usual waits very little. */
-const USUAL_GOOD_FOR = 3 * DAY;
 /** A ranking that has learned for this long gives up. What it learned is kept for the next. */
 const LONGEST_WAIT = 3 * SECOND;
 

@@ -10,6 +10,7 @@ import { presentLine } from '../../records/lines/presentLine';
 import { toReportRow } from '../../records/lines/reportRows';
 import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
 import type { Viewer } from '../../records/people/viewer';
+import { tellPlaceSavers } from '../../records/places/savedPlaces';
 import { siteLine } from './siteLine';
 
 export async function createLine(
@@ -23,7 +24,7 @@ export async function createLine(
 
   const created = await transact(context, async (tx) => {
     if (await isReplay(tx.db, write)) return null;
-    const place = await siteLine(context, tx.db, { ...content, id, notDuplicate }, { lat, lon });
+    const place = await siteLine(context, tx, { ...content, id, notDuplicate }, { lat, lon });
     const createdAt = context.clock.now();
     await recordWrite(tx.db, write, createdAt);
 
@@ -38,7 +39,7 @@ export async function createLine(
       firstReport,
     );
     await screenWords(tx.db, { targetType: 'line', targetId: id }, content, createdAt);
-    return line;
+    return tellPlaceSavers(context, tx, line);
   });
 
   const line = created ?? (await findLine(context, id, viewer));

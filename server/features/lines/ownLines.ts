@@ -18,6 +18,7 @@ import { lineNotFound, lockAnyLine } from '../../records/lines/lineStore';
 import type { LineRow } from '../../records/lines/pin';
 import { presentLine } from '../../records/lines/presentLine';
 import { namesPlace } from '../../records/places/resolvePlace';
+import { tellPlaceSavers } from '../../records/places/savedPlaces';
 import { siteLine } from './siteLine';
 
 export async function editLine(
@@ -36,18 +37,19 @@ export async function editLine(
     await allowFlagsAgain(tx.db, line.id);
     const updated = await updateLine(context, tx, line.id, { title, category, description, place });
     await screenWords(tx.db, { targetType: 'line', targetId: line.id }, edit, context.clock.now());
-    return updated;
+    return isMoving ? tellPlaceSavers(context, tx, updated) : updated;
   });
   return presentLine(context, edited, viewer);
 }
 
 async function move(
   context: AppContext,
-  { db }: Tx,
+  tx: Tx,
   owner: Viewer,
   line: LineRow,
   edit: LineEdit,
 ): Promise<Place> {
+  const { db } = tx;
   if (!(await loadOwnerRights(db, line.id, owner.id)).canMove) {
     throw new Refusal('FORBIDDEN', {
       message: 'Others have reported here, so the place cannot change',
@@ -56,7 +58,7 @@ async function move(
   const { lat, lon, title = line.title } = edit;
   const standingAt =
     lat === undefined || lon === undefined ? await lastStoodAt(db, line.id) : { lat, lon };
-  return siteLine(context, db, { ...edit, id: line.id, title }, standingAt);
+  return siteLine(context, tx, { ...edit, id: line.id, title }, standingAt);
 }
 
 async function lastStoodAt(db: Db, lineId: string): Promise<Point | null> {

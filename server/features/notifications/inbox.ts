@@ -126,6 +126,7 @@ function isStillTrue(
   switch (kind) {
     case 'wait_changed':
     case 'wait_under':
+    case 'line_started':
       return isRestated;
     case 'line_ended':
       return line?.status === 'ended';

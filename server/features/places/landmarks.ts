@@ -1,7 +1,7 @@
 import { CITY_BBOX } from '../../../core/rules/cityLimit';
 import { bboxContains, type Point } from '../../../core/rules/geo';
 import { bundledPlaces, crossStreets } from '../../data/bundledPlaces';
-import { PointGrid } from './pointGrid';
+import { PointGrid } from '../../data/pointGrid';
 
 /** Most points have a street corner within the first; the last reaches across the harbor. */
 const SEARCH_RADII_M = [200, 1000, 8000];

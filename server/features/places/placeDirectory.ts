@@ -1,14 +1,27 @@
+import { isDeepStrictEqual } from 'node:util';
 import { type Place, RESULT_LIMIT } from '../../../core/contract/places';
-import { MIDTOWN, type Point } from '../../../core/rules/geo';
+import { distanceMeters, MIDTOWN, type Point } from '../../../core/rules/geo';
 import { bundledPlaces } from '../../data/bundledPlaces';
+import { withId } from '../../data/placeId';
 import { type Found, keywordsOf, SearchIndex } from '../../search';
 import { cornersOf, cornerWithId, streetsIn } from './corners';
 import { addressNear } from './landmarks';
-import { withId } from './placeId';
 import { whereStreetsMeet } from './whereStreetsMeet';
 
 export interface PlaceSearch {
   readonly near?: Point | undefined;
+}
+
+/** A place's row, with all that decides whether search lists it. */
+export interface StoredPlace {
+  readonly place: Place;
+  /** A user named it. It is a place for as long as it has a line that the public can see. */
+  readonly isNamed: boolean;
+  /** No export lists it any more. Search leaves it out, but its page, lines and saves stay. */
+  readonly retired: boolean;
+  readonly hidden: boolean;
+  readonly mergedInto: string | null;
+  readonly version: number;
 }
 
 interface Listing {
@@ -20,7 +33,7 @@ interface Listing {
 }
 
 /** Begins thousands of addresses, and tells none of them apart. */
-const NEAR = /^Near /;
+export const NEAR = /^Near /;
 const CORNERS_SHOWN = 3;
 
 export const BUNDLED_PLACES: readonly Place[] = bundledPlaces.map(withId);
@@ -28,12 +41,15 @@ const NICKNAMES = new Map(
   BUNDLED_PLACES.map(({ id }, at) => [id, bundledPlaces[at]?.nicknames ?? []]),
 );
 
-/** Every place that search can find: the bundled ones, those imported, and street corners. */
+/** Every place that search can find: bundled, imported or named by a user, and street corners. */
 export class PlaceDirectory {
   private readonly listings = new Map<string, Listing>();
   private readonly index = new SearchIndex<Listing>();
+  /** Leaves out the many that were imported and have never changed. */
+  private readonly stored = new Map<string, StoredPlace>();
   /** Lines can be heard of before their place has been loaded. */
   private readonly idsWithLines = new Set<string>();
+  private readonly idsWithLiveLines = new Set<string>();
   readonly bundledCount = BUNDLED_PLACES.length;
 
   constructor() {
@@ -42,6 +58,10 @@ export class PlaceDirectory {
 
   get size(): number {
     return this.listings.size;
+  }
+
+  get hasImports(): boolean {
+    return this.all().some(({ id }) => !NICKNAMES.has(id) && !this.isNamed(id));
   }
 
   /** Without the corners. */
@@ -53,6 +73,45 @@ export class PlaceDirectory {
     return this.listings.get(id)?.place ?? cornerWithId(id);
   }
 
+  /** The place whose page an id opens. Unlike `get`, it follows a merge and gives a retired place. */
+  resolve(id: string): Place | undefined {
+    const stored = this.stored.get(id);
+    if (stored?.mergedInto) return this.resolve(stored.mergedInto);
+    return stored?.retired && !stored.hidden ? stored.place : this.get(id);
+  }
+
+  /** Where a place that is gone was. */
+  lastSiteOf(id: string): Point | undefined {
+    return this.stored.get(id)?.place;
+  }
+
+  isNamed(id: string): boolean {
+    return this.stored.get(id)?.isNamed ?? false;
+  }
+
+  /** An import or a moderator has taken it out of search. */
+  isWithdrawn(id: string): boolean {
+    const stored = this.stored.get(id);
+    return !!stored && (stored.retired || stored.hidden || stored.mergedInto !== null);
+  }
+
+  /** Takes a committed row, unless a later version is already here. */
+  take(row: StoredPlace): void {
+    const { place, version } = row;
+    if ((this.stored.get(place.id)?.version ?? 0) > version) return;
+    if (row.isNamed || row.retired || version > 0) this.stored.set(place.id, row);
+    else this.stored.delete(place.id);
+    this.relist(place);
+  }
+
+  setHasLines(placeId: string, hasAny: boolean): void {
+    if (hasAny === this.idsWithLines.has(placeId)) return;
+    if (hasAny) this.idsWithLines.add(placeId);
+    else this.idsWithLines.delete(placeId);
+    const stored = this.stored.get(placeId);
+    if (stored) this.relist(stored.place);
+  }
+
   /** Lists a place, or replaces the one that has its id. */
   put(place: Place): void {
     this.remove(place.id);
@@ -62,7 +121,7 @@ export class PlaceDirectory {
       this.index.add(listing, { ...place, name, address }),
     );
     this.listings.set(place.id, listing);
-    if (this.idsWithLines.has(place.id)) this.setLeading(place.id, true);
+    if (this.idsWithLiveLines.has(place.id)) this.setLeading(place.id, true);
   }
 
   remove(id: string): void {
@@ -76,10 +135,19 @@ export class PlaceDirectory {
 
   /** Places with a live line rank ahead of their equals. */
   setHasLiveLine(placeId: string, hasOne: boolean): void {
-    if (hasOne === this.idsWithLines.has(placeId)) return;
-    if (hasOne) this.idsWithLines.add(placeId);
-    else this.idsWithLines.delete(placeId);
+    if (hasOne === this.idsWithLiveLines.has(placeId)) return;
+    if (hasOne) this.idsWithLiveLines.add(placeId);
+    else this.idsWithLiveLines.delete(placeId);
     this.setLeading(placeId, hasOne);
+  }
+
+  /** Nearest first, without the corners. */
+  nearest(near: Point, limit: number, meters: number, accepts: (place: Place) => boolean): Place[] {
+    return this.index
+      .search('', { near, limit, accepts: ({ place }) => accepts(place) })
+      .items.map(({ place }) => place)
+      .filter((place) => distanceMeters(near, place) <= meters)
+      .sort((a, b) => distanceMeters(near, a) - distanceMeters(near, b));
   }
 
   search(query: string, { near }: PlaceSearch = {}): Place[] {
@@ -90,6 +158,12 @@ export class PlaceDirectory {
   searchAsJson(query: string, { near }: PlaceSearch = {}): string {
     const { items, weak } = this.find(query, near);
     return `{"places":[${items.map(jsonOf).join()}],"weak":${weak}}`;
+  }
+
+  private relist(place: Place): void {
+    const { id } = place;
+    if (this.isWithdrawn(id) || (this.isNamed(id) && !this.idsWithLines.has(id))) this.remove(id);
+    else if (!isDeepStrictEqual(place, this.get(id))) this.put(place);
   }
 
   private setLeading(id: string, leads: boolean): void {

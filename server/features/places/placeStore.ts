@@ -1,41 +1,29 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql, type QueryResult } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { NIL } from 'uuid';
 import { type Place, PLACE_DETAILS, type PlaceDetails } from '../../../core/contract/places';
 import type { AppContext } from '../../context';
-import { anyOf, rowsOf } from '../../db/sql';
+import { anyOf, fetchInBulk, rowsOf } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { inBatches } from '../../inBatches';
+import type { StoredPlace } from './placeDirectory';
 
-export interface ImportedPlace {
-  place: Place;
-  /** No export lists it any more. Search leaves it out, but its id still works. */
-  retired: boolean;
-}
-
-interface Page {
-  places: (Place & { details: PlaceDetails | null; retired: boolean })[] | null;
-  lastId: string | null;
-}
+type PlaceRow = Place & Omit<StoredPlace, 'place'> & { details: PlaceDetails | null };
 
 /** Small enough that the embedded database, which runs on the event loop, holds it only briefly. */
 const BATCH_SIZE = 500;
 
-/** Keeps the directory in step with imports, whichever process makes them, and with the map. */
+/** Keeps the directory in step with the table, whichever process writes to it, and with the map. */
 export function followPlaces({ liveMap, changes, db, places }: AppContext): void {
-  const load = async (): Promise<void> => {
-    const isNews = ({ place, retired }: ImportedPlace): boolean =>
-      retired ? !!places.get(place.id) : !hasSameDetails(place, places.get(place.id));
-    await inBatches(await groupedByBeginning(importedPlaces(db), isNews), BATCH_SIZE, (batch) => {
-      for (const { place, retired } of batch) {
-        if (retired) places.remove(place.id);
-        else places.put(place);
-      }
-    });
-  };
+  const take = (batch: readonly StoredPlace[]): void => batch.forEach((row) => places.take(row));
+  const load = async (): Promise<void> =>
+    inBatches(await groupedByBeginning(storedPlaces(db)), BATCH_SIZE, take);
   changes.onResync(load);
   changes.on('places', load);
+  changes.on('place', async (changed) =>
+    take(await readPlaces(db, sql`where id = ${anyOf(changed.map(({ id }) => id))}`)),
+  );
   liveMap.onChange((entry, previous = entry) => {
     for (const { id } of [entry.line.place, previous.line.place])
       places.setHasLiveLine(id, liveMap.hasLiveLineAt(id));
@@ -46,43 +34,44 @@ export function followPlaces({ liveMap, changes, db, places }: AppContext): void
  * Names that begin alike then lie side by side in the index, where one search reads them all.
  * Sorting would do the same, but not without holding the event loop.
  */
-async function groupedByBeginning(
-  batches: AsyncIterable<ImportedPlace[]>,
-  isWanted: (imported: ImportedPlace) => boolean,
-): Promise<ImportedPlace[]> {
-  const groups = new Map<string, ImportedPlace[]>();
+async function groupedByBeginning(batches: AsyncIterable<StoredPlace[]>): Promise<StoredPlace[]> {
+  const groups = new Map<string, StoredPlace[]>();
   for await (const batch of batches) {
-    for (const imported of batch.filter(isWanted)) {
-      const beginning = imported.place.name.slice(0, 3).toLowerCase();
+    for (const stored of batch) {
+      const beginning = stored.place.name.slice(0, 3).toLowerCase();
       const group = groups.get(beginning) ?? [];
-      group.push(imported);
+      group.push(stored);
       groups.set(beginning, group);
     }
   }
   return [...groups.keys()].sort().flatMap((beginning) => groups.get(beginning) ?? []);
 }
 
-/**
- * Pages by id alone: with `source` in the condition, a table without statistics is sorted anew for
- * each page. A page comes as one JSON value, which halves the embedded database's time.
- */
-export async function* importedPlaces(db: Db): AsyncGenerator<ImportedPlace[]> {
-  let after: string | null | undefined = NIL;
-  while (after) {
-    const { rows }: QueryResult<Page> = await sql<Page>`
-      select json_agg(place) filter (where source = 'import') as places,
-        max(page.id::text collate "C") as "lastId"
-      from (select * from places where id > ${after} order by id limit ${BATCH_SIZE}) page,
-        lateral (select id, name, address, lat, lon, kind, details, retired) place`.execute(db);
-    yield (rows[0]?.places ?? []).map(
-      ({ id, name, address, lat, lon, kind, details, retired }) => ({
-        place: { id, name, address, lat, lon, kind, ...details },
-        retired,
-      }),
+export async function* storedPlaces(db: Db): AsyncGenerator<StoredPlace[]> {
+  for (let after: string | undefined = NIL; after; await nextTurn()) {
+    const page: StoredPlace[] = await readPlaces(
+      db,
+      sql`where id > ${after} order by id limit ${BATCH_SIZE}`,
     );
-    after = rows[0]?.lastId;
-    await nextTurn();
+    yield page;
+    after = page.at(-1)?.place.id;
   }
+}
+
+async function readPlaces(db: Db, which: RawBuilder<unknown>): Promise<StoredPlace[]> {
+  const rows = await fetchInBulk(
+    db,
+    sql<PlaceRow>`(
+      select id, name, address, lat, lon, kind, details,
+        source = 'pin' as "isNamed", retired, hidden, "mergedInto", version
+      from places ${which}
+    )`,
+  );
+  return rows.map((row) => {
+    const { id, name, address, lat, lon, kind, isNamed, retired, hidden, mergedInto, version } = row;
+    const place = { id, name, address, lat, lon, kind, ...row.details };
+    return { place, isNamed, retired, hidden, mergedInto, version };
+  });
 }
 
 /** Adds places to search. One that is stored already keeps its name and position, and takes the new details. */

@@ -92,15 +92,15 @@ describe('GET /places', () => {
     expect(await branches()).toEqual([near, far]);
   });
 
-  it('keeps dropped pins out, and names them after a nearby corner', async () => {
+  it('lists a line’s dropped pin, near its corner, and not an event’s', async () => {
     const line = await city.line({
       place: { name: 'Xylo Cart', lat: 40.7536, lon: -73.981 },
       lat: 40.7536,
       lon: -73.981,
     });
     expect(line.place.address).toMatch(/^Near .*(42 St|5 Av)/);
-    await city.restart();
-    expect(await search('xylo cart')).toEqual([]);
+    await city.event({ place: { name: 'Xylo Fair', ...city.spot() } });
+    expect(await search('xylo')).toEqual([line.place]);
   });
 
   it.each(['', `q=${'a'.repeat(101)}`, 'q=a&lat=north&lon=1'])('refuses ?%s', async (query) => {

@@ -4,6 +4,7 @@ import { groupBy } from '../../../core/forecast/groupBy';
 import { checkAgainstForecast } from '../../../core/rules/headline';
 import { describeEnding } from '../../../core/rules/headlineWords';
 import { isCrowded } from '../../../core/rules/lineState';
+import { decidePlaceAlert, wordStart } from '../../../core/rules/placeAlerts';
 import {
   decideAlert,
   hasMoved,
@@ -14,19 +15,26 @@ import {
 import type { AppContext } from '../../context';
 import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
-import { transact, type Tx } from '../../db/transact';
+import { transact } from '../../db/transact';
 import { inBatches } from '../../inBatches';
 import { readLines } from '../../records/lines/lineStore';
-import { updateLine } from '../../records/lines/lineWrites';
 import { isListed, toPin, type LineRow } from '../../records/lines/pin';
+import { type AlertState, alertStateOf } from '../../records/lines/trackedLines';
 import {
   storeNotifications,
   type NewNotification,
 } from '../../records/notifications/storeNotifications';
+import { leadingPinAt } from '../../records/places/findPlace';
 
-type AlertState = Row<'lineAlerts'>;
-type Saver = Pick<Row<'saves'>, 'userId' | 'baselineMin' | 'limitMet' | 'alertUnderMin' | 'muted'> &
-  Pick<Row<'users'>, 'notifySaved'>;
+const SAVE_COLUMNS = [
+  'userId',
+  'targetType',
+  'baselineMin',
+  'limitMet',
+  'alertUnderMin',
+  'muted',
+] as const;
+type Saver = Pick<Row<'saves'>, (typeof SAVE_COLUMNS)[number]> & Pick<Row<'users'>, 'notifySaved'>;
 
 const SAVES_PER_UPDATE = 1000;
 
@@ -54,16 +62,6 @@ export function followSavedLines({ liveMap, changes, alerts, db, clock }: AppCon
   });
 }
 
-/** Starts alerts for a locked line, from how it stands now. */
-export async function trackLine(context: AppContext, tx: Tx, line: LineRow): Promise<void> {
-  if (line.wasSaved) return;
-  await tx.db
-    .insertInto('lineAlerts')
-    .values(alertStateOf(context.liveMap.pinOf(line, context.clock.now())))
-    .execute();
-  await updateLine(context, tx, line.id, { wasSaved: true });
-}
-
 /** Alerts and the state they were raised for commit together, so each is stored once. */
 export async function alertSavers(context: AppContext, lineId: string): Promise<void> {
   const onMap = context.liveMap.line(lineId);
@@ -83,8 +81,14 @@ export async function alertSavers(context: AppContext, lineId: string): Promise<
 
     const after = alertStateOf(pin);
     const evidence = { ...after, doubt: pin.doubt, forecastMin };
-    const savers = await saversConcerned(tx.db, before, after);
-    const decided = savers.map((save) => ({ save, ...decideAlert(save, before, evidence) }));
+    const savers = await saversConcerned(tx.db, line, before, after);
+    const standsForPlace = (leadingPinAt(context, line.place.id) ?? pin).id === lineId;
+    const decided = savers.map((save) => ({
+      save,
+      ...(save.targetType === 'place'
+        ? decidePlaceAlert(standsForPlace, save, before, evidence)
+        : decideAlert(save, before, evidence)),
+    }));
     const cause = line.version === before.version ? null : line.changedBy;
     const notifications = decided.flatMap(({ save: { userId, notifySaved, muted }, alert }) =>
       alert && notifySaved && !muted && userId !== cause
@@ -92,35 +96,41 @@ export async function alertSavers(context: AppContext, lineId: string): Promise<
         : [],
     );
 
-    await rememberDecisions(tx.db, lineId, decided);
-    await storeNotifications(tx, line, notifications, now);
+    await rememberDecisions(tx.db, line, decided);
+    await storeNotifications(tx, line, onceEach(notifications), now);
     if (isDeepStrictEqual(before, after)) return;
     await tx.db.updateTable('lineAlerts').set(after).where('lineId', '=', lineId).execute();
   });
 }
 
-export function alertStateOf(pin: Pin): AlertState {
-  return {
-    lineId: pin.id,
-    version: pin.version,
-    ended: pin.status === 'ended',
-    headlineMin: pin.headlineMin,
-    estimateAt: pin.estimateAt === null ? null : Date.parse(pin.estimateAt),
-  };
-}
-
-function saversConcerned(db: Db, before: AlertState, after: AlertState): Promise<Saver[]> {
+/** Those who saved the line or its place. */
+function saversConcerned(
+  db: Db,
+  line: LineRow,
+  before: AlertState,
+  after: AlertState,
+): Promise<Saver[]> {
   return fetchInBulk(
     db,
     db
       .selectFrom('saves')
       .innerJoin('users', 'users.id', 'saves.userId')
-      .select(['userId', 'baselineMin', 'limitMet', 'alertUnderMin', 'muted', 'notifySaved'])
-      .where((eb) => eb.and({ targetId: after.lineId, targetType: 'line' }))
+      .select([...SAVE_COLUMNS, 'notifySaved'])
+      .where((eb) =>
+        eb.or([
+          eb.and({ targetId: line.id, targetType: 'line' }),
+          eb.and({ targetId: line.place.id, targetType: 'place' }),
+        ]),
+      )
       .$if(!hasMoved(before, after), (savers) =>
         savers.where('limitMet', '=', false).where('alertUnderMin', '>', after.headlineMin),
       ),
   );
+}
+
+/** Someone who saved both the line and its place is not told the same thing twice. */
+function onceEach(notifications: NewNotification[]): NewNotification[] {
+  return [...new Map(notifications.map((each) => [each.userId + each.kind, each])).values()];
 }
 
 function word(
@@ -128,6 +138,7 @@ function word(
   pin: Pin,
   now: number,
 ): Omit<NewNotification, 'userId'> {
+  if (alert.kind === 'line_started') return { ...alert, text: wordStart(pin) };
   if (alert.kind !== 'line_ended') {
     return { ...alert, text: wordAlert(alert, pin), waitMin: pin.headlineMin };
   }
@@ -137,20 +148,21 @@ function word(
 /** Most savers of a line come to remember the same thing, so they are written together. */
 async function rememberDecisions(
   db: Db,
-  lineId: string,
+  line: LineRow,
   decided: (AlertDecision & { save: Saver })[],
 ): Promise<void> {
   const changed = decided.filter(
     ({ save, baselineMin, limitMet }) =>
       baselineMin !== save.baselineMin || limitMet !== save.limitMet,
   );
-  for (const alike of groupBy(changed, (one) => `${one.baselineMin} ${one.limitMet}`).values()) {
-    const [{ baselineMin, limitMet }] = alike;
+  const groups = groupBy(changed, (one) => [one.save.targetType, one.baselineMin, one.limitMet].join());
+  for (const alike of groups.values()) {
+    const [{ baselineMin, limitMet, save: first }] = alike;
     await inBatches(alike, SAVES_PER_UPDATE, (batch) =>
       db
         .updateTable('saves')
         .set({ baselineMin, limitMet })
-        .where('targetId', '=', lineId)
+        .where('targetId', '=', first.targetType === 'place' ? line.place.id : line.id)
         .where('userId', '=', anyOf(batch.map(({ save }) => save.userId)))
         .execute(),
     );

@@ -12,7 +12,7 @@ export function savedRoutes(api: Api, context: AppContext): void {
       // Streamed, a full list is gzipped over several turns, and other work may hold any of them.
       compress: { syncThreshold: 1024 * 1024 },
       schema: {
-        summary: 'Your saved lines and events, latest first',
+        summary: 'Your saved lines, places and events, latest first',
         response: { 200: savedListSchema },
       },
     },

@@ -3,8 +3,9 @@ import * as z from 'zod';
 import { Refusal } from '../../../core/contract/errors';
 import { userText } from '../../../core/contract/fields';
 import { LIMITS } from '../../../core/contract/limits';
+import type { Pin } from '../../../core/contract/lines';
 import type { Save, SavedItem, SavedList, SaveResult } from '../../../core/contract/saved';
-import type { Destination } from '../../../core/contract/targets';
+import { isDestination, type Savable, type ShownSavable } from '../../../core/contract/targets';
 import { noteLimit } from '../../../core/rules/saveNote';
 import { isPlainlyUnder } from '../../../core/rules/savedAlerts';
 import { toIso } from '../../../core/time/durations';
@@ -13,11 +14,14 @@ import { fetchInBulk } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import { loadDestinations } from '../../records/destinations/destinations';
+import { showPlace } from '../../records/destinations/showPlace';
 import { findEvent } from '../../records/events/readEvents';
 import { lockLine } from '../../records/lines/lineStore';
+import { trackLine } from '../../records/lines/trackedLines';
 import { lockUser } from '../../records/people/acceptedWrites';
+import { findPlace, leadingPinAt } from '../../records/places/findPlace';
+import { trackLinesAt } from '../../records/places/savedPlaces';
 import { linesAwaitingReview } from '../../records/reviews/eligibility';
-import { trackLine } from './alerts';
 
 const SHOWN_COLUMNS = [
   'targetType',
@@ -57,28 +61,32 @@ export async function setSaved(
   return { item };
 }
 
-export async function savedLineIds(db: Db, userId: string): Promise<string[]> {
+/** The saved lines and places, whose changes are pushed. */
+export async function followedIds(db: Db, userId: string): Promise<string[]> {
   const saves = await db
     .selectFrom('saves')
     .select('targetId')
-    .where((eb) => eb.and({ userId, targetType: 'line' }))
+    .where('userId', '=', userId)
+    .where('targetType', '!=', 'event')
     .execute();
   return saves.map(({ targetId }) => targetId);
 }
 
-/** For a merge. Someone who saved both lines keeps one save, with both notes and every alert. */
-export async function moveSaves(db: Db, fromId: string, intoId: string): Promise<boolean> {
-  const { numAffectedRows } = await sql`
-    with moved as (delete from saves where "targetId" = ${fromId} and "targetType" = 'line' returning *)
-    insert into saves ("userId", "targetType", "targetId", note, muted, "alertUnderMin", "createdAt")
-    select "userId", 'line', ${intoId}, note, muted, "alertUnderMin", "createdAt" from moved
-    on conflict ("targetId", "userId", "targetType") do update set
-      note = nullif(concat_ws(' · ', saves.note, nullif(excluded.note, saves.note)), ''),
-      muted = saves.muted and excluded.muted,
-      "alertUnderMin" = greatest(saves."alertUnderMin", excluded."alertUnderMin"),
-      "createdAt" = least(saves."createdAt", excluded."createdAt")
-  `.execute(db);
-  return Boolean(numAffectedRows);
+/** Starts alerts for a target. Gives its id after any merge, and the pin that stands for it. */
+async function follow(
+  context: AppContext,
+  tx: Tx,
+  { targetType, targetId }: Savable,
+): Promise<{ targetId: string; pin?: Pin }> {
+  if (targetType === 'event') return { targetId: (await findEvent(tx.db, targetId, null)).id };
+  if (targetType === 'place') {
+    const { id } = findPlace(context, targetId);
+    await trackLinesAt(context, tx, id);
+    return { targetId: id, pin: leadingPinAt(context, id) };
+  }
+  const line = await lockLine(context, tx, targetId);
+  await trackLine(context, tx, line);
+  return { targetId: line.id, pin: context.liveMap.pinOf(line, context.clock.now()) };
 }
 
 async function storeSave(
@@ -89,9 +97,7 @@ async function storeSave(
 ): Promise<Row<'saves'>> {
   const { targetType, restoredNote, note = restoredNote, muted, alertUnderMin } = input;
   const now = context.clock.now();
-  const line = targetType === 'line' ? await lockLine(context, tx, input.targetId) : null;
-  const { id: targetId } = line ?? (await findEvent(tx.db, input.targetId, null));
-  if (line) await trackLine(context, tx, line);
+  const { targetId, pin } = await follow(context, tx, input);
 
   const { others } = await tx.db
     .selectFrom('saves')
@@ -108,7 +114,6 @@ async function storeSave(
   if (input.note) await requireNoteFits(tx.db, { userId, targetType, targetId }, input.note);
 
   const settings = { targetId, note, muted, alertUnderMin };
-  const pin = line && context.liveMap.pinOf(line, now);
   return tx.db
     .insertInto('saves')
     .values({
@@ -116,7 +121,7 @@ async function storeSave(
       userId,
       targetType,
       baselineMin: pin?.headlineMin,
-      limitMet: pin !== null && isPlainlyUnder(pin, alertUnderMin ?? 0),
+      limitMet: pin !== undefined && isPlainlyUnder(pin, alertUnderMin ?? 0),
       createdAt: Math.min(now, input.createdAt ? Date.parse(input.createdAt) : now),
     })
     .onConflict((conflict) =>
@@ -136,7 +141,7 @@ async function storeSave(
 
 async function requireNoteFits(
   db: Db,
-  save: Destination & { userId: string },
+  save: Savable & { userId: string },
   note: string,
 ): Promise<void> {
   const stored = await db
@@ -147,13 +152,13 @@ async function requireNoteFits(
   z.object({ note: userText(noteLimit(stored?.note ?? null)) }).parse({ note });
 }
 
-/** Works on a target that is gone, and on a line that was merged since the list was loaded. */
+/** Works on a target that is gone, and on one that was merged since the list was loaded. */
 async function removeSave(
   db: Db,
   userId: string,
-  { targetType, targetId }: Destination,
+  { targetType, targetId }: Savable,
 ): Promise<null> {
-  const mergedInto = db.selectFrom('lines').select('mergedInto').where('id', '=', targetId);
+  const mergedInto = db.selectFrom(targetType === 'place' ? 'places' : 'lines').select('mergedInto').where('id', '=', targetId);
   await db
     .deleteFrom('saves')
     .where((eb) => eb.and({ userId, targetType }))
@@ -168,11 +173,11 @@ async function toSavedItems(
   saves: ShownSave[],
 ): Promise<SavedItem[]> {
   const [show, awaitingReview] = await Promise.all([
-    loadDestinations(context, context.db, saves),
+    loadDestinations(context, context.db, saves.filter(isDestination)),
     linesAwaitingReview(context.db, userId),
   ]);
   return saves.map((save) => {
-    const shown = show(save);
+    const shown: ShownSavable = isDestination(save) ? show(save) : showPlace(context, save.targetId);
     return Object.assign(shown, {
       createdAt: toIso(save.createdAt),
       note: save.note,

@@ -27,6 +27,8 @@ const ITEM_QUERIES: Record<TargetType, RawBuilder<unknown>> = {
   report: sql`select id, "userId", "lineId", hidden,
     concat_ws(' · ', case when ended then 'Line ended' else "waitMin" || ' min' end, note)
     from reports where not withdrawn`,
+  place: sql`select id, null::uuid, null::uuid, hidden, concat_ws(' · ', name, nullif(address, ''))
+    from places where "mergedInto" is null`,
   name: sql`select id, id, null::uuid, false, "displayName" from users`,
 };
 

@@ -9,6 +9,7 @@ import {
 } from '../../../core/forecast/habits';
 import { splitReports } from '../../../core/forecast/pastReports';
 import { dayStart, noLaterThan, toWallMinute } from '../../../core/forecast/wallClock';
+import { DAY } from '../../../core/time/durations';
 import type { Db } from '../../db/tables';
 import type { LineRow } from '../lines/pin';
 import { readHistory } from './readHistory';
@@ -20,6 +21,8 @@ export type LineHistory = Pick<LineRow, 'id' | 'historyVersion'>;
 
 type HourOfWeek = Pick<UsualHour, 'weekday' | 'hour'>;
 
+/** A few days change eight weeks' usual waits very little, so a list need not learn them anew. */
+export const USUAL_GOOD_FOR = 3 * DAY;
 const HOURS_PER_WEEK = 7 * 24;
 const LONGEST_TURN_MS = 5;
 

@@ -62,6 +62,12 @@ export class LiveMap {
     return false;
   }
 
+  /** A place's lines that are on the map now. */
+  entriesAt(placeId: string): MapEntry[] {
+    const now = this.clock.now();
+    return [...(this.byPlace.get(placeId) ?? [])].filter((entry) => this.isOnMapAt(entry, now));
+  }
+
   /** Takes a committed row, unless a later version is already here. */
   put(line: LineRow): void {
     const previous = this.entries.get(line.id);

@@ -4,17 +4,24 @@ import type { Place, Where } from '../../../core/contract/places';
 import { isInsideCity } from '../../../core/rules/cityLimit';
 import type { Point } from '../../../core/rules/geo';
 import type { AppContext } from '../../context';
-import type { Db } from '../../db/tables';
+import type { Tx } from '../../db/transact';
+
+/** Gives the known place that a dropped pin names, if there is one. */
+export type FindTwin = (pin: Place) => Promise<Place | undefined>;
 
 export function namesPlace({ placeId, place }: Where): boolean {
   return placeId !== undefined || place !== undefined;
 }
 
-/** The place that a line or an event is at. A dropped pin is stored, so its id can be used again. */
+/**
+ * The place that a line or an event is at. A dropped pin keeps the name and spot that its author
+ * gave it. It takes its twin's id, or else is stored, so that its own can be used again.
+ */
 export async function resolvePlace(
   context: AppContext,
-  db: Db,
+  { db, announce }: Tx,
   { placeId, place: pin }: Where,
+  findTwin?: FindTwin,
 ): Promise<Place> {
   if (pin && !placeId) {
     requireInsideCity(pin);
@@ -27,20 +34,23 @@ export async function resolvePlace(
       lon,
       kind: '',
     };
+    const twin = await findTwin?.(place);
+    if (twin) return { ...place, id: twin.id, kind: twin.kind };
     await db
       .insertInto('places')
       .values({ ...place, source: 'pin' })
       .execute();
+    announce({ kind: 'place', id: place.id });
     return place;
   }
   if (pin || !placeId) throw invalidFields({ place: 'Choose one place' });
 
   const { id, name, address, lat, lon, kind } =
-    context.places.get(placeId) ??
+    context.places.resolve(placeId) ??
     (await db
       .selectFrom('places')
       .selectAll()
-      .where('id', '=', placeId)
+      .where((eb) => eb.and({ id: placeId, hidden: false, mergedInto: null }))
       .executeTakeFirstOrThrow(() =>
         invalidFields({ placeId: 'That place is not known. Search for it again' }),
       ));

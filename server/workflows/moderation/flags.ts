@@ -6,6 +6,7 @@ import type { AppContext } from '../../context';
 import { lockKey } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
+import { storeIfBundled } from '../../features/places/placeWrites';
 import type { Created } from '../../http/api';
 import { lockUser, recordWrite } from '../../records/people/acceptedWrites';
 import type { Viewer } from '../../records/people/viewer';
@@ -22,6 +23,7 @@ export function raiseFlag(
   return transact(context, async (tx) => {
     await lockUser(tx.db, viewer.id);
     await lockKey(tx.db, targetId);
+    await storeIfBundled(tx.db, flag);
     const item = await findItem(tx.db, flag);
     if (item.personId === viewer.personId)
       throw new Refusal('FORBIDDEN', { message: `You cannot flag your own ${targetType}` });

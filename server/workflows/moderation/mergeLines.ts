@@ -13,8 +13,8 @@ import { nextVersion, recountLine, updateLine } from '../../records/lines/lineWr
 import { isListed } from '../../records/lines/pin';
 import { recountReviews } from '../../records/reviews/tallies';
 import { moveReviews } from '../../features/reviews/writeReviews';
-import { trackLine } from '../../features/saved/alerts';
-import { moveSaves } from '../../features/saved/saves';
+import { trackLine } from '../../records/lines/trackedLines';
+import { moveSaves } from '../../records/saves/moveSaves';
 
 const ROWS_PER_MOVE = 200;
 
@@ -44,7 +44,7 @@ export async function mergeLines(
     .execute();
   await moveReviews(db, fromId, target.id);
   await moveStops(tx, fromId, target.id);
-  const hadSavers = await moveSaves(db, fromId, target.id);
+  const hadSavers = await moveSaves(db, 'line', fromId, target.id);
   await db.deleteFrom('lineAlerts').where('lineId', '=', fromId).execute();
 
   // Earlier redirects are pointed straight at the new target, so no chain ever forms.

@@ -6,6 +6,7 @@ import { eventStatus } from '../../../core/rules/eventStatus';
 import { lineStatus } from '../../../core/rules/lineStatus';
 import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
+import { storeIfBundled } from '../../features/places/placeWrites';
 import { findItem, type Item } from '../../records/cases/items';
 import { findEvent } from '../../records/events/readEvents';
 import { findLine } from '../../records/lines/lineStore';
@@ -15,6 +16,7 @@ const FLAGS_SHOWN = 10;
 
 /** What a moderator can do about an item just now, so that nothing is offered only to be refused. */
 export async function loadStanding(context: AppContext, target: Target): Promise<ItemStanding> {
+  await storeIfBundled(context.db, target);
   const item = await findItem(context.db, target);
   const { targetType, targetId, hidden } = item;
   const openCase = await context.db
@@ -24,11 +26,13 @@ export async function loadStanding(context: AppContext, target: Target): Promise
     .where('state', '<>', 'hidden')
     .executeTakeFirst();
   const isPending = openCase !== undefined;
+  const isOpenPlace = targetType === 'place' && !!context.places.resolve(targetId);
 
   const offers: [ActionName, boolean][] = [
     ['restore', isPending || hidden],
     ['hide', isPending || !hidden],
-    ['merge', targetType === 'line'],
+    ['merge', targetType === 'line' || isOpenPlace],
+    ['move', isOpenPlace],
     ['end', !hidden && (await isUnderWay(context, item))],
   ];
   return {

@@ -3,6 +3,7 @@ import type { Tx } from '../../db/transact';
 import { rename } from '../../features/account/editAccount';
 import { setMessageHidden } from '../../features/chat/writeMessages';
 import { updateEvent } from '../../features/events/writeEvents';
+import { updatePlace } from '../../features/places/placeWrites';
 import { updateLine } from '../../records/lines/lineWrites';
 import { setReportHidden } from '../../features/reports/reviseReports';
 import { setReviewHidden } from '../../features/reviews/writeReviews';
@@ -23,6 +24,7 @@ export async function setHidden(
   const apply = {
     line: () => updateLine(context, tx, targetId, { hidden }),
     event: () => updateEvent(tx, targetId, { hidden }),
+    place: () => updatePlace(tx, targetId, { hidden }),
     message: () => setMessageHidden(tx, targetId, hidden),
     review: () => setReviewHidden(context, tx, targetId, hidden),
     report: () => setReportHidden(context, tx, targetId, hidden),

@@ -12,6 +12,7 @@ import { formatAge, formatSpokenAge } from '../../utils/formatTime';
 const icons: Record<NotificationKind, IconName> = {
   wait_changed: 'swap-vertical',
   wait_under: 'arrow-down',
+  line_started: 'people-outline',
   line_ended: 'flag-outline',
   event_live: 'calendar-outline',
   event_deleted: 'ban-outline',

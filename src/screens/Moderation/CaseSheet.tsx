@@ -47,6 +47,10 @@ export function CaseSheet({ item, onClose }: Props): ReactElement {
 function ContextRow({ item }: { item: FlaggedItem }): ReactElement {
   const navigation = useNavigation();
   const { targetType, targetId, lineId } = item;
+  if (targetType === 'place') {
+    const open = (): void => navigation.navigate('Place', { placeId: targetId });
+    return <ListRow icon="location-outline" title="Open the place" onPress={open} />;
+  }
   if (!lineId) {
     const open = (): void => navigation.navigate('EventDetail', { eventId: targetId });
     return <ListRow icon="calendar-outline" title="Open the event" onPress={open} />;

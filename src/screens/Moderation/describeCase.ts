@@ -5,6 +5,7 @@ import { reasonLabels } from '../shared/moderation/words';
 
 const typeLabels: Record<TargetType, string> = {
   line: 'Line',
+  place: 'Place',
   event: 'Event',
   message: 'Message',
   review: 'Review',
@@ -20,7 +21,7 @@ const causeLabels: Record<CaseCause, string> = {
 /** "Message by Sam · Hidden". */
 export const describeItem = (item: FlaggedItem): string =>
   formatFacts(
-    `${typeLabels[item.targetType]} by ${item.authorName}`,
+    typeLabels[item.targetType] + (item.targetType === 'place' ? '' : ` by ${item.authorName}`),
     item.authorSuspended && 'Suspended',
     item.hidden && 'Hidden',
     item.edits.length > 0 && 'Edited since',

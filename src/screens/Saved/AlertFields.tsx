@@ -17,6 +17,11 @@ import { NotificationsOffNotice } from '../shared/alerts/NotificationsOffNotice'
 const UNDER = 'Tell me when it is under';
 const OFF = 0;
 
+const ALWAYS_TOLD = {
+  line: `the wait changes by ${ALERT_CHANGE_MIN} min or the line ends`,
+  place: 'a line starts here',
+};
+
 type Alerts = Pick<SavedItem, 'muted' | 'alertUnderMin'>;
 
 interface Props {
@@ -43,7 +48,7 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
     <View style={styles.fields}>
       {isOffInProfile && <Banner tone="info" message="Alerts for saved lines are off in Profile" />}
       {!muted && !isOffInProfile && <NotificationsOffNotice />}
-      {targetType === 'line' && (
+      {targetType !== 'event' && (
         <>
           {worthUpToMin !== null && (
             <ToggleRow
@@ -64,7 +69,7 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
           />
           <Text variant="meta" color="muted">
             {isUnderAlready && `It is ${waitMin} min now, so you hear the next time it drops. `}
-            {`Unless muted, you always hear when the wait changes by ${ALERT_CHANGE_MIN} min or the line ends. Alerts arrive while the app is open.`}
+            {`Unless muted, you always hear when ${ALWAYS_TOLD[targetType]}. Alerts arrive while the app is open.`}
           </Text>
         </>
       )}

@@ -12,6 +12,7 @@ import type { Board } from './useBoard';
 const looks: Record<Filter, { label: string }> = {
   all: { label: 'All' },
   line: { label: 'Lines' },
+  place: { label: 'Places' },
   event: { label: 'Events' },
   ...categories,
 };

@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import type { SavedItem } from '../../../core/contract/saved';
+import { isDestination } from '../../../core/contract/targets';
 import { useAppSelector } from '../../store/hooks';
 import { selectSavesById } from '../../store/saved/saved';
+import { titleOf } from '../../utils/formatGone';
 import { AddToItinerarySheet } from '../shared/itineraries/AddToItinerarySheet';
 import { SettingsSheet } from './SettingsSheet';
 
@@ -15,9 +17,10 @@ interface Props {
 export function SaveOptions({ opened, onClose }: Props): ReactElement {
   const item = useAppSelector((state) => selectSavesById(state)[opened.targetId]) ?? opened;
   const [isPlanning, setIsPlanning] = useState(false);
-  const title = (item.line ?? item.event ?? opened.line ?? opened.event)?.title ?? '';
+  const title = titleOf((item.line ?? item.event) ? item : opened);
 
-  if (isPlanning) return <AddToItinerarySheet target={item} title={title} onClose={onClose} />;
+  if (isPlanning && isDestination(item))
+    return <AddToItinerarySheet target={item} title={title} onClose={onClose} />;
   return (
     <SettingsSheet
       item={item}

@@ -3,11 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { UsualHour } from '../../../core/contract/forecast';
 import type { SavedItem } from '../../../core/contract/saved';
-import { agePin } from '../../../core/rules/pinAge';
 import { EventRow } from '../../component/event/EventRow';
 import { BULLET_SIZE } from '../../component/line/BulletWords';
 import { LineRow } from '../../component/line/LineRow';
 import { UsualRow } from '../../component/line/UsualRow';
+import { SpotRow } from '../../component/place/SpotRow';
 import { makeStyles } from '../../component/theme/makeStyles';
 import { space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
@@ -20,7 +20,9 @@ import { selectBoardById, useIsSaved } from '../../store/saved/saved';
 import { formatGone } from '../../utils/formatGone';
 import { SaveButton } from '../shared/saving/SaveButton';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
+import { useOpenPlace } from '../shared/places/useOpenPlace';
 import { useReviewPrompt } from '../shared/reviews/useReviewPrompt';
+import { ageSave } from './board';
 import { SaveFacts, spokenFacts } from './SaveFacts';
 
 interface Props {
@@ -65,9 +67,11 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const distanceTo = useDistanceTo();
-  const { line, event, targetId } = item;
+  const openPlace = useOpenPlace();
+  const { place, event, targetId } = item;
+  const { line } = ageSave(item, now);
   const isSaved = useIsSaved(targetId);
-  const title = (line ?? event)?.title;
+  const title = place?.name ?? (line ?? event)?.title;
 
   const shared = {
     last: true,
@@ -107,6 +111,19 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
       />
     );
   }
+  if (place && !line) {
+    return (
+      <SpotRow
+        place={place}
+        news="No line reported"
+        distanceMeters={distanceTo(place)}
+        extra={extra}
+        spokenExtra={spokenFacts(item)}
+        onPress={() => openPlace(place)}
+        {...shared}
+      />
+    );
+  }
   if (!line) {
     const mark = (
       <View style={styles.gone}>
@@ -125,10 +142,10 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
     spokenExtra: spokenFacts(item),
     distanceMeters: distanceTo(line),
     onPress: () =>
-      navigation.navigate('LineDetail', { lineId: targetId, usualAt: usual ?? undefined }),
+      navigation.navigate('LineDetail', { lineId: line.id, usualAt: usual ?? undefined }),
   };
   if (usual !== undefined) return <UsualRow line={line} usual={usual} {...row} />;
-  return <LineRow line={agePin(line, now)} now={now} {...row} />;
+  return <LineRow line={line} now={now} {...row} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -15,6 +15,7 @@ import { askForAlertsOnce } from '../../store/alerts/alerts';
 import { useAppDispatch } from '../../store/hooks';
 import { formatCounter } from '../../utils/formatCounter';
 import { shareLine } from '../shared/lines/shareLine';
+import { useOpenPlace } from '../shared/places/useOpenPlace';
 import { useWrite } from '../shared/writing/useWrite';
 import { AlertFields } from './AlertFields';
 import { WriteSheet } from '../shared/writing/WriteSheet';
@@ -33,9 +34,10 @@ export function SettingsSheet({ item, title, onItinerary, onClose }: Props): Rea
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const openPlace = useOpenPlace();
   const [putSaved] = usePutSavedMutation();
   const [changes, setChanges] = useState<Changes>({});
-  const { targetType, targetId, line, event } = item;
+  const { targetType, targetId, line, place, event } = item;
   const draft = { ...item, ...changes };
   const note = draft.note ?? '';
   const dirty = Object.keys(changes).length > 0;
@@ -55,6 +57,10 @@ export function SettingsSheet({ item, title, onItinerary, onClose }: Props): Rea
     onClose();
     navigation.navigate('Tabs', { screen: 'Map', params: { show: { line: pin } } });
   }
+  function showPage(saved: NonNullable<typeof place>): void {
+    onClose();
+    openPlace(saved);
+  }
 
   const footer = (
     <>
@@ -66,17 +72,25 @@ export function SettingsSheet({ item, title, onItinerary, onClose }: Props): Rea
     <WriteSheet
       visible={useIsFocused()}
       title={title}
-      subtitle={line?.placeName ?? event?.place.name}
+      subtitle={place?.address ?? line?.placeName ?? event?.place.name}
       dirty={dirty}
       footer={footer}
       onClose={onClose}
     >
       <View style={styles.actions}>
-        <ActionButton
-          icon="list-outline"
-          label="Add to itinerary"
-          onPress={() => run(onItinerary)}
-        />
+        {place ? (
+          <ActionButton
+            icon="location-outline"
+            label="Open place"
+            onPress={() => run(() => showPage(place))}
+          />
+        ) : (
+          <ActionButton
+            icon="list-outline"
+            label="Add to itinerary"
+            onPress={() => run(onItinerary)}
+          />
+        )}
         {line && isLive(line.status) && (
           <ActionButton
             icon="map-outline"

@@ -13,7 +13,7 @@ import { compareByVerdict } from '../../utils/formatVerdict';
 import { compareByWait, compareTimes } from '../../utils/sortLines';
 
 export type Sort = SavedSort;
-export type Filter = 'all' | 'line' | 'event' | Category;
+export type Filter = 'all' | SavedItem['targetType'] | Category;
 
 const LIVE_SECTIONS = ['live', 'upcoming', 'quiet', 'ended'] as const;
 export type SectionKey = (typeof LIVE_SECTIONS)[number] | 'usual' | 'unknown';
@@ -27,25 +27,27 @@ export interface Section {
 export type UsualByLine = ReadonlyMap<string, UsualHour | null>;
 type Compare = (a: SavedItem, b: SavedItem) => number;
 
+/** A place whose line has ended is a place again. */
 export function ageSave(item: SavedItem, now: number): SavedItem {
-  const line = item.line && agePin(item.line, now);
+  const aged = item.line && agePin(item.line, now);
+  const line = item.place && aged?.status === 'ended' ? undefined : aged;
   const event = item.event && ageEvent(item.event, now);
   return line === item.line && event === item.event ? item : { ...item, line, event };
 }
 
-function sectionOf({ line, event }: SavedItem): SectionKey {
+function sectionOf({ line, place, event }: SavedItem): SectionKey {
   if (line?.status === 'active' || event?.status === 'live') return 'live';
-  if (line?.status === 'stale') return 'quiet';
+  if (line?.status === 'stale' || place) return 'quiet';
   return event?.status === 'upcoming' ? 'upcoming' : 'ended';
 }
 
-function passes({ targetType, line }: SavedItem, filter: Filter): boolean {
-  return filter === 'all' || filter === targetType || filter === line?.category;
+function passes({ targetType, line, place }: SavedItem, filter: Filter): boolean {
+  return filter === 'all' || filter === targetType || filter === (line?.category ?? place?.kind);
 }
 
 /** Only the filters that would narrow these saves, and none at all if there is nothing to narrow. */
 export function usefulFilters(items: SavedItem[]): Filter[] {
-  const narrowing = (['line', 'event', ...CATEGORIES] as const).filter(
+  const narrowing = (['line', 'place', 'event', ...CATEGORIES] as const).filter(
     (filter) =>
       items.some((item) => passes(item, filter)) && !items.every((item) => passes(item, filter)),
   );
@@ -58,23 +60,31 @@ export function narrow(items: SavedItem[], filter: Filter, search: string): Save
   return items.filter((item) => {
     if (!passes(item, filter)) return false;
     if (words.length === 0) return true;
-    const { line, event, note, formerName } = item;
+    const { line, place, event, note, formerName } = item;
     const text = foldText(
-      [line?.title, line?.placeName, event?.title, event?.place.name, formerName, note].join(' '),
+      [
+        line?.title,
+        line?.placeName,
+        event?.title,
+        (place ?? event?.place)?.name,
+        formerName,
+        note,
+      ].join(' '),
     );
     return words.every((word) => text.includes(word));
   });
 }
 
 const latestSavedFirst: Compare = (a, b) => compareTimes(b.createdAt, a.createdAt);
-const goneLast: Compare = (a, b) => Number(!(a.line ?? a.event)) - Number(!(b.line ?? b.event));
+const isGone = ({ line, place, event }: SavedItem): boolean => !(line ?? place ?? event);
+const goneLast: Compare = (a, b) => Number(isGone(a)) - Number(isGone(b));
 
-/** Lines go by `compare` and come before events, which go soonest first. */
+/** Lines go by `compare` and come before events, which go soonest first, and then places. */
 function linesFirst(compare: typeof compareByWait): Compare {
   return (a, b) => {
     if (a.line && b.line) return compare(a.line, b.line);
     if (a.event && b.event) return compareTimes(a.event.startAt, b.event.startAt);
-    return Number(!a.line) - Number(!b.line);
+    return Number(!a.line) - Number(!b.line) || Number(!a.event) - Number(!b.event);
   };
 }
 
@@ -82,8 +92,8 @@ function comparerFor(sort: Sort, distanceTo: (point: Point) => number | null): C
   if (sort === 'wait') return linesFirst(compareByWait);
   if (sort === 'verdict') return linesFirst(compareByVerdict);
   if (sort === 'saved') return latestSavedFirst;
-  const meters = ({ line, event }: SavedItem): number => {
-    const point = line ?? event?.place;
+  const meters = ({ line, place, event }: SavedItem): number => {
+    const point = line ?? place ?? event?.place;
     return (point && distanceTo(point)) ?? 0;
   };
   return (a, b) => meters(a) - meters(b);
@@ -110,9 +120,11 @@ export function arrange(
   );
 }
 
+export const hasUsualWaits = ({ line, place }: SavedItem): boolean => !!line && !place;
+
 /** The board for another day and hour, in the order that the server ranked it. */
 export function arrangeByUsual(items: SavedItem[], usual: UsualByLine): Section[] {
-  const shown = new Set(idsOf(items.filter(({ line }) => line)));
+  const shown = new Set(idsOf(items.filter(hasUsualWaits)));
   // The server no longer ranks a save that was just removed, but its row stays.
   const ranked = [...new Set([...usual.keys(), ...shown])].filter((id) => shown.has(id));
   return withRows([

@@ -13,6 +13,7 @@ import {
   arrange,
   arrangeByUsual,
   type Filter,
+  hasUsualWaits,
   narrow,
   type Section,
   type Sort,
@@ -66,10 +67,10 @@ export function useBoard(now: number): Board {
   const isLocated = usePosition() !== null;
 
   const { search } = chosen;
-  const hasLines = saves.some(({ line }) => line);
+  const hasLines = saves.some(hasUsualWaits);
   const plan = hasLines ? chosen.plan : null;
   const filters = useMemo(
-    () => usefulFilters(plan === null ? saves : saves.filter(({ line }) => line)),
+    () => usefulFilters(plan === null ? saves : saves.filter(hasUsualWaits)),
     [saves, plan],
   );
   // A category's chip goes when its last save does, so the filter falls back to all.

@@ -56,6 +56,7 @@ export function RootStack(): ReactElement {
       />
       <Stack.Screen name="LineDetail" getComponent={deferred('LineDetail')} />
       <Stack.Screen name="Review" getComponent={deferred('Review')} layout={asForm} />
+      <Stack.Screen name="Place" getComponent={deferred('Place')} />
       <Stack.Screen name="Reviews" getComponent={deferred('Reviews')} />
       <Stack.Screen name="WaitedLines" getComponent={deferred('WaitedLines')} />
       <Stack.Screen name="MyReviews" getComponent={deferred('MyReviews')} />

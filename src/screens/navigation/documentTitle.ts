@@ -11,6 +11,7 @@ const pages: Record<Exclude<keyof RootStackParams | keyof TabParams, 'Tabs' | 'M
   SignIn: 'Sign in',
   Search: 'Search',
   LineDetail: 'Line',
+  Place: 'Place',
   ReportWait: 'Report wait',
   NewLine: 'New line',
   Review: 'Review',

@@ -10,6 +10,7 @@ import { TermsScreen } from '../Legal/TermsScreen';
 import { ModerationScreen } from '../Moderation/ModerationScreen';
 import { MyReviewsScreen } from '../MyReviews/MyReviewsScreen';
 import { NewLineScreen } from '../NewLine/NewLineScreen';
+import { PlaceScreen } from '../Place/PlaceScreen';
 import { ProfileScreen } from '../Profile/ProfileScreen';
 import { ReportWaitScreen } from '../ReportWait/ReportWaitScreen';
 import { ReviewScreen } from '../Review/ReviewScreen';
@@ -27,6 +28,7 @@ export const laterScreens = {
   Itinerary: ItinerariesScreen,
   Profile: ProfileScreen,
   Search: SearchScreen,
+  Place: PlaceScreen,
   LineDetail: LineDetailRoute,
   Review: ReviewScreen,
   Reviews: ReviewsScreen,

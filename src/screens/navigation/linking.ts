@@ -15,6 +15,7 @@ const screens = {
     },
   },
   LineDetail: 'line/:lineId',
+  Place: 'place/:placeId',
   EventDetail: 'event/:eventId',
   ItineraryDetail: 'itinerary/:itineraryId',
   Inbox: 'inbox',

@@ -1,3 +1,4 @@
+import { lineIdOf } from '../../api/lineIds';
 import type { RootState, Service } from '../store';
 import { linesNamed } from './lines';
 
@@ -9,7 +10,7 @@ const storedLineIds = ({
   outbox,
   reviewDrafts,
 }: RootState): string[] => [
-  ...Object.keys(saved.list.byId),
+  ...Object.values(saved.list.byId).flatMap((save) => lineIdOf(save) ?? []),
   ...itineraryCopies.copies.flatMap(({ stops }) => stops.map(({ targetId }) => targetId)),
   ...Object.keys(reviewDrafts.byLine),
   ...outbox.messages.map(({ lineId }) => lineId),

@@ -1,8 +1,8 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { Pin } from '../../../core/contract/lines';
-import type { ShownDestination } from '../../../core/contract/targets';
-import type { WithoutLine } from '../../api/lineIds';
+import type { ShownSavable } from '../../../core/contract/targets';
+import { lineIdOf, type WithoutLine } from '../../api/lineIds';
 import { useAppSelector } from '../hooks';
 import type { RootState } from '../store';
 import type { StoredLines } from './lineTable';
@@ -52,10 +52,11 @@ export function useLines(ids: readonly string[] = []): Pin[] {
 const joined = weakMapMemoize((item: object, line: Pin): object => ({ ...item, line }));
 
 /** A save or a stop with its line. It is the same object until either changes. */
-export function withLine<Item extends WithoutLine<ShownDestination>>(
+export function withLine<Item extends WithoutLine<ShownSavable>>(
   lines: StoredLines,
   item: Item,
-): Item & Pick<ShownDestination, 'line'> {
-  const line = item.targetType === 'line' && listedPinOf(lines, item.targetId);
+): Item & Pick<ShownSavable, 'line'> {
+  const id = lineIdOf(item);
+  const line = id && listedPinOf(lines, id);
   return line ? (joined(item, line) as Item) : item;
 }

@@ -4,10 +4,12 @@ import { shallowEqual } from 'react-redux';
 import * as z from 'zod';
 import type { CityEvent } from '../../../core/contract/events';
 import { type SavedItem, savedItemSchema } from '../../../core/contract/saved';
+import { toIso } from '../../../core/time/durations';
 import { type HeldSave, savedApi } from '../../api/saved';
 import { linePushed } from '../../api/signals';
 import { onServerEvent } from '../../api/socket';
 import { stopAll } from '../../utils/stopAll';
+import { selectServerNow } from '../connection/clock';
 import { gapFound } from '../connection/connection';
 import { useAppSelector } from '../hooks';
 import { selectLines, withLine } from '../lines/selectLines';
@@ -18,7 +20,10 @@ import { whileSignedIn } from '../session/whileSignedIn';
 
 const listSchema = z.object({
   /** What the server has confirmed, by target id. */
-  byId: z.record(z.string(), savedItemSchema.omit({ line: true })),
+  byId: z.record(
+    z.string(),
+    savedItemSchema.omit({ line: true }).extend({ lineId: z.string().optional() }),
+  ),
   /** The server's time when the list was last known to be right. */
   loadedAt: z.string().nullable(),
 });
@@ -90,6 +95,10 @@ const slice = createSlice({
     },
     saveSettled(state, { payload: targetId }: PayloadAction<string>) {
       Reflect.deleteProperty(state.pending, targetId);
+    },
+    placeLineChanged(state, { payload }: PayloadAction<{ placeId: string; lineId?: string }>) {
+      const item = state.list.byId[payload.placeId];
+      if (item) item.lineId = payload.lineId;
     },
     eventReceived(state, { payload: event }: PayloadAction<CityEvent>) {
       const item = state.list.byId[event.id];
@@ -182,6 +191,10 @@ export const followSaves: Service = whileSignedIn(({ dispatch, getState }) => {
     dispatch(getSaved.initiate()).unsubscribe,
     onServerEvent('changed', (resource) => resource === 'saved' && refetch()),
     onServerEvent('removed', ({ targetId }) => isSaved(targetId) && refetch()),
+    onServerEvent('place', ({ placeId, line }) => {
+      if (line) dispatch(linePushed({ line, at: toIso(selectServerNow(getState())) }));
+      dispatch(slice.actions.placeLineChanged({ placeId, lineId: line?.id }));
+    }),
     onServerEvent('event', (event) => {
       if (isSaved(event.id)) dispatch(slice.actions.eventReceived(event));
     }),

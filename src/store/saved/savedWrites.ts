@@ -1,5 +1,5 @@
 import type { Save, SavedItem } from '../../../core/contract/saved';
-import type { Destination, ShownDestination } from '../../../core/contract/targets';
+import type { Savable, ShownSavable } from '../../../core/contract/targets';
 import { toIso } from '../../../core/time/durations';
 import { withoutLine } from '../../api/lineIds';
 import { type ApiRefusal, refusalOf } from '../../api/refusal';
@@ -39,7 +39,7 @@ function write(item: SavedItem | null, request: Save): SavedWrite {
   };
 }
 
-function newSave(target: ShownDestination, state: RootState): SavedItem {
+function newSave(target: ShownSavable, state: RootState): SavedItem {
   const createdAt = toIso(selectServerNow(state));
   return {
     ...target,
@@ -52,7 +52,7 @@ function newSave(target: ShownDestination, state: RootState): SavedItem {
 }
 
 /** Sets or clears a line's "under N minutes" alert, saving the line if it is not saved yet. */
-export function saveWithAlert(target: ShownDestination, alertUnderMin: number | null): SavedWrite {
+export function saveWithAlert(target: ShownSavable, alertUnderMin: number | null): SavedWrite {
   return (dispatch, getState) => {
     const { targetType, targetId } = target;
     const item = selectSavesById(getState())[targetId] ?? newSave(target, getState());
@@ -62,7 +62,7 @@ export function saveWithAlert(target: ShownDestination, alertUnderMin: number | 
 }
 
 /** Saving something that was just removed restores its settings. A new save sends no settings. */
-export function addSave(target: ShownDestination): SavedWrite {
+export function addSave(target: ShownSavable): SavedWrite {
   return (dispatch, getState) => {
     const { targetType, targetId } = target;
     const removed = getState().saved.removed[targetId];
@@ -72,7 +72,7 @@ export function addSave(target: ShownDestination): SavedWrite {
   };
 }
 
-export function removeSave({ targetType, targetId }: Destination): SavedWrite {
+export function removeSave({ targetType, targetId }: Savable): SavedWrite {
   return write(null, { targetType, targetId, saved: false });
 }
 

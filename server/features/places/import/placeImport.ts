@@ -5,7 +5,8 @@ import { lockKey } from '../../../db/sql';
 import type { Db } from '../../../db/tables';
 import { transact } from '../../../db/transact';
 import { BUNDLED_PLACES } from '../placeDirectory';
-import { hasSameDetails, importedPlaces, retirePlaces, storePlaces } from '../placeStore';
+import { hasSameDetails, retirePlaces, storedPlaces, storePlaces } from '../placeStore';
+import { foldNamedPlaces } from './foldNamedPlaces';
 import { type Reading, type ReadOptions, readPlaces } from './readPlaces';
 import { type Export, looksCutShort, sourceOf, unlistedOf } from './sources';
 
@@ -33,8 +34,8 @@ export class PlaceImport {
 
   static async begin(context: AppContext): Promise<PlaceImport> {
     const begun = new PlaceImport(context);
-    for await (const batch of importedPlaces(context.db)) {
-      for (const { place, retired } of batch)
+    for await (const batch of storedPlaces(context.db)) {
+      for (const { place, retired } of batch.filter(({ isNamed }) => !isNamed))
         (retired ? begun.retired : begun.inSearch).set(place.id, place);
     }
     return begun;
@@ -59,6 +60,7 @@ export class PlaceImport {
       const ids = [...new Set(dropped)].filter(mayRetire);
       await storePlaces(tx, changed);
       await retirePlaces(tx, ids);
+      await foldNamedPlaces(this.context, tx, reading.places);
       return { gone: ids, spared: isCutShort ? unlisted.filter(mayRetire).length : 0 };
     });
 

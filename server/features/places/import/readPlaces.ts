@@ -2,11 +2,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Place } from '../../../../core/contract/places';
 import { inBatches } from '../../../inBatches';
 import { addressNear } from '../landmarks';
-import { withId } from '../placeId';
+import { identityOf, SameAddresses, SameNames } from '../../../data/folding';
+import { withId } from '../../../data/placeId';
 import type { NamedColumns } from './columns';
 import { readTable } from './csvTable';
 import { ImportError } from './importError';
-import { identityOf, SameAddresses, SameNames } from './folding';
 import { detailsIn, placeOf, type SkipReason } from './placeRow';
 
 export interface Reading {

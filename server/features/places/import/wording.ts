@@ -29,8 +29,8 @@ export function summaryOf(name: string, outcome: Outcome): string[] {
 }
 
 /** The line that `serve` prints. */
-export function placesNotice({ size, bundledCount }: PlaceDirectory): string {
-  if (size > bundledCount) return `Places: ${count(size)}`;
+export function placesNotice({ size, hasImports }: PlaceDirectory): string {
+  if (hasImports) return `Places: ${count(size)}`;
   return (
     `Places: ${count(size)}, only the bundled ones. Add the city's restaurants, restrooms and ` +
     'landmarks with "nyc-line-tracker places sync", or set PLACES_SYNC=weekly.'

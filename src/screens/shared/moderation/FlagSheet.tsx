@@ -8,6 +8,7 @@ import {
   newBlockSchema,
   type NewFlag,
   newFlagSchema,
+  PLACE_ONLY_REASONS,
 } from '../../../../core/contract/moderation';
 import type { Target } from '../../../../core/contract/targets';
 import { useBlockAuthorMutation } from '../../../api/blocks';
@@ -26,7 +27,7 @@ import { reasonLabels } from './words';
 import { useWrite } from '../writing/useWrite';
 import { WriteSheet } from '../writing/WriteSheet';
 
-const reasonOptions = FLAG_REASONS.map((value) => ({ value, label: reasonLabels[value] }));
+const PLACE_REASONS = [...PLACE_ONLY_REASONS, 'duplicate', 'offensive'] as const;
 
 interface Props {
   target: Target;
@@ -79,6 +80,7 @@ export function FlagSheet({ target, authorName, excerpt, onClose }: Props): Reac
       />
     );
   }
+  const reasons = target.targetType === 'place' ? PLACE_REASONS : FLAG_REASONS;
   const canBlock =
     !!authorName && authorName !== FORMER_USER && newBlockSchema.safeParse(target).success;
   return (
@@ -92,7 +94,7 @@ export function FlagSheet({ target, authorName, excerpt, onClose }: Props): Reac
       <ChipRow
         wrap
         label="Reason"
-        options={reasonOptions}
+        options={reasons.map((value) => ({ value, label: reasonLabels[value] }))}
         value={reason}
         onChange={(chosen) => {
           setReason(chosen);

@@ -1,13 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import type { ActionName } from '../../../../core/contract/moderation';
+import type { ActionName, ModerationAction } from '../../../../core/contract/moderation';
+import type { Point } from '../../../../core/rules/geo';
 import { useModerateMutation } from '../../../api/moderation';
 import { FieldError } from '../../../component/ui/FieldError';
 import { ListRow } from '../../../component/ui/ListRow';
 import { showToast } from '../../../store/device/toasts';
 import { ConfirmWrite } from '../writing/ConfirmWrite';
 import { useWrite } from '../writing/useWrite';
+import { MergePlaceSheet } from './MergePlaceSheet';
 import { MergeSheet } from './MergeSheet';
+import { MovePlaceSheet } from './MovePlaceSheet';
 import { actionWords, type Subject } from './words';
 
 export interface Actions {
@@ -23,8 +26,11 @@ export function useActions(subject: Subject, onDone: () => void): Actions {
   const [moderate] = useModerateMutation();
   const { targetType, targetId, flagId, actions } = subject;
 
-  async function act(action: ActionName, intoId?: string): Promise<void> {
-    await moderate({ action, targetType, targetId, flagId, intoId }).unwrap();
+  async function act(
+    action: ActionName,
+    where?: Pick<ModerationAction, 'intoId' | 'to'>,
+  ): Promise<void> {
+    await moderate({ action, targetType, targetId, flagId, ...where }).unwrap();
     showToast(actionWords(action, subject).done);
     onDone();
   }
@@ -34,15 +40,16 @@ export function useActions(subject: Subject, onDone: () => void): Actions {
     <View>
       {actions.map((action, index) => {
         const { label, icon, confirm } = actionWords(action, subject);
+        const hasSheet = action === 'merge' || action === 'move';
         return (
           <ListRow
             key={action}
             title={label}
             icon={icon}
             danger={!!confirm}
-            trailing={action === 'merge' ? undefined : null}
+            trailing={hasSheet ? undefined : null}
             last={index === actions.length - 1}
-            onPress={() => (confirm || action === 'merge' ? setAsked(action) : run(action))}
+            onPress={() => (confirm || hasSheet ? setAsked(action) : run(action))}
           />
         );
       })}
@@ -53,8 +60,19 @@ export function useActions(subject: Subject, onDone: () => void): Actions {
   const goBack = (): void => setAsked(null);
   if (!asked) return { rows };
   if (asked === 'merge') {
-    const merge = (intoId: string): Promise<void> => act('merge', intoId);
-    return { rows, question: <MergeSheet lineId={targetId} merge={merge} onClose={goBack} /> };
+    const merge = (intoId: string): Promise<void> => act('merge', { intoId });
+    const sheet = { merge, onClose: goBack };
+    const question =
+      targetType === 'place' ? (
+        <MergePlaceSheet placeId={targetId} {...sheet} />
+      ) : (
+        <MergeSheet lineId={targetId} {...sheet} />
+      );
+    return { rows, question };
+  }
+  if (asked === 'move') {
+    const move = (to: Point): Promise<void> => act('move', { to });
+    return { rows, question: <MovePlaceSheet placeId={targetId} move={move} onClose={goBack} /> };
   }
   const { label, confirm } = actionWords(asked, subject);
   const question = confirm && (

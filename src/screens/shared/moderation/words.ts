@@ -13,6 +13,8 @@ export const reasonLabels: Record<FlagReason, string> = {
   wrong: 'Wrong',
   offensive: 'Offensive',
   duplicate: 'Duplicate',
+  closed: 'Closed for good',
+  misplaced: 'In the wrong spot',
 };
 
 /** An item and its author or, with `flagId`, whoever raised that flag on it. */
@@ -42,13 +44,17 @@ const REPLACE_NAME: ActionWords = {
 export function actionWords(action: ActionName, subject: Subject): ActionWords {
   const { targetType, authorName, hidden } = subject;
   if (targetType === 'name' && action === 'hide') return REPLACE_NAME;
+  const isPlace = targetType === 'place';
+  const whenHidden = isPlace
+    ? 'It leaves search and the map. Its lines stay.'
+    : 'Only its author will see it.';
   const words: Record<ActionName, ActionWords> = {
     hide: {
       label: hidden ? 'Keep hidden' : `Hide ${targetType}`,
       icon: 'eye-off-outline',
       confirm: {
         verb: 'Hide',
-        warning: 'Only its author will see it. You can restore it from the moderation queue.',
+        warning: `${whenHidden} You can restore it from the moderation queue.`,
       },
       done: 'Hidden',
     },
@@ -62,10 +68,11 @@ export function actionWords(action: ActionName, subject: Subject): ActionWords {
       done: 'Ended',
     },
     merge: {
-      label: 'Merge into another line',
+      label: `Merge into another ${targetType}`,
       icon: 'git-merge-outline',
-      done: 'Lines merged',
+      done: isPlace ? 'Places merged' : 'Lines merged',
     },
+    move: { label: 'Move place', icon: 'pin-outline', done: 'Place moved' },
     suspend: {
       label: `Suspend ${authorName}`,
       icon: 'person-remove-outline',

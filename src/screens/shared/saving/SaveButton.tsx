@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ShownDestination } from '../../../../core/contract/targets';
+import type { ShownSavable } from '../../../../core/contract/targets';
 import { space } from '../../../component/theme/tokens';
 import { ActionButton } from '../../../component/ui/ActionButton';
 import { IconButton } from '../../../component/ui/IconButton';
@@ -9,8 +9,8 @@ import { useIsSaved } from '../../../store/saved/saved';
 import { toggleSave } from './saveActions';
 
 interface Props {
-  /** With its line or event, so that Saved can show it before the server answers. */
-  target: ShownDestination;
+  /** With its line, place or event, so that Saved can show it before the server answers. */
+  target: ShownSavable;
   /** A bookmark at the end of a row, or a labelled icon among a screen's actions. */
   variant: 'icon' | 'action';
 }
@@ -23,7 +23,8 @@ export function SaveButton({ target, variant }: Props): ReactElement {
   if (variant === 'action') {
     return <ActionButton icon={icon} label={isSaved ? 'Saved' : 'Save'} onPress={toggle} />;
   }
-  const title = (target.line ?? target.event)?.title ?? target.formerName ?? 'this';
+  const title =
+    target.place?.name ?? (target.line ?? target.event)?.title ?? target.formerName ?? 'this';
   return (
     <IconButton
       icon={icon}

@@ -1,4 +1,4 @@
-import type { ShownDestination } from '../../../../core/contract/targets';
+import type { ShownSavable } from '../../../../core/contract/targets';
 import { askForAlertsOnce } from '../../../store/alerts/alerts';
 import { selectSavesById } from '../../../store/saved/saved';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../../store/saved/savedWrites';
 import type { AppThunk } from '../../../store/store';
 import { dismissToast, showToast } from '../../../store/device/toasts';
+import { titleOf } from '../../../utils/formatGone';
 import { haptics } from '../../../utils/platform/haptics';
 import { isSignedIn, signInFirst } from '../account/signInGate';
 
@@ -30,10 +31,7 @@ function writeSignedIn(write: SavedWrite, failure: string): AppThunk<Promise<boo
   };
 }
 
-export function setWaitAlert(
-  target: ShownDestination,
-  limit: number | null,
-): AppThunk<Promise<void>> {
+export function setWaitAlert(target: ShownSavable, limit: number | null): AppThunk<Promise<void>> {
   return async (dispatch) => {
     haptics.selection();
     const isSet = await dispatch(writeSignedIn(saveWithAlert(target, limit), 'Alert not changed'));
@@ -42,7 +40,7 @@ export function setWaitAlert(
 }
 
 /** Saves the target or, if it is saved already, removes it and offers Undo. */
-export function toggleSave(target: ShownDestination): AppThunk<Promise<void>> {
+export function toggleSave(target: ShownSavable): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     haptics.selection();
     const item = selectSavesById(getState())[target.targetId];
@@ -56,8 +54,8 @@ export function toggleSave(target: ShownDestination): AppThunk<Promise<void>> {
       label: 'Undo',
       onPress: () => void dispatch(writeSignedIn(addSave(target), 'Not saved')),
     };
-    const shown = item.line ?? item.event;
-    const title = shown?.title ?? item.formerName;
+    const shown = item.place ?? item.line ?? item.event;
+    const title = shown ? titleOf(item) : item.formerName;
     // What is no longer available cannot be saved again.
     showToast(title ? `Removed “${title}” from Saved` : 'Removed from Saved', shown && undo);
     await dispatch(writeSignedIn(removeSave(item), 'Not removed'));

@@ -1,4 +1,4 @@
-import { bboxAround, distanceMeters, type Point } from '../../../core/rules/geo';
+import { bboxAround, distanceMeters, type Point } from '../../core/rules/geo';
 
 /** About 450 m from north to south. */
 const CELL_DEGREES = 0.004;

@@ -1,10 +1,11 @@
-import type { Place } from '../../../../core/contract/places';
-import { keywordsOf } from '../../../search';
-import { PointGrid } from '../pointGrid';
-import type { NewPlace } from './placeRow';
+import type { Place } from '../../core/contract/places';
+import { keywordsOf } from '../search';
+import { PointGrid } from './pointGrid';
+
+type NewPlace = Omit<Place, 'id'>;
 
 /** How far apart two sources may put one place, by what their house numbers say. */
-const SAME_NUMBER_M = 150;
+export const SAME_NUMBER_M = 150;
 const NO_NUMBER_M = 100;
 const OTHER_NUMBER_M = 20;
 
@@ -15,6 +16,8 @@ const KINDS_APART = new Set(['restroom', 'station', 'neighborhood']);
 /** What places are compared by. */
 export interface Identity<Of extends NewPlace = NewPlace> {
   readonly place: Of;
+  /** Its kind, if that folds only with its own. */
+  readonly family: string;
   readonly words: readonly string[];
   readonly name: string;
   readonly houseNumber: string | undefined;
@@ -26,7 +29,7 @@ export function identityOf<Of extends NewPlace>(place: Of): Identity<Of> {
     (word) => !IGNORED.has(word) && word !== family,
   );
   const name = `${family}:${words.join('') || place.name}`;
-  return { place, words, name, houseNumber: houseNumberOf(place) };
+  return { place, family, words, name, houseNumber: houseNumberOf(place) };
 }
 
 /** Finds a place again under another spelling of its name, close to where it was. */

@@ -1,5 +1,5 @@
 import { v5 as uuidV5, parse } from 'uuid';
-import type { Place } from '../../../core/contract/places';
+import type { Place } from '../../core/contract/places';
 
 const NAMESPACE = parse('5f0c1f0e-8a57-4c1b-9a53-6d2e7b1c4a90');
 
