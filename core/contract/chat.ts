@@ -16,6 +16,9 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+/** How many of a chat's newest messages come with joining its line. */
+export const LATEST_MESSAGES = 6;
+
 export const messageEditSchema = z.object({ text: userText(LIMITS.message) });
 
 export const newMessageSchema = messageEditSchema.extend({ id: idSchema, lineId: idSchema });

@@ -21,6 +21,8 @@ export interface Joined extends Done {
   lineId: string;
   /** What the client has missed, if it gave `since`. */
   update?: LineUpdate;
+  /** With it, the last few messages of the chat, newest first. */
+  messages?: Message[];
 }
 
 /** Sent once on each connection, so that a client asks for nothing that it already has. */

@@ -2,6 +2,8 @@ import { Refusal } from '../../core/contract/errors';
 import { LIMITS } from '../../core/contract/limits';
 import { joinLineSchema, lineRoomSchema, type Joined } from '../../core/contract/socket';
 import type { AppContext } from '../context';
+import { SharedReads } from '../db/sharedReads';
+import { readLatestMessages, type ShownMessage, toMessage } from '../features/chat/readMessages';
 import { isVisibleTo, lineNotFound, resolveLine } from '../records/lines/lineStore';
 import { loadLineNews, NO_VERSION } from '../workflows/lineDetail/lineNews';
 import { answer } from './answer';
@@ -13,9 +15,10 @@ export function keepLineRooms(io: Io, context: AppContext): void {
     socketsIn(io, rooms.line(lineId)).map(({ data }) => data.viewer),
   );
 
+  const chats = new SharedReads<ShownMessage[]>();
   io.on('connection', (socket) => {
     answer(context, socket, 'join line', joinLineSchema, ({ lineId, since }) =>
-      join(context, socket, lineId, since),
+      join(context, chats, socket, lineId, since),
     );
 
     answer(context, socket, 'leave line', lineRoomSchema, async ({ lineId }) => {
@@ -29,6 +32,7 @@ export function keepLineRooms(io: Io, context: AppContext): void {
 
 async function join(
   context: AppContext,
+  chats: SharedReads<ShownMessage[]>,
   socket: ClientSocket,
   namedId: string,
   since: number | undefined,
@@ -51,6 +55,12 @@ async function join(
   await socket.leave(rooms.awaiting(lineId));
 
   if (since === undefined) return { ok: true, lineId };
-  const news = await loadLineNews(context, line, lineId === namedId ? since : NO_VERSION);
-  return { ok: true, lineId, update: news.toUpdate(viewer) };
+  const [news, latest] = await Promise.all([
+    loadLineNews(context, line, lineId === namedId ? since : NO_VERSION),
+    chats.get(lineId, () => readLatestMessages(context.db, lineId)),
+  ]);
+  const messages = latest
+    .filter(({ userId }) => !userId || !viewer?.blockedIds.has(userId))
+    .map((message) => toMessage(message, viewer));
+  return { ok: true, lineId, update: news.toUpdate(viewer), messages };
 }

@@ -3,6 +3,7 @@ import { api } from '../api/api';
 import { alertPollReducer } from './alerts/alertPoll';
 import { alertsReducer } from './alerts/alerts';
 import { chatReadReducer } from './chat/chatRead';
+import { latestMessagesReducer } from './chat/latestMessages';
 import { clockReducer } from './connection/clock';
 import { connectionReducer } from './connection/connection';
 import { itineraryCopiesReducer } from './itineraries/itineraryCopies';
@@ -27,6 +28,7 @@ export const rootReducer = combineReducers({
   connection: connectionReducer,
   itineraryCopies: itineraryCopiesReducer,
   itineraryEdits: itineraryEditsReducer,
+  latestMessages: latestMessagesReducer,
   lines: linesReducer,
   lineTimer: lineTimerReducer,
   mapFilter: mapFilterReducer,

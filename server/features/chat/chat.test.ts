@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { messageSchema } from '../../../core/contract/chat';
+import { LATEST_MESSAGES, messageSchema } from '../../../core/contract/chat';
 import { MINUTE } from '../../../core/time/durations';
 import { plan, review, say, target } from '../../testing/actions';
 import { ok, type Answer, type Client } from '../../testing/client';
@@ -16,6 +16,22 @@ async function join(person: Client, line: { id: string }) {
 
 const history = (line: { id: string }, query = '', as: Client = city.guest) =>
   ok(as.get(`/lines/${line.id}/messages${query}`));
+
+it('gives the end of the chat to whoever joins, without what they may not see', async () => {
+  const [line, reader, pest] = [await city.line(), await city.person(), await city.person()];
+  for (let count = 0; count < LATEST_MESSAGES; count += 1) await say(reader, line, `Tip ${count}`);
+  const [hidden, blocked] = [await say(pest, line, 'Buy my spot'), await say(pest, line, 'Hey')];
+  const moderator = await city.moderator();
+  await ok(moderator.post('/moderation', { action: 'hide', ...target('message', hidden) }));
+  await ok(reader.post('/blocks', target('message', blocked)));
+
+  const latest = async (person: Client) =>
+    (await (await person.listen()).send('join line', { lineId: line.id, since: 0 })).messages;
+  const newest = async (person: Client, count: number) =>
+    (await history(line, '', person)).messages.reverse().slice(0, count);
+  expect(await latest(city.guest)).toEqual(await newest(city.guest, LATEST_MESSAGES));
+  expect(await latest(reader)).toEqual(await newest(reader, LATEST_MESSAGES - 1));
+});
 
 it('delivers a message, its edit and its deletion to that chat alone', async () => {
   const [line, author] = [await city.line(), await city.person('Early Knish')];

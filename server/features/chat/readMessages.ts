@@ -1,5 +1,10 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Message, MessagePage, MessageQuery } from '../../../core/contract/chat';
+import {
+  LATEST_MESSAGES,
+  type Message,
+  type MessagePage,
+  type MessageQuery,
+} from '../../../core/contract/chat';
 import { invalidFields, Refusal } from '../../../core/contract/errors';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
 import { orderByKey, toPage } from '../../db/paging';
@@ -43,6 +48,15 @@ export function readVisibleMessages(db: Db, ids: string[]): Promise<ShownMessage
     .where('id', '=', anyOf(ids))
     .where('hidden', '=', false)
     .orderBy('seq')
+    .execute();
+}
+
+/** Newest first. It is the same for everyone, so that a crowd can share one read. */
+export function readLatestMessages(db: Db, lineId: string): Promise<ShownMessage[]> {
+  return selectMessages(db)
+    .where((eb) => eb.and({ lineId, hidden: false }))
+    .orderBy('seq', 'desc')
+    .limit(LATEST_MESSAGES)
     .execute();
 }
 

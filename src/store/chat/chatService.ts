@@ -5,6 +5,7 @@ import { isRefusal } from '../../api/refusal';
 import { onServerEvent } from '../../api/socket';
 import { askSocket } from '../../api/socketRequest';
 import { stopAll } from '../../utils/stopAll';
+import { messagePushed } from './latestMessages';
 import { messageFailed, messageSettled, selectUnsent, type UnsentMessage } from './outbox';
 import type { AppThunk, Service } from '../store';
 
@@ -15,6 +16,7 @@ const receive =
   (message: Message): AppThunk =>
   (dispatch) => {
     dispatch(messageArrived(message));
+    dispatch(messagePushed(message.id, message));
     if (message.mine) dispatch(messageSettled(message.id));
   };
 
@@ -23,7 +25,10 @@ export const followChats: Service = ({ dispatch }) => {
   return stopAll([
     onServerEvent('message', (message) => dispatch(receive(message))),
     onServerEvent('removed', ({ targetType, targetId, intoId }) => {
-      if (targetType === 'message') dispatch(messageGone(targetId));
+      if (targetType === 'message') {
+        dispatch(messageGone(targetId));
+        dispatch(messagePushed(targetId, null));
+      }
       if (intoId) dispatch(refetchChat(intoId));
     }),
   ]);

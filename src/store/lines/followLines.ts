@@ -8,6 +8,7 @@ import { refetchReviews, reviewArrived, reviewGone } from '../../api/reviewLists
 import { lineAnswered, linePushed, nextMoment } from '../../api/signals';
 import { connectedSocket, ignoreAck, onServerEvent } from '../../api/socket';
 import { stopAll } from '../../utils/stopAll';
+import { chatJoined, chatLeft } from '../chat/latestMessages';
 import { selectServerNow } from '../connection/clock';
 import type { AppThunk, RootState, Service } from '../store';
 
@@ -46,6 +47,10 @@ function join(lineId: string, onJoined?: () => void): AppThunk {
       const update = knownEvent('line', answer.update);
       if (answer.lineId !== lineId) dispatch(lineGone(lineId, answer.lineId));
       else if (update) dispatch(takeNews(lineAnswered({ line: update, askedAt })));
+      if (answer.messages && followers.has(answer.lineId)) {
+        const messages = answer.messages.flatMap((sent) => knownEvent('message', sent) ?? []);
+        dispatch(chatJoined({ lineId: answer.lineId, messages, askedAt }));
+      }
       onJoined?.();
     });
   };
@@ -64,8 +69,16 @@ export function followLine(lineId: string, onJoined?: () => void): AppThunk<() =
       const remaining = (followers.get(lineId) ?? 1) - 1;
       if (remaining > 0) return void followers.set(lineId, remaining);
       followers.delete(lineId);
+      dispatch(chatLeft(lineId));
       connectedSocket()?.emit('leave line', { lineId }, ignoreAck);
     };
+  };
+}
+
+/** Catches up on a line and the end of its chat, if it is followed. */
+export function rejoin(lineId: string): AppThunk {
+  return (dispatch) => {
+    if (followers.has(lineId)) dispatch(join(lineId));
   };
 }
 
@@ -76,7 +89,7 @@ function receive(line: Pin | LineUpdate): AppThunk {
     const isRestored = dispatch(takeNews(linePushed({ line, at })));
     const hasGap = 'since' in line && detail !== undefined && line.since > detail.version;
     // A hidden line may have refused the join.
-    if ((isRestored || hasGap) && followers.has(line.id)) dispatch(join(line.id));
+    if (isRestored || hasGap) dispatch(rejoin(line.id));
   };
 }
 
@@ -89,6 +102,6 @@ export const followLines: Service = ({ dispatch }) =>
     onServerEvent('removed', ({ targetType, targetId, intoId }) => {
       if (targetType === 'line') dispatch(lineGone(targetId, intoId));
       if (targetType === 'review') dispatch(reviewGone(targetId));
-      if (intoId) dispatch(refetchReviews(intoId));
+      if (intoId) for (const catchUp of [refetchReviews, rejoin]) dispatch(catchUp(intoId));
     }),
   ]);

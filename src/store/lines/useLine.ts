@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { LineDetail, Pin } from '../../../core/contract/lines';
 import { agePin } from '../../../core/rules/pinAge';
 import { type Standing, useGetLineQuery } from '../../api/lines';
@@ -7,7 +7,7 @@ import { connectedSocket } from '../../api/socket';
 import { useNow } from '../connection/clock';
 import { useAfterGap } from '../connection/useCatchUp';
 import { useAppDispatch, useAppSelector } from '../hooks';
-import { followLine } from './followLines';
+import { followLine, rejoin } from './followLines';
 import type { Detail } from './lineTable';
 import { selectLineId, selectPin } from './selectLines';
 
@@ -57,6 +57,14 @@ export function useLine(lineId: string): LiveLine {
   const hasSettled = query.currentData !== undefined || error !== undefined;
   useEffect(() => (hasSettled ? dispatch(followLine(id)) : undefined), [hasSettled, id, dispatch]);
   useAfterGap(query, () => (error || !connectedSocket()) && refetch());
+
+  // What calls for a second fetch, such as blocking someone, can change the chat too.
+  const { fulfilledTimeStamp } = query;
+  const fetchedAt = useRef(fulfilledTimeStamp);
+  useEffect(() => {
+    if (fetchedAt.current && fetchedAt.current !== fulfilledTimeStamp) dispatch(rejoin(id));
+    fetchedAt.current = fulfilledTimeStamp;
+  }, [fulfilledTimeStamp, id, dispatch]);
 
   const shown = useMemo(() => {
     const refusal = refusalOf(error);
