@@ -10,13 +10,15 @@ export interface Rating {
   worthIt: boolean;
   actualWaitMin: number;
   reportedFromLine: boolean;
+  /** The same person had already reviewed the line from another account. */
+  isRepeat: boolean;
 }
 
 /** All that a verdict needs of a line's reviews, in a size that does not grow with their number. */
 export interface ReviewTally {
   starCounts: number[];
   byWait: VotesByWait;
-  /** Only the reviewers who were at the line. */
+  /** Only the reviewers who were at the line, each person once. */
   fromLine: VotesByWait;
 }
 
@@ -25,8 +27,8 @@ export interface RatingTotals {
   starTotal: number;
   worthItCount: number;
   worthUpToMin: number | null;
-  /** Reviews by people who were never seen at the line. */
-  remoteReviewCount: number;
+  /** Reviews that have no say in `worthUpToMin`. */
+  leftOutReviewCount: number;
 }
 
 export const EMPTY_TALLY: ReviewTally = { starCounts: [0, 0, 0, 0, 0], byWait: [], fromLine: [] };
@@ -39,11 +41,11 @@ export function adjustTally(
   const starCounts = [...tally.starCounts];
   for (const { stars } of added) starCounts[stars - 1] = (starCounts[stars - 1] ?? 0) + 1;
   for (const { stars } of removed) starCounts[stars - 1] = (starCounts[stars - 1] ?? 0) - 1;
-  const wasThere = ({ reportedFromLine }: Rating): boolean => reportedFromLine;
+  const hasSay = ({ reportedFromLine, isRepeat }: Rating): boolean => reportedFromLine && !isRepeat;
   return {
     starCounts,
     byWait: adjustVotes(tally.byWait, added, removed),
-    fromLine: adjustVotes(tally.fromLine, added.filter(wasThere), removed.filter(wasThere)),
+    fromLine: adjustVotes(tally.fromLine, added.filter(hasSay), removed.filter(hasSay)),
   };
 }
 
@@ -69,7 +71,7 @@ export function ratingTotals({ starCounts, byWait, fromLine }: ReviewTally): Rat
     starTotal: starCounts.reduce((sum, reviews, index) => sum + reviews * (index + 1), 0),
     worthItCount,
     worthUpToMin: worthUpTo(fromLine),
-    remoteReviewCount: count - sumVotes(fromLine).count,
+    leftOutReviewCount: count - sumVotes(fromLine).count,
   };
 }
 

@@ -7,6 +7,7 @@ const vote = (worthIt: boolean) => (actualWaitMin: number) => ({
   worthIt,
   actualWaitMin,
   reportedFromLine: true,
+  isRepeat: false,
 });
 const votes = (yes: number[], no: number[]) => [...yes.map(vote(true)), ...no.map(vote(false))];
 const limitOf = (ratings: Rating[]) =>
@@ -37,6 +38,7 @@ describe('for any reviews', () => {
     worthIt: fc.constantFrom(true, true, false),
     actualWaitMin: fc.oneof(waitBetween(0, 90), waitBetween(0, 600)),
     reportedFromLine: fc.constant(true),
+    isRepeat: fc.constant(false),
   });
   const ratings = fc.array(rating, { maxLength: 30, size: 'max' });
 

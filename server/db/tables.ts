@@ -148,7 +148,7 @@ interface Lines {
   worthItCount: Generated<number>;
   worthUpToMin: number | null;
   /** Lets reports skip the reviews on a line whose reviewers have all been seen there. */
-  remoteReviewCount: Generated<number>;
+  leftOutReviewCount: Generated<number>;
   hidden: Generated<boolean>;
   deleted: Generated<boolean>;
   mergedInto: string | null;
@@ -222,6 +222,8 @@ interface Reviews {
   text: string | null;
   /** Whether its author was at the line, as the line's tally counts it. */
   reportedFromLine: Generated<boolean>;
+  /** The same person had already reviewed the line from another account. */
+  isRepeat: Generated<boolean>;
   hidden: Generated<boolean>;
   /** A merge left its author with two reviews, and the other stands. It is then hidden too. */
   superseded: Generated<boolean>;

@@ -2,14 +2,23 @@ import { sql, type Kysely } from 'kysely';
 import { worthUpTo, type VotesByWait } from '../../../core/rules/worthUpTo';
 
 const CHANGES = `
-alter table reviews add "reportedFromLine" boolean not null default false;
-alter table lines add "worthUpToMin" smallint, add "remoteReviewCount" int not null default 0;
+alter table reviews
+  add "reportedFromLine" boolean not null default false,
+  add "isRepeat" boolean not null default false;
+alter table lines add "worthUpToMin" smallint, add "leftOutReviewCount" int not null default 0;
 
 update reviews set "reportedFromLine" = true where ("userId", "lineId") in (
   select "userId", "lineId" from reports where not hidden
   union all
   select "userId", "lineId" from finishes where not hidden
 );
+
+update reviews set "isRepeat" = true
+from (
+  select reviews.id, row_number() over (partition by "lineId", "personId" order by reviews."createdAt", reviews.id) as turn
+  from reviews join users on users.id = "userId" where not superseded
+) turns
+where turns.id = reviews.id and turn > 1;
 
 update "reviewTallies" tallies set tally = json_build_object(
   'starCounts', tally -> 'starCounts',
@@ -18,16 +27,17 @@ update "reviewTallies" tallies set tally = json_build_object(
     select coalesce(json_agg(json_build_array(wait, total, yes) order by wait), '[]')
     from (
       select "actualWaitMin" as wait, count(*) as total, count(*) filter (where "worthIt") as yes
-      from reviews where "lineId" = tallies."lineId" and "reportedFromLine" and not hidden
+      from reviews where "lineId" = tallies."lineId" and "reportedFromLine" and not "isRepeat" and not hidden
       group by wait
     ) votes
   )
 );
 
-update lines set "remoteReviewCount" = total
+update lines set "leftOutReviewCount" = total
 from (
-  select "lineId", count(*) as total from reviews where not "reportedFromLine" and not hidden group by 1
-) remote
+  select "lineId", count(*) as total from reviews
+  where ("isRepeat" or not "reportedFromLine") and not hidden group by 1
+) "leftOut"
 where id = "lineId";
 `;
 

@@ -49,7 +49,7 @@ export function fileReports(context: AppContext, submissions: Submission[]): Pro
     const stored = new Map<string, LineRow>();
     for (const line of await addReports(context, tx, changed)) {
       stored.set(line.id, line);
-      if (line.remoteReviewCount === 0) continue;
+      if (line.leftOutReviewCount === 0) continue;
       const reporterIds = group.lines.get(line.id)?.reports.map(({ userId }) => userId) ?? [];
       stored.set(line.id, await recheckReviewers(context, tx, line, reporterIds));
     }

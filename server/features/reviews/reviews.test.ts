@@ -209,6 +209,19 @@ describe('the wait that a line is worth', () => {
     expect(await standing(line, visitor)).toEqual([40, true]);
   });
 
+  it("hears one person's accounts once, also when a merge brings them together", async () => {
+    const [line, twin] = [await nearlyJudgedLine(), await city.line()];
+    for (const [tag, reviewed] of [line, line, twin].entries()) {
+      const alias = await city.signUp(`fan+${tag}@gmail.com`);
+      city.clock.advance(10 * MINUTE);
+      await ok(city.report(reviewed, { waitMin: 30 }, alias));
+      await ok(review(alias, reviewed, { actualWaitMin: 30 + 10 * tag }));
+    }
+    expect(await city.read(line)).toMatchObject({ ratingCount: 6, worthUpToMin: 30 });
+    await moderate('merge', { ...target('line', twin), intoId: line.id });
+    expect(await city.read(line)).toMatchObject({ ratingCount: 7, worthUpToMin: 30 });
+  });
+
   it('is worked out by the upgrade for reviews that were stored before it', async () => {
     const line = await nearlyJudgedLine();
     await reviewFromAfar(line);
@@ -220,17 +233,17 @@ describe('the wait that a line is worth', () => {
         .selectFrom('reviews')
         .innerJoin('lines', 'lines.id', 'reviews.lineId')
         .innerJoin('reviewTallies', 'reviewTallies.lineId', 'lines.id')
-        .select(['reviews.id', 'reportedFromLine', 'tally', 'worthUpToMin', 'remoteReviewCount'])
+        .select(['reviews.id', 'reportedFromLine', 'tally', 'worthUpToMin', 'leftOutReviewCount'])
         .orderBy('reviews.id')
         .execute();
     const counted = await stored();
     expect(counted).toContainEqual(
-      expect.objectContaining({ worthUpToMin: 30, remoteReviewCount: 1 }),
+      expect.objectContaining({ worthUpToMin: 30, leftOutReviewCount: 1 }),
     );
 
     await sql`
-      alter table reviews drop "reportedFromLine";
-      alter table lines drop "worthUpToMin", drop "remoteReviewCount";
+      alter table reviews drop "reportedFromLine", drop "isRepeat";
+      alter table lines drop "worthUpToMin", drop "leftOutReviewCount";
       update "reviewTallies" set tally = tally::jsonb - 'fromLine'
     `.execute(db);
     await db.transaction().execute((tx) => worthMigration.up(tx as never));

@@ -41,9 +41,10 @@ export function createReview(
     const createdAt = context.clock.now();
     await recordWrite(tx.db, write, createdAt);
     const hidden = await hadReviewHidden(tx.db, viewer.personId, lineId);
+    const isRepeat = await hasReviewed(tx.db, viewer.personId, lineId);
     await tx.db
       .insertInto('reviews')
-      .values({ ...content, id, lineId, userId: viewer.id, hidden, createdAt })
+      .values({ ...content, id, lineId, userId: viewer.id, hidden, isRepeat, createdAt })
       .execute();
     const target = { targetType: 'review', targetId: id } as const;
     await screenWords(tx.db, target, content, createdAt);
@@ -124,6 +125,17 @@ export async function moveReviews(db: Db, fromId: string, intoId: string): Promi
   await dropFlags(db, superseded);
   await moveHiddenReviews(db, fromId, intoId);
   await db.updateTable('reviews').set({ lineId: intoId }).where('lineId', '=', fromId).execute();
+}
+
+/** From any of the person's accounts. */
+async function hasReviewed(db: Db, personId: string, lineId: string): Promise<boolean> {
+  const review = await db
+    .selectFrom('reviews')
+    .select('id')
+    .where((eb) => eb.and({ lineId, superseded: false }))
+    .where('userId', 'in', db.selectFrom('users').select('id').where('personId', '=', personId))
+    .executeTakeFirst();
+  return review !== undefined;
 }
 
 /** Stores whether the author was at the line, for a review that is about to be counted. */

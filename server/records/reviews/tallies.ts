@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Pin } from '../../../core/contract/lines';
 import type { Verdict } from '../../../core/contract/reviews';
 import {
@@ -17,7 +18,7 @@ import { updateLine } from '../lines/lineWrites';
 import type { LineRow } from '../lines/pin';
 import { AUTHOR_WAS_SEEN } from './eligibility';
 
-const RATING = ['stars', 'worthIt', 'actualWaitMin', 'reportedFromLine'] as const;
+const RATING = ['stars', 'worthIt', 'actualWaitMin', 'reportedFromLine', 'isRepeat'] as const;
 
 type CountedReview = Rating & { id: string; hidden: boolean };
 
@@ -77,19 +78,31 @@ export async function recheckReviewers(
 
 /** Counts a locked line's reviews afresh, and gives the totals for its row. */
 export async function recountReviews(db: Db, line: Reviewed): Promise<ReviewColumns> {
-  // A merge may have brought their authors' sightings along.
-  await db
-    .updateTable('reviews')
-    .set({ reportedFromLine: true })
-    .where((eb) => eb.and({ lineId: line.id, reportedFromLine: false }))
-    .where(AUTHOR_WAS_SEEN)
-    .execute();
+  await markReviewers(db, line.id);
   const ratings = await db
     .selectFrom('reviews')
     .select(RATING)
     .where((eb) => eb.and({ lineId: line.id, hidden: false }))
     .execute();
   return storeTally(db, line, adjustTally(EMPTY_TALLY, ratings, []));
+}
+
+/** A merge can bring a reviewer's sightings along, and put two reviews by one person side by side. */
+async function markReviewers(db: Db, lineId: string): Promise<void> {
+  await db
+    .updateTable('reviews')
+    .set({ reportedFromLine: true })
+    .where((eb) => eb.and({ lineId, reportedFromLine: false }))
+    .where(AUTHOR_WAS_SEEN)
+    .execute();
+  await sql`
+    update reviews set "isRepeat" = turn > 1
+    from (
+      select reviews.id, row_number() over (partition by "personId" order by reviews."createdAt", reviews.id) as turn
+      from reviews join users on users.id = "userId" where "lineId" = ${lineId} and not superseded
+    ) turns
+    where turns.id = reviews.id and "isRepeat" <> (turn > 1)
+  `.execute(db);
 }
 
 async function loadTally(db: Db, lineId: string): Promise<ReviewTally> {
