@@ -2,6 +2,7 @@ import { limitChoices, shorterLimit } from './alertLimits';
 import {
   compareByVerdict,
   formatAverageStars,
+  formatBriefVerdict,
   formatVerdictNow,
   formatWholeVerdict,
   verdictIcon,
@@ -39,6 +40,11 @@ test.each([
 ])("%i yes of %i at today's wait reads: %s", (worthItCount, count, words) => {
   const atCurrentWait = count ? { minWaitMin: 40, count, worthItCount } : null;
   expect(formatVerdictNow(votes(2, 4, { verdict: { atCurrentWait } }))).toBe(words);
+});
+
+test("a row gives no percentage of too few reviews, nor one that today's wait has outrun", () => {
+  const lines = [votes(2, 2), votes(2, 3), upTo(40), upTo(35)];
+  expect(lines.map(formatBriefVerdict)).toEqual([null, '67%', '33%', 'to\u00a035m']);
 });
 
 test('one glowing review does not outrank a percentage, nor a panned line an unrated one', () => {

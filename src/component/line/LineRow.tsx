@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
-import { worthItShare } from '../../../core/rules/reviewTally';
 import { formatDistance } from '../../utils/formatDistance';
-import { formatWholeVerdict } from '../../utils/formatVerdict';
+import { formatBriefVerdict, formatWholeVerdict } from '../../utils/formatVerdict';
 import { formatFreshness, formatShortDoubt, formatSpokenLine } from '../../utils/formatWait';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -34,7 +33,8 @@ export function LineRow({
 }: LineRowProps): ReactElement {
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
   const doubt = formatShortDoubt(line);
-  const share = useWindowDimensions().width >= VERDICT_FROM_WIDTH ? worthItShare(line) : null;
+  const verdict =
+    useWindowDimensions().width >= VERDICT_FROM_WIDTH ? formatBriefVerdict(line) : null;
   const spoken = [
     formatSpokenLine(line, now),
     line.status === 'active' && line.trend !== 'steady' && line.trend,
@@ -55,11 +55,11 @@ export function LineRow({
         <>
           {!!doubt && <Text variant="meta">{doubt} · </Text>}
           {formatFreshness(line, now)}
-          {!doubt && share !== null && (
+          {!doubt && verdict !== null && (
             <>
               {' · '}
               <Icon name="thumbs-up-outline" size={13} color="muted" />
-              {`\u00a0${share}%`}
+              {`\u00a0${verdict}`}
             </>
           )}
         </>

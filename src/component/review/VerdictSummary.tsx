@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LineDetail } from '../../../core/contract/lines';
 import { formatCount } from '../../utils/formatCount';
-import { formatAverageStars, formatVerdict } from '../../utils/formatVerdict';
+import { formatAverageStars, formatVerdict, formatVerdictNow } from '../../utils/formatVerdict';
 import { formatWait } from '../../utils/formatWait';
 import { makeStyles } from '../theme/makeStyles';
 import { space } from '../theme/tokens';
@@ -17,14 +17,22 @@ import { WorthSplit } from './WorthSplit';
 export function VerdictSummary({ line }: { line: LineDetail }): ReactElement {
   const styles = useStyles();
   const { ratingCount, worthItCount, verdict } = line;
+  const today = formatVerdictNow(line);
   return (
     <Card testID="verdict-summary" style={styles.card}>
       <View style={styles.share}>
-        <View style={styles.spread}>
-          <Text variant="heading">{formatVerdict(line)}</Text>
-          <Text variant="meta" color="muted">
-            {formatCount(ratingCount, 'review')}
-          </Text>
+        <View>
+          <View style={styles.spread}>
+            <Text variant="heading">{formatVerdict(line)}</Text>
+            <Text variant="meta" color="muted">
+              {formatCount(ratingCount, 'review')}
+            </Text>
+          </View>
+          {!!today && (
+            <Text variant="meta" color="muted">
+              {today}
+            </Text>
+          )}
         </View>
         {verdict.worthUpToMin === null ? (
           <Meter share={worthItCount / ratingCount} height={10} />
@@ -56,7 +64,7 @@ export function VerdictSummary({ line }: { line: LineDetail }): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { gap: space.lg, paddingBottom: space.md },
-  share: { gap: space.sm },
+  share: { gap: space.md },
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LineDetail } from '../../../core/contract/lines';
 import type { ReviewSort } from '../../../core/contract/reviews';
-import { VerdictNow } from '../../component/review/VerdictNow';
 import { VerdictSummary } from '../../component/review/VerdictSummary';
 import { space } from '../../component/theme/tokens';
 import { type ChipOption, ChipRow } from '../../component/ui/ChipRow';
@@ -49,7 +48,6 @@ export function ReviewList({ line, now }: { line: LineDetail; now: number }): Re
       header={
         <View style={styles.header}>
           {line.ratingCount > 0 && <VerdictSummary line={line} />}
-          <VerdictNow line={line} />
           <View>
             <ChipRow
               wrap

@@ -20,11 +20,9 @@ export function ShorterAlert({ pin, limit, report }: Props): ReactElement {
     return save && !save.muted ? save.alertUnderMin : null;
   });
   const target = { targetType: 'line', targetId: pin.id, line: pin } as const;
-  const offer =
-    limit === pin.worthUpToMin ? `Worth it under ${limit} min` : `Rather wait under ${limit} min?`;
   return (
     <QuickAnswers
-      question={setAt ? `Alert set: under ${setAt} min` : offer}
+      question={setAt ? `Alert set: under ${setAt} min` : `Rather wait under ${limit} min?`}
       aside={report}
       answers={[
         {
