@@ -177,17 +177,23 @@ export class PlaceDirectory {
 
     const corners = cornersOf(streets, near ?? MIDTOWN).slice(0, CORNERS_SHOWN);
     const ahead =
-      corners.length > 0 || !found.weak
+      corners.length > 0 || holdsEveryWord(found.items[0], query)
         ? corners.map((place): Listing => ({ place, entries: [], json: undefined }))
         : whereStreetsMeet(this.index, streets, near);
     const items = [...new Set([...ahead, ...found.items])].slice(0, RESULT_LIMIT);
-    return { items, weak: found.weak && corners.length === 0 };
+    return { items, weak: corners.length === 0 && (found.weak || ahead.length > 0) };
   }
 }
 
 /** "Russ & Daughters" is a name, whether or not two such streets meet. */
 function isCalled(listing: Listing | undefined, query: string): boolean {
   return !!listing && keywordsOf(listing.place.name).join().startsWith(keywordsOf(query).join());
+}
+
+/** "Market at Essex" is Essex Market, but "Franklin and Church" is not a church on Franklin Av. */
+function holdsEveryWord(listing: Listing | undefined, query: string): boolean {
+  const name = keywordsOf(listing?.place.name ?? '');
+  return keywordsOf(query).every((word) => name.includes(word));
 }
 
 function jsonOf(listing: Listing): string {

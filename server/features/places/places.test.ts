@@ -64,6 +64,7 @@ describe('GET /places', () => {
       'Far,9 Yak St,,40.61,-74.1',
       'Inn,1 Yak St,,40.6,-74.1',
       'Spa,1 Gnu St,,40.6004,-74.1',
+      'Gnu Hall,99 Yak St,,40.62,-74.1',
     ];
     await importFiles(file(HEADER + rows.join('\n')));
     const { places, weak } = await ok(city.guest.get('/places?q=yak+and+gnu'));
