@@ -11,7 +11,7 @@ test('a guest learns when to come back, and the live wait stays the headline', a
   const app = await openApp({ path: `line/${line.id}`, timezoneId: 'America/Chicago' });
 
   await expect(app.byId('forecast-note')).toContainText(
-    /Usually shorter after 12(:30)? pm: \d+ to \d+ minForecast · New York time/,
+    /Usually shorter after 12(:30)? pm\d+ to \d+ min · Forecast · New York time/,
   );
   await expect(app.byId('forecast-band')).toBeVisible();
   await expect(app.byId('wait-tile')).toContainText('60 min');

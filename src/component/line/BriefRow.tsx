@@ -69,7 +69,7 @@ export function BriefRow(props: BriefRowProps): ReactElement {
               </Text>
             )}
             <Text variant="meta" color="muted" style={styles.whole}>
-              {!!title && !wraps && '\u00a0· '}
+              {!!title && !!news && !wraps && '\u00a0· '}
               {news}
             </Text>
           </View>

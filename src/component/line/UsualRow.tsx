@@ -6,6 +6,7 @@ import { formatDistance } from '../../utils/formatDistance';
 import { formatRange } from '../../utils/formatUsual';
 import { useTheme } from '../theme/ThemeProvider';
 import { BulletShape } from '../ui/BulletShape';
+import { Text } from '../ui/Text';
 import { BriefRow, titleBesidePlace } from './BriefRow';
 import { BULLET_SIZE, BulletFigure, BulletWords } from './BulletWords';
 import type { LineRowProps } from './LineRow';
@@ -23,20 +24,34 @@ export function UsualRow({
   whyNone = 'Too few reports for that hour',
   distanceMeters = null,
   spokenExtra,
+  extra,
   ...row
 }: Props): ReactElement {
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
   const news = usual ? `Usually ${formatRange(usual)}` : whyNone;
   const basis = usual && `From ${formatCount(usual.reportCount, 'past report')}`;
+  const title = titleBesidePlace(line);
+  // Beside the title, the reason would leave it no room.
+  const needsOwnLine = !usual && !!title;
   const spoken = [line.title, news, basis, line.placeName, distance, spokenExtra];
   return (
     <BriefRow
       place={line.placeName}
-      title={usual && titleBesidePlace(line)}
+      title={title}
       label={spoken.filter(Boolean).join(', ')}
       bullet={<UsualBullet minutes={usual?.waitMin ?? null} />}
       distance={distance}
-      news={news}
+      news={!needsOwnLine && news}
+      extra={
+        <>
+          {needsOwnLine && (
+            <Text variant="meta" color="muted">
+              {news}
+            </Text>
+          )}
+          {extra}
+        </>
+      }
       {...row}
     />
   );

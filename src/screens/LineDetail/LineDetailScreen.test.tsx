@@ -24,7 +24,7 @@ test('shows the median with every report behind it, and follows new ones', async
   await city.report(line, 90);
   await open(line);
 
-  expect(await tile()).toHaveTextContent(/40 minMedium waitfrom 3 reports · just now/);
+  expect(await tile()).toHaveTextContent(/40 minMedium wait · risingfrom 3 reports · just now/);
   for (const text of ['Two each', '40 min · 25 people', '<b>Cash</b> only']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }

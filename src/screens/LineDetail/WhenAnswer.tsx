@@ -9,14 +9,16 @@ import { Answer } from './Answer';
 export function WhenAnswer({ line, now }: { line: Line; now: number }): ReactElement | null {
   const { advice, sellOut } = useForecast(line) ?? {};
   // A shorter wait later is no reason to come back to a line that will have sold out.
-  const sentence = sellOut?.text ?? (advice && Date.parse(advice.at) > now && advice.text);
-  if (!sentence) return null;
+  const text = sellOut?.text ?? (advice && Date.parse(advice.at) > now && advice.text);
+  if (!text) return null;
+  // Both have two parts: the hour, and then the range or when to join.
+  const [sentence = text, detail] = text.split(/[.:] /);
   return (
     <Answer
       testID="forecast-note"
       icon="time-outline"
       sentence={sentence}
-      details={[formatFacts('Forecast', zoneNote(now))]}
+      details={[formatFacts(detail, 'Forecast', zoneNote(now))]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { HOUR, MINUTE } from '../../../core/time/durations';
 import { newEmail } from '../../../e2e/support/City';
@@ -258,7 +258,7 @@ test("a saved event's start is scheduled on the phone and announced once", async
   expect(device.scheduled).toEqual([]);
 
   await act(async () => device.tapNotification(device.notifications[0]));
-  await within(await screen.findByTestId('line-detail')).findByText(second.title);
+  await screen.findByRole('heading', { name: second.title });
 });
 
 test('setting an alert says that notifications are off, and that the wait is under it already', async () => {
