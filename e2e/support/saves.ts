@@ -36,9 +36,10 @@ export async function createPopUp(
   { lat, lon }: Point,
   startsInMs: number,
   fields = {},
+  by?: Person,
 ) {
   const startAt = city.server.now() + startsInMs;
-  return city.call<CityEvent>('POST /events', await city.person(), {
+  return city.call<CityEvent>('POST /events', by ?? (await city.person()), {
     title: 'Sneaker release',
     type: 'popup',
     place: { name: 'Shoe shop', lat, lon },

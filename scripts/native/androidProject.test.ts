@@ -60,6 +60,26 @@ test('the classes that the manifest names exist and start the app', () => {
   expect(activity).toMatch(/fragmentFactory = RNScreensFragmentFactory\(\)\s+super\.onCreate/);
 });
 
+test('background refresh has a fixed core, and finds the methods that it calls by name', () => {
+  const library = 'node_modules/react-native-background-fetch/android';
+  expect(read(library, 'build.gradle')).toContain("safeExtGet('backgroundFetchVersion', '4.1.+')");
+  expect(read('android/build.gradle')).toMatch(/backgroundFetchVersion = "4\.1\.\d+"/);
+
+  // Without either, a wake of the closed app crashes.
+  const task = read(
+    library,
+    'src/main/java/com/transistorsoft/rnbackgroundfetch/HeadlessTask.java',
+  );
+  expect(task).toContain('getMethod("getReactHost")');
+  expect(read(SOURCES, 'MainApplication.kt')).toContain('override val reactHost');
+  expect(task).toContain('getMethod("getBridgelessEnabled")');
+  const defaults =
+    'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/defaults';
+  expect(read(defaults, 'DefaultNewArchitectureEntryPoint.kt')).toMatch(
+    /@JvmStatic\s+public val bridgelessEnabled/,
+  );
+});
+
 test('the store shows the version that the app compares with the oldest supported', () => {
   expect(gradle).toContain(`versionName "${version}"`);
 });

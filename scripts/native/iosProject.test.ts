@@ -122,6 +122,15 @@ test('JavaScript starts without a scene, and the scene shows the component in it
   );
 });
 
+test('the app may refresh in the background, and may do nothing else there', () => {
+  expect(info.UIBackgroundModes).toEqual(['fetch']);
+  expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.transistorsoft.fetch']);
+  // This version registers the task as the app launches. Older ones need a call from AppDelegate.
+  expect(read('node_modules/react-native-background-fetch/RNBackgroundFetch.podspec')).toMatch(
+    /'TSBackgroundFetch', '~> 4\.1\./,
+  );
+});
+
 test('links reach Google sign-in and the app, whether it runs or not', () => {
   const connect = swiftMethod('SceneDelegate', 'willConnectTo');
   expect(connect).toMatch(/\.urlContexts.+\.userActivities/);

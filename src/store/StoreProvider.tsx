@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { type Persistor, persistStore } from 'redux-persist';
-import { api } from '../api/api';
+import type { Persistor } from 'redux-persist';
 import { onForegroundChange } from '../utils/foreground';
 import { stopAll } from '../utils/stopAll';
+import { holdStore } from './holdStore';
 import { services } from './services';
-import { type AppStore, createStore } from './store';
+import type { AppStore } from './store';
 
 /** Some state is stored only every few seconds. In the two cases below it is stored at once. */
 function flushWhenDue(store: AppStore, persistor: Persistor): () => void {
@@ -27,23 +27,20 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactEleme
   const [store, setStore] = useState<AppStore | null>(null);
 
   useEffect(() => {
-    const created = createStore();
+    const held = holdStore();
     let stopped = false;
     let stopServices: (() => void) | undefined;
-    const persistor = persistStore(created, null, () => {
+    void held.loaded.then(() => {
       if (stopped) return;
-      stopServices = stopAll(services.map((start) => start(created)));
-      setStore(created);
+      stopServices = stopAll(services.map((start) => start(held.store)));
+      setStore(held.store);
     });
-    const stopFlushing = flushWhenDue(created, persistor);
+    const stopFlushing = flushWhenDue(held.store, held.persistor);
     return () => {
       stopped = true;
       stopFlushing();
       stopServices?.();
-      // Clears the cache's timers.
-      created.dispatch(api.util.resetApiState());
-      persistor.pause();
-      void persistor.flush();
+      void held.release();
     };
   }, []);
 

@@ -1,5 +1,7 @@
 import { followAlertPermissions } from './alerts/alerts';
 import { raiseAlerts, registerForPush } from './alerts/alertService';
+import { scheduleWakes } from './alerts/scheduleWakes';
+import { notifyOfTimer } from './alerts/timerNotifications';
 import { deliverOutbox, followChats } from './chat/chatService';
 import { followClock } from './connection/clockService';
 import { stayConnected } from './connection/connectionService';
@@ -25,7 +27,9 @@ export const services: readonly Service[] = [
   followAlertPermissions,
   registerForPush,
   raiseAlerts,
+  scheduleWakes,
   remindOfEvents,
+  notifyOfTimer,
   followEvents,
   followItineraries,
   followChats,

@@ -27,6 +27,16 @@ export interface Network {
   subscribe(listener: (online: boolean) => void): Unsubscribe;
 }
 
+/** Has the system wake the closed app now and then, at most every 15 minutes. */
+export interface BackgroundRefresh {
+  /** Call it as JavaScript starts, since a wake may be why it started. */
+  onWake(work: () => Promise<void>): void;
+  start(): void;
+  stop(): void;
+  /** False while iOS's Background App Refresh is off. */
+  isAllowed(): Promise<boolean>;
+}
+
 /** The server's origin, with no trailing slash. */
 export type ServerUrl = () => string;
 

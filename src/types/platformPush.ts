@@ -3,26 +3,46 @@ import type { Permission, Unsubscribe } from './platform';
 /** One for each switch in the notification settings. */
 export type PushChannel = 'saved' | 'replies' | 'nearby';
 
+/** The line timer's two channels have no switch: they follow from starting it. */
+export type MessageChannel = PushChannel | 'prompts' | 'timer';
+
+export type PushButton = 'shorter' | 'yes' | 'longer';
+
 export interface PushMessage {
   /** A message replaces an earlier one with the same id. */
   id: string;
-  channel: PushChannel;
+  channel: MessageChannel;
   title: string;
   body: string;
   /** What a tap opens, as the path of a deep link: `line/ID`. */
   path?: string;
   silent?: boolean;
+  /** Each opens its own path. A browser shows none. */
+  buttons?: { id: PushButton; path: string }[];
+  /** Android removes it this long after showing it. */
+  lastsMs?: number;
+}
+
+/** Times are the device's, in milliseconds. */
+export interface OngoingMessage extends PushMessage {
+  /** Its clock counts up from here. */
+  since: number;
+  until: number;
 }
 
 interface NotificationControls {
   /** With a channel, also `blocked` when Android's settings switch off that one alone. */
-  permission(channel?: PushChannel): Promise<Permission>;
+  permission(channel?: MessageChannel): Promise<Permission>;
   requestPermission(): Promise<Permission>;
   /** Null in a browser, which lets no page open its settings. */
   openSettings: (() => Promise<void>) | null;
-  /** Withdraws a scheduled message. */
+  /** Calls off a scheduled message, and leaves one that is shown. */
   cancel(id: string): Promise<void>;
   scheduledIds(): Promise<string[]>;
+  /** Removes a message, whether it is scheduled or shown. */
+  withdraw(id: string): Promise<void>;
+  /** Keeps a message in view with a running clock. Only Android can, and the others do nothing. */
+  showOngoing(message: OngoingMessage): Promise<void>;
 }
 
 /** Messages are raised on the device. A push vendor would be another implementation of this. */

@@ -2,12 +2,20 @@ import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { showToast } from '../../store/device/toasts';
 import { push } from '../../utils/platform/push';
+import { readAnswer } from '../../utils/timerMessages';
 import { useLatestCallback } from '../../utils/useLatestCallback';
+import { answersTo } from '../shared/lines/reportDraft';
+import { navigationRef } from '../shared/navigationRef';
 
 /** Opens what a tapped alert names. An alert that the system may not show becomes a toast. */
 export function AlertHost(): null {
   const linkTo = useLinkTo();
-  const open = useLatestCallback((path: string) => linkTo(`/${path}`));
+  const open = useLatestCallback((path: string) => {
+    const answer = readAnswer(path);
+    if (!answer) return linkTo(`/${path}`);
+    const { lineId, button, waitMin } = answer;
+    navigationRef.navigate('ReportWait', { lineId, waitMin: answersTo(waitMin)[button] });
+  });
 
   useEffect(() => push.onOpen(open), [open]);
   useEffect(

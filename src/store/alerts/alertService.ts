@@ -1,7 +1,7 @@
 import type { AppNotification } from '../../../core/contract/notifications';
 import { notificationsApi } from '../../api/notifications';
 import { onServerEvent } from '../../api/socket';
-import { toAlertMessage } from '../../utils/alertMessage';
+import { reminderId, toAlertMessage } from '../../utils/alertMessage';
 import { push } from '../../utils/platform/push';
 import { secureToken } from '../../utils/platform/secureToken';
 import { stopAll } from '../../utils/stopAll';
@@ -27,7 +27,17 @@ function raise(notification: AppNotification): AppThunk<Promise<void>> {
     if (!isDue(notification, getState())) return;
     dispatch(alertShown(id));
     if (kind === 'event_live' && (await dispatch(yieldToReminder(targetId)))) return;
+    if (kind === 'event_deleted') await push.cancel(reminderId(targetId));
     await push.show(toAlertMessage(notification, selectServerNow(getState())));
+  };
+}
+
+/** Takes them newest first. */
+export function raiseMissed(notifications: AppNotification[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const missed = notifications.filter((notification) => isDue(notification, getState()));
+    for (const { id } of missed.slice(MISSED_SHOWN_MAX)) dispatch(alertShown(id));
+    await Promise.all(missed.reverse().map((notification) => dispatch(raise(notification))));
   };
 }
 
@@ -36,18 +46,16 @@ export const raiseAlerts: Service = whileSignedIn(({ dispatch, getState, subscri
   const refetch = (): unknown => dispatch(notificationsApi.util.invalidateTags(['Notifications']));
   let seen: AppNotification[] | undefined;
 
-  function raiseMissed(): void {
+  function raiseFetched(): void {
     const notifications = getState().alerts.latest?.notifications;
     if (!notifications || notifications === seen) return;
     seen = notifications;
-    const missed = notifications.filter((notification) => isDue(notification, getState()));
-    for (const { id } of missed.slice(MISSED_SHOWN_MAX)) dispatch(alertShown(id));
-    for (const notification of missed.reverse()) void dispatch(raise(notification));
+    void dispatch(raiseMissed(notifications));
   }
 
   return stopAll([
     dispatch(getLatestNotifications.initiate()).unsubscribe,
-    subscribe(raiseMissed),
+    subscribe(raiseFetched),
     onServerEvent('hello', ({ newestNotificationId }) => {
       const [newest] = getState().alerts.latest?.notifications ?? [];
       if (newestNotificationId !== (newest?.id ?? null)) refetch();

@@ -20,7 +20,9 @@ const storedSchema = z.object({
   shownIds: z.array(z.string()),
   /** The start time of each event that this device has scheduled a reminder for, by event id. */
   reminders: z.record(z.string(), z.string()),
-  /** The system's prompt has been shown after a save. */
+  /** When the last "Still 30 min?" that was handed to the device is due. */
+  promptAt: z.number().nullable(),
+  /** The system's prompt has been shown, after a save or on joining a line. */
   asked: z.boolean(),
 });
 
@@ -35,6 +37,7 @@ interface AlertsState extends z.infer<typeof storedSchema> {
 const initialState: AlertsState = {
   shownIds: [],
   reminders: {},
+  promptAt: null,
   asked: false,
   permissions: null,
   latest: null,
@@ -50,6 +53,9 @@ const slice = createSlice({
     remindersSet(state, { payload }: PayloadAction<AlertsState['reminders']>) {
       state.reminders = payload;
     },
+    promptHandedOver(state, { payload: at }: PayloadAction<number>) {
+      state.promptAt = at;
+    },
     permissionAsked(state) {
       state.asked = true;
     },
@@ -59,7 +65,13 @@ const slice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(signedOut, (state) => ({ ...state, shownIds: [], reminders: {}, latest: null }))
+      .addCase(signedOut, (state) => ({
+        ...state,
+        shownIds: [],
+        reminders: {},
+        promptAt: null,
+        latest: null,
+      }))
       .addMatcher(
         notificationsApi.endpoints.getLatestNotifications.matchFulfilled,
         (state, { payload }) => {
@@ -69,12 +81,12 @@ const slice = createSlice({
 });
 
 export const alertsReducer = persisted(slice, { version: 1, schema: storedSchema });
-export const { alertShown, remindersSet } = slice.actions;
+export const { alertShown, remindersSet, promptHandedOver } = slice.actions;
 
 export const useUnreadCount = (): number =>
   useAppSelector(({ alerts }) => alerts.latest?.unreadCount ?? 0);
 
-const readPermissions = (): AppThunk<Promise<void>> => async (dispatch) => {
+export const readPermissions = (): AppThunk<Promise<void>> => async (dispatch) => {
   const [saved, replies, nearby] = await Promise.all([
     push.permission('saved'),
     push.permission('replies'),

@@ -8,42 +8,41 @@ const TEST_MESSAGE: PushMessage = {
 };
 
 export function createPush(notifier: Notifier): PushService {
-  const { permission, requestPermission, openSettings, cancel, scheduledIds } = notifier;
+  const { prepare, display, displayAt, clear, onTap, launchPath, ...controls } = notifier;
   const messageListeners = new Set<(message: PushMessage) => void>();
   const openListeners = new Set<(path: string) => void>();
   /** A tap that came before the navigation was listening. */
   let waitingPath: string | undefined;
+  let hasOpened = false;
 
   function open(path: string): void {
+    hasOpened = true;
     waitingPath = openListeners.size === 0 ? path : undefined;
     openListeners.forEach((listener) => listener(path));
   }
 
   async function openWaiting(): Promise<void> {
-    const launchPath = await notifier.launchPath().catch(() => undefined);
-    const path = waitingPath ?? launchPath;
+    const launchedWith = await launchPath().catch(() => undefined);
+    // On Android the launch names only the message. The tap's own event also names the button.
+    const path = hasOpened ? waitingPath : launchedWith;
     if (path) open(path);
   }
 
   async function show(message: PushMessage): Promise<void> {
     messageListeners.forEach((listener) => listener(message));
-    if ((await permission(message.channel)) === 'granted') await notifier.display(message);
+    if ((await controls.permission(message.channel)) === 'granted') await display(message);
   }
 
-  notifier.onTap(open);
+  onTap(open);
 
   return {
-    permission,
-    requestPermission,
-    openSettings,
-    cancel,
-    scheduledIds,
+    ...controls,
     show,
     showTest: () => show(TEST_MESSAGE),
-    register: (token) => (token ? notifier.prepare() : notifier.clear()),
+    register: (token) => (token ? prepare() : clear()),
     async schedule(message, at) {
-      await cancel(message.id);
-      if (at > Date.now()) await notifier.displayAt(message, at);
+      await controls.cancel(message.id);
+      if (at > Date.now()) await displayAt(message, at);
     },
     onMessage(listener) {
       messageListeners.add(listener);

@@ -5,37 +5,76 @@ import notifee, {
   TriggerType,
   type AndroidChannel,
   type Event,
+  type EventDetail,
   type Notification,
+  type NotificationAndroid,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { checkNotifications, openSettings, requestNotifications } from 'react-native-permissions';
-import type { PushChannel, PushMessage } from '../../types/platformPush';
+import type { MessageChannel, PushButton, PushMessage } from '../../types/platformPush';
 import { createPush } from './createPush';
 import { answered, checked } from './rememberedPermission';
 
 // Android fixes a channel's sound once it exists, so silent messages need a channel of their own.
-const CHANNELS: (AndroidChannel & { id: PushChannel | 'quiet' })[] = [
+const CHANNELS: (AndroidChannel & { id: MessageChannel | 'quiet' })[] = [
   { id: 'saved', name: 'Saved lines', importance: AndroidImportance.HIGH, sound: 'default' },
   { id: 'replies', name: 'Chat replies', importance: AndroidImportance.HIGH, sound: 'default' },
   { id: 'nearby', name: 'New events nearby', sound: 'default' },
+  { id: 'prompts', name: 'Questions while in line', sound: 'default' },
+  { id: 'timer', name: 'Line timer', importance: AndroidImportance.LOW, vibration: false },
   { id: 'quiet', name: 'Overnight', importance: AndroidImportance.LOW, vibration: false },
 ];
 
-const prepare = (): Promise<void> => notifee.createChannels(CHANNELS);
+const BUTTON_TITLES: Record<PushButton, string> = {
+  shorter: 'Shorter',
+  yes: 'Yes',
+  longer: 'Longer',
+};
+/** iOS must be told beforehand of each row of buttons that a message may have. */
+const BUTTON_ROWS: PushButton[][] = [
+  ['shorter', 'yes', 'longer'],
+  ['yes', 'longer'],
+];
 
-function toNotification({ id, channel, title, body, path, silent }: PushMessage): Notification {
+async function prepare(): Promise<void> {
+  await notifee.createChannels(CHANNELS);
+  await notifee.setNotificationCategories(
+    BUTTON_ROWS.map((ids) => ({
+      id: ids.join(),
+      actions: ids.map((id) => ({ id, title: BUTTON_TITLES[id], foreground: true })),
+    })),
+  );
+}
+
+function toNotification(message: PushMessage, android?: NotificationAndroid): Notification {
+  const { id, channel, title, body, path, silent, buttons = [], lastsMs } = message;
   return {
     id,
     title: asPlainText(title),
     body: asPlainText(body),
-    data: path ? { path } : {},
+    data: {
+      ...(path && { path }),
+      ...Object.fromEntries(buttons.map((button) => [button.id, button.path])),
+    },
     android: {
       channelId: silent ? 'quiet' : channel,
       smallIcon: 'ic_notification',
+      // A wait that has lain in the tray for an hour must not read as the present one.
+      showTimestamp: true,
+      timeoutAfter: lastsMs,
       // Without a press action, a tap does not open the app.
       pressAction: { id: 'default' },
+      actions: buttons.map((button) => ({
+        title: BUTTON_TITLES[button.id],
+        pressAction: { id: button.id, launchActivity: 'default' },
+      })),
+      ...android,
     },
-    ios: { threadId: channel, ...(silent ? {} : { sound: 'default' }) },
+    ios: {
+      threadId: channel,
+      ...(!silent && { sound: 'default' }),
+      ...(buttons.length > 0 && { categoryId: buttons.map((button) => button.id).join() }),
+    },
   };
 }
 
@@ -44,8 +83,9 @@ function asPlainText(text: string): string {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
-function pathOf(notification?: Notification): string | undefined {
-  const path = notification?.data?.path;
+function pathOf({ notification, pressAction }: EventDetail): string | undefined {
+  const paths = notification?.data ?? {};
+  const path = (pressAction && paths[pressAction.id]) ?? paths.path;
   return typeof path === 'string' ? path : undefined;
 }
 
@@ -75,11 +115,21 @@ export const push = createPush({
   },
   cancel: (id) => notifee.cancelTriggerNotification(id),
   scheduledIds: () => notifee.getTriggerNotificationIds(),
+  withdraw: (id) => notifee.cancelNotification(id),
+  async showOngoing({ since, until, ...message }) {
+    if (Platform.OS !== 'android') return;
+    const lastsMs = until - Date.now();
+    if (lastsMs <= 0) return notifee.cancelNotification(message.id);
+    await prepare();
+    // The system runs the clock, so it needs no foreground service and outlives the app's process.
+    const ongoing = { ongoing: true, autoCancel: false, showChronometer: true, timestamp: since };
+    await notifee.displayNotification(toNotification({ ...message, lastsMs }, ongoing));
+  },
   clear: () => notifee.cancelAllNotifications(),
   onTap(listener) {
     const handle = async ({ type, detail }: Event): Promise<void> => {
-      const path = pathOf(detail.notification);
-      if (type === EventType.PRESS && path) listener(path);
+      const path = pathOf(detail);
+      if (path && (type === EventType.PRESS || type === EventType.ACTION_PRESS)) listener(path);
     };
     notifee.onForegroundEvent(handle);
     notifee.onBackgroundEvent(handle);
@@ -87,6 +137,6 @@ export const push = createPush({
   async launchPath() {
     // iOS reports the tap that started the app as an ordinary event.
     if (Platform.OS === 'ios') return undefined;
-    return pathOf((await notifee.getInitialNotification())?.notification);
+    return pathOf((await notifee.getInitialNotification()) ?? {});
   },
 });

@@ -48,6 +48,13 @@ async function cancel(id: string): Promise<void> {
   timers.delete(id);
 }
 
+/** Closes the shown notification with this id, or all of them. */
+async function close(id?: string): Promise<void> {
+  if ((await permission()) !== 'granted') return;
+  const registration = await navigator.serviceWorker.getRegistration(scope);
+  (await registration?.getNotifications({ tag: id }))?.forEach((shown) => shown.close());
+}
+
 export const push = createPush({
   permission,
   async requestPermission() {
@@ -62,11 +69,11 @@ export const push = createPush({
   displayAt,
   cancel,
   scheduledIds: async () => [...timers.keys()],
+  withdraw: (id) => cancel(id).then(() => close(id)),
+  showOngoing: async () => undefined,
   async clear() {
     [...timers.keys()].forEach(cancel);
-    if ((await permission()) !== 'granted') return;
-    const registration = await navigator.serviceWorker.getRegistration(scope);
-    (await registration?.getNotifications())?.forEach((notification) => notification.close());
+    await close();
   },
   onTap(listener) {
     navigator.serviceWorker?.addEventListener('message', ({ data }) => {

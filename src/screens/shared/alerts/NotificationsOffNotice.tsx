@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../../component/ui/Banner';
 import { useNotificationPermission } from '../../../store/alerts/alerts';
+import { BackgroundOffNotice } from './BackgroundOffNotice';
 
-/** Shown only if the user has refused this app's notifications. */
-export function NotificationsOffNotice(): ReactElement | null {
+/** Shown only if the system's settings keep alerts from the user. */
+export function NotificationsOffNotice(): ReactElement {
   const { isOff, enable } = useNotificationPermission();
-  if (!isOff) return null;
+  if (!isOff) return <BackgroundOffNotice />;
   return (
     <Banner
       tone="info"

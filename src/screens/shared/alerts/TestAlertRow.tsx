@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '../../../component/ui/ListRow';
 import { useNotificationPermission } from '../../../store/alerts/alerts';
 import { showToast } from '../../../store/device/toasts';
+import { ALERT_TIMING } from '../../../utils/alertTiming';
 import { push } from '../../../utils/platform/push';
 
 export function TestAlertRow({ last }: { last?: boolean }): ReactElement {
@@ -16,7 +17,7 @@ export function TestAlertRow({ last }: { last?: boolean }): ReactElement {
   return (
     <ListRow
       title="Send a test notification"
-      detail="A saved event's start arrives at any time. Other alerts arrive while the app is open."
+      detail={ALERT_TIMING}
       trailing={null}
       onPress={send}
       last={last}

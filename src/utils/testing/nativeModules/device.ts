@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
-import type { Notification } from '@notifee/react-native';
+import type { IOSNotificationCategory, Notification } from '@notifee/react-native';
+import type { BackgroundFetchConfig } from 'react-native-background-fetch';
 import type { Permission } from '../../../types/platform';
 import type { LocationPermission } from '../../../types/platformLocation';
 
@@ -8,6 +9,12 @@ export interface Position {
   lon: number;
   accuracy?: number;
   ageMs?: number;
+}
+
+export interface Tap {
+  notification: Notification;
+  /** The title of the button, unless the tap is on the notification itself. */
+  button?: string;
 }
 
 const factoryState = () => ({
@@ -32,8 +39,13 @@ const factoryState = () => ({
   notifications: [] as Notification[],
   scheduled: [] as { notification: Notification; at: number }[],
   blockedChannels: new Set<string>(),
-  /** The notification whose tap started the app. */
-  launchNotification: null as Notification | null,
+  /** The rows of buttons that iOS has been told of. */
+  categories: [] as IOSNotificationCategory[],
+  /** The tap that started the app. */
+  launchTap: null as Tap | null,
+  backgroundRefreshAllowed: true,
+  /** How the app has asked to be woken, if it has. */
+  backgroundFetch: null as BackgroundFetchConfig | null,
   /** What Apple's or Google's sheet does. */
   signInSheet: 'accept' as 'accept' | 'cancel' | 'fail',
   identityToken: 'identity-token',
@@ -67,11 +79,11 @@ function createDevice() {
       events.emit('online');
     },
     /** Set by the notifee stand-in of the running app. */
-    deliverTap: undefined as ((notification: Notification) => void) | undefined,
+    deliverTap: undefined as ((tap: Tap) => void) | undefined,
     /** With no app running, the tap is the one that starts it. */
-    tapNotification(notification: Notification) {
-      if (device.deliverTap) device.deliverTap(notification);
-      else device.launchNotification = notification;
+    tapNotification(notification: Notification, button?: string) {
+      if (device.deliverTap) device.deliverTap({ notification, button });
+      else device.launchTap = { notification, button };
     },
   };
   return device;

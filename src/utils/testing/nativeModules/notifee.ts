@@ -1,13 +1,32 @@
-import type { AndroidChannel, Notification, TimestampTrigger } from '@notifee/react-native';
+import type {
+  AndroidChannel,
+  IOSNotificationCategory,
+  Notification,
+  TimestampTrigger,
+} from '@notifee/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { device } from './device';
+import { device, type Tap } from './device';
 
 const EVENT = 'app.notifee.notification-event';
-const PRESS = 1;
+const [PRESS, ACTION_PRESS] = [1, 2];
+const ONLY_SCHEDULED = 2;
 const channels = new Set<string>();
 
-const reportTap = (notification: Notification) =>
-  DeviceEventEmitter.emit(EVENT, { type: PRESS, detail: { notification } });
+/** The id of a button that the system would show, and that opens the app. */
+function buttonId({ android, ios }: Notification, title: string) {
+  const onAndroid = android?.actions?.find((action) => action.title === title)?.pressAction;
+  if (onAndroid?.launchActivity) return onAndroid.id;
+  const category = device.categories.find(({ id }) => id === ios?.categoryId);
+  const onIos = category?.actions?.find((action) => action.title === title);
+  if (onIos?.foreground) return onIos.id;
+  throw new Error(`No "${title}" button opens the app`);
+}
+
+function reportTap({ notification, button }: Tap) {
+  const pressAction = { id: button ? buttonId(notification, button) : 'default' };
+  const type = button ? ACTION_PRESS : PRESS;
+  DeviceEventEmitter.emit(EVENT, { type, detail: { notification, pressAction } });
+}
 
 function requireChannel({ android }: Notification) {
   if (Platform.OS === 'android' && !channels.has(android!.channelId!)) {
@@ -15,14 +34,19 @@ function requireChannel({ android }: Notification) {
   }
 }
 
-function takeLaunchNotification() {
-  const notification = device.launchNotification;
-  device.launchNotification = null;
-  return notification;
+function takeLaunchTap() {
+  const tap = device.launchTap;
+  device.launchTap = null;
+  return tap;
 }
 
 function unschedule(id?: string) {
   device.scheduled = device.scheduled.filter(({ notification }) => notification.id !== id);
+}
+
+function remove(id: string) {
+  unschedule(id);
+  device.notifications = device.notifications.filter((shown) => shown.id !== id);
 }
 
 /** Stands in for notifee's native half only, so its own validators judge what we send. */
@@ -30,12 +54,16 @@ export const notifeeNativeModule = {
   ANDROID_API_LEVEL: 36,
   addListener() {
     device.deliverTap = reportTap;
-    // iOS holds back the tap that started the app until something listens.
-    const launch = Platform.OS === 'ios' && takeLaunchNotification();
+    // The tap that started the app comes as an event on iOS. On Android, a button is named only there.
+    const launch =
+      Platform.OS === 'ios' ? takeLaunchTap() : device.launchTap?.button && device.launchTap;
     if (launch) void Promise.resolve(launch).then(reportTap);
   },
   removeListeners: () => undefined,
   createChannels: async (list: AndroidChannel[]) => list.forEach(({ id }) => channels.add(id)),
+  async setNotificationCategories(categories: IOSNotificationCategory[]) {
+    device.categories = categories;
+  },
   isChannelBlocked: async (id: string) => device.blockedChannels.has(id),
   async displayNotification(notification: Notification) {
     requireChannel(notification);
@@ -50,13 +78,15 @@ export const notifeeNativeModule = {
   getTriggerNotificationIds: async () =>
     device.scheduled.map(({ notification }) => notification.id),
   cancelTriggerNotification: async (id: string) => unschedule(id),
-  cancelAllNotificationsWithIds: async (ids: string[]) => ids.forEach(unschedule),
+  cancelNotification: async (id: string) => remove(id),
+  cancelAllNotificationsWithIds: async (ids: string[], which: number) =>
+    ids.forEach(which === ONLY_SCHEDULED ? unschedule : remove),
   async cancelAllNotifications() {
     device.notifications = [];
     device.scheduled = [];
   },
   async getInitialNotification() {
-    const notification = takeLaunchNotification();
-    return notification && { notification, pressAction: { id: 'default' } };
+    const tap = takeLaunchTap();
+    return tap && { notification: tap.notification };
   },
 };

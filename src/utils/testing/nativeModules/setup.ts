@@ -30,5 +30,9 @@ jest.mock('@notifee/react-native', () => {
   require('react-native').NativeModules.NotifeeApiModule = require('./notifee').notifeeNativeModule;
   return jest.requireActual('@notifee/react-native');
 });
+jest.mock('react-native-background-fetch/src/NativeBackgroundFetch', () => ({
+  __esModule: true,
+  default: require('./backgroundFetch').backgroundFetchNativeModule,
+}));
 jest.mock('@invertase/react-native-apple-authentication', () => require('./signInSheets').apple);
 jest.mock('@react-native-google-signin/google-signin', () => require('./signInSheets').google);

@@ -1,0 +1,215 @@
+import { waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import type { NotificationKind, NotificationPage } from '../../../core/contract/notifications';
+import { HOUR, MINUTE } from '../../../core/time/durations';
+import { say } from '../../../e2e/support/chat';
+import type { Person } from '../../../e2e/support/City';
+import { createPopUp, save } from '../../../e2e/support/saves';
+import { formatClock } from '../../utils/formatTime';
+import { device } from '../../utils/testing/nativeModules/device';
+import { killApp, launchApp, wakeApp } from '../testing/appProcess';
+import { setUpApp } from '../testing/renderApp';
+
+const { server, city, spot } = setUpApp();
+beforeAll(killApp);
+afterEach(killApp);
+
+const android = Platform.OS === 'android';
+const TAB = android ? 'tab' : 'button';
+const shownBodies = () => device.notifications.map(({ body }) => body);
+const hasAlertsToken = () => JSON.parse(device.storage.get('persist:alertPoll')!).token !== 'null';
+
+const storedAlert = (person: Person, kind: NotificationKind) =>
+  waitFor(async () => {
+    const { notifications } = await city.call<NotificationPage>('GET /notifications', person);
+    expect(notifications[0]?.kind).toBe(kind);
+    return notifications[0]!;
+  });
+
+async function launchAwaitingAlerts(person: Person) {
+  device.permissions.notifications = 'granted';
+  const app = await launchApp(person);
+  await waitFor(() => expect(hasAlertsToken()).toBe(true));
+  return app;
+}
+
+async function savedLine(me: Person, alertUnderMin?: number) {
+  const line = await city.createLine(spot, { waitMin: 60 });
+  await save(city, me, line, { alertUnderMin });
+  return line;
+}
+
+describe('a background wake', () => {
+  test('shows an alert on a locked phone, and neither the next wake nor the app repeats it', async () => {
+    const me = await city.person();
+    const line = await savedLine(me, 45);
+    await launchAwaitingAlerts(me);
+    await killApp();
+    await city.report(line, 20);
+    await storedAlert(me, 'wait_under');
+
+    device.setOnline(false);
+    await wakeApp();
+    device.setOnline(true);
+    const requests = await wakeApp();
+    expect(shownBodies()).toEqual(['The wait is 40 min, under your 45']);
+    expect(requests.map(({ url }) => url)).toEqual([`${server.url}/alerts?after=0`]);
+    expect([...device.storage.values()].join()).not.toContain(me.token);
+
+    device.notifications = [];
+    await wakeApp();
+    const app = await launchApp();
+    await app.press('Saved', TAB);
+    await app.findByRole('button', { name: 'Inbox, 1 unread' });
+    await app.press('Profile', TAB);
+    await app.findByText(android ? /15 minutes late or more\.$/ : /15 minutes late.*force-quit/);
+    expect(shownBodies()).toEqual([]);
+
+    await app.press('Sign out');
+    await waitFor(() => expect([device.backgroundFetch, hasAlertsToken()]).toEqual([null, false]));
+  });
+
+  test('asks nothing once no alert can come, and is not scheduled again', async () => {
+    const me = await city.person();
+    await save(city, me, await city.createLine(spot), { muted: true });
+    await save(city, me, await createPopUp(city, spot, HOUR));
+    await launchAwaitingAlerts(me);
+    await killApp();
+    expect(await wakeApp()).toHaveLength(1);
+
+    const afterTheEvent = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 4 * HOUR);
+    expect(await wakeApp().finally(() => afterTheEvent.mockRestore())).toEqual([]);
+    expect(device.backgroundFetch).toBeNull();
+  });
+
+  test('stops once the account has been deleted elsewhere', async () => {
+    const me = await city.person();
+    await savedLine(me);
+    await launchAwaitingAlerts(me);
+    await killApp();
+    await city.call('DELETE /me', me);
+    await wakeApp();
+    expect([device.backgroundFetch, hasAlertsToken()]).toEqual([null, false]);
+  });
+
+  if (!android) {
+    test('that iOS will not allow is pointed out in Profile', async () => {
+      device.backgroundRefreshAllowed = false;
+      const app = await launchApp(await city.person());
+      await app.press('Profile', TAB);
+      await app.findByText('Background App Refresh is off');
+    });
+  }
+});
+
+/** The screen that each kind opens, and how to await one. That gives back what then causes it. */
+const ALERTS: Record<NotificationKind, [string, (me: Person) => Promise<() => Promise<unknown>>]> =
+  {
+    wait_changed: [
+      'line-detail',
+      (me) => savedLine(me).then((line) => () => city.report(line, 10)),
+    ],
+    wait_under: [
+      'line-detail',
+      (me) => savedLine(me, 45).then((line) => () => city.report(line, 20)),
+    ],
+    line_ended: ['line-detail', (me) => savedLine(me).then(() => () => server.advance(9 * HOUR))],
+    line_started: [
+      'line-detail',
+      async (me) => {
+        const place = await city.place('Bryant Park');
+        await city.call('PUT /saved', me, { targetType: 'place', targetId: place.id, saved: true });
+        return () => city.createLine(place);
+      },
+    ],
+    mention: [
+      'chat',
+      async (me) => {
+        const line = await savedLine(me);
+        await say(city, me, line, 'Is it moving?');
+        return async () => say(city, await city.person(), line, `Yes, @${me.user.displayName}`);
+      },
+    ],
+    event_live: [
+      'event-detail',
+      async (me) => {
+        await save(city, me, await createPopUp(city, spot, HOUR));
+        return () => server.advance(HOUR);
+      },
+    ],
+    event_deleted: [
+      'saved-board',
+      async (me) => {
+        const host = await city.person();
+        const event = await createPopUp(city, spot, HOUR, {}, host);
+        await save(city, me, event);
+        return () => city.call(`DELETE /events/${event.id}`, host);
+      },
+    ],
+    event_nearby: [
+      'event-detail',
+      async (me) => {
+        await city.call('PATCH /me', me, { notifyNearby: true, homeArea: spot });
+        return () => createPopUp(city, spot, HOUR);
+      },
+    ],
+  };
+
+test.each(Object.keys(ALERTS) as NotificationKind[])(
+  '%s reaches the closed app, and a tap starts it on the right screen',
+  async (kind) => {
+    const [screenId, awaitAlert] = ALERTS[kind];
+    const me = await city.person();
+    const cause = await awaitAlert(me);
+    await launchAwaitingAlerts(me);
+    await killApp();
+    await cause();
+    const { id, title } = await storedAlert(me, kind);
+    await wakeApp();
+    expect([device.notifications, device.scheduled]).toMatchObject([[{ id }], []]);
+
+    device.tapNotification(device.notifications[0]!);
+    const app = await launchApp();
+    await waitFor(() =>
+      expect(app.getByTestId(screenId)).toHaveTextContent(title, { exact: false }),
+    );
+  },
+);
+
+describe('standing in line', () => {
+  /** Gives the app once it has scheduled the first prompt. */
+  async function join() {
+    const me = await city.person();
+    const line = await city.createLine(spot, {}, me);
+    device.permissions.location = 'granted';
+    device.setPosition(spot);
+    const app = await launchApp(me, `nyclinetracker://line/${line.id}`);
+    await app.press("I'm in this line");
+    await waitFor(() => expect(device.scheduled).toHaveLength(1));
+    return { app, line };
+  }
+
+  /** With the app closed, the cooldown passes and the system shows the prompt. */
+  async function nextPrompt() {
+    await killApp();
+    const [{ notification, at }] = device.scheduled.splice(0);
+    expect(Math.round((at - Date.now()) / MINUTE)).toBe(10);
+    await server.advance(11 * MINUTE);
+    device.notifications.push(notification);
+    return notification;
+  }
+
+  test('a prompt dates its figure, and each of its buttons starts the app on the filled-in sheet', async () => {
+    const { line } = await join();
+    const prompt = await nextPrompt();
+    expect(prompt.title).toBe('Still 30 min?');
+    expect(prompt.body).toContain(`30 min at ${formatClock(line.estimateAt!)}`);
+
+    for (const [button, waitMin] of Object.entries({ Shorter: 20, Yes: 30, Longer: 40 })) {
+      device.tapNotification(prompt, button);
+      await (await launchApp()).findByRole('button', { name: `Report ${waitMin} min` });
+      await killApp();
+    }
+    expect((await city.line(line.id)).reports).toHaveLength(1);
+  });
+});

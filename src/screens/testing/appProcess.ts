@@ -1,0 +1,47 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type * as TestingLibrary from '@testing-library/react-native';
+import type { Person } from '../../../e2e/support/City';
+import { device } from '../../utils/testing/nativeModules/device';
+
+// Here each run of the app starts from `index.js` with every module loaded anew, so nothing is left
+// of an earlier run but what it stored. That is slow, and cannot be mixed with `openApp`.
+
+const startJavaScript = () => require('../../../index');
+let library: typeof TestingLibrary | undefined;
+
+export async function killApp() {
+  await library?.cleanupAsync();
+  library = undefined;
+  device.quitApp();
+}
+
+/** With a person, it is their first launch, and without a link they skip the intro. */
+export async function launchApp(as?: Person, link?: string) {
+  require('react-native').Linking.getInitialURL.mockResolvedValue(link ?? null);
+  startJavaScript();
+  if (as) await require('../../utils/platform/secureToken').secureToken.set(as.token);
+  library = require('@testing-library/react-native/pure') as typeof TestingLibrary;
+  const { configure, render, userEvent } = library;
+  configure({ asyncUtilTimeout: 15_000 });
+  const screen = render(require('react').createElement(require('../../../App').App));
+  const press = async (name: string | RegExp, role = 'button') =>
+    userEvent.press(await screen.findByRole(role, { name }));
+  if (as && !link) await press('Skip');
+  return Object.assign(screen, { press });
+}
+
+/** The system starts the closed app on a locked phone, then ends it. Gives the requests that it made. */
+export async function wakeApp() {
+  const requests = jest.spyOn(globalThis, 'fetch');
+  device.keychainLocked = true;
+  try {
+    require('react-native').AppState.currentState = 'background';
+    await require('../../utils/testing/nativeModules/backgroundFetch').deliverWake(startJavaScript);
+    await nextTurn();
+    return requests.mock.calls.map(([request]) => request as Request);
+  } finally {
+    device.keychainLocked = false;
+    requests.mockRestore();
+    device.quitApp();
+  }
+}

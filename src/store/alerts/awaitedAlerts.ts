@@ -1,0 +1,27 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { SavedItem } from '../../../core/contract/saved';
+import { selectServerNow } from '../connection/clock';
+import { selectSaves } from '../saved/saved';
+import type { RootState } from '../store';
+
+/** An ended line can start again, so only an event has a last moment. */
+function alertsUntil({ muted, formerName, event }: SavedItem): number {
+  if (muted || formerName !== undefined) return -Infinity;
+  return event ? Date.parse(event.endAt) : Infinity;
+}
+
+const selectSavesAlertUntil = createSelector(selectSaves, (saves) =>
+  Math.max(...saves.map(alertsUntil)),
+);
+
+/** Whether the user has asked to hear of something, and the device would show it. */
+export function selectAwaitsAlerts(state: RootState): boolean {
+  const { user } = state.session;
+  const { permissions } = state.alerts;
+  if (!user || !permissions) return false;
+  const ofSaves = user.notifySaved && selectSavesAlertUntil(state) > selectServerNow(state);
+  const ofNearby = user.notifyNearby && !!user.homeArea;
+  return (
+    (ofSaves && permissions.saved === 'granted') || (ofNearby && permissions.nearby === 'granted')
+  );
+}
