@@ -46,7 +46,7 @@ test('report, time the wait, review, edit and delete', async ({ city, server, sp
   await server.advance(37 * MINUTE);
   await app.page.goto('');
   await expect(app.byId('line-timer')).toContainText(/37:\d\d in line/);
-  await expect(app.button('Report again')).toBeVisible();
+  await expect(app.byId('line-timer')).toContainText('Still 30 min?');
   // The timer covers nothing: the map's own header moves down for it.
   await app.button('Search places').click({ trial: true });
   await expectAccessible(app.page);

@@ -1,9 +1,18 @@
 import type { Line } from '../../core/contract/lines';
-import type { NewReport, ReportCorrection } from '../../core/contract/reports';
+import {
+  type NewReport,
+  type Pace,
+  paceSchema,
+  type ReportCorrection,
+} from '../../core/contract/reports';
 import { answersWithLine, linesApi } from './lines';
 
 export const reportsApi = linesApi.injectEndpoints({
   endpoints: (build) => ({
+    getPace: build.query<Pace, string>({
+      query: (lineId) => `/lines/${lineId}/pace`,
+      responseSchema: paceSchema,
+    }),
     reportWait: build.mutation<Line, NewReport & { lineId: string }>({
       query: ({ lineId, ...body }) => ({ url: `/lines/${lineId}/reports`, method: 'POST', body }),
       ...answersWithLine,
@@ -19,4 +28,4 @@ export const reportsApi = linesApi.injectEndpoints({
   }),
 });
 
-export const { useCorrectReportMutation, useWithdrawReportMutation } = reportsApi;
+export const { useGetPaceQuery, useCorrectReportMutation, useWithdrawReportMutation } = reportsApi;

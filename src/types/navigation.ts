@@ -25,7 +25,9 @@ export type RootStackParams = {
   /** The usual waits open on `usualAt`, if it is given. */
   LineDetail: { lineId: string; usualAt?: WeekHour };
   /** The dial starts at `waitMin`. A report leads to Line detail, unless `thenGoBack` is set. */
-  ReportWait: { lineId: string; waitMin?: number; thenGoBack?: boolean };
+  ReportWait: { lineId: string; waitMin?: number; soldOut?: boolean; thenGoBack?: boolean };
+  /** The line whose timer is running. */
+  InLine: undefined;
   /** With neither `place` nor `point`, the form offers the places around the user. */
   NewLine: { place?: Place; point?: Point; category?: Category } | undefined;
   /** `waitedMin` is what the line timer measured. */

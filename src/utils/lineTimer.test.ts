@@ -1,7 +1,8 @@
 import { HOUR, MINUTE } from '../../core/time/durations';
 import { confirmTimer, measuredWait, startTimer } from './lineTimer';
 
-const start = (waitMin: number) => startTimer({ id: 'a', title: 'Croissant drop' }, waitMin, 0);
+const start = (waitMin: number) =>
+  startTimer({ id: 'a', title: 'Croissant drop' }, { headlineMin: waitMin, reportedAt: null }, 0);
 
 test.each([
   [30, 37.4, 37],

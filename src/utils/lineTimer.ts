@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { LIMITS } from '../../core/contract/limits';
-import type { Line, Pin } from '../../core/contract/lines';
+import type { Pin } from '../../core/contract/lines';
 import { headCountSchema } from '../../core/inLine/headCounts';
 import { NO_PROMPTS, planOnJoining, promptPlanSchema } from '../../core/inLine/prompts';
 import { MINUTE } from '../../core/time/durations';
 
 const SLACK_MIN = 90;
-const JOIN_WINDOW = 30 * MINUTE;
+const UNKNOWN_WAIT_MIN = 45;
 
 /** Times are the server's, in milliseconds. The defaults are for a timer of the first release. */
 export const lineTimerSchema = z.object({
@@ -22,16 +22,9 @@ export const lineTimerSchema = z.object({
 });
 export type LineTimer = z.infer<typeof lineTimerSchema>;
 
-/** The wait that the user has just reported on a live line, which is when the timer is offered. */
-export function joinableWait({ status, reports }: Line, now: number): number | null {
-  const own = reports.find(({ mine }) => mine);
-  if (status !== 'active' || !own || own.ended) return null;
-  return now - Date.parse(own.createdAt) <= JOIN_WINDOW ? own.waitMin : null;
-}
-
 export function startTimer(
   line: Pick<Pin, 'id' | 'title'>,
-  waitMin: number,
+  { headlineMin, reportedAt }: { headlineMin: number | null; reportedAt: number | null },
   now: number,
 ): LineTimer {
   const timer = {
@@ -39,14 +32,14 @@ export function startTimer(
     title: line.title,
     startedAt: now,
     trustedUntil: now,
-    headlineMin: waitMin,
+    headlineMin,
     counts: [],
-    prompts: planOnJoining(null, now),
+    prompts: planOnJoining(reportedAt, now),
   };
-  return confirmTimer(timer, waitMin, now);
+  return confirmTimer(timer, headlineMin ?? UNKNOWN_WAIT_MIN, now);
 }
 
-/** A report shows that its author is still in line. It cannot revive a forgotten timer. */
+/** A report or a count shows that the user is still in line. It cannot revive a forgotten timer. */
 export function confirmTimer(timer: LineTimer, waitMin: number, now: number): LineTimer {
   if (isForgotten(timer, now)) return timer;
   const plausible = Math.max(timer.trustedUntil, now + (2 * waitMin + SLACK_MIN) * MINUTE);

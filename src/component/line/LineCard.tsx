@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { Pin } from '../../../core/contract/lines';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatFacts } from '../../utils/formatFacts';
+import { formatLastThrough } from '../../utils/formatInLine';
 import { formatWholeVerdict, verdictIcon } from '../../utils/formatVerdict';
 import { formatDoubt, formatEvidence, formatSpokenLine } from '../../utils/formatWait';
 import { size, space } from '../theme/tokens';
@@ -74,6 +75,11 @@ export function LineCard(props: Props): ReactElement {
             <Fact
               icon="time-outline"
               text={formatFacts(formatEvidence(line, now), trend)}
+              numberOfLines={0}
+            />
+            <Fact
+              icon="checkmark-circle-outline"
+              text={formatLastThrough(line, now)}
               numberOfLines={0}
             />
             <Fact icon={verdictIcon(line)} text={formatWholeVerdict(line)} numberOfLines={0} />

@@ -73,7 +73,7 @@ test('Saved, an itinerary, a chat and the timer follow a line without a request'
   await press(/^Day out/);
   await press(/^Croissant drop, /);
   await press("I'm in this line");
-  await press('Chat');
+  await press('Open the chat');
   await say(city, me, line, 'First');
   await screen.findByText('First');
 

@@ -14,6 +14,7 @@ import { draftAt, type ReportDraft, typedIn } from '../shared/lines/reportDraft'
 import { ReportFields } from '../shared/lines/ReportFields';
 import { useSendReport } from '../shared/lines/useSendReport';
 import { WriteSheet } from '../shared/writing/WriteSheet';
+import { PaceSuggestion } from './PaceSuggestion';
 import { isCoolingDown, ReportNotice } from './ReportNotice';
 
 interface Props {
@@ -22,6 +23,8 @@ interface Props {
   line: Line | undefined;
   /** Where the dial starts. By default it is the wait on show, so that confirming takes one tap. */
   startMin?: number;
+  /** Opens with "Sold out" chosen. */
+  soldOut?: boolean;
   now: number;
   visible: boolean;
   onClose: () => void;
@@ -30,7 +33,10 @@ interface Props {
 
 export function ReportSheet(props: Props): ReactElement {
   const { pin, line, startMin = pin.headlineMin, now, visible, onClose, onSent } = props;
-  const [draft, setDraft] = useState(() => draftAt(startMin));
+  const [draft, setDraft] = useState((): ReportDraft => ({
+    ...draftAt(startMin),
+    ...(props.soldOut && { ended: true, endedReason: 'sold_out' }),
+  }));
   const [correcting, setCorrecting] = useState<Report | null>(null);
   const { run, busy, refusal, clearRefusal } = useSendReport(pin, onSent);
   const position = usePosition();
@@ -82,6 +88,15 @@ export function ReportSheet(props: Props): ReactElement {
         draft={draft}
         errors={errors}
         canEnd={pin.status !== 'ended'}
+        suggestion={
+          draft.people !== '' && (
+            <PaceSuggestion
+              lineId={pin.id}
+              draft={draft}
+              onAccept={(waitMin) => change({ waitMin })}
+            />
+          )
+        }
         onChange={change}
       />
     </WriteSheet>

@@ -10,7 +10,7 @@ import { Placeholder } from '../shared/loading/Placeholder';
 import { ReportSheet } from './ReportSheet';
 
 export function ReportWaitScreen({ route, navigation }: ScreenProps<'ReportWait'>): ReactElement {
-  const { lineId, waitMin, thenGoBack } = route.params;
+  const { lineId, waitMin, soldOut, thenGoBack } = route.params;
   const { line, pin, refusal, refetch, now } = useLine(lineId);
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
@@ -27,7 +27,15 @@ export function ReportWaitScreen({ route, navigation }: ScreenProps<'ReportWait'
 
   const sheet = { visible: focused, onClose: navigation.goBack };
   return pin ? (
-    <ReportSheet pin={pin} line={line} startMin={waitMin} now={now} onSent={onSent} {...sheet} />
+    <ReportSheet
+      pin={pin}
+      line={line}
+      startMin={waitMin}
+      soldOut={soldOut}
+      now={now}
+      onSent={onSent}
+      {...sheet}
+    />
   ) : (
     <Sheet asScreen title="Report wait" {...sheet}>
       <Placeholder noun="line" refusal={refusal} heights={[48, 80, 112, 56]} onRetry={refetch} />

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import { AlertHost } from '../Inbox/AlertHost';
-import { LineTimerFrame } from '../shared/reviews/LineTimerFrame';
+import { LineTimerFrame } from '../shared/inLine/LineTimerFrame';
 import { navigationRef } from '../shared/navigationRef';
 import { documentTitle } from './documentTitle';
 import { linking } from './linking';

@@ -55,6 +55,7 @@ export function RootStack(): ReactElement {
         options={{ animation: 'fade' }}
       />
       <Stack.Screen name="LineDetail" getComponent={deferred('LineDetail')} />
+      <Stack.Screen name="InLine" getComponent={deferred('InLine')} />
       <Stack.Screen name="Review" getComponent={deferred('Review')} layout={asForm} />
       <Stack.Screen name="Place" getComponent={deferred('Place')} />
       <Stack.Screen name="Reviews" getComponent={deferred('Reviews')} />

@@ -12,6 +12,7 @@ const pages: Record<Exclude<keyof RootStackParams | keyof TabParams, 'Tabs' | 'M
   Search: 'Search',
   LineDetail: 'Line',
   Place: 'Place',
+  InLine: 'In line',
   ReportWait: 'Report wait',
   NewLine: 'New line',
   Review: 'Review',

@@ -4,6 +4,7 @@ import { ChatScreen } from '../Chat/ChatScreen';
 import { EventDetailScreen } from '../EventDetail/EventDetailScreen';
 import { EventFormScreen } from '../EventForm/EventFormScreen';
 import { InboxScreen } from '../Inbox/InboxScreen';
+import { InLineScreen } from '../InLine/InLineScreen';
 import { ItinerariesScreen } from '../Itineraries/ItinerariesScreen';
 import { PrivacyScreen } from '../Legal/PrivacyScreen';
 import { TermsScreen } from '../Legal/TermsScreen';
@@ -30,6 +31,7 @@ export const laterScreens = {
   Search: SearchScreen,
   Place: PlaceScreen,
   LineDetail: LineDetailRoute,
+  InLine: InLineScreen,
   Review: ReviewScreen,
   Reviews: ReviewsScreen,
   WaitedLines: WaitedLinesScreen,

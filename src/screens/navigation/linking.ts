@@ -16,6 +16,7 @@ const screens = {
   },
   LineDetail: 'line/:lineId',
   Place: 'place/:placeId',
+  InLine: 'in-line',
   EventDetail: 'event/:eventId',
   ItineraryDetail: 'itinerary/:itineraryId',
   Inbox: 'inbox',

@@ -2,6 +2,8 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import * as z from 'zod';
 import { addCount, type HeadCount } from '../../../core/inLine/headCounts';
 import { planAfterAsk, planAfterReport } from '../../../core/inLine/prompts';
+import { timeLeft } from '../../../core/inLine/timeLeft';
+import { MINUTE } from '../../../core/time/durations';
 import { confirmTimer, type LineTimer, lineTimerSchema } from '../../utils/lineTimer';
 import { useAppSelector } from '../hooks';
 import { selectLineId, selectPin } from '../lines/selectLines';
@@ -9,17 +11,39 @@ import { persisted } from '../persistence/persisted';
 import { signedOut } from '../session/session';
 import type { RootState } from '../store';
 
-const stateSchema = z.object({ timer: lineTimerSchema.nullable() });
-const initialState: z.infer<typeof stateSchema> = { timer: null };
+const finishedSchema = z.object({ lineId: z.string(), waitedMin: z.int(), at: z.number() });
+type MeasuredWait = z.infer<typeof finishedSchema>;
+
+const stateSchema = z.object({
+  timer: lineTimerSchema.nullable(),
+  finished: finishedSchema.nullable(),
+});
+const initialState: z.infer<typeof stateSchema> = { timer: null, finished: null };
 
 const slice = createSlice({
   name: 'lineTimer',
   initialState,
   reducers: {
-    timerStarted: (_state, { payload: timer }: PayloadAction<LineTimer>) => ({ timer }),
+    timerStarted: (_state, { payload: timer }: PayloadAction<LineTimer>) => ({
+      timer,
+      finished: null,
+    }),
     timerStopped: () => initialState,
-    headsCounted({ timer }, { payload: count }: PayloadAction<HeadCount>) {
-      if (timer) timer.counts = addCount(timer.counts, count);
+    /** Ignored if another timer, or another account, has taken over meanwhile. */
+    timerFinished(
+      state,
+      {
+        payload: { startedAt, ...wait },
+      }: PayloadAction<Omit<MeasuredWait, 'lineId'> & { startedAt: number }>,
+    ) {
+      if (state.timer?.startedAt !== startedAt) return state;
+      return { timer: null, finished: { ...wait, lineId: state.timer.lineId } };
+    },
+    headsCounted(state, { payload: count }: PayloadAction<HeadCount>) {
+      if (!state.timer) return;
+      const counted = { ...state.timer, counts: addCount(state.timer.counts, count) };
+      const leftMs = (timeLeft(counted, count.at)?.likelyAt ?? count.at) - count.at;
+      state.timer = confirmTimer(counted, leftMs / MINUTE, count.at);
     },
     reportedInLine(state, { payload }: PayloadAction<{ waitMin: number; at: number }>) {
       if (!state.timer) return;
@@ -40,6 +64,7 @@ export const lineTimerReducer = persisted(slice, { version: 1, schema: stateSche
 export const {
   timerStarted,
   timerStopped,
+  timerFinished,
   headsCounted,
   reportedInLine,
   askHeard,
@@ -54,6 +79,14 @@ export const selectLineTimer = createSelector(
     state.lineTimer.timer && selectPin(state, state.lineTimer.timer.lineId)?.title,
   (timer, lineId, title): LineTimer | null =>
     timer && lineId ? { ...timer, lineId, title: title ?? timer.title } : null,
+);
+
+/** The last wait that the timer measured to its end. It follows a merge. */
+export const selectFinishedWait = createSelector(
+  ({ lineTimer }: RootState) => lineTimer.finished,
+  (state: RootState) =>
+    state.lineTimer.finished && selectLineId(state, state.lineTimer.finished.lineId),
+  (finished, lineId): MeasuredWait | null => (finished && lineId ? { ...finished, lineId } : null),
 );
 
 /** The line that the user is standing in. */

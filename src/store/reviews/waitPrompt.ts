@@ -4,7 +4,8 @@ import { isLive } from '../../../core/rules/lineStatus';
 import { agePin } from '../../../core/rules/pinAge';
 import { shownWait } from '../../utils/formatWait';
 import { isForgotten } from '../../utils/lineTimer';
-import { selectPin } from '../lines/selectLines';
+import { useAppSelector } from '../hooks';
+import { selectNextReportAt, selectPin } from '../lines/selectLines';
 import type { RootState } from '../store';
 import { selectLineTimer } from './lineTimer';
 
@@ -29,3 +30,12 @@ export const selectWaitPrompt = createSelector(
     return isWanted ? { lineId: timer.lineId, at, waitMin: shownWait(pin) } : null;
   },
 );
+
+/** It waits out a cooldown that the user began on another phone. */
+export function useIsPromptDue(now: number): boolean {
+  return useAppSelector((state) => {
+    const [timer, prompt] = [selectLineTimer(state), selectWaitPrompt(state)];
+    if (!timer || !prompt || isForgotten(timer, now)) return false;
+    return Math.max(prompt.at, selectNextReportAt(state, prompt.lineId) ?? 0) <= now;
+  });
+}

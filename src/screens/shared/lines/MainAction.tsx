@@ -25,10 +25,12 @@ interface Props {
   /** Where the whole line has been fetched. */
   line?: Line;
   now: number;
+  /** The user has joined the line, and so is taken to be near it until a report is sent. */
+  inLine?: boolean;
 }
 
 /** The main button, which fits where the user stands. Report wait is always part of it. */
-export function MainAction({ pin, line, now }: Props): ReactElement {
+export function MainAction({ pin, line, now, inLine = false }: Props): ReactElement {
   const navigation = useNavigation();
   const position = usePosition();
   const isUnlocated = useAppSelector((state) => state.position.failure !== null);
@@ -39,12 +41,12 @@ export function MainAction({ pin, line, now }: Props): ReactElement {
     showToast('Thanks. Your report is in');
   });
   const openSheet = (waitMin?: number): void =>
-    navigation.navigate('ReportWait', { lineId: pin.id, waitMin });
+    navigation.navigate('ReportWait', { lineId: pin.id, waitMin, thenGoBack: inLine });
   const send = (draft: ReportDraft): void => void run(draft, false);
   const report: Action = { label: reportLabel(pin, line), onPress: () => openSheet() };
 
   const waitMin = shownWait(pin);
-  const isNear = position !== null && isNearEnoughToReport(position, pin);
+  const isNear = inLine || (position !== null && isNearEnoughToReport(position, pin));
   const limit =
     (position ?? isUnlocated) &&
     !isNear &&

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../../core/contract/limits';
 import { endingWord } from '../../../../core/rules/headlineWords';
@@ -17,6 +17,8 @@ interface Props {
   errors: Record<string, string>;
   /** False once the line has ended. */
   canEnd: boolean;
+  /** Stands between the head count and the dial. */
+  suggestion?: ReactNode;
   onChange: (change: Partial<ReportDraft>) => void;
 }
 
@@ -37,6 +39,7 @@ export function ReportFields(props: Props): ReactElement {
   return (
     <>
       <ReportExtras {...props} />
+      {props.suggestion}
       <WaitPicker
         value={draft.ended ? null : draft.waitMin}
         placeholder={draft.ended ? 'The line is gone' : undefined}

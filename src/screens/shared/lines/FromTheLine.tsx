@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Line } from '../../../core/contract/lines';
-import { space } from '../../component/theme/tokens';
-import { Button } from '../../component/ui/Button';
-import { Card } from '../../component/ui/Card';
-import { SectionHeading } from '../../component/ui/SectionHeading';
-import { Text } from '../../component/ui/Text';
-import { useUnreadCount } from '../../store/chat/chatRead';
-import { useMessages } from '../../store/chat/useMessages';
-import { formatFacts } from '../../utils/formatFacts';
-import { formatAge } from '../../utils/formatTime';
+import type { Line } from '../../../../core/contract/lines';
+import { space } from '../../../component/theme/tokens';
+import { Button } from '../../../component/ui/Button';
+import { Card } from '../../../component/ui/Card';
+import { SectionHeading } from '../../../component/ui/SectionHeading';
+import { Text } from '../../../component/ui/Text';
+import { useUnreadCount } from '../../../store/chat/chatRead';
+import { useMessages } from '../../../store/chat/useMessages';
+import { formatFacts } from '../../../utils/formatFacts';
+import { formatLastThrough } from '../../../utils/formatInLine';
+import { formatAge } from '../../../utils/formatTime';
 
 const SHOWN = 3;
 
-/** The latest words from people there: the notes on reports, and the chat. */
+/** The latest words from people there: who got through, the notes on reports, and the chat. */
 export function FromTheLine({ line, now }: { line: Line; now: number }): ReactElement {
   const navigation = useNavigation();
   const { messages, isLoaded } = useMessages(line.id);
@@ -25,16 +26,18 @@ export function FromTheLine({ line, now }: { line: Line; now: number }): ReactEl
   const latest = [...notes, ...messages.filter(({ hidden }) => !hidden)]
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt))
     .slice(0, SHOWN);
+  const through = formatLastThrough(line, now);
   return (
     <Card testID="from-the-line" style={styles.card}>
       <SectionHeading title="From the line" />
+      {!!through && <Text>{through}</Text>}
       {latest.map(({ id, text, createdAt }) => (
         <Text key={id} numberOfLines={3}>
           “{text.replace(/\s+/g, ' ')}”
           <Text variant="meta" color="muted">{` · ${formatAge(createdAt, now)}`}</Text>
         </Text>
       ))}
-      {latest.length === 0 && isLoaded && (
+      {latest.length === 0 && !through && isLoaded && (
         <Text color="muted">Nothing yet. Ask a question or leave a tip.</Text>
       )}
       <Button

@@ -1,0 +1,34 @@
+import type { Pin } from '../../core/contract/lines';
+import type { TimeLeft } from '../../core/inLine/timeLeft';
+import { HOUR, MINUTE } from '../../core/time/durations';
+import { formatAge } from './formatTime';
+import { formatWait, formatWaitSpan } from './formatWait';
+
+const FINISH_SHOWN_FOR = 2 * HOUR;
+const STEP_MIN = 5;
+
+/** "Got through in 47 min, 5 min ago", or null once that is old news. */
+export function formatLastThrough(
+  { lastThrough }: Pick<Pin, 'lastThrough'>,
+  now: number,
+): string | null {
+  if (!lastThrough || now - Date.parse(lastThrough.at) > FINISH_SHOWN_FOR) return null;
+  return `Got through in ${formatWait(lastThrough.waitedMin)}, ${formatAge(lastThrough.at, now)}`;
+}
+
+/** "15–40 min left". Single minutes would claim more than is known. */
+export function formatTimeLeft({ earliestAt, latestAt, progress }: TimeLeft, now: number): string {
+  if (progress === 'overtaken') return 'Longer than expected';
+  const minutesTo = (at: number): number => Math.round((at - now) / MINUTE / STEP_MIN) * STEP_MIN;
+  const [low, high] = [minutesTo(earliestAt), Math.max(STEP_MIN, minutesTo(latestAt))];
+  return low === 0 ? `Up to ${formatWait(high)} left` : `${formatWaitSpan([low, high])} left`;
+}
+
+/** "Moving about 2 a minute", or "Moving about 1 every 3 min". */
+export function formatPace(peoplePerMinute: number): string {
+  if (peoplePerMinute === 0) return "It hasn't moved yet";
+  const minutesEach = Math.round(1 / peoplePerMinute);
+  return minutesEach > 1
+    ? `Moving about 1 every ${formatWait(minutesEach)}`
+    : `Moving about ${Math.round(peoplePerMinute)} a minute`;
+}
