@@ -25,6 +25,7 @@ async function buildWorld() {
     finish: await ok(owner.post(`/lines/${otherLine.id}/finishes`, finishAt(otherLine))),
     review: await ok(review(owner, line)),
     message: await say(owner, line, 'Hello'),
+    ask: await ok(owner.post('/asks', { lat: otherLine.lat, lon: otherLine.lon })),
     event: await city.event({}, owner),
     itinerary: await ok(plan(owner, [])),
     block: await ok(owner.post('/blocks', target('message', otherMessage))),
@@ -119,6 +120,14 @@ const TABLE: [call: string, expected: string[], describe: Call][] = [
     ({ line }) => ({ id: line.id, body: finishAt(line) }),
   ],
   ['DELETE /finishes/{id}', AUTHOR, ({ finish }) => ({ id: finish.finishId })],
+  ['GET /asks', PUBLIC, query('bbox=-75,40,-73,41')],
+  ['POST /asks', CONTRIBUTORS, ({ line }) => ({ body: { lineId: line.id } })],
+  [
+    'POST /asks/{id}/answer',
+    CONTRIBUTORS,
+    ({ ask, otherLine: { id, lat, lon } }) => ({ id: ask.id, body: { lineId: id, lat, lon } }),
+  ],
+  ['DELETE /asks/{id}', CONTRIBUTORS, on('ask')],
   ['GET /lines/{id}/reviews', PUBLIC, on('line')],
   [
     'POST /reviews',

@@ -10,6 +10,7 @@ import type { Submission } from './features/reports/acceptReport';
 import { fileReports } from './features/reports/fileReports';
 import type { Created } from './http/api';
 import { Audience } from './records/lines/audience';
+import { OpenAsks } from './records/asks/openAsks';
 import type { LineRow } from './records/lines/pin';
 import { Sessions } from './records/people/sessions';
 import { createProviders, type Providers } from './features/identity/providers';
@@ -36,6 +37,7 @@ export interface AppContext {
   changes: ChangeBus;
   sessions: Sessions;
   liveMap: LiveMap;
+  openAsks: OpenAsks;
   audience: Audience;
   forecasts: Forecasts;
   secondOpinions: SecondOpinions;
@@ -58,6 +60,7 @@ export async function createContext(
   const database = await openDatabase(config, log, opening);
   const liveMap = new LiveMap(clock);
   const forecasts = new Forecasts(database.db);
+  const places = new PlaceDirectory();
   const context: AppContext = {
     config,
     isDemo,
@@ -72,10 +75,11 @@ export async function createContext(
     changes: new ChangeBus(config.DATABASE_URL, log),
     sessions: new Sessions(database.db, clock),
     liveMap,
+    openAsks: new OpenAsks({ db: database.db, clock, places }),
     audience: new Audience(),
     forecasts,
     secondOpinions: new SecondOpinions(forecasts, liveMap, clock),
-    places: new PlaceDirectory(),
+    places,
     reportLogs: new ReportLogs(database.db),
     reportQueue: new GroupCommit((group) => fileReports(context, group), database.embedded ? 1 : 2),
     alerts: new AlertQueue((lineId) => alertSavers(context, lineId), log),

@@ -1,6 +1,7 @@
 import type { AppContext } from './context';
 import { accountRoutes } from './features/account/routes';
 import { appLinkRoutes } from './features/appLinks/routes';
+import { askRoutes } from './features/asks/routes';
 import { authRoutes } from './features/auth/routes';
 import { blockRoutes } from './features/blocks/routes';
 import { chatRoutes } from './features/chat/routes';
@@ -34,6 +35,7 @@ export const ROUTES: ((api: Api, context: AppContext) => void)[] = [
   lineRoutes,
   lineDetailRoutes,
   reportRoutes,
+  askRoutes,
   finishRoutes,
   savedRoutes,
   forecastRoutes,

@@ -1,6 +1,7 @@
 import { buildApp } from './app';
 import type { AppContext } from './context';
 import { HeartbeatLost } from './db/changeBus';
+import { followAsks } from './records/asks/openAsks';
 import { followLines } from './records/liveMap/followLines';
 import { followAccounts } from './records/people/sessions';
 import { createMetrics } from './features/meta/metrics';
@@ -36,6 +37,7 @@ export async function startServer(
   followAccounts(context);
   followPlaces(context);
   followLines(context);
+  followAsks(context);
   followSavedLines(context);
   changes.onBehind((cause) => cause instanceof HeartbeatLost && database.dropConnections());
 

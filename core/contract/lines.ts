@@ -137,11 +137,12 @@ export const newLineSchema = lineFieldsSchema.extend({
   lat: latSchema,
   lon: lonSchema,
   notDuplicate: z.boolean().optional(),
+  askId: idSchema.optional().describe('The ask that this line answers, if it is open and near'),
 });
 export type NewLine = z.output<typeof newLineSchema>;
 
 /** A move is checked like a new line: by `lat` and `lon`, or else by where the owner last reported. */
 export const lineEditSchema = newLineSchema
-  .omit({ id: true, waitMin: true, peopleCount: true })
+  .omit({ id: true, waitMin: true, peopleCount: true, askId: true })
   .partial();
 export type LineEdit = z.output<typeof lineEditSchema>;

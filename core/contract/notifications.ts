@@ -12,6 +12,7 @@ export const notificationSchema = z.object({
     'event_deleted',
     'mention',
     'event_nearby',
+    'ask_answered',
   ]),
   targetId: idSchema.describe('The line or event that it opens'),
   title: z.string().describe('The name of that line or event'),

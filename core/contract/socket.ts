@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { AskNews } from './asks';
 import type { Message, NewMessage } from './chat';
 import type { RefusalBody } from './errors';
 import type { CityEvent } from './events';
@@ -30,6 +31,8 @@ export interface Greeting {
   now: string;
   /** Null for a guest or an empty inbox. */
   newestNotificationId: string | null;
+  /** The open asks that the user is waiting on. Left out if there are none. */
+  ownAskIds?: string[];
 }
 
 export interface Removal extends Target {
@@ -62,6 +65,8 @@ export interface ServerEvents {
   review: (review: Review) => void;
   /** An event was created, edited, restored or ended, or went live. */
   event: (event: CityEvent) => void;
+  /** Asks changed anywhere in the city, or were already open where the socket has turned to look. */
+  asks: (news: AskNews) => void;
   message: (message: Message) => void;
   notification: (notification: AppNotification) => void;
   removed: (removal: Removal) => void;

@@ -41,7 +41,7 @@ export function isDestination<Item extends Savable>(item: Item): item is Item & 
 
 /** A place or anything a user wrote, and so anything that can be flagged or hidden. A `name` is a display name. */
 export const targetSchema = z.object({
-  targetType: z.enum(['line', 'event', 'message', 'review', 'report', 'name', 'place']),
+  targetType: z.enum(['line', 'event', 'message', 'review', 'report', 'ask', 'name', 'place']),
   targetId: idSchema,
 });
 export type Target = z.infer<typeof targetSchema>;

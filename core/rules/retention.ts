@@ -6,6 +6,7 @@ export const KEPT_FOR = {
   networkAddress: HOUR,
   unusedSession: 90 * DAY,
   reportPosition: DAY,
+  ask: DAY,
   notification: 30 * DAY,
   receipt: 30 * DAY,
   /** Outlasts a daily limit, even on the day when the clocks go back. */

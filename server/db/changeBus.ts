@@ -15,6 +15,7 @@ export type Change =
   | { kind: 'event'; id: string }
   | { kind: 'message'; id: string }
   | { kind: 'review'; id: string }
+  | { kind: 'ask'; id: string }
   | ({ kind: 'removed'; lineId: string | null } & Target)
   | { kind: 'account'; userId: string }
   | { kind: 'own'; userId: string; resource: OwnResource }

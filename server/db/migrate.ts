@@ -10,6 +10,7 @@ import * as alerts from './migrations/0007-alerts';
 import * as people from './migrations/0008-people';
 import * as recentReports from './migrations/0009-recent-reports';
 import * as lastingPlaces from './migrations/0010-lasting-places';
+import * as asks from './migrations/0011-asks';
 import * as finishes from './migrations/0012-finishes';
 import * as worth from './migrations/0013-worth';
 import * as alertsToken from './migrations/0014-alerts-token';
@@ -27,6 +28,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0008-people': people,
   '0009-recent-reports': recentReports,
   '0010-lasting-places': lastingPlaces,
+  '0011-asks': asks,
   '0012-finishes': finishes,
   '0013-worth': worth,
   '0014-alerts-token': alertsToken,

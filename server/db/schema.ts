@@ -31,6 +31,8 @@ const CURRENT_TABLES: Record<keyof Tables, true> = {
   events: true,
   itineraries: true,
   stops: true,
+  asks: true,
+  askers: true,
   flags: true,
   moderationCases: true,
   blocks: true,

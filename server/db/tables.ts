@@ -96,7 +96,7 @@ interface SpentIdentityTokens {
 interface Receipts {
   id: string;
   personId: string;
-  kind: 'line' | 'event' | 'message' | 'review' | 'flag';
+  kind: 'line' | 'event' | 'message' | 'review' | 'flag' | 'ask';
   fingerprint: string;
   createdAt: number;
 }
@@ -337,6 +337,31 @@ interface Stops extends StoredStop {
   position: number;
 }
 
+/** A question for whoever is on the spot. While it has a line, that line's place is the one shown. */
+interface Asks extends Point {
+  id: string;
+  address: string;
+  peopleCount: number | null;
+  lineId: string | null;
+  placeId: string | null;
+  placeName: string | null;
+  /** The people in `askers`, kept here so that one more asker costs the same in any crowd. */
+  askerCount: number;
+  /** The line that it was answered with. */
+  answerLineId: string | null;
+  hidden: Generated<boolean>;
+  /** For moderators only. */
+  createdBy: string | null;
+  createdAt: number;
+}
+
+interface Askers {
+  /** The id of the request, by which a retry finds the ask that it joined. */
+  id: string;
+  askId: string;
+  userId: string;
+}
+
 interface Flags {
   targetType: TargetType;
   targetId: string;
@@ -395,6 +420,8 @@ export interface Tables {
   events: Events;
   itineraries: Itineraries;
   stops: Stops;
+  asks: Asks;
+  askers: Askers;
   flags: Flags;
   moderationCases: ModerationCases;
   blocks: Blocks;

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { KEPT_FOR } from '../../core/rules/retention';
 import { HOUR } from '../../core/time/durations';
 import type { AppContext } from '../context';
+import { eraseOldAsks } from '../features/asks/eraseOldAsks';
 import { CODE_MEMORY } from '../features/auth/emailCodes';
 import { forgetFormerPeople } from '../records/people/people';
 import { SESSION_LIFETIME } from '../records/people/sessions';
@@ -33,6 +34,7 @@ export async function eraseExpired({ db, clock }: AppContext): Promise<void> {
     .where('createdAt', '<', now - KEPT_FOR.receipt)
     .execute();
   await forgetFormerPeople(db, now);
+  await eraseOldAsks(db, now);
 
   // One alert to a line's savers can leave thousands that expire in the same minute.
   const expired = db

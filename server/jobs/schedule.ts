@@ -21,6 +21,7 @@ const JOBS: Record<string, Job> = {
   guardDiskSpace: { every: SECOND, run: guardDiskSpace },
   announceLiveEvents: { every: 5 * SECOND, run: announceLiveEvents },
   learnSavedLines: { every: MINUTE, run: learnSavedLines },
+  sweepAsks: { every: MINUTE, run: ({ openAsks }) => openAsks.sweep() },
   eraseExpired: { every: MINUTE, run: eraseExpired },
   syncPlaces: { every: MINUTE, run: syncPlacesWeekly },
   tidyEmbedded: { every: MINUTE, run: tidyEmbedded },

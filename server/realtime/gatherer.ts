@@ -3,7 +3,6 @@ import { SECOND } from '../../core/time/durations';
 
 /** Many times what telling a socket takes, which bounds one subject's share of the processor. */
 const PAUSE_PER_SOCKET_MS = 0.5;
-const LONGEST_PAUSE = SECOND;
 /** A smaller audience is not worth a pause. */
 export const CROWD = 50;
 
@@ -19,6 +18,7 @@ export class Gatherer<News> {
   constructor(
     private readonly combine: (earlier: News, later: News) => News,
     private readonly send: (news: News) => Promise<number>,
+    private readonly longestPause = SECOND,
   ) {}
 
   add(subject: string, news: News): void {
@@ -35,7 +35,7 @@ export class Gatherer<News> {
       this.waiting.delete(subject);
       const started = performance.now();
       const told = await this.send(news);
-      const pause = Math.min(LONGEST_PAUSE, told * PAUSE_PER_SOCKET_MS);
+      const pause = Math.min(this.longestPause, told * PAUSE_PER_SOCKET_MS);
       const left = started + pause - performance.now();
       if (told >= CROWD && left > 0) await sleep(left, null, { ref: false });
     }

@@ -5,6 +5,7 @@ import { isListed } from '../records/lines/pin';
 import type { MapEntry } from '../records/liveMap/mapEntry';
 import { loadLineNews, NO_VERSION } from '../workflows/lineDetail/lineNews';
 import { answer } from './answer';
+import { sendOpenAsks } from './askFeed';
 import type { FanOut } from './fanOut';
 import { Gatherer } from './gatherer';
 import { rooms, socketIdsIn, socketsIn, type Io } from './types';
@@ -33,6 +34,7 @@ export function feedLines(io: Io, context: AppContext, fanOut: FanOut): void {
     socket.on('disconnect', () => boxes.delete(socket.id));
     answer(context, socket, 'watch', watchSchema, ({ bbox }) => {
       if (socket.connected) boxes.set(socket.id, bbox);
+      sendOpenAsks(socket, context.openAsks.within(bbox));
       return { ok: true };
     });
   });

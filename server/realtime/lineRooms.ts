@@ -7,6 +7,7 @@ import { readLatestMessages, type ShownMessage, toMessage } from '../features/ch
 import { isVisibleTo, lineNotFound, resolveLine } from '../records/lines/lineStore';
 import { loadLineNews, NO_VERSION } from '../workflows/lineDetail/lineNews';
 import { answer } from './answer';
+import { sendOpenAsks } from './askFeed';
 import { rooms, socketsIn, type ClientSocket, type Io } from './types';
 
 /** Lets a socket join and leave lines, and catches it up on what it missed. */
@@ -53,6 +54,7 @@ async function join(
   await socket.join(mayJoin ? rooms.line(lineId) : rooms.awaiting(lineId));
   if (!mayJoin) throw lineNotFound();
   await socket.leave(rooms.awaiting(lineId));
+  sendOpenAsks(socket, context.openAsks.about(lineId));
 
   if (since === undefined) return { ok: true, lineId };
   const [news, latest] = await Promise.all([

@@ -6,6 +6,7 @@ import type { AppContext } from '../context';
 import type { AddressLimits } from '../http/addressLimits';
 import { feedAccounts } from './accountFeed';
 import { screenEvents } from './answer';
+import { feedAsks } from './askFeed';
 import { feedChat } from './chatFeed';
 import { feedEvents } from './eventFeed';
 import { FanOut } from './fanOut';
@@ -24,6 +25,7 @@ const FEEDS = [
   greetSockets,
   keepLineRooms,
   feedLines,
+  feedAsks,
   feedReviews,
   feedSaved,
   feedPlaces,

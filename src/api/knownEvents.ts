@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { askListSchema } from '../../core/contract/asks';
 import { messageSchema } from '../../core/contract/chat';
 import { eventSchema } from '../../core/contract/events';
 import { lineUpdateSchema, pinSchema } from '../../core/contract/lines';
@@ -15,6 +16,7 @@ const SCHEMAS: Record<keyof ServerEvents, z.ZodType> = {
   place: z.object({ line: pinSchema.nullable() }),
   review: reviewSchema,
   event: eventSchema,
+  asks: askListSchema,
   message: messageSchema,
   notification: notificationSchema,
   removed: targetSchema,

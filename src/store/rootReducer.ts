@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { alertPollReducer } from './alerts/alertPoll';
 import { alertsReducer } from './alerts/alerts';
+import { asksReducer } from './asks/asks';
 import { chatReadReducer } from './chat/chatRead';
 import { latestMessagesReducer } from './chat/latestMessages';
 import { clockReducer } from './connection/clock';
@@ -23,6 +24,7 @@ export const rootReducer = combineReducers({
   [api.reducerPath]: api.reducer,
   alertPoll: alertPollReducer,
   alerts: alertsReducer,
+  asks: asksReducer,
   chatRead: chatReadReducer,
   clock: clockReducer,
   connection: connectionReducer,

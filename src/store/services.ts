@@ -2,6 +2,7 @@ import { followAlertPermissions } from './alerts/alerts';
 import { raiseAlerts, registerForPush } from './alerts/alertService';
 import { scheduleWakes } from './alerts/scheduleWakes';
 import { notifyOfTimer } from './alerts/timerNotifications';
+import { followAsks } from './asks/asks';
 import { deliverOutbox, followChats } from './chat/chatService';
 import { followClock } from './connection/clockService';
 import { stayConnected } from './connection/connectionService';
@@ -23,6 +24,7 @@ export const services: readonly Service[] = [
   followClock,
   nameStoredLines,
   followLines,
+  followAsks,
   followSaves,
   followAlertPermissions,
   registerForPush,

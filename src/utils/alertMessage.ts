@@ -12,6 +12,7 @@ const channels: Record<NotificationKind, PushChannel> = {
   event_live: 'saved',
   event_deleted: 'saved',
   mention: 'replies',
+  ask_answered: 'replies',
   event_nearby: 'nearby',
 };
 

@@ -3,6 +3,7 @@ import type { Line, NewLine } from '../../../core/contract/lines';
 import type { AppContext } from '../../context';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
+import { answerAsks, asksAnsweredByNewLine } from '../../records/asks/answerAsks';
 import { screenWords } from '../../records/cases/screenWords';
 import { findLine } from '../../records/lines/lineStore';
 import { FIRST_VERSION, insertLine } from '../../records/lines/lineWrites';
@@ -19,7 +20,7 @@ export async function createLine(
   input: NewLine,
 ): Promise<Created<Line>> {
   // A retry may come from a few steps away, or after "No, create mine", and is still the same write.
-  const { id = randomUUID(), lat, lon, notDuplicate, ...content } = input;
+  const { id = randomUUID(), lat, lon, notDuplicate, askId, ...content } = input;
   const write: Write = { id, userId: viewer.id, kind: 'line', content };
 
   const created = await transact(context, async (tx) => {
@@ -39,6 +40,8 @@ export async function createLine(
       firstReport,
     );
     await screenWords(tx.db, { targetType: 'line', targetId: id }, content, createdAt);
+    const asks = asksAnsweredByNewLine(context, line, { askId, lat, lon });
+    await answerAsks(context, tx, asks, line, [viewer.id]);
     return tellPlaceSavers(context, tx, line);
   });
 

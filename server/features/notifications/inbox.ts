@@ -2,6 +2,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 import type { AppNotification, NotificationPage } from '../../../core/contract/notifications';
 import type { Destination, ShownDestination } from '../../../core/contract/targets';
+import { isAnswerCurrent } from '../../../core/rules/asks';
 import { DAY, toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
@@ -106,7 +107,7 @@ export async function presenterFor(
     // An event's alert names its place, which may be why it was hidden.
     const isWithheld = !isNamed && target.targetType === 'event';
     const text = isWithheld ? 'This event was removed' : (restated.get(id) ?? row.text);
-    const current = isRecent(row) && isStillTrue(row, target, restated.has(id));
+    const current = isRecent(row) && isStillTrue(row, target, restated.has(id), now);
     return { id, kind, targetId, title, text, read, current, createdAt: toIso(createdAt) };
   };
 }
@@ -119,17 +120,20 @@ function targetOf({ kind, targetId }: Stored): Destination {
 }
 
 function isStillTrue(
-  { kind }: Stored,
+  row: Stored,
   { line, event }: ShownDestination,
   isRestated: boolean,
+  now: number,
 ): boolean {
-  switch (kind) {
+  switch (row.kind) {
     case 'wait_changed':
     case 'wait_under':
     case 'line_started':
       return isRestated;
     case 'line_ended':
       return line?.status === 'ended';
+    case 'ask_answered':
+      return line !== undefined && isAnswerCurrent(row, line, now);
     case 'mention':
       return line !== undefined;
     case 'event_live':

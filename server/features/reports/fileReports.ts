@@ -7,6 +7,7 @@ import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
+import { answerAsks, asksAnsweredByReport } from '../../records/asks/answerAsks';
 import { askForReview } from '../../records/cases/screenWords';
 import { lineNotFound, lockLines } from '../../records/lines/lineStore';
 import { addReports } from '../../records/lines/lineWrites';
@@ -52,6 +53,11 @@ export function fileReports(context: AppContext, submissions: Submission[]): Pro
       if (line.leftOutReviewCount === 0) continue;
       const reporterIds = group.lines.get(line.id)?.reports.map(({ userId }) => userId) ?? [];
       stored.set(line.id, await recheckReviewers(context, tx, line, reporterIds));
+    }
+    for (const { lineId, reports } of changed) {
+      const line = stored.get(lineId) as LineRow;
+      const reporterIds = reports.map(({ userId }) => userId);
+      await answerAsks(context, tx, asksAnsweredByReport(context, line), line, reporterIds);
     }
     for (const targetId of group.doubtfulIds)
       await askForReview(tx.db, { targetType: 'report', targetId }, group.now);

@@ -29,6 +29,9 @@ const ITEM_QUERIES: Record<TargetType, RawBuilder<unknown>> = {
     from reports where not withdrawn`,
   place: sql`select id, null::uuid, null::uuid, hidden, concat_ws(' · ', name, nullif(address, ''))
     from places where "mergedInto" is null`,
+  ask: sql`select id, "createdBy", "lineId", hidden, concat_ws(' · ',
+    coalesce('How long is it now at ' || "placeName" || '?', 'What''s that line?'),
+    'About ' || "peopleCount" || ' people', nullif(address, '')) from asks`,
   name: sql`select id, id, null::uuid, false, "displayName" from users`,
 };
 

@@ -24,10 +24,10 @@ interface Quota {
 const dayBounds = (time: number): { start: number; end: number } =>
   newYorkDayBounds(newYorkDay(time));
 
-function perDay(limit: number, things: string): Quota {
+function perDay(limit: number, things: string, verb = 'add'): Quota {
   return {
     limit,
-    message: `You can add ${limit} ${things} a day. Try again tomorrow`,
+    message: `You can ${verb} ${limit} ${things} a day. Try again tomorrow`,
     countsFrom: (now) => dayBounds(now).start,
     freesAt: (oldest) => dayBounds(oldest).end,
   };
@@ -37,6 +37,7 @@ const QUOTAS: Partial<Record<Write['kind'], Quota>> = {
   line: perDay(LIMITS.linesPerDay, 'lines'),
   event: perDay(LIMITS.eventsPerDay, 'events'),
   flag: perDay(LIMITS.flagsPerDay, 'flags'),
+  ask: perDay(LIMITS.asksPerDay, 'questions', 'ask'),
   message: {
     limit: LIMITS.messagesPerMinute,
     message: `You can send ${LIMITS.messagesPerMinute} messages a minute. Wait a moment`,

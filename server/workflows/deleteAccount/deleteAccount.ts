@@ -2,6 +2,7 @@ import type { AppContext } from '../../context';
 import { transact } from '../../db/transact';
 import { forgetChangesBy } from '../../records/lines/lineWrites';
 import type { Viewer } from '../../records/people/viewer';
+import { withdrawAsks } from '../../features/asks/reviseAsks';
 import { anonymizeMessages, removeMessages } from '../../features/chat/writeMessages';
 import { dropFlags, withdrawFlags } from '../../records/cases/cases';
 import { lockUser } from '../../records/people/acceptedWrites';
@@ -33,6 +34,7 @@ export async function deleteAccount(
 
     await deleteReviewsBy(context, tx, userId);
     await anonymizeReports(context, tx, userId);
+    await withdrawAsks(tx, { userId });
     await (messages === 'delete' ? removeMessages(tx, { userId }) : anonymizeMessages(tx, userId));
     // A case about the display name goes by the user's id.
     await dropFlags(tx.db, [{ id: userId }]);

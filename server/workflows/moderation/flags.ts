@@ -12,7 +12,7 @@ import { lockUser, recordWrite } from '../../records/people/acceptedWrites';
 import type { Viewer } from '../../records/people/viewer';
 import { openCase, settleCases } from '../../records/cases/cases';
 import { findItem } from '../../records/cases/items';
-import { setHidden } from './visibility';
+import { isHiddenByFlags, setHidden } from './visibility';
 
 export function raiseFlag(
   context: AppContext,
@@ -49,7 +49,7 @@ export function raiseFlag(
     // A repeat adds no flag, but the wording may have changed since the first.
     await openCase(tx.db, item, now);
     const [counted] = await settleCases(tx.db, [targetId]);
-    if (targetType === 'line' && counted && counted.flagCount >= LIMITS.flagsToHideLine) {
+    if (isHiddenByFlags(targetType) && counted && counted.flagCount >= LIMITS.flagsToHideLine) {
       await setHidden(context, tx, item, true);
       await openCase(tx.db, { ...item, hidden: true }, now);
     }

@@ -7,6 +7,7 @@ import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { batchLimit } from '../../inBatches';
 import { findLastThrough } from '../../features/finishes/lastThrough';
+import { moveAsks } from '../../features/asks/reviseAsks';
 import { moveStops } from '../../features/itineraries/writeItineraries';
 import { lineNotFound, lockLines } from '../../records/lines/lineStore';
 import { nextVersion, recountLine, updateLine } from '../../records/lines/lineWrites';
@@ -44,6 +45,7 @@ export async function mergeLines(
     .execute();
   await moveReviews(db, fromId, target.id);
   await moveStops(tx, fromId, target.id);
+  await moveAsks(tx, fromId, target.id, context.clock.now());
   const hadSavers = await moveSaves(db, 'line', fromId, target.id);
   await db.deleteFrom('lineAlerts').where('lineId', '=', fromId).execute();
 

@@ -8,7 +8,7 @@ import { lockAnyLine } from '../../records/lines/lineStore';
 import { reviseReports } from '../../records/lines/reportWrites';
 import { reportsBy } from '../../records/people/reportsBy';
 import { recheckReviewers } from '../../records/reviews/tallies';
-import { setHidden } from './visibility';
+import { isHiddenByFlags, setHidden } from './visibility';
 
 /** Dismisses all of a person's pending flags and hides all of their reports and finishes. */
 export async function undoPerson(context: AppContext, tx: Tx, personId: string): Promise<void> {
@@ -17,7 +17,7 @@ export async function undoPerson(context: AppContext, tx: Tx, personId: string):
   await hideFinishesBy(context, tx, personId);
 }
 
-/** A line comes back if it would not have been hidden without them. */
+/** A line or an ask comes back if it would not have been hidden without them. */
 async function dismissFlagsBy(context: AppContext, tx: Tx, personId: string): Promise<void> {
   const now = context.clock.now();
   const dismissed = await tx.db
@@ -28,12 +28,12 @@ async function dismissFlagsBy(context: AppContext, tx: Tx, personId: string): Pr
     .execute();
   const targetIds = dismissed.map(({ targetId }) => targetId);
   for (const held of await settleCases(tx.db, targetIds)) {
-    if (held.targetType !== 'line' || held.state !== 'held') continue;
+    if (!isHiddenByFlags(held.targetType) || held.state !== 'held') continue;
     if (held.flagCount >= LIMITS.flagsToHideLine) continue;
-    const line = await findItem(tx.db, held);
-    await setHidden(context, tx, line, false);
+    const item = await findItem(tx.db, held);
+    await setHidden(context, tx, item, false);
     const isStillInQuestion = held.flagCount > 0 || held.cause !== null;
-    await (isStillInQuestion ? openCase : closeCase)(tx.db, { ...line, hidden: false }, now);
+    await (isStillInQuestion ? openCase : closeCase)(tx.db, { ...item, hidden: false }, now);
   }
 }
 

@@ -1,6 +1,8 @@
+import type { TargetType } from '../../../core/contract/targets';
 import type { AppContext } from '../../context';
 import type { Tx } from '../../db/transact';
 import { rename } from '../../features/account/editAccount';
+import { setAskHidden } from '../../features/asks/reviseAsks';
 import { setMessageHidden } from '../../features/chat/writeMessages';
 import { updateEvent } from '../../features/events/writeEvents';
 import { updatePlace } from '../../features/places/placeWrites';
@@ -9,6 +11,9 @@ import { setReportHidden } from '../../features/reports/reviseReports';
 import { setReviewHidden } from '../../features/reviews/writeReviews';
 import type { Item } from '../../records/cases/items';
 import { generateDisplayName } from '../../records/people/users';
+
+/** What stands on everyone's map does not wait for a moderator. */
+export const isHiddenByFlags = (type: TargetType): boolean => type === 'line' || type === 'ask';
 
 /** Hides or restores an item, with all that is computed from it. */
 export async function setHidden(
@@ -21,6 +26,7 @@ export async function setHidden(
   const { targetType, targetId, lineId } = item;
   // Everyone needs a name, so one that is hidden gives way to a generated one.
   if (targetType === 'name') return rename(context, tx, targetId, generateDisplayName());
+  if (targetType === 'ask') return setAskHidden(tx, targetId, hidden);
   const apply = {
     line: () => updateLine(context, tx, targetId, { hidden }),
     event: () => updateEvent(tx, targetId, { hidden }),

@@ -17,6 +17,7 @@ const icons: Record<NotificationKind, IconName> = {
   event_live: 'calendar-outline',
   event_deleted: 'ban-outline',
   mention: 'chatbubble-outline',
+  ask_answered: 'help-circle-outline',
   event_nearby: 'location-outline',
 };
 

@@ -10,6 +10,7 @@ const typeLabels: Record<TargetType, string> = {
   message: 'Message',
   review: 'Review',
   report: 'Report',
+  ask: 'Ask',
   name: 'Name chosen',
 };
 

@@ -47,6 +47,7 @@ export async function fillCity(city: TestCity): Promise<void> {
     moderator.post('/moderation', { action: 'hide', targetType: 'review', targetId: rude.id }),
   );
   await city.event({}, ada);
+  await ok(bo.post('/asks', { lineId: line.id }));
   const say = async (person: typeof ada, text: string) =>
     (await person.listen()).send('message', { id: randomUUID(), lineId: line.id, text });
   await say(ada, 'How long?');
