@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import { fonts, size, space } from '../theme/tokens';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export { titleBesidePlace } from '../../../core/rules/lineName';
-
-/** From this text size on, words wrap instead of being cut short. */
-const WRAPS_FROM_SCALE = 1.3;
 
 export interface BriefRowProps {
   place: string;
@@ -44,7 +42,7 @@ export function BriefRow(props: BriefRowProps): ReactElement {
     last = false,
   } = props;
   const styles = useStyles();
-  const wraps = useWindowDimensions().fontScale >= WRAPS_FROM_SCALE;
+  const wraps = useHasLargeText();
   const textLine = wraps ? undefined : styles.textLine;
   const numberOfLines = wraps ? 3 : 1;
   return (

@@ -7,6 +7,7 @@ import { formatLastThrough } from '../../utils/formatInLine';
 import { formatWholeVerdict, verdictIcon } from '../../utils/formatVerdict';
 import { formatDoubt, formatEvidence, formatSpokenLine } from '../../utils/formatWait';
 import { size, space } from '../theme/tokens';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -34,6 +35,7 @@ interface Props {
 export function LineCard(props: Props): ReactElement {
   const { line, now, distanceMeters, trailing, onDetails, mainAction } = props;
   const maxHeight = useWindowDimensions().height * FACTS_SHARE_OF_WINDOW;
+  const isStacked = useHasLargeText();
   const category = categories[line.category];
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
   const trend = line.status === 'active' && line.trend !== 'steady' && line.trend;
@@ -44,10 +46,12 @@ export function LineCard(props: Props): ReactElement {
           <Touchable
             aria-label={`${formatSpokenLine(line, now)}, ${line.placeName}`}
             onPress={onDetails}
-            style={styles.main}
+            style={[styles.main, isStacked && styles.stack]}
           >
-            <WaitBullet wait={line} trend={line.trend} size={size.mainButton} />
-            <View style={styles.words}>
+            <View style={styles.head}>
+              <WaitBullet wait={line} trend={line.trend} size={size.mainButton} />
+            </View>
+            <View style={!isStacked && styles.fill}>
               <Text variant="heading" numberOfLines={2}>
                 {line.placeName}
               </Text>
@@ -56,10 +60,10 @@ export function LineCard(props: Props): ReactElement {
               </Text>
             </View>
           </Touchable>
-          {trailing}
+          <View style={[styles.head, isStacked && styles.corner]}>{trailing}</View>
         </View>
-        <View style={styles.body}>
-          <View style={styles.lines}>
+        <View style={[styles.body, isStacked && styles.stack]}>
+          <View style={[styles.lines, !isStacked && styles.fill]}>
             <Fact
               icon={category.icon}
               color="text"
@@ -103,8 +107,10 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
+  fill: { flex: 1 },
+  stack: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs },
+  corner: { position: 'absolute', right: 0 },
   body: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  lines: { flex: 1, gap: 2 },
+  lines: { gap: 2 },
   actions: { paddingHorizontal: space.lg },
 });

@@ -1,50 +1,69 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/tokens';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { Banner } from '../ui/Banner';
 import { type Action, Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
-interface Props {
-  question: string;
+export interface Question {
+  text: string;
+  /** Beside a main answer, the others are only short cuts to what `action` does. */
   answers: (Action & { isMain?: boolean })[];
-  /** A link beside the question. */
-  aside: Action;
+}
+
+interface Props {
+  question: Question | null;
+  /** A link beside the question, and the main button without one. */
+  action: Action;
   /** A main answer is being sent. */
   busy?: boolean;
   error?: string;
 }
 
-/** A question over the buttons that answer it in one tap. */
-export function QuickAnswers({ question, answers, aside, busy, error }: Props): ReactElement {
+/** A question over the buttons that answer it in one tap. Large text leaves no room for short cuts. */
+export function QuickAnswers({ question, action, busy, error }: Props): ReactElement {
+  const all = question?.answers ?? [];
+  const main = all.filter(({ isMain }) => isMain);
+  const answers = useHasLargeText() && main.length > 0 ? main : all;
   return (
     <View>
-      {!!error && <Banner tone="danger" message={error} />}
-      <View style={[styles.row, !error && styles.first]}>
-        <Text variant="heading" style={styles.question}>
-          {question}
-        </Text>
-        <Button variant="link" {...aside} />
+      {!!error && question && <Banner tone="danger" message={error} />}
+      <View style={[styles.row, question && !error && styles.first]}>
+        {question && (
+          <Text variant="heading" style={styles.fill}>
+            {question.text}
+          </Text>
+        )}
+        {/* One button in both forms, so that a press outlasts the arrival of a question. */}
+        <Button
+          variant={question ? 'link' : 'primary'}
+          style={!question && styles.fill}
+          {...action}
+        />
       </View>
-      <View role="group" aria-label={question} style={styles.row}>
-        {answers.map(({ isMain, ...action }) => (
-          <Button
-            key={action.label}
-            compact
-            variant={isMain ? 'primary' : 'secondary'}
-            busy={isMain && busy}
-            style={styles.answer}
-            {...action}
-          />
-        ))}
-      </View>
+      {question && (
+        <View role="group" aria-label={question.text} style={[styles.row, styles.answers]}>
+          {answers.map(({ isMain, ...answer }) => (
+            <Button
+              key={answer.label}
+              compact
+              variant={isMain ? 'primary' : 'secondary'}
+              busy={isMain && busy}
+              style={styles.answer}
+              {...answer}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   first: { marginTop: -space.sm },
-  question: { flexGrow: 1, flexShrink: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  answers: { rowGap: space.sm },
   answer: { flexGrow: 1, flexShrink: 1, minWidth: '28%', paddingHorizontal: space.sm },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { LATEST_MESSAGES } from '../../../../core/contract/chat';
 import type { Line } from '../../../../core/contract/lines';
 import { space } from '../../../component/theme/tokens';
 import { Button } from '../../../component/ui/Button';
@@ -8,7 +9,7 @@ import { Card } from '../../../component/ui/Card';
 import { SectionHeading } from '../../../component/ui/SectionHeading';
 import { Text } from '../../../component/ui/Text';
 import { useUnreadCount } from '../../../store/chat/chatRead';
-import { useMessages } from '../../../store/chat/useMessages';
+import { useLatestMessages } from '../../../store/chat/latestMessages';
 import { formatFacts } from '../../../utils/formatFacts';
 import { formatLastThrough } from '../../../utils/formatInLine';
 import { formatAge } from '../../../utils/formatTime';
@@ -18,8 +19,10 @@ const SHOWN = 3;
 /** The latest words from people there: who got through, the notes on reports, and the chat. */
 export function FromTheLine({ line, now }: { line: Line; now: number }): ReactElement {
   const navigation = useNavigation();
-  const { messages, isLoaded } = useMessages(line.id);
+  const chat = useLatestMessages(line.id);
+  const messages = chat ?? [];
   const unread = useUnreadCount(line.id, messages);
+  const unreadCount = unread < LATEST_MESSAGES ? unread : `${LATEST_MESSAGES - 1}+`;
   const notes = line.reports.flatMap(({ id, note, createdAt }) =>
     note ? [{ id, text: note, createdAt }] : [],
   );
@@ -37,12 +40,12 @@ export function FromTheLine({ line, now }: { line: Line; now: number }): ReactEl
           <Text variant="meta" color="muted">{` · ${formatAge(createdAt, now)}`}</Text>
         </Text>
       ))}
-      {latest.length === 0 && !through && isLoaded && (
+      {latest.length === 0 && !through && chat && (
         <Text color="muted">Nothing yet. Ask a question or leave a tip.</Text>
       )}
       <Button
         variant="link"
-        label={formatFacts('Open the chat', unread > 0 && `${unread} new`)}
+        label={formatFacts('Open the chat', unread > 0 && `${unreadCount} new`)}
         style={styles.link}
         onPress={() => navigation.navigate('Chat', { lineId: line.id })}
       />
