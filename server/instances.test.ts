@@ -56,6 +56,19 @@ describe.skipIf(!POSTGRES_URL)('two instances on one PostgreSQL', () => {
     expect(await a.inbox(fan)).toMatchObject([{ kind: 'wait_changed' }]);
   });
 
+  it('join asks made on both at once, and answer each asker once though both get a report', async () => {
+    const [line, ada, bo] = [await a.line(), await a.person(), await b.person()];
+    const openOn = async (city: TestCity) =>
+      (await ok(city.guest.get(`/asks?bbox=${boxAround(line).join()}`))).asks;
+    await Promise.all([ada, bo].map((asker) => ok(asker.post('/asks', { lineId: line.id }))));
+    for (const city of [a, b]) await soon(() => openOn(city)).toMatchObject([{ askerCount: 2 }]);
+
+    await Promise.all([a, b].map((city) => ok(city.report(line, { waitMin: 30 }))));
+    for (const city of [a, b]) await soon(() => openOn(city)).toEqual([]);
+    for (const asker of [ada, bo])
+      expect(await a.inbox(asker)).toMatchObject([{ kind: 'ask_answered' }]);
+  });
+
   it('announce a live event once, though both notice it', async () => {
     const [event, fan] = [await a.event(), await a.person()];
     await ok(fan.put('/saved', { targetType: 'event', targetId: event.id, saved: true }));

@@ -5,6 +5,7 @@ import { inNewYork } from '../time/newYork';
 import { FRESH_WINDOW } from './estimate';
 import { distanceMeters, type Point } from './geo';
 import { describeDoubt, describeEnding } from './headlineWords';
+import { formatWait } from './waitWords';
 
 export const ASK_LIFETIME = 90 * MINUTE;
 /** Two spots this close are taken for the same crowd. */
@@ -58,7 +59,7 @@ function describeWait(pin: Pin, now: number): string {
   const time = inNewYork(Date.parse(pin.lastReportAt)).format('h:mm a');
   const doubt = describeDoubt(pin);
   if (pin.headlineMin === null) return doubt ?? `No reports since ${time}`;
-  return [`${pin.headlineMin} min as of ${time}`, doubt].filter(Boolean).join('. ');
+  return [`${formatWait(pin.headlineMin)} as of ${time}`, doubt].filter(Boolean).join('. ');
 }
 
 /** An answer is news for as long as a report is fresh, unless the wait that it quotes has gone. */

@@ -20,6 +20,10 @@ export const privacy: LegalText = {
           'What you post',
           'Reports, messages, reviews, lines and events, with any pin you drop. A report shows that you were near its line at that time.',
         ],
+        [
+          'What you ask',
+          `The spot, line or place, without your name, which only moderators can see. Erased after ${span(KEPT_FOR.ask)}.`,
+        ],
       ],
     },
     {
