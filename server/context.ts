@@ -21,6 +21,7 @@ import { PlaceDirectory } from './features/places/placeDirectory';
 import { ReportLogs } from './records/lines/reportLog';
 import { AlertQueue } from './features/saved/alertQueue';
 import { alertSavers } from './features/saved/alerts';
+import { PolledInboxes } from './features/notifications/polledInboxes';
 import { createLogger } from './log';
 
 /** What every service is given. */
@@ -36,6 +37,7 @@ export interface AppContext {
   db: Db;
   changes: ChangeBus;
   sessions: Sessions;
+  polledInboxes: PolledInboxes;
   liveMap: LiveMap;
   openAsks: OpenAsks;
   audience: Audience;
@@ -74,6 +76,7 @@ export async function createContext(
     db: database.db,
     changes: new ChangeBus(config.DATABASE_URL, log),
     sessions: new Sessions(database.db, clock),
+    polledInboxes: new PolledInboxes(database.db, clock),
     liveMap,
     openAsks: new OpenAsks({ db: database.db, clock, places }),
     audience: new Audience(),

@@ -69,6 +69,18 @@ describe.skipIf(!POSTGRES_URL)('two instances on one PostgreSQL', () => {
       expect(await a.inbox(asker)).toMatchObject([{ kind: 'ask_answered' }]);
   });
 
+  it('tell a polling phone of an alert, and of its sign-out, that the other stored', async () => {
+    const [line, fan] = [await a.line({ waitMin: 10 }), await a.person()];
+    await save(fan, line);
+    const phone = b.as((await ok(onB(fan).post('/alerts/token'))).token);
+    const poll = async () => (await phone.get('/alerts')).body;
+    expect(await poll()).toMatchObject({ notifications: [] });
+    await ok(a.report(line, { waitMin: 50 }));
+    await soon(poll).toMatchObject({ notifications: [{ kind: 'wait_changed' }] });
+    await ok(fan.post('/auth/logout'));
+    await soon(poll).toMatchObject({ code: 'UNAUTHENTICATED' });
+  });
+
   it('announce a live event once, though both notice it', async () => {
     const [event, fan] = [await a.event(), await a.person()];
     await ok(fan.put('/saved', { targetType: 'event', targetId: event.id, saved: true }));

@@ -5,6 +5,7 @@ import { followAsks } from './records/asks/openAsks';
 import { followLines } from './records/liveMap/followLines';
 import { followAccounts } from './records/people/sessions';
 import { createMetrics } from './features/meta/metrics';
+import { followInboxes } from './features/notifications/polledInboxes';
 import { followPlaces } from './features/places/placeStore';
 import { followSavedLines } from './features/saved/alerts';
 import { AddressLimits } from './http/addressLimits';
@@ -35,6 +36,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { config, changes, database, log } = context;
   followAccounts(context);
+  followInboxes(context);
   followPlaces(context);
   followLines(context);
   followAsks(context);
