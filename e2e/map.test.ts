@@ -1,4 +1,5 @@
 import { MIDTOWN } from '../core/rules/geo';
+import { expectAccessible } from './support/accessibility';
 import { north } from './support/City';
 import { expect, test } from './support/fixtures';
 
@@ -16,6 +17,8 @@ test('punctuation and accents do not break search', async ({ city, openApp }) =>
     .button(/^Joe's Pizza, /)
     .first()
     .click();
+  await expect(app.byId('place-page')).toContainText('Slices');
+  await app.press('Show on map');
   await expect(app.byId('place-card')).toContainText('Slices');
   await expect(app.pin(line)).toBeInViewport();
 });
@@ -133,4 +136,27 @@ test('the sheet follows a drag, which presses nothing under it', async ({
     await app.page.mouse.up();
     await expect(title).toHaveAttribute('aria-expanded', expanded);
   }
+});
+
+test('an empty map lists known places under the user’s position, and a chip draws them', async ({
+  city,
+  openApp,
+}) => {
+  const lucali = await city.place('Lucali');
+  const app = await openApp({ at: north(lucali, -150) });
+  await expect(app.button(/^Lucali, No reports yet/)).toBeInViewport();
+  await expect(app.text('Nearest known restroom')).toBeInViewport();
+  const topOf = async (testId: string) => (await app.byId(testId).boundingBox())!.y;
+  await expect
+    .poll(async () => (await topOf('nearby')) - (await topOf('user-position')))
+    .toBeGreaterThan(64);
+  await expect(app.byId(/^(pin|dot)-/)).toHaveCount(0);
+
+  await app.choose('Food');
+  await app.byId(`dot-${lucali.id}`).click();
+  await app.press('Details');
+  await app.page.waitForURL(`place/${lucali.id}`);
+  await app.page.reload();
+  await expect(app.text('Save this place to hear when a line starts.')).toBeVisible();
+  await expectAccessible(app.page);
 });

@@ -6,8 +6,6 @@ import {
   type LineEdit,
   lineSchema,
   type NewLine,
-  type PinList,
-  pinListSchema,
   type Viewport,
   viewportSchema,
 } from '../../core/contract/lines';
@@ -73,11 +71,6 @@ export const linesApi = api
           weak,
         }),
       }),
-      getPlaceLines: build.query<string[], string>({
-        query: (placeId) => `/places/${placeId}/lines`,
-        rawResponseSchema: pinListSchema,
-        transformResponse: ({ lines }: PinList, exchange) => keepLines(lines, exchange),
-      }),
       createLine: build.mutation<Line, NewLine>({
         query: (body) => ({ url: '/lines', method: 'POST', body }),
         ...answersWithLine,
@@ -115,7 +108,6 @@ export const {
   useGetPinsQuery,
   useGetLineQuery,
   useSearchLinesQuery,
-  useGetPlaceLinesQuery,
   useCreateLineMutation,
   useEditLineMutation,
   useEndLineMutation,

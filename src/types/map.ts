@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
-import type { Pin } from '../../core/contract/lines';
+import type { Category, Pin } from '../../core/contract/lines';
+import type { Place } from '../../core/contract/places';
 import type { Bbox, Point } from '../../core/rules/geo';
 
 /** The part of a line's pin that the map draws. */
@@ -26,6 +27,12 @@ export type MapLine = Pick<
 export interface MapForecast extends Point {
   id: string;
   title: string;
+}
+
+/** A place with no line now, drawn as a dot. */
+export interface MapPlace {
+  place: Place;
+  category: Category;
 }
 
 export interface MapTarget {
@@ -63,6 +70,7 @@ export interface MapCanvasProps {
   /** Already aged to `now` by the caller. */
   lines?: readonly MapLine[];
   forecasts?: readonly MapForecast[];
+  places?: readonly MapPlace[];
   /** Milliseconds since the epoch, for the age in each pin's spoken label. */
   now?: number;
   /** Drawn larger, never merged into a cluster, and kept clear of the insets. */
@@ -76,6 +84,7 @@ export interface MapCanvasProps {
   /** Called once the map is ready, and again each time it comes to rest. */
   onViewportChange?(viewport: MapViewport): void;
   onPinPress?(target: MapTarget): void;
+  onPlacePress?(place: Place): void;
   /** A cluster that zooming cannot split: list its members. Other clusters zoom by themselves. */
   onStackPress?(targets: MapTarget[]): void;
   onMapPress?(point: Point): void;

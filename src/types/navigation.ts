@@ -29,7 +29,7 @@ export type RootStackParams = {
   /** The line whose timer is running. */
   InLine: undefined;
   /** With neither `place` nor `point`, the form offers the places around the user. */
-  NewLine: { place?: Place; point?: Point; category?: Category } | undefined;
+  NewLine: { place?: Place; point?: Point; placeName?: string; category?: Category } | undefined;
   /** `waitedMin` is what the line timer measured. */
   Review: { lineId: string; waitedMin?: number };
   Reviews: { lineId: string };

@@ -12,12 +12,12 @@ export function formatQuietNews(
   return lastLine ? formatEvidence(lastLine, now) : 'No reports yet';
 }
 
-/** A restroom in one line. A week's timetable is left to its page. */
-export function formatRestroom({ hours, accessibility, changingTable, address }: Place): string {
-  const facts = formatFacts(
-    hours?.includes('\n') ? 'Hours vary by day' : hours,
-    accessibility,
-    /^yes/i.test(changingTable ?? '') && 'Changing table',
-  );
-  return facts || address;
+/** A week's timetable is left to the place's page. */
+export function formatBriefHours({ hours }: Place): string | undefined {
+  return hours?.includes('\n') ? 'See hours' : hours;
+}
+
+/** "Fully Accessible · Changing table", or empty. */
+export function formatAmenities({ accessibility, changingTable }: Place): string {
+  return formatFacts(accessibility, /^yes/i.test(changingTable ?? '') && 'Changing table');
 }

@@ -4,6 +4,7 @@ import { Cluster } from './Cluster';
 import { DroppedPin } from './DroppedPin';
 import { ForecastBullet } from './ForecastBullet';
 import { type Marker, pinSize } from './marker';
+import { PlaceDot } from './PlaceDot';
 import { UserDot } from './UserDot';
 
 /** What a marker looks like on either map. Every face is centred on its place. */
@@ -16,6 +17,8 @@ export function MarkerFace({ marker }: { marker: Marker }): ReactElement {
       return <ForecastBullet size={size} />;
     case 'cluster':
       return <Cluster count={marker.count} span={marker.span} />;
+    case 'place':
+      return <PlaceDot />;
     case 'user':
       return <UserDot />;
     case 'dropped':

@@ -15,7 +15,7 @@ export interface LabelWords {
 export type Marker = Point & { id: string; label: string; testID: string; selected?: boolean } & (
     | ({ kind: 'line' } & Wait)
     | { kind: 'cluster'; count: number; span: string | null }
-    | { kind: 'forecast' | 'user' | 'dropped' }
+    | { kind: 'forecast' | 'place' | 'user' | 'dropped' }
   );
 
 /** It starts at the centre of the marker that it names, and its words `inset` points from there. */
@@ -34,6 +34,7 @@ const square = (side: number): Size => ({ width: side, height: side });
 
 /** `room` is what labels keep clear of. `box` holds the largest face, as Android needs one size. */
 export const markerKinds: Record<Marker['kind'], { layer: number; room: Size; box: Size }> = {
+  place: { layer: 2, room: square(14), box: square(44) },
   user: { layer: 1, room: square(24), box: square(64) },
   forecast: { layer: 3, room: square(BULLET_SIZE), box: square(SELECTED_PIN_SIZE) },
   line: { layer: 4, room: square(BULLET_SIZE + 4), box: square(68) },

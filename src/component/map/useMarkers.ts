@@ -5,6 +5,7 @@ import { clusterLevel, clusterPins } from '../../utils/clusterPins';
 import { compareById } from '../../utils/sortLines';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import { NO_INSETS } from './camera';
+import { describeDots } from './describeDots';
 import {
   compareByFreshness,
   describeCluster,
@@ -62,7 +63,9 @@ export function useMarkers(
   const pressMarker = useLatestCallback((pressedId: string) => {
     const pin = pins.find(({ id }) => id === pressedId);
     const cluster = clusters.find(({ id }) => id === pressedId);
-    if (pin) props.onPinPress?.(targetOf(pin));
+    const dot = props.places?.find(({ place }) => place.id === pressedId);
+    if (dot) props.onPlacePress?.(dot.place);
+    else if (pin) props.onPinPress?.(targetOf(pin));
     else if (cluster?.splitsAt) camera.moveTo(cluster, cluster.splitsAt);
     else if (cluster) props.onStackPress?.(cluster.members.map(targetOf));
   });
@@ -71,6 +74,9 @@ export function useMarkers(
     ...pins.map((pin) => describePin(pin, pin === selected, now)),
     ...clusters.map(describeCluster),
   ];
+  if (props.places && viewport) {
+    described.push(...describeDots(props.places, widened(viewport.bbox, overscan), viewport.zoom));
+  }
   if (userPosition) {
     described.push(describeSpot('user', 'user-position', 'Your position', userPosition));
   }
@@ -84,7 +90,7 @@ export function useMarkers(
 
 const targetOf = ({ kind, id }: Item): MapTarget => ({ kind, id });
 
-function widened([west, south, east, north]: Bbox, share: number): Bbox {
+export function widened([west, south, east, north]: Bbox, share: number): Bbox {
   const [lonMargin, latMargin] = [(east - west) * share, (north - south) * share];
   return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
 }

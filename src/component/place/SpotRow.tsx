@@ -14,6 +14,8 @@ import { Icon } from '../ui/Icon';
 
 interface Props extends Omit<LineRowProps, 'line' | 'now'> {
   place: Place;
+  /** Goes before the news, and is cut short for it. */
+  lead?: string;
   news: string;
   /** Left out, the place's kind tells it. */
   category?: Category;
@@ -23,6 +25,7 @@ interface Props extends Omit<LineRowProps, 'line' | 'now'> {
 /** A place where no line is running. Its mark is a plain tile, or a dashed usual wait. */
 export function SpotRow({
   place,
+  lead,
   news,
   category = categoryOfKind(place.kind),
   usualMin = null,
@@ -40,8 +43,8 @@ export function SpotRow({
   return (
     <BriefRow
       place={place.name}
-      title={null}
-      label={[place.name, news, distance, spokenExtra].filter(Boolean).join(', ')}
+      title={lead ?? null}
+      label={[place.name, lead, news, distance, spokenExtra].filter(Boolean).join(', ')}
       bullet={usualMin === null ? tile : <UsualBullet minutes={usualMin} />}
       distance={distance}
       news={news}

@@ -46,7 +46,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
     <Screen
       testID="line-detail"
       header={<LineHeader pin={pin} onBack={navigation.goBack} />}
-      subheader={pin && <PlaceStrip pin={pin} address={line?.place.address} />}
+      subheader={pin && <PlaceStrip pin={pin} place={line?.place} />}
       // The user's new report brings the estimate back into view.
       topKey={line?.nextReportAt ?? undefined}
       footer={isPublic && <MainButtons pin={pin} line={line} now={now} />}

@@ -87,16 +87,16 @@ test('Saved, an itinerary, a chat and the timer follow a line without a request'
   expect(requests()).toEqual([]);
 });
 
-test("a place's card shows a line that is added while it is open", async () => {
+test("a place's page shows a line that is added while it is open", async () => {
   const bakery = await city.place('Magnolia Bakery');
   await openApp({ at: bakery });
   await press('Search places');
   await fill('Search places and lines', bakery.name);
   await userEvent.press((await screen.findAllByRole('button', { name: /^Magnolia Bakery, / }))[0]);
-  await screen.findByText('No lines here yet');
+  await screen.findByText('No reports yet');
   await city.createLine(bakery);
-  await waitFor(() => expect(screen.getByTestId('place-card')).toHaveTextContent(/Croissant drop/));
-  expect(screen.queryByText('No lines here yet')).toBeNull();
+  await waitFor(() => expect(screen.getByTestId('place-page')).toHaveTextContent(/Croissant drop/));
+  expect(screen.queryByText('No reports yet')).toBeNull();
 });
 
 test('after a reconnection the map asks twice, and a map behind waits until it is shown', async () => {

@@ -120,7 +120,7 @@ test('with no restroom line in view, the chip offers the nearest restrooms', asy
   await screen.findByText('Nearest known restrooms');
   expect(screen.queryByText('Bryant Park restroom')).toBeNull();
   await press(/^Seward Park/);
-  expect(await screen.findByTestId('place-card')).toHaveTextContent(/Report a line here/);
+  expect(await screen.findByTestId('place-page')).toHaveTextContent(/Report a line here/);
 });
 
 test('search finds a line by its title and shows it on the map', async () => {

@@ -20,11 +20,13 @@ import { Nearby } from './Nearby';
 import { SelectionCard } from './SelectionCard';
 import { StackSheet } from './StackSheet';
 import { useCamera, ZOOM } from './useCamera';
+import { useIsQuiet } from './useIsQuiet';
 import { useLocateMe } from './useLocateMe';
 import { useMapForecasts } from './useMapForecasts';
 import { useMapLines } from './useMapLines';
 import { nearbyTitle, useMapNotice } from './useMapNotice';
 import { useSelection } from './useSelection';
+import { useSpots } from './useSpots';
 
 export function MapScreen(): ReactElement {
   const navigation = useNavigation();
@@ -42,7 +44,9 @@ export function MapScreen(): ReactElement {
   const camera = useCamera();
   const lines = useMapLines(camera.bbox, filter, now);
   const forecasts = useMapForecasts(camera.bbox, filter);
-  const { selection, select, show } = useSelection(camera, () => setFilter(null));
+  const spots = useSpots(camera.origin, filter, lines, now);
+  const isQuiet = useIsQuiet(camera.bbox, lines, spots) && filter !== 'saved';
+  const { selection, select } = useSelection(camera, () => setFilter(null));
   const locateMe = useLocateMe((point) => camera.moveTo(point, ZOOM.neighborhood));
   const hasPanel = wide || !camera.hasMap;
 
@@ -95,7 +99,7 @@ export function MapScreen(): ReactElement {
       sort={sort}
       onSortChange={setSort}
       onPress={openLine}
-      onPlacePress={(place) => show({ place })}
+      spots={spots}
     />
   );
   const sheet = (heights: SheetHeights): ReactElement => (
@@ -133,11 +137,12 @@ export function MapScreen(): ReactElement {
           lines={lines.all}
           forecasts={forecasts}
           now={now}
+          places={spots.dots}
           selection={selection}
           onSelect={select}
           onStackPress={setStack}
           buttons={!isPulledUp && buttons}
-          cover={hasPanel ? null : { header, card, sheet }}
+          cover={hasPanel ? null : { header, card, sheet, isQuiet }}
         />
       )}
       {stack && focused && (

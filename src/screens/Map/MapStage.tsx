@@ -10,7 +10,7 @@ import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import type { SheetHeights } from '../../component/ui/PullUpSheet';
 import { usePosition } from '../../store/device/position';
 import { useServerConfig } from '../../store/connection/serverConfig';
-import type { MapCanvasProps, MapTarget } from '../../types/map';
+import type { MapCanvasProps, MapPlace, MapTarget } from '../../types/map';
 import { type Camera, ZOOM } from './useCamera';
 import type { Selection } from './useSelection';
 
@@ -20,12 +20,15 @@ interface Cover {
   /** Takes the place of the sheet and the buttons. */
   card: ReactNode;
   sheet: (heights: SheetHeights) => ReactNode;
+  /** The map has little on it, so the closed sheet takes more room. */
+  isQuiet: boolean;
 }
 
 interface Props {
   camera: Camera;
   lines: Pin[];
   forecasts: CityEvent[];
+  places: MapPlace[];
   now: number;
   selection: Selection | null;
   onSelect: (selection: Selection | null) => void;
@@ -49,12 +52,15 @@ function markOf(
 }
 
 /** The sheet's title and three rows. */
-const PEEK_HEIGHT = 232;
+const PEEK = { height: 232, share: 1 / 3 };
+/** The hint, three places and a restroom. */
+const QUIET_PEEK = { height: 408, share: 0.52 };
 
-/** Closed, the sheet leaves most of a small screen to the map. Open, it stops under the header. */
-function sheetHeights(stage: number, header: number): SheetHeights {
+/** Closed, the sheet takes only a share of a small screen. Open, it stops under the header. */
+function sheetHeights(stage: number, header: number, isQuiet = false): SheetHeights {
+  const { height, share } = isQuiet ? QUIET_PEEK : PEEK;
   return {
-    peek: Math.min(PEEK_HEIGHT, Math.round(stage / 3)),
+    peek: Math.min(height, Math.round(stage * share)),
     // Large text and banners can make the header too tall to be spared.
     full: Math.max(stage - header, Math.round(stage * 0.75)),
   };
@@ -76,10 +82,12 @@ export function MapStage({
   const [top, setTop] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
   const [stageHeight, setStageHeight] = useState(useWindowDimensions().height);
-  const heights = sheetHeights(stageHeight, top);
+  const heights = sheetHeights(stageHeight, top, cover?.isQuiet);
   // Until the header is measured, the sheet alone would push the map's centre up under it.
   const isCovered = cover !== null && top > 0;
-  const bottom = cover?.card ? cardHeight : heights.peek;
+  // The map gives up the room that a quiet sheet takes, which keeps its centre in sight.
+  const lift = cover?.card ? 0 : heights.peek - sheetHeights(stageHeight, top).peek;
+  const bottom = cover?.card ? cardHeight : heights.peek - lift;
   const insets = useMemo(() => (isCovered ? { top, bottom } : undefined), [isCovered, top, bottom]);
   const dashed = useMemo(
     () => forecasts.map(({ id, title, place: { lat, lon } }) => ({ id, title, lat, lon })),
@@ -127,10 +135,12 @@ export function MapStage({
         onUnavailable={camera.onUnavailable}
         forecasts={dashed}
         onPinPress={onSelect}
+        onPlacePress={(place) => onSelect({ kind: 'place', place })}
         onMapPress={() => onSelect(null)}
         onMapLongPress={(point) => onSelect({ kind: 'point', point })}
         {...canvas}
       />
+      <View style={{ height: lift }} />
     </View>
   );
 }

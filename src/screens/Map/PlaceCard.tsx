@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { shallowEqual } from 'react-redux';
-import type { Pin } from '../../../core/contract/lines';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Place } from '../../../core/contract/places';
-import { useGetPlaceLinesQuery } from '../../api/lines';
-import { toRefusal } from '../../api/refusal';
+import { PlaceLineRow } from '../../component/place/PlaceLineRow';
 import { space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
 import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
-import { useCatchUp } from '../../store/connection/useCatchUp';
-import { useAppSelector } from '../../store/hooks';
-import { selectMapPins, useLines } from '../../store/lines/selectLines';
-import { LiveLineRow } from '../shared/lines/LiveLineRow';
+import { formatFacts } from '../../utils/formatFacts';
+import { formatAmenities, formatBriefHours } from '../../utils/formatPlace';
 import { PlaceRow } from '../shared/places/PlaceRow';
+import { ReportHereButton } from '../shared/places/ReportHereButton';
+import { useOpenPlace } from '../shared/places/useOpenPlace';
+import { usePlace } from '../shared/places/usePlace';
 
 interface Props {
   place: Place;
@@ -23,38 +21,31 @@ interface Props {
   onClose: () => void;
 }
 
-const isAt = ({ name, lat, lon }: Place, pin: Pin): boolean =>
-  pin.placeName === name && pin.lat === lat && pin.lon === lon;
-
 /** A place with its lines, ended ones too, since most lines come back. */
 export function PlaceCard({ place, now, onClose }: Props): ReactElement {
   const navigation = useNavigation();
-  const query = useGetPlaceLinesQuery(place.id);
-  useCatchUp(query);
-  // A line that was added after the answer is known from the map.
-  const pinnedIds = useAppSelector(
-    (state) => selectMapPins(state).flatMap((pin) => (isAt(place, pin) ? pin.id : [])),
-    shallowEqual,
-  );
-  const lines = useLines([...(query.currentData ?? []), ...pinnedIds]);
-  const status = query.error
-    ? toRefusal(query.error).message
-    : query.currentData && lines.length === 0 && 'No lines here yet';
+  const openPlace = useOpenPlace();
+  const { lines, usual, isLoaded, refusal } = usePlace(place.id, place, now);
+  const facts = formatFacts(formatBriefHours(place), formatAmenities(place));
+  const news = refusal?.message ?? (isLoaded && lines.length === 0 && 'No reports yet');
+  const status = [facts, news].filter(Boolean).join('\n');
   return (
     <Card floating testID="place-card" style={styles.card}>
       <PlaceRow
         place={place}
         last={lines.length === 0}
         trailing={<IconButton icon="close" label="Close" color="muted" onPress={onClose} />}
+        onPress={openPlace}
       />
       <ScrollView style={styles.lines}>
         {lines.map((line) => (
-          <LiveLineRow
+          <PlaceLineRow
             key={line.id}
             line={line}
             now={now}
+            usual={usual.find(({ lineId }) => lineId === line.id)}
             last={line === lines.at(-1)}
-            onPress={({ id }) => navigation.navigate('LineDetail', { lineId: id })}
+            onPress={() => navigation.navigate('LineDetail', { lineId: line.id })}
           />
         ))}
       </ScrollView>
@@ -63,11 +54,12 @@ export function PlaceCard({ place, now, onClose }: Props): ReactElement {
           {status}
         </Text>
       )}
-      <Button
-        compact
-        label="Report a line here"
-        onPress={() => navigation.navigate('NewLine', { place })}
-      />
+      <View style={styles.buttons}>
+        <Button compact variant="secondary" label="Details" onPress={() => openPlace(place)} />
+        <View style={styles.main}>
+          <ReportHereButton compact place={place} lines={lines} now={now} />
+        </View>
+      </View>
     </Card>
   );
 }
@@ -76,4 +68,6 @@ const styles = StyleSheet.create({
   card: { paddingTop: space.xs },
   lines: { maxHeight: 220 },
   status: { marginBottom: space.md },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  main: { flex: 1 },
 });

@@ -17,6 +17,8 @@ export interface MapNotice {
   message: string;
   detail?: string;
   action: Action;
+  /** The invitation on an empty map, and no explanation of a filter or a fault. */
+  isHint?: boolean;
 }
 
 /** Why the map shows no lines, or not all of them, and what to do about it. */
@@ -65,7 +67,7 @@ export function useMapNotice(
   if (filter) return { message, action: showAll };
   return {
     message,
-    detail: 'See people waiting? Say what for and how long, and it goes on the map.',
+    isHint: true,
     action: { label: 'Add a line', onPress: () => navigation.navigate('NewLine') },
   };
 }

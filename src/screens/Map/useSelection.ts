@@ -17,8 +17,6 @@ export type Selection =
 interface SelectionControls {
   selection: Selection | null;
   select: (selection: Selection | null) => void;
-  /** Selects something and brings it into view. */
-  show: (target: { line: Pin } | { place: Place }) => void;
 }
 
 /** `onArrival` runs when another screen sends the map something to show. */
@@ -27,7 +25,7 @@ export function useSelection(camera: Camera, onArrival: () => void): SelectionCo
   const sent = useRoute<RouteProp<TabParams, 'Map'>>().params?.show;
   const [selection, select] = useState<Selection | null>(null);
 
-  const show: SelectionControls['show'] = useLatestCallback((target) => {
+  const show = useLatestCallback((target: { line: Pin } | { place: Place }) => {
     if ('place' in target) select({ kind: 'place', place: target.place });
     else select({ kind: 'line', id: target.line.id });
     camera.moveTo('place' in target ? target.place : target.line, ZOOM.street);
@@ -44,5 +42,5 @@ export function useSelection(camera: Camera, onArrival: () => void): SelectionCo
   const isOpen = useIsFocused() && selection !== null;
   useEffect(() => (isOpen ? takeBackButton(() => select(null)) : undefined), [isOpen]);
 
-  return { selection, select, show };
+  return { selection, select };
 }

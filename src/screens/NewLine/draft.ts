@@ -35,8 +35,13 @@ export function withPlace(draft: LineDraft, where: PlaceChoice | null): LineDraf
   };
 }
 
-export function startDraft({ place, point, category }: RootStackParams['NewLine'] = {}): LineDraft {
-  const where = (place && { place }) ?? (point && { point, name: '' }) ?? null;
+export function startDraft({
+  place,
+  point,
+  placeName = '',
+  category,
+}: RootStackParams['NewLine'] = {}): LineDraft {
+  const where = (place && { place }) ?? (point && { point, name: placeName }) ?? null;
   const blank = { where: null, title: '', description: '', waitMin: null };
   return withPlace({ ...blank, category, isCategoryChosen: category !== undefined }, where);
 }

@@ -33,7 +33,7 @@ export function PlaceLines({ place, lines, usual, now }: Props): ReactElement {
   return (
     <View style={styles.section}>
       <SectionHeading title="Lines here" />
-      <Card rows>
+      <Card rows style={styles.card}>
         {lines.map((line) => (
           <PlaceLineRow
             key={line.id}
@@ -49,4 +49,7 @@ export function PlaceLines({ place, lines, usual, now }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: space.sm } });
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  card: { paddingVertical: space.xs },
+});

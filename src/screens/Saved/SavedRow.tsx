@@ -115,7 +115,7 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
     return (
       <SpotRow
         place={place}
-        news="No line reported"
+        news="No recent reports"
         distanceMeters={distanceTo(place)}
         extra={extra}
         spokenExtra={spokenFacts(item)}

@@ -3,13 +3,13 @@ import { CATEGORIES, type Category } from '../../../core/contract/lines';
 import type { SavedItem } from '../../../core/contract/saved';
 import type { Point } from '../../../core/rules/geo';
 import { agePin } from '../../../core/rules/pinAge';
-import { foldText } from '../../../core/rules/text';
 import type { SavedSort } from '../../store/device/preferences';
 import { ageEvent } from '../../utils/eventTime';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatWait } from '../../utils/formatWait';
 import { compareByVerdict } from '../../utils/formatVerdict';
+import { hasEveryWord } from '../../utils/hasEveryWord';
 import { compareByWait, compareTimes } from '../../utils/sortLines';
 
 export type Sort = SavedSort;
@@ -56,22 +56,13 @@ export function usefulFilters(items: SavedItem[]): Filter[] {
 
 /** Every word of the search must be in the title, the place's name or the note. */
 export function narrow(items: SavedItem[], filter: Filter, search: string): SavedItem[] {
-  const words = foldText(search).match(/\S+/g) ?? [];
+  const matches = hasEveryWord(search);
   return items.filter((item) => {
-    if (!passes(item, filter)) return false;
-    if (words.length === 0) return true;
-    const { line, place, event, note, formerName } = item;
-    const text = foldText(
-      [
-        line?.title,
-        line?.placeName,
-        event?.title,
-        (place ?? event?.place)?.name,
-        formerName,
-        note,
-      ].join(' '),
+    const { line, event, place = event?.place, note, formerName } = item;
+    return (
+      passes(item, filter) &&
+      matches(line?.title, line?.placeName, event?.title, place?.name, formerName, note)
     );
-    return words.every((word) => text.includes(word));
   });
 }
 

@@ -1,33 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { Pin } from '../../../core/contract/lines';
-import type { Place } from '../../../core/contract/places';
 import { useSearchLinesQuery } from '../../api/lines';
-import { type Search, useSearchPlacesQuery } from '../../api/places';
+import { useSearchPlacesQuery } from '../../api/places';
 import { refusalOf } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
 import { EmptyState } from '../../component/ui/EmptyState';
-import { SectionHeading } from '../../component/ui/SectionHeading';
-import { useNow } from '../../store/connection/clock';
+import { useOffline } from '../../store/connection/connection';
 import { useCatchUp } from '../../store/connection/useCatchUp';
 import { useLines } from '../../store/lines/selectLines';
-import { LiveLineRow } from '../shared/lines/LiveLineRow';
 import { Placeholder } from '../shared/loading/Placeholder';
-import { PlaceRow } from '../shared/places/PlaceRow';
+import { Matches, type ResultsProps } from './Matches';
+import { OfflineResults } from './OfflineResults';
 
 /** More would push the places out of sight. */
 const LINES_SHOWN = 5;
 
-interface Props {
-  search: Search;
-  onLinePress: (line: Pin) => void;
-  onPlacePress: (place: Place) => void;
-}
-
-export function SearchResults({ search, onLinePress, onPlacePress }: Props): ReactElement {
+export function SearchResults(props: ResultsProps): ReactElement {
+  const { search, near, onLinePress } = props;
   const navigation = useNavigation();
-  const now = useNow();
+  const offline = useOffline();
   const foundLines = useSearchLinesQuery(search);
   const foundPlaces = useSearchPlacesQuery(search);
   useCatchUp(foundLines);
@@ -35,8 +26,11 @@ export function SearchResults({ search, onLinePress, onPlacePress }: Props): Rea
   const matchedLines = useLines(foundLines.data?.ids);
 
   const refusal = refusalOf(foundLines.error ?? foundPlaces.error);
+  const retry = (): void => [foundLines, foundPlaces].forEach(({ refetch }) => refetch());
+  if (refusal?.code === 'NO_CONNECTION' || (offline && !foundLines.currentData)) {
+    return <OfflineResults {...props} onRetry={retry} />;
+  }
   if (refusal || !foundLines.data || !foundPlaces.data) {
-    const retry = (): void => [foundLines, foundPlaces].forEach(({ refetch }) => refetch());
     return <Placeholder refusal={refusal} heights={[64, 64, 64]} onRetry={retry} />;
   }
 
@@ -44,35 +38,30 @@ export function SearchResults({ search, onLinePress, onPlacePress }: Props): Rea
   const isGuess = foundLines.data.weak && !!foundPlaces.data.weak;
   const lines = foundLines.data.weak && !isGuess ? [] : matchedLines.slice(0, LINES_SHOWN);
   const places = foundPlaces.data.weak && !isGuess ? [] : foundPlaces.data.places;
+  const addPlace = {
+    label: 'Add this place',
+    onPress: () =>
+      navigation.navigate('NewLine', {
+        point: { lat: near.lat, lon: near.lon },
+        placeName: search.q,
+      }),
+  };
   if (lines.length + places.length === 0) {
     return (
       <EmptyState
         icon="search"
         message={`Nothing found for “${search.q}”`}
-        detail="A line can be anywhere in the city: drop a pin where you see it."
-        action={{ label: 'Report a line', onPress: () => navigation.navigate('NewLine') }}
+        detail="Standing there? Report its line, and the place stays in search for everyone."
+        action={addPlace}
       />
     );
   }
   return (
     <>
-      {isGuess && <Banner tone="info" message="No exact match. These come closest." />}
-      {lines.length > 0 && (
-        <View>
-          <SectionHeading title="Lines" />
-          {lines.map((line) => (
-            <LiveLineRow key={line.id} line={line} now={now} onPress={onLinePress} />
-          ))}
-        </View>
+      {isGuess && (
+        <Banner tone="info" message="No exact match. These come closest." action={addPlace} />
       )}
-      {places.length > 0 && (
-        <View>
-          <SectionHeading title="Places" />
-          {places.map((place) => (
-            <PlaceRow key={place.id} place={place} onPress={onPlacePress} />
-          ))}
-        </View>
-      )}
+      <Matches lines={lines} places={places} onLinePress={onLinePress} />
     </>
   );
 }

@@ -2,14 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
-import type { Place } from '../../../core/contract/places';
 import { isLive } from '../../../core/rules/lineStatus';
 import { column, space } from '../../component/theme/tokens';
 import { ChipRow } from '../../component/ui/ChipRow';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { Text } from '../../component/ui/Text';
-import { useFollowPosition } from '../../store/device/position';
+import { useFollowPosition, usePosition } from '../../store/device/position';
 import type { ScreenProps } from '../../types/navigation';
 import { SearchField } from '../shared/places/SearchField';
 import { useSearch } from '../shared/places/useSearch';
@@ -24,12 +23,11 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   useFollowPosition(useIsFocused());
   const [text, setText] = useState('');
   const search = useSearch(text, route.params.near);
+  const near = usePosition() ?? route.params.near;
 
-  const showOnMap = (show: { line: Pin } | { place: Place }): void =>
-    navigation.popTo('Tabs', { screen: 'Map', params: { show } });
   const openLine = (line: Pin): void =>
     isLive(line.status)
-      ? showOnMap({ line })
+      ? navigation.popTo('Tabs', { screen: 'Map', params: { show: { line } } })
       : navigation.navigate('LineDetail', { lineId: line.id });
 
   const header = (
@@ -50,11 +48,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   return (
     <Screen header={header}>
       {search.q ? (
-        <SearchResults
-          search={search}
-          onLinePress={openLine}
-          onPlacePress={(place) => showOnMap({ place })}
-        />
+        <SearchResults search={search} near={near} onLinePress={openLine} />
       ) : (
         <View>
           <Text variant="label" color="muted">
