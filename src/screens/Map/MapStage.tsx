@@ -85,10 +85,15 @@ export function MapStage({
   const heights = sheetHeights(stageHeight, top, cover?.isQuiet);
   // Until the header is measured, the sheet alone would push the map's centre up under it.
   const isCovered = cover !== null && top > 0;
-  // The map gives up the room that a quiet sheet takes, which keeps its centre in sight.
-  const lift = cover?.card ? 0 : heights.peek - sheetHeights(stageHeight, top).peek;
+  // The map gives up the room that a quiet sheet takes, which keeps its centre in sight. Under a
+  // card it grows at both ends, so that it does not move.
+  const lift = heights.peek - sheetHeights(stageHeight, top).peek;
+  const [above, below] = cover?.card ? [lift, 0] : [0, lift];
   const bottom = cover?.card ? cardHeight : heights.peek - lift;
-  const insets = useMemo(() => (isCovered ? { top, bottom } : undefined), [isCovered, top, bottom]);
+  const insets = useMemo(
+    () => (isCovered ? { top: top + above, bottom } : undefined),
+    [isCovered, top, above, bottom],
+  );
   const dashed = useMemo(
     () => forecasts.map(({ id, title, place: { lat, lon } }) => ({ id, title, lat, lon })),
     [forecasts],
@@ -122,6 +127,7 @@ export function MapStage({
           )}
         </AfterFirstFrame>
       </View>
+      <View style={{ marginTop: -above }} />
       {/* Last, so that the keyboard and screen readers reach the controls before hundreds of pins. */}
       <MapCanvas
         ref={camera.mapRef}
@@ -140,7 +146,7 @@ export function MapStage({
         onMapLongPress={(point) => onSelect({ kind: 'point', point })}
         {...canvas}
       />
-      <View style={{ height: lift }} />
+      <View style={{ height: below }} />
     </View>
   );
 }
