@@ -9,5 +9,6 @@ export function formatDistance(meters: number): string {
   const roundedFeet = Math.max(10, Math.round(feet / 10) * 10);
   if (roundedFeet < MILES_FROM_FEET) return `${roundedFeet} ft`;
   const miles = feet / FEET_PER_MILE;
-  return `${miles.toLocaleString('en-US', { maximumFractionDigits: miles < 10 ? 1 : 0 })} mi`;
+  // Giving `toLocaleString` options would build a new formatter for each row.
+  return `${miles < 10 ? Math.round(miles * 10) / 10 : Math.round(miles).toLocaleString('en-US')} mi`;
 }

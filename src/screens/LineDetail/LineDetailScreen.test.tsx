@@ -26,7 +26,7 @@ test('shows the median with every report behind it, and follows new ones', async
 
   expect(await tile()).toHaveTextContent(/40 minMedium wait · risingfrom 3 reports · just now/);
   for (const text of ['Two each', '40 min · 25 people', '<b>Cash</b> only']) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(await screen.findByText(text)).toBeOnTheScreen();
   }
   expect(screen.getAllByTestId('trend-dot', { includeHiddenElements: true })).toHaveLength(3);
   expect(screen.queryByText('Edit line')).toBeNull();

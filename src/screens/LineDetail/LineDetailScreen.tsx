@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 import { nameLine } from '../../../core/rules/lineName';
 import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import { Card } from '../../component/ui/Card';
@@ -38,8 +38,9 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
     showToast('That line was merged into this one');
   }, [mergedIntoId, navigation]);
 
-  const title = pin && nameLine(pin);
-  useEffect(() => navigation.setOptions({ title }), [title, navigation]);
+  // Naming the page draws the navigator again, so that waits for the first frame.
+  const title = useDeferredValue(pin ? nameLine(pin) : null, null);
+  useEffect(() => void (title && navigation.setOptions({ title })), [title, navigation]);
 
   const isPublic = pin && pin.status !== 'hidden';
   return (
@@ -60,7 +61,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
           {line && <WhenAnswer line={line} now={now} />}
         </Card>
       )}
-      {isPublic && <ActionRow pin={pin} viewer={line?.viewer} />}
+      <AfterFirstFrame>{isPublic && <ActionRow pin={pin} viewer={line?.viewer} />}</AfterFirstFrame>
       {line ? (
         <>
           <CorrectionNotice line={line} now={now} />

@@ -32,7 +32,7 @@ async function whileOffline(meanwhile: () => Promise<unknown>) {
   await act(async () => device.setOnline(true));
 }
 
-test('reports and reviews reach an open line without a request, and so does a reconnection', async () => {
+test('reports, reviews and chat reach an open line without a request, and so does a reconnection', async () => {
   const me = await city.person();
   const line = await city.createLine(spot, { waitMin: 10 });
   await save(city, me, line);
@@ -53,6 +53,12 @@ test('reports and reviews reach an open line without a request, and so does a re
   await screen.findByText('Buttery');
   await whileOffline(() => city.report(line, { waitMin: 20, note: 'Missed' }));
   await screen.findByText('Missed');
+  await whileOffline(() => say(city, author, line, 'Cash only'));
+  await screen.findByText(/^“Cash only”/);
+  const rumour = await say(city, author, line, 'Free samples');
+  await screen.findByText('Open the chat · 2 new');
+  await city.call(`DELETE /messages/${rumour.id}`, author);
+  await screen.findByText('Open the chat · 1 new');
   expect(requests()).toEqual([]);
 
   await whileOffline(() => city.call(`DELETE /reviews/${review.id}`, author));

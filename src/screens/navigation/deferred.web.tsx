@@ -16,10 +16,15 @@ function NotLoaded(): ReactElement {
 }
 
 /** Not React's `lazy`, which holds back what has loaded until its fallback has shown for 300 ms. */
-function fetchedOnFirstUse(load: () => Promise<unknown>): () => AnyScreen {
+function fetchedOnFirstUse(
+  load: () => Promise<unknown>,
+  cameWithOthers?: () => unknown,
+): () => AnyScreen {
   let known: AnyScreen | undefined;
   function Deferred(props: object): ReactElement | null {
-    const [Loaded, setLoaded] = useState(() => known);
+    const [Loaded, setLoaded] = useState(
+      () => known ?? (cameWithOthers?.() as AnyScreen | undefined),
+    );
     useEffect(() => {
       void load()
         .catch(() => NotLoaded)
@@ -30,13 +35,23 @@ function fetchedOnFirstUse(load: () => Promise<unknown>): () => AnyScreen {
   return () => Deferred;
 }
 
+let fetched: LaterScreens | undefined;
+
+async function fetchScreen(name: keyof LaterScreens): Promise<unknown> {
+  fetched = (await import('./laterScreens')).laterScreens;
+  return fetched[name];
+}
+
 const screens = new Map<keyof LaterScreens, () => AnyScreen>();
 
 /** The same name gives the same component, so that a navigator's render never resets its screens. */
 export function deferred(name: keyof LaterScreens): () => AnyScreen {
   const getScreen =
     screens.get(name) ??
-    fetchedOnFirstUse(async () => (await import('./laterScreens')).laterScreens[name]);
+    fetchedOnFirstUse(
+      () => fetchScreen(name),
+      () => fetched?.[name],
+    );
   screens.set(name, getScreen);
   return getScreen;
 }

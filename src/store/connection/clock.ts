@@ -38,7 +38,8 @@ export function useNow(tickMs = TICK_MS): number {
   useEffect(() => {
     if (!foreground) return undefined;
     const tick = (): void => setDeviceNow(Date.now());
-    tick();
+    // Catches up after a pause. A screen that has just opened would only be drawn twice.
+    setDeviceNow((held) => (Math.abs(Date.now() - held) > CLOCK_TOLERANCE_MS ? Date.now() : held));
     const timer = setInterval(tick, tickMs);
     return () => clearInterval(timer);
   }, [tickMs, foreground, offsetMs]);
