@@ -13,6 +13,12 @@ const MAX_WAITING = 10_000;
 /** PostgreSQL's classes for bad values and broken constraints: one item's fault, not the server's. */
 const DATA_ERROR = /^2[23]/;
 
+/** For `catch`: a refusal is one item's answer, and any other error fails the group. */
+export function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
+
 /** Shares one transaction, and so one disk sync, among the writes that arrive while another commits. */
 export class GroupCommit<In, Out> {
   private readonly waiting: Waiting<In, Out>[] = [];

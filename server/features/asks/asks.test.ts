@@ -230,6 +230,20 @@ describe('asking', () => {
     await ask(city.spot(), alias);
   });
 
+  it('gives each of a crowd that shares a commit their own answer', async () => {
+    const [line, ada, spent] = [await city.line(), await city.person(), await city.person()];
+    const spending = Array.from({ length: 11 }, () => spent.post('/asks', city.spot()));
+    expect((await Promise.all(spending)).filter(({ status }) => status === 429)).toHaveLength(1);
+    const others = await Promise.all([1, 2, 3].map(() => city.person()));
+    const retried = { id: randomUUID(), lineId: line.id };
+    const answers = await Promise.all([
+      ...[spent, ada, ...others].map((by) => by.post('/asks', { lineId: line.id })),
+      ...[1, 2].map(() => ada.post('/asks', retried)),
+    ]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 201, 201, 201, 201, 429]);
+    expect(await asksAround(line)).toMatchObject([{ askerCount: 4 }]);
+  });
+
   it('does not ask again when a retry comes after the answer', async () => {
     const [line, ada] = [await city.line(), await city.person()];
     const body = { id: randomUUID(), lineId: line.id };

@@ -7,15 +7,17 @@ import {
 } from '../../../core/contract/asks';
 import { idParamsSchema } from '../../../core/contract/fields';
 import type { AppContext } from '../../context';
+import { GroupCommit } from '../../db/groupCommit';
 import { transact } from '../../db/transact';
 import { caller } from '../../http/access';
 import { answerCreated, createdResponse, NO_CONTENT, noContent, type Api } from '../../http/api';
-import { createAsk } from './createAsk';
+import { fileAsks, toAsking, type Asking } from './fileAsks';
 import { pointToLine } from './pointToLine';
 import { withdrawAsks } from './reviseAsks';
 
 export function askRoutes(api: Api, context: AppContext): void {
   const params = idParamsSchema;
+  const queue = new GroupCommit((group: Asking[]) => fileAsks(context, group));
 
   api.get(
     '/asks',
@@ -40,7 +42,7 @@ export function askRoutes(api: Api, context: AppContext): void {
       },
     },
     async (request, reply) =>
-      answerCreated(reply, await createAsk(context, caller(request), request.body)),
+      answerCreated(reply, await queue.submit(toAsking(caller(request), request.body))),
   );
 
   api.post(

@@ -4,6 +4,7 @@ import { Refusal } from '../../../core/contract/errors';
 import { needsRestart } from '../../../core/rules/lineStatus';
 import { SHOWN_WINDOW } from '../../../core/rules/shownReports';
 import type { AppContext } from '../../context';
+import { asRefusal } from '../../db/groupCommit';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import type { Created } from '../../http/api';
@@ -127,9 +128,4 @@ function isRepeat(
     isDeepStrictEqual(contentOf(first), contentOf(report));
   if (!isSame) throw reusedId();
   return true;
-}
-
-function asRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  throw error;
 }

@@ -84,11 +84,7 @@ export async function recordWrite(db: Db, write: Write, now: number): Promise<vo
       .orderBy('createdAt', 'desc')
       .limit(quota.limit)
       .execute();
-    const oldest = counted[quota.limit - 1];
-    if (oldest) {
-      const retryAfterSec = Math.ceil((quota.freesAt(oldest.createdAt) - now) / SECOND);
-      throw new Refusal('RATE_LIMITED', { message: quota.message, retryAfterSec });
-    }
+    checkQuota(kind, counted, now);
   }
   const { numAffectedRows } = await sql`
     insert into receipts (id, "personId", kind, fingerprint, "createdAt")
@@ -98,6 +94,25 @@ export async function recordWrite(db: Db, write: Write, now: number): Promise<vo
   if (!numAffectedRows) throw new Refusal('UNAUTHENTICATED');
 }
 
-function fingerprint({ userId, kind, content }: Write): string {
+/** The time of the earliest write of this kind that still counts. */
+export function countsFrom(kind: Write['kind'], now: number): number {
+  return QUOTAS[kind]?.countsFrom(now) ?? now;
+}
+
+/** Refuses one more write after these, if they have used up the quota. */
+export function checkQuota(
+  kind: Write['kind'],
+  earlier: readonly { createdAt: number }[],
+  now: number,
+): void {
+  const quota = QUOTAS[kind];
+  if (!quota) return;
+  const oldest = earlier.map(({ createdAt }) => createdAt).sort((a, b) => b - a)[quota.limit - 1];
+  if (oldest === undefined || oldest < quota.countsFrom(now)) return;
+  const retryAfterSec = Math.ceil((quota.freesAt(oldest) - now) / SECOND);
+  throw new Refusal('RATE_LIMITED', { message: quota.message, retryAfterSec });
+}
+
+export function fingerprint({ userId, kind, content }: Write): string {
   return hash('sha256', JSON.stringify([userId, kind, content]), 'base64url');
 }
