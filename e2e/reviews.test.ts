@@ -81,6 +81,30 @@ test('report, time the wait, review, edit and delete', async ({ city, server, sp
   expect(await storedReviews(city, line)).toEqual([]);
 });
 
+test('a double tap on "I\'m through" does not land on the review that it opens', async ({
+  city,
+  spot,
+  openApp,
+}) => {
+  const me = await city.person();
+  const line = await city.createLine(spot);
+  await addReview(city, line, {}, me);
+  const app = await openApp({ as: me, path: `line/${line.id}` });
+  // Once its code has loaded, the form opens within the first tap.
+  await app.press('Reviewed');
+  const remove = (await app.button('Delete review').boundingBox())!;
+  await app.press('Back');
+  await app.press("I'm in this line");
+  await app.press('Line details');
+
+  const through = app.button("I'm through");
+  const { x, y, height } = (await through.boundingBox())!;
+  expect(y + height - 1).toBeGreaterThan(remove.y);
+  await through.dblclick({ position: { x: remove.x + remove.width / 2 - x, y: height - 1 } });
+  await app.choose('3 stars, Okay');
+  await expect(app.text('Delete your review?')).toBeHidden();
+});
+
 test('a guest reads, sorts, filters and pages through the reviews', async ({
   city,
   spot,

@@ -75,7 +75,6 @@ function InLine({ timer }: { timer: LineTimer }): ReactElement {
       footer={
         <WaitButtons
           timer={timer}
-          now={now}
           canSellOut={!!pin && isLive(pin.status) && pin.category !== 'restroom'}
         />
       }

@@ -6,19 +6,16 @@ import { Button } from '../../component/ui/Button';
 import { showToast } from '../../store/device/toasts';
 import { useAppDispatch } from '../../store/hooks';
 import { timerStarted, timerStopped } from '../../store/reviews/lineTimer';
-import { elapsedMs, type LineTimer } from '../../utils/lineTimer';
+import type { LineTimer } from '../../utils/lineTimer';
 import { useFinishWait } from '../shared/inLine/useFinishWait';
 
 interface Props {
   timer: LineTimer;
   canSellOut: boolean;
-  now: number;
 }
 
-const DOUBLE_TAP_MS = 500;
-
 /** The three ways in which a wait ends. */
-export function WaitButtons({ timer, canSellOut, now }: Props): ReactElement {
+export function WaitButtons({ timer, canSellOut }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { finish, busy } = useFinishWait(timer);
@@ -30,8 +27,6 @@ export function WaitButtons({ timer, canSellOut, now }: Props): ReactElement {
   const reportSoldOut = (): void =>
     navigation.navigate('ReportWait', { lineId: timer.lineId, soldOut: true, thenGoBack: true });
 
-  // These buttons appear where "I'm in this line" was, and must not take its second tap.
-  const hasJustJoined = elapsedMs(timer, now) < DOUBLE_TAP_MS;
   const secondary = {
     compact: true,
     variant: 'secondary',
@@ -39,7 +34,7 @@ export function WaitButtons({ timer, canSellOut, now }: Props): ReactElement {
     style: styles.button,
   } as const;
   return (
-    <View style={[styles.row, hasJustJoined && styles.deaf]}>
+    <View style={styles.row}>
       <Button {...secondary} label="I left" onPress={leave} />
       {canSellOut && <Button {...secondary} label="Sold out" onPress={reportSoldOut} />}
       <Button compact label="I'm through" busy={busy} style={styles.button} onPress={finish} />
@@ -49,6 +44,5 @@ export function WaitButtons({ timer, canSellOut, now }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  deaf: { pointerEvents: 'none' },
   button: { flexGrow: 1 },
 });

@@ -9,13 +9,17 @@ import { useUser } from '../../store/session/session';
 import { AddToItinerarySheet } from '../shared/itineraries/AddToItinerarySheet';
 import { visitSignIn } from '../shared/account/signInGate';
 
-export function NotEligibleNotice(): ReactElement {
+export function NotEligibleNotice({ isInLine }: { isInLine: boolean }): ReactElement {
   return (
     <Banner
       tone="info"
       icon="lock-closed"
       message={ERRORS.NOT_ELIGIBLE[1]}
-      detail="Reviews come from people who waited."
+      detail={
+        isInLine
+          ? "Or tap “I'm through” when you reach the front."
+          : 'Reviews come from people who waited.'
+      }
     />
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../core/contract/limits';
 import { StarPicker } from '../../component/review/StarPicker';
 import { space } from '../../component/theme/tokens';
+import { Banner } from '../../component/ui/Banner';
 import { Field } from '../../component/ui/Field';
 import { FieldError } from '../../component/ui/FieldError';
 import { Segments } from '../../component/ui/Segments';
@@ -25,14 +26,15 @@ const waits = ['5', '15', '30', '45', '60', '90'].map((value) => ({
 interface Props {
   draft: ReviewDraft;
   errors: Record<string, string>;
-  /** The wait came from the line timer and has not been changed. */
-  measured: boolean;
+  /** What the line timer measured. */
+  timedMin: number | undefined;
   disabled: boolean;
   onChange: (change: Partial<ReviewDraft>) => void;
 }
 
 /** The questions, quickest first. */
-export function ReviewFields({ draft, errors, measured, disabled, onChange }: Props): ReactElement {
+export function ReviewFields({ draft, errors, timedMin, disabled, onChange }: Props): ReactElement {
+  const measured = draft.wait === timedMin?.toString();
   function choose(change: Partial<ReviewDraft>): void {
     haptics.selection();
     onChange(change);
@@ -84,6 +86,14 @@ export function ReviewFields({ draft, errors, measured, disabled, onChange }: Pr
           disabled={disabled}
           onChange={(wait) => choose({ wait })}
         />
+        {timedMin !== undefined && !measured && !disabled && (
+          <Banner
+            tone="info"
+            icon="timer-outline"
+            message={`Your line timer measured ${timedMin} min`}
+            action={{ label: 'Use it', onPress: () => choose({ wait: String(timedMin) }) }}
+          />
+        )}
       </Question>
       <View {...dimmed}>
         <Field

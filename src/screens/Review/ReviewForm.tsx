@@ -6,6 +6,7 @@ import { FieldError } from '../../component/ui/FieldError';
 import { IconButton } from '../../component/ui/IconButton';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
+import { ToggleRow } from '../../component/ui/ToggleRow';
 import { useAppDispatch } from '../../store/hooks';
 import {
   draftReview,
@@ -14,29 +15,33 @@ import {
   useReviewDraft,
 } from '../../store/reviews/reviewDrafts';
 import { DeleteReview } from '../shared/reviews/DeleteReview';
-import { errorsOf, formFor } from './draft';
+import { errorsOf, formFor, hasAnswers } from './draft';
 import { NotEligibleNotice, WaysToQualify } from './NotEligible';
 import { ReviewFields } from './ReviewFields';
 import { useSendReview } from './useSendReview';
+import { useTimedWait } from './useTimedWait';
 
 interface Props {
   pin: Pin;
   /** Null for a guest, after a session has expired, and offline. */
   viewer: LineDetail['viewer'];
-  /** What the line timer measured. */
-  waitedMin: number | undefined;
   onLeave: () => void;
 }
 
-export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactElement {
+export function ReviewForm({ pin, viewer, onLeave }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const stored = useReviewDraft(pin.id);
   const posted = viewer?.review;
   const own = (viewer ? posted : stored?.editing) ?? null;
-  const draft = formFor(own, stored);
-  const [restored, setRestored] = useState(!!stored && waitedMin === undefined);
+  const { timedMin, isRunning } = useTimedWait(pin.id);
+  const draft = formFor(own, { ...stored, timedMin });
+  const [restored, setRestored] = useState(hasAnswers(stored));
   const [deleting, setDeleting] = useState(false);
   const [sentText, setSentText] = useState<string>();
+  const [saysThrough, setSaysThrough] = useState<boolean>();
+  // An edit is about an earlier visit, unless it gives a new wait.
+  const isThrough =
+    saysThrough ?? (!own || own.id === stored?.postedId || stored?.wait !== undefined);
   const { run, busy, refusal } = useSendReview(pin.id, own, onLeave);
 
   // Only someone who could review has a draft, so an expired session does not lock it.
@@ -52,7 +57,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
   }
   function send(): void {
     setSentText(draft.text);
-    void run(draft);
+    void run(draft, isThrough);
   }
   function discard(): void {
     dispatch(dropReviewDraft(pin.id));
@@ -90,6 +95,14 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
           }
         />
       )}
+      {isRunning && (
+        <ToggleRow
+          compact
+          label="I'm through, so stop my timer"
+          value={isThrough}
+          onChange={setSaysThrough}
+        />
+      )}
       <Button label={own ? 'Save changes' : 'Post review'} busy={busy} onPress={send} />
     </>
   );
@@ -99,7 +112,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
       header={header}
       footer={locked ? <WaysToQualify line={pin} /> : submit}
     >
-      {locked && <NotEligibleNotice />}
+      {locked && <NotEligibleNotice isInLine={isRunning} />}
       {posted?.hidden && (
         <Banner tone="danger" message="Hidden by a moderator" detail="Only you can see it." />
       )}
@@ -114,7 +127,7 @@ export function ReviewForm({ pin, viewer, waitedMin, onLeave }: Props): ReactEle
       <ReviewFields
         draft={draft}
         errors={errors}
-        measured={draft.wait === waitedMin?.toString()}
+        timedMin={timedMin}
         disabled={locked}
         onChange={change}
       />

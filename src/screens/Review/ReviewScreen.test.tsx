@@ -3,6 +3,7 @@ import { HOUR, MINUTE } from '../../../core/time/durations';
 import { north, type Person } from '../../../e2e/support/City';
 import { addReview, storedReviews } from '../../../e2e/support/reviews';
 import { saturdayLine } from '../../../e2e/support/saturdayLine';
+import { savesOf } from '../../../e2e/support/saves';
 import { device } from '../../utils/testing/nativeModules/device';
 import { choose, fill, press, restartApp, setUpApp } from '../testing/renderApp';
 import { waitForGone } from '../testing/waitForGone';
@@ -117,7 +118,7 @@ test('a draft begun without sight of the review adds to it, and an edit outlasts
   await signIn('editor@example.com');
   await expectText('Changes saved');
   expect(await storedReviews(city, line)).toMatchObject([
-    { worthIt: false, stars: 5, actualWaitMin: 5, text: 'Old words\n\nNew words' },
+    { worthIt: false, stars: 5, actualWaitMin: 30, text: 'Old words\n\nNew words' },
   ]);
 });
 
@@ -253,18 +254,94 @@ test('an empty list does not deny the verdict of someone who is blocked', async 
 test('a line with a history says when to come back', async () => {
   await open(await saturdayLine(city, spot));
   await expectText(/^Usually shorter after 12/);
-  expect(screen.getByTestId('forecast-band', { includeHiddenElements: true })).toBeTruthy();
+  expect(await screen.findByTestId('forecast-band', { includeHiddenElements: true })).toBeTruthy();
   await expectContent('wait-tile', /60 min/);
   await press('Later');
   await press('Later');
   await expectContent('usual-reading', /Usually about 10 minSaturdays at 12 pm · 8 reports/);
 });
 
-test('a mistaken "I\'m through" can be undone', async () => {
-  await joinLine();
+test('a review begun while the timer runs takes its wait, and posting it ends the wait', async () => {
+  const line = await joinLine();
+  await comeBackAfter(20 * MINUTE);
+  await expectText(/^2[01]:\d\d in line$/);
   await press("I'm through");
-  await screen.findByTestId('review-form');
+  await choose('Worth it');
   await press('Undo');
-  await screen.findByTestId('line-timer');
   await waitForGone(() => screen.queryAllByTestId('review-form'));
+
+  await comeBackAfter(15 * MINUTE);
+  await press('Review');
+  await waitFor(() => expect(screen.getByLabelText(WAIT)).toHaveDisplayValue(/^3[5-7]$/));
+  await choose('5 stars, Great');
+  await fill(TEXT, 'f4ggots');
+  await press('Post review');
+  await expectText(/is not allowed here/);
+  expect(screen.getByTestId('line-timer')).toBeOnTheScreen();
+
+  await fill(TEXT, '');
+  await press('Post review');
+  await expectText(/^Thanks. Your review is in. Through in 3[5-7] min/);
+  await waitForGone(() => screen.queryAllByTestId('line-timer'));
+  const [review] = await storedReviews(city, line);
+  expect(review?.actualWaitMin).toBeGreaterThanOrEqual(35);
+  expect((await city.line(line.id)).lastThrough?.waitedMin).toBeGreaterThanOrEqual(35);
+});
+
+test('a wait that is undone and then abandoned leaves nothing in the review', async () => {
+  await joinLine();
+  await comeBackAfter(20 * MINUTE);
+  await expectText(/^2[01]:\d\d in line$/);
+  await press("I'm through");
+  await expectText('min, from your line timer');
+  await press('Undo');
+  await press(/minutes in line/);
+  await press('I left');
+  await press('Review');
+  expect(await screen.findByLabelText(WAIT)).toHaveDisplayValue('');
+  expect(screen.queryByText('Your draft, not yet posted')).toBeNull();
+});
+
+test('on a second visit, an edit leaves the timer on and the new wait is only offered', async () => {
+  const me = await city.person();
+  const line = await city.createLine(spot);
+  await addReview(city, line, { actualWaitMin: 45 }, me);
+  await open(line, me);
+  await press("I'm in this line");
+  await screen.findByTestId('in-line');
+  await comeBackAfter(10 * MINUTE);
+  await press('Reviewed');
+  expect(await screen.findByRole('switch', { name: /stop my timer/ })).not.toBeChecked();
+  await choose('3 stars, Okay');
+  await press('Save changes');
+  await expectText('Changes saved');
+
+  await press("I'm through");
+  await expectText(/^Your line timer measured 1[0-2] min$/);
+  expect(screen.getByLabelText(WAIT)).toHaveDisplayValue('45');
+  await press('Use it');
+  await press('Save changes');
+  await expectContent('review', /waited 1[0-2] min/);
+});
+
+test('the wait that a line is worth is what its alert offers', async () => {
+  const me = await city.person();
+  const line = await city.createLine(spot, { waitMin: 90 });
+  await openApp({ as: me, at: north(spot, 1000), link: `nyclinetracker://line/${line.id}` });
+  await expectText('Rather wait under 60 min?');
+  for (const actualWaitMin of [10, 25, 40, 60, 75])
+    await addReview(city, line, { actualWaitMin, worthIt: actualWaitMin <= 40 });
+  await expectContent('verdict-tile', /Worth it up to about 40 minToday's 90 min is past that/);
+  await press("Tell me when it's shorter");
+  await waitFor(async () => expect(await savesOf(city, me)).toMatchObject([{ alertUnderMin: 40 }]));
+  await press('Turn the alert off');
+
+  await press('Back');
+  await press('Skip');
+  await userEvent.press((await screen.findAllByText('Saved')).at(-1)!);
+  await press(/^Options for/);
+  await press(/Tell me when it's worth it/, 'switch');
+  expect(screen.getByRole('radio', { name: '40 min' })).toBeChecked();
+  await press('Save changes');
+  await expectText('Alert under 40 min');
 });

@@ -8,7 +8,7 @@ import { Placeholder } from '../shared/loading/Placeholder';
 import { ReviewForm } from './ReviewForm';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactElement {
-  const { lineId, waitedMin } = route.params;
+  const { lineId } = route.params;
   const { line, pin, refusal, refetch } = useLine(lineId);
   const hasDraft = useReviewDraft(lineId) !== undefined;
 
@@ -19,7 +19,6 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
         key={pin.id}
         pin={pin}
         viewer={line?.viewer ?? null}
-        waitedMin={waitedMin}
         onLeave={navigation.goBack}
       />
     );

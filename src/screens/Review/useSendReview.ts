@@ -2,26 +2,45 @@ import { Keyboard } from 'react-native';
 import type { Review, ReviewEdit } from '../../../core/contract/reviews';
 import { useEditReviewMutation, usePostReviewMutation } from '../../api/reviews';
 import { useAppDispatch } from '../../store/hooks';
-import { draftReview, dropReviewDraft, type ReviewDraft } from '../../store/reviews/reviewDrafts';
+import { selectLineTimer } from '../../store/reviews/lineTimer';
+import {
+  draftReview,
+  dropReviewDraft,
+  dropTimedWait,
+  type ReviewDraft,
+} from '../../store/reviews/reviewDrafts';
 import { showToast } from '../../store/device/toasts';
+import type { AppThunk } from '../../store/store';
 import { changedFields } from '../../utils/changedFields';
 import { haptics } from '../../utils/platform/haptics';
+import { finishWait } from '../shared/inLine/finishWait';
 import { useCreateOnce } from '../shared/writing/useCreateOnce';
 import { useWrite, type Write } from '../shared/writing/useWrite';
 import { type OwnReview, parseDraft } from './draft';
+
+/** It follows the review, so that a review that is refused leaves the timer running. */
+function finishReviewedWait(lineId: string, thanks: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const timer = selectLineTimer(getState());
+    if (timer?.lineId !== lineId) return;
+    const { message, undo } = await dispatch(finishWait(timer));
+    dispatch(dropTimedWait(lineId));
+    showToast(`${thanks}. ${message}`, { label: 'Undo', onPress: undo });
+  };
+}
 
 /** Posts the draft, or saves its changes to `own`. The draft is dropped only once the server has it. */
 export function useSendReview(
   lineId: string,
   own: OwnReview | null,
   onSent: () => void,
-): Write<[ReviewDraft]> {
+): Write<[draft: ReviewDraft, isThrough: boolean]> {
   const dispatch = useAppDispatch();
   const [postReview] = usePostReviewMutation();
   const [editReview] = useEditReviewMutation();
   const createOnce = useCreateOnce();
 
-  async function send(draft: ReviewDraft): Promise<void> {
+  async function send(draft: ReviewDraft, isThrough: boolean): Promise<void> {
     const answers = parseDraft(draft);
     const edit = (id: string, changes: ReviewEdit): Promise<Review> =>
       editReview({ id, lineId, edit: changes }).unwrap();
@@ -32,9 +51,11 @@ export function useSendReview(
     if (own) await edit(own.id, changedFields(own, answers));
     else await createOnce({ create, amend: (id) => edit(id, answers) });
     haptics.success();
-    showToast(own ? 'Changes saved' : 'Thanks. Your review is in');
+    const thanks = own ? 'Changes saved' : 'Thanks. Your review is in';
+    showToast(thanks);
     onSent();
     dispatch(dropReviewDraft(lineId));
+    if (isThrough) void dispatch(finishReviewedWait(lineId, thanks));
   }
 
   function onRefused(): void {

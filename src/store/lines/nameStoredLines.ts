@@ -14,7 +14,7 @@ const storedLineIds = ({
   ...itineraryCopies.copies.flatMap(({ stops }) => stops.map(({ targetId }) => targetId)),
   ...Object.keys(reviewDrafts.byLine),
   ...outbox.messages.map(({ lineId }) => lineId),
-  ...[lineTimer.timer, lineTimer.finished].flatMap((wait) => wait?.lineId ?? []),
+  ...(lineTimer.timer ? [lineTimer.timer.lineId] : []),
 ];
 
 export const nameStoredLines: Service = ({ dispatch, getState }) => {

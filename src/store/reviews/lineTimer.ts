@@ -11,34 +11,15 @@ import { persisted } from '../persistence/persisted';
 import { signedOut } from '../session/session';
 import type { RootState } from '../store';
 
-const finishedSchema = z.object({ lineId: z.string(), waitedMin: z.int(), at: z.number() });
-type MeasuredWait = z.infer<typeof finishedSchema>;
-
-const stateSchema = z.object({
-  timer: lineTimerSchema.nullable(),
-  finished: finishedSchema.nullable(),
-});
-const initialState: z.infer<typeof stateSchema> = { timer: null, finished: null };
+const stateSchema = z.object({ timer: lineTimerSchema.nullable() });
+const initialState: z.infer<typeof stateSchema> = { timer: null };
 
 const slice = createSlice({
   name: 'lineTimer',
   initialState,
   reducers: {
-    timerStarted: (_state, { payload: timer }: PayloadAction<LineTimer>) => ({
-      timer,
-      finished: null,
-    }),
+    timerStarted: (_state, { payload: timer }: PayloadAction<LineTimer>) => ({ timer }),
     timerStopped: () => initialState,
-    /** Ignored if another timer, or another account, has taken over meanwhile. */
-    timerFinished(
-      state,
-      {
-        payload: { startedAt, ...wait },
-      }: PayloadAction<Omit<MeasuredWait, 'lineId'> & { startedAt: number }>,
-    ) {
-      if (state.timer?.startedAt !== startedAt) return state;
-      return { timer: null, finished: { ...wait, lineId: state.timer.lineId } };
-    },
     headsCounted(state, { payload: count }: PayloadAction<HeadCount>) {
       if (!state.timer) return;
       const counted = { ...state.timer, counts: addCount(state.timer.counts, count) };
@@ -64,7 +45,6 @@ export const lineTimerReducer = persisted(slice, { version: 1, schema: stateSche
 export const {
   timerStarted,
   timerStopped,
-  timerFinished,
   headsCounted,
   reportedInLine,
   askHeard,
@@ -79,14 +59,6 @@ export const selectLineTimer = createSelector(
     state.lineTimer.timer && selectPin(state, state.lineTimer.timer.lineId)?.title,
   (timer, lineId, title): LineTimer | null =>
     timer && lineId ? { ...timer, lineId, title: title ?? timer.title } : null,
-);
-
-/** The last wait that the timer measured to its end. It follows a merge. */
-export const selectFinishedWait = createSelector(
-  ({ lineTimer }: RootState) => lineTimer.finished,
-  (state: RootState) =>
-    state.lineTimer.finished && selectLineId(state, state.lineTimer.finished.lineId),
-  (finished, lineId): MeasuredWait | null => (finished && lineId ? { ...finished, lineId } : null),
 );
 
 /** The line that the user is standing in. */

@@ -22,6 +22,8 @@ const storedDraftSchema = draftSchema.partial().extend({
   editing: reviewSchema
     .pick({ id: true, worthIt: true, stars: true, actualWaitMin: true, text: true })
     .optional(),
+  /** What the line timer measured. It is kept apart from `wait`, so it never replaces an answer. */
+  timedMin: z.int().optional(),
   /** The id that it was last posted with, in case that answer was lost. */
   postedId: z.string().optional(),
 });
@@ -64,5 +66,17 @@ export const dropReviewDraft =
   (dispatch, getState) =>
     void dispatch(slice.actions.dropped(keyOf(getState(), lineId)));
 
+/** Takes the timer's wait out of a draft, and drops a draft that held nothing else. */
+export function dropTimedWait(lineId: string): AppThunk {
+  return (dispatch, getState) => {
+    const { timedMin, ...rest } = selectDraft(getState(), lineId) ?? {};
+    dispatch(dropReviewDraft(lineId));
+    if (Object.keys(rest).length > 0) dispatch(draftReview(lineId, rest));
+  };
+}
+
+const selectDraft = (state: RootState, lineId: string): StoredDraft | undefined =>
+  state.reviewDrafts.byLine[keyOf(state, lineId)];
+
 export const useReviewDraft = (lineId: string): StoredDraft | undefined =>
-  useAppSelector((state) => state.reviewDrafts.byLine[keyOf(state, lineId)]);
+  useAppSelector((state) => selectDraft(state, lineId));

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useState, useSyncExternalSt
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size } from '../../../component/theme/tokens';
+import { DoubleTapGuard } from '../../../component/ui/DoubleTapGuard';
 import { useLineTimer } from '../../../store/reviews/lineTimer';
 import { navigationRef } from '../navigationRef';
 import { RunningTimer } from './RunningTimer';
@@ -37,6 +38,7 @@ export function LineTimerFrame({ children }: { children: ReactNode }): ReactElem
           <RunningTimer key={timer.startedAt} timer={timer} isHidden={isHidden} />
         </View>
       )}
+      <DoubleTapGuard layoutKey={timer?.startedAt} />
     </>
   );
 }

@@ -6,12 +6,13 @@ import { toRefusal } from '../../../api/refusal';
 import { selectServerNow } from '../../../store/connection/clock';
 import { showToast } from '../../../store/device/toasts';
 import { selectPin } from '../../../store/lines/selectLines';
-import { timerFinished, timerStarted, timerStopped } from '../../../store/reviews/lineTimer';
+import { selectLineTimer, timerStarted, timerStopped } from '../../../store/reviews/lineTimer';
+import { draftReview, dropTimedWait } from '../../../store/reviews/reviewDrafts';
 import type { AppThunk } from '../../../store/store';
 import { formatCount } from '../../../utils/formatCount';
 import { formatWait } from '../../../utils/formatWait';
 import { type LineTimer, measuredWait } from '../../../utils/lineTimer';
-import { signInFirst } from '../account/signInGate';
+import { isSignedIn, signInFirst } from '../account/signInGate';
 import { locateNear } from '../lines/locateNear';
 
 const { postFinish, withdrawFinish } = finishesApi.endpoints;
@@ -40,12 +41,17 @@ export function finishWait(timer: LineTimer): AppThunk<Promise<FinishedWait>> {
       describeTold,
       describeFailure,
     );
-    dispatch(timerFinished({ startedAt: timer.startedAt, waitedMin, at }));
+    // Another timer, or another account, may have taken over meanwhile.
+    if (selectLineTimer(getState())?.startedAt === timer.startedAt) {
+      if (dispatch(isSignedIn())) dispatch(draftReview(timer.lineId, { timedMin: waitedMin }));
+      dispatch(timerStopped());
+    }
     return {
       waitedMin,
       message: `Through in ${formatWait(waitedMin)}. ${outcome}`,
       undo() {
         restart();
+        dispatch(dropTimedWait(timer.lineId));
         void dispatch(takeBack(id));
       },
     };

@@ -1,7 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { showToast } from '../../../store/device/toasts';
 import { useAppDispatch } from '../../../store/hooks';
-import { draftReview } from '../../../store/reviews/reviewDrafts';
 import type { LineTimer } from '../../../utils/lineTimer';
 import { haptics } from '../../../utils/platform/haptics';
 import { isSignedIn } from '../account/signInGate';
@@ -17,8 +16,7 @@ export function useFinishWait(timer: LineTimer): { finish: () => void; busy: boo
   const { attempt, busy } = useAttempt();
 
   async function finish(): Promise<void> {
-    const { waitedMin, message, undo } = await dispatch(finishWait(timer));
-    if (waitedMin !== undefined) dispatch(draftReview(timer.lineId, { wait: String(waitedMin) }));
+    const { message, undo } = await dispatch(finishWait(timer));
     haptics.success();
     showToast(message, {
       label: 'Undo',
@@ -28,7 +26,7 @@ export function useFinishWait(timer: LineTimer): { finish: () => void; busy: boo
       },
     });
     if (!dispatch(isSignedIn())) return;
-    const params = { lineId: timer.lineId, waitedMin };
+    const params = { lineId: timer.lineId };
     if (isOn('InLine')) navigationRef.dispatch(StackActions.replace('Review', params));
     else navigationRef.navigate('Review', params);
   }
