@@ -42,6 +42,24 @@ describe.skipIf(!POSTGRES_URL)('two instances on one PostgreSQL', () => {
     expect(await b.pinsAround(line)).toEqual(await a.pinsAround(line));
   });
 
+  it('make one place of a name given on both at once, and tell its saver once of a start', async () => {
+    const [at, fan] = [a.spot(), await a.person()];
+    const where = { place: { name: 'Gecko Grill', ...at }, ...at };
+    const [{ place }, other] = await Promise.all([
+      a.line(where),
+      b.line({ ...where, title: 'Tacos' }),
+    ]);
+    expect(other.place.id).toBe(place.id);
+    for (const { guest } of [a, b])
+      await soon(async () => (await guest.get(`/places/${place.id}`)).body.lines).toHaveLength(2);
+
+    await ok(fan.put('/saved', { targetType: 'place', targetId: place.id, saved: true }));
+    const { id } = await b.line({ ...where, title: 'Brunch' });
+    await soon(() => a.context.liveMap.pin(id)).toBeDefined();
+    await Promise.all([a.pass(0), b.pass(0)]);
+    expect(await a.inbox(fan)).toMatchObject([{ kind: 'line_started', targetId: id }]);
+  });
+
   it('follow a save made elsewhere, and alert its owner once', async () => {
     const [line, fan] = [await a.line({ waitMin: 10 }), await a.person()];
     const listener = await onB(fan).listen();

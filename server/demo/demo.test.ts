@@ -59,5 +59,6 @@ it('shows the sign-in code, and has a moderator with something to do', async () 
   const { token } = await ok(guest.post('/auth/verify', { email: DEMO_MODERATOR, code }));
   expect((await ok(new Client(() => demo.url, token).get('/moderation'))).items).toMatchObject([
     { reasons: ['spam'] },
+    { targetType: 'place', reasons: ['misplaced'] },
   ]);
 });
