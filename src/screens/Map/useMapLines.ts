@@ -46,7 +46,8 @@ export function useMapLines(bbox: Bbox | null, filter: MapFilter, now: number): 
   // Every saved line shows, even where the box holds more lines than one answer does.
   const saves = useAppSelector((state) => (filter === 'saved' ? selectSaves(state) : null));
   const all = useMemo(() => {
-    const pins = saves?.flatMap(({ line }) => line ?? []) ?? onMap;
+    // A line may be saved by itself and also through its place.
+    const pins = saves ? [...new Set(saves.flatMap(({ line }) => line ?? []))] : onMap;
     return pins
       .filter((pin) => !category || pin.category === category)
       .map((pin) => agePin(pin, now))
