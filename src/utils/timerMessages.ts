@@ -1,3 +1,4 @@
+import { timeLeft } from '../../core/inLine/timeLeft';
 import { MINUTE } from '../../core/time/durations';
 import { isQuietHour } from '../../core/time/newYork';
 import type { OngoingMessage, PushButton, PushMessage } from '../types/platformPush';
@@ -9,6 +10,7 @@ export const PROMPT_ID = 'wait-prompt';
 export const TIMER_ID = 'line-timer';
 
 const PROMPT_LIFETIME = 30 * MINUTE;
+const IN_LINE_PATH = 'in-line';
 const ANSWER_PATH = /^line\/([\w-]+)\?(shorter|yes|longer)=(\d+)$/;
 
 export interface QuotedWait {
@@ -23,11 +25,10 @@ export function toPromptMessage(
   at: number,
   quoted: QuotedWait | null,
 ): PushMessage {
-  const path = `line/${lineId}`;
   const common = {
     id: PROMPT_ID,
     channel: 'prompts',
-    path,
+    path: IN_LINE_PATH,
     silent: isQuietHour(at),
     lastsMs: PROMPT_LIFETIME,
   } as const;
@@ -41,7 +42,7 @@ export function toPromptMessage(
     ...common,
     title: `Still ${wait}?`,
     body: `${title}: ${wait} at ${formatClock(estimateAt)}. ${question}`,
-    buttons: ids.map((id) => ({ id, path: `${path}?${id}=${waitMin}` })),
+    buttons: ids.map((id) => ({ id, path: `line/${lineId}?${id}=${waitMin}` })),
   };
 }
 
@@ -55,12 +56,16 @@ export function readAnswer(
 
 /** `offsetMs` is how far the server's clock is ahead of the device's. */
 export function toTimerMessage(timer: LineTimer, offsetMs: number): OngoingMessage {
+  // A time of day stays true in the tray, as minutes left would not.
+  const expected = timeLeft(timer, timer.startedAt);
   return {
     id: TIMER_ID,
     channel: 'timer',
     title: `In line: ${timer.title}`,
-    body: 'Tap when you are through',
-    path: `line/${timer.lineId}`,
+    body: expected
+      ? `Likely through by ${formatClock(expected.latestAt)}`
+      : 'Tap when you are through',
+    path: IN_LINE_PATH,
     since: timer.startedAt - offsetMs,
     until: timer.trustedUntil - offsetMs,
   };

@@ -14,7 +14,12 @@ export function AlertHost(): null {
     const answer = readAnswer(path);
     if (!answer) return linkTo(`/${path}`);
     const { lineId, button, waitMin } = answer;
-    navigationRef.navigate('ReportWait', { lineId, waitMin: answersTo(waitMin)[button] });
+    navigationRef.navigate('InLine');
+    navigationRef.navigate('ReportWait', {
+      lineId,
+      waitMin: answersTo(waitMin)[button],
+      thenGoBack: true,
+    });
   });
 
   useEffect(() => push.onOpen(open), [open]);

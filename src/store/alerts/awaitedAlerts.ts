@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { SavedItem } from '../../../core/contract/saved';
+import { FRESH_WINDOW } from '../../../core/rules/estimate';
+import { selectHasWaitingAsk } from '../asks/selectAsks';
 import { selectServerNow } from '../connection/clock';
 import { selectSaves } from '../saved/saved';
 import type { RootState } from '../store';
@@ -19,9 +21,11 @@ export function selectAwaitsAlerts(state: RootState): boolean {
   const { user } = state.session;
   const { permissions } = state.alerts;
   if (!user || !permissions) return false;
-  const ofSaves = user.notifySaved && selectSavesAlertUntil(state) > selectServerNow(state);
-  const ofNearby = user.notifyNearby && !!user.homeArea;
+  const now = selectServerNow(state);
   return (
-    (ofSaves && permissions.saved === 'granted') || (ofNearby && permissions.nearby === 'granted')
+    (permissions.saved === 'granted' && user.notifySaved && selectSavesAlertUntil(state) > now) ||
+    (permissions.nearby === 'granted' && user.notifyNearby && !!user.homeArea) ||
+    // An answer given just before an ask closed stays news for a while after.
+    (permissions.replies === 'granted' && selectHasWaitingAsk(state, now - FRESH_WINDOW))
   );
 }

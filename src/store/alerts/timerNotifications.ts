@@ -5,7 +5,7 @@ import { push } from '../../utils/platform/push';
 import { stopAll } from '../../utils/stopAll';
 import { PROMPT_ID, TIMER_ID, toPromptMessage, toTimerMessage } from '../../utils/timerMessages';
 import { selectClockOffset } from '../connection/clock';
-import { selectPin } from '../lines/selectLines';
+import { selectNextReportAt, selectPin } from '../lines/selectLines';
 import { selectLineTimer } from '../reviews/lineTimer';
 import { selectWaitPrompt } from '../reviews/waitPrompt';
 import type { AppThunk, RootState, Service } from '../store';
@@ -27,13 +27,20 @@ function selectEstimateAt(state: RootState): string | null {
   return (timer && selectPin(state, timer.lineId)?.estimateAt) ?? null;
 }
 
+/** A report made on the user's other phone holds the prompt back too. */
+function selectCooldownEnd(state: RootState): number {
+  const timer = selectLineTimer(state);
+  return (timer && selectNextReportAt(state, timer.lineId)) ?? 0;
+}
+
 const selectPrompt = createSelector(
-  [selectLineTimer, selectWaitPrompt, selectEstimateAt, selectClockOffset],
-  (timer, prompt, estimateAt, offsetMs): Prompt | null => {
+  [selectLineTimer, selectWaitPrompt, selectEstimateAt, selectCooldownEnd, selectClockOffset],
+  (timer, prompt, estimateAt, cooldownEnd, offsetMs): Prompt | null => {
     if (!timer || !prompt) return null;
     const { at, waitMin } = prompt;
     const quoted = waitMin !== null && estimateAt ? { waitMin, estimateAt } : null;
-    return { message: toPromptMessage(timer, at, quoted), at, deviceAt: at - offsetMs };
+    const deviceAt = Math.max(at, cooldownEnd) - offsetMs;
+    return { message: toPromptMessage(timer, at, quoted), at, deviceAt };
   },
 );
 

@@ -21,8 +21,8 @@ export const selectIsOwnAsk = (state: RootState, askId: string): boolean =>
   state.asks.ownIds.includes(askId);
 
 /** Whether the user has asked something that, as far as this device knows, awaits its answer. */
-export const selectHasWaitingAsk = (state: RootState): boolean =>
-  selectOpenAsks(state).some(({ id }) => selectIsOwnAsk(state, id));
+export const selectHasWaitingAsk = (state: RootState, at: number): boolean =>
+  selectOpenAsks(state, at).some(({ id }) => selectIsOwnAsk(state, id));
 
 export function useOpenAsks(): Ask[] {
   const now = useNow();

@@ -72,6 +72,8 @@ function toNotification(message: PushMessage, android?: NotificationAndroid): No
     },
     ios: {
       threadId: channel,
+      // The open app asks on its own screen, so a banner would ask twice.
+      ...(channel === 'prompts' && { foregroundPresentationOptions: { banner: false } }),
       ...(!silent && { sound: 'default' }),
       ...(buttons.length > 0 && { categoryId: buttons.map((button) => button.id).join() }),
     },
