@@ -33,7 +33,7 @@ test.each([
 });
 
 test.each([
-  [0, 0, "No reviewer waited as long as today's 40 min"],
+  [0, 0, 'No reviewer waited as long as 40 min'],
   [0, 1, '1 person waited at least 40 min and said no'],
   [2, 2, '2 people waited at least 40 min and said yes'],
   [1, 3, '3 people waited at least 40 min, and 1 said yes'],

@@ -96,7 +96,7 @@ export function formatVerdictNow(
   if (!waitMin || line.ratingCount === 0) return null;
   if (line.worthUpToMin !== null) return formatPastWorth(line);
   const peers = line.verdict.atCurrentWait;
-  if (!peers) return `No reviewer waited as long as today's ${formatWait(waitMin)}`;
+  if (!peers) return `No reviewer waited as long as ${formatWait(waitMin)}`;
   const people = formatCount(peers.count, 'person', 'people');
   const waited = `${people} waited at least ${formatWait(peers.minWaitMin)}`;
   if (peers.worthItCount === 0) return `${waited} and said no`;

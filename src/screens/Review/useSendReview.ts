@@ -25,7 +25,7 @@ function finishReviewedWait(lineId: string, thanks: string): AppThunk<Promise<vo
     if (timer?.lineId !== lineId) return;
     const { message, undo } = await dispatch(finishWait(timer));
     dispatch(dropTimedWait(lineId));
-    showToast(`${thanks}. ${message}`, { label: 'Undo', onPress: undo });
+    showToast(`${thanks}. ${message}`, { label: 'Still in line', onPress: undo });
   };
 }
 
