@@ -16,11 +16,12 @@ export function formatLastThrough(
   return `Got through in ${formatWait(lastThrough.waitedMin)}, ${formatAge(lastThrough.at, now)}`;
 }
 
-/** "15–40 min left". Single minutes would claim more than is known. */
+/** "15–40 min left", rounded outwards. Single minutes would claim more than is known. */
 export function formatTimeLeft({ earliestAt, latestAt, progress }: TimeLeft, now: number): string {
-  if (progress === 'overtaken') return 'Longer than expected';
-  const minutesTo = (at: number): number => Math.round((at - now) / MINUTE / STEP_MIN) * STEP_MIN;
-  const [low, high] = [minutesTo(earliestAt), Math.max(STEP_MIN, minutesTo(latestAt))];
+  if (progress === 'overtaken') return 'Running over';
+  const stepsTo = (at: number): number => (at - now) / MINUTE / STEP_MIN;
+  const low = Math.floor(stepsTo(earliestAt)) * STEP_MIN;
+  const high = Math.ceil(stepsTo(latestAt)) * STEP_MIN;
   return low === 0 ? `Up to ${formatWait(high)} left` : `${formatWaitSpan([low, high])} left`;
 }
 

@@ -27,7 +27,7 @@ export function TimeLeftCard({ wait, isForgotten, now }: Props): ReactElement {
     const how = wait.counts.length > 0 ? 'Count the people ahead of you again for' : COUNT_TWICE;
     return (
       <NoEstimate
-        title={formatTimeLeft(left, now)}
+        title="Longer than expected"
         advice={`Our estimate was too short. ${how} a new one.`}
       />
     );

@@ -97,7 +97,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   words: { flex: 1, minHeight: size.target, justifyContent: 'center' },
   figures: { flexDirection: 'row', gap: space.xs },
-  clock: { fontVariant: ['tabular-nums'] },
+  clock: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   left: { flexShrink: 1 },
   target: { minHeight: size.target, justifyContent: 'center', borderRadius: radius.control },
   button: {

@@ -92,3 +92,17 @@ test('a wait has three prompts at most, and a head count suggests the answer', a
   await press('Report sold out');
   await expectContent('in-line', /One person says this has sold out/);
 });
+
+test('an ask prompts at once, and stays dismissed after a kill', async () => {
+  const line = await city.createLine(spot);
+  await server.advance(45 * MINUTE);
+  await openApp({ as: await city.person(), link: linkTo(line) });
+  await press("I'm in this line");
+  await city.call('POST /asks', await city.person(), { lineId: line.id });
+  await expectContent('wait-prompt', /Someone is asking.*Still 30 min\?/);
+  await press('Not now');
+
+  await comeBackAfter(11);
+  await screen.findByTestId('from-the-line');
+  expect(screen.queryByTestId('wait-prompt')).toBeNull();
+});

@@ -7,8 +7,10 @@ import { Card } from '../../component/ui/Card';
 import { Icon } from '../../component/ui/Icon';
 import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
+import { useAskOnLine } from '../../store/asks/selectAsks';
 import { useAppDispatch } from '../../store/hooks';
 import { promptDismissed } from '../../store/reviews/lineTimer';
+import { formatAskers } from '../../utils/formatAsk';
 import { MainAction } from '../shared/lines/MainAction';
 
 interface Props {
@@ -21,12 +23,15 @@ interface Props {
 export function PromptCard({ pin, line, now }: Props): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const ask = useAskOnLine(pin.id);
   return (
     <Card testID="wait-prompt" style={styles.card}>
       <View style={styles.head}>
         <Icon name="help-circle-outline" size={20} color="accent" />
         <Text role="status" variant="label" style={styles.reason}>
-          How long for someone joining now?
+          {ask
+            ? `${formatAskers(ask)} how long it is if they join now`
+            : 'How long for someone joining now?'}
         </Text>
         <IconButton
           icon="close"

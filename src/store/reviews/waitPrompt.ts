@@ -1,13 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { useEffect } from 'react';
 import { isPromptOpen } from '../../../core/inLine/prompts';
 import { isLive } from '../../../core/rules/lineStatus';
 import { agePin } from '../../../core/rules/pinAge';
 import { shownWait } from '../../utils/formatWait';
 import { isForgotten } from '../../utils/lineTimer';
-import { useAppSelector } from '../hooks';
+import { useAskOnLine, useIsOwnAsk } from '../asks/selectAsks';
+import { selectServerNow } from '../connection/clock';
+import { useAppDispatch, useAppSelector } from '../hooks';
 import { selectNextReportAt, selectPin } from '../lines/selectLines';
-import type { RootState } from '../store';
-import { selectLineTimer } from './lineTimer';
+import type { AppThunk, RootState } from '../store';
+import { askHeard, selectLineTimer } from './lineTimer';
 
 export interface WaitPrompt {
   lineId: string;
@@ -38,4 +41,19 @@ export function useIsPromptDue(now: number): boolean {
     if (!timer || !prompt || isForgotten(timer, now)) return false;
     return Math.max(prompt.at, selectNextReportAt(state, prompt.lineId) ?? 0) <= now;
   });
+}
+
+const hearAsk =
+  (askedAt: number): AppThunk =>
+  (dispatch, getState) =>
+    void dispatch(askHeard({ askedAt, now: selectServerNow(getState()) }));
+
+/** Turns someone else's "How long is it now?" about the timer's line into a prompt. */
+export function usePromptOnAsk(lineId: string): void {
+  const dispatch = useAppDispatch();
+  const ask = useAskOnLine(lineId);
+  const askedAt = useIsOwnAsk(ask) ? undefined : ask?.createdAt;
+  useEffect(() => {
+    if (askedAt) dispatch(hearAsk(Date.parse(askedAt)));
+  }, [askedAt, dispatch]);
 }

@@ -5,7 +5,7 @@ import { SECOND } from '../../../../core/time/durations';
 import { TimerBar } from '../../../component/inLine/TimerBar';
 import { useNow } from '../../../store/connection/clock';
 import { useLine } from '../../../store/lines/useLine';
-import { useIsPromptDue } from '../../../store/reviews/waitPrompt';
+import { useIsPromptDue, usePromptOnAsk } from '../../../store/reviews/waitPrompt';
 import { formatTimeLeft } from '../../../utils/formatInLine';
 import { formatWait, shownWait } from '../../../utils/formatWait';
 import { elapsedMs, isForgotten, type LineTimer } from '../../../utils/lineTimer';
@@ -16,7 +16,7 @@ import { useFinishWait } from './useFinishWait';
 
 interface Props {
   timer: LineTimer;
-  /** It goes on following the line and its chat, so that showing it again fetches nothing. */
+  /** It goes on following the line, its chat and its asks. */
   isHidden: boolean;
 }
 
@@ -24,8 +24,9 @@ export function RunningTimer({ timer, isHidden }: Props): ReactElement | null {
   const now = useNow(SECOND);
   const { pin } = useLine(timer.lineId);
   const isPromptDue = useIsPromptDue(now);
-  const chatPreview = useChatPreview(timer);
+  const chatPreview = useChatPreview(timer, now);
   const { finish, busy } = useFinishWait(timer);
+  usePromptOnAsk(timer.lineId);
   if (isHidden) return null;
 
   const forgotten = isForgotten(timer, now);
@@ -36,7 +37,7 @@ export function RunningTimer({ timer, isHidden }: Props): ReactElement | null {
     <TimerBar
       elapsedMs={forgotten ? null : elapsedMs(timer, now)}
       timeLeft={left && formatTimeLeft(left, now)}
-      caption={ending ?? question ?? chatPreview ?? timer.title}
+      caption={ending ?? chatPreview ?? question ?? timer.title}
       isFinishing={busy}
       onOpen={() => navigationRef.navigate('InLine', undefined, { pop: true })}
       onThrough={finish}
