@@ -1,4 +1,5 @@
 import type { Ref } from 'react';
+import type { Ask } from '../../core/contract/asks';
 import type { Category, Pin } from '../../core/contract/lines';
 import type { Place } from '../../core/contract/places';
 import type { Bbox, Point } from '../../core/rules/geo';
@@ -36,7 +37,7 @@ export interface MapPlace {
 }
 
 export interface MapTarget {
-  kind: 'line' | 'forecast';
+  kind: 'line' | 'forecast' | 'ask';
   id: string;
 }
 
@@ -71,6 +72,7 @@ export interface MapCanvasProps {
   lines?: readonly MapLine[];
   forecasts?: readonly MapForecast[];
   places?: readonly MapPlace[];
+  asks?: readonly Ask[];
   /** Milliseconds since the epoch, for the age in each pin's spoken label. */
   now?: number;
   /** Drawn larger, never merged into a cluster, and kept clear of the insets. */

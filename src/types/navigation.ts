@@ -1,14 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Ask } from '../../core/contract/asks';
 import type { Category, Pin } from '../../core/contract/lines';
 import type { Place } from '../../core/contract/places';
 import type { Point } from '../../core/rules/geo';
 import type { WeekHour } from './weekHour';
 
+export type MapSubject = { line: Pin } | { place: Place } | { ask: Ask };
+
 // React Navigation needs type aliases here: an interface has no implicit index signature.
 export type TabParams = {
   /** `show` is opened once, then cleared. */
-  Map: { show?: { line: Pin } | { place: Place } } | undefined;
+  Map: { show?: MapSubject } | undefined;
   Saved: undefined;
   Calendar: undefined;
   Itinerary: undefined;
@@ -28,8 +31,12 @@ export type RootStackParams = {
   ReportWait: { lineId: string; waitMin?: number; soldOut?: boolean; thenGoBack?: boolean };
   /** The line whose timer is running. */
   InLine: undefined;
-  /** With neither `place` nor `point`, the form offers the places around the user. */
-  NewLine: { place?: Place; point?: Point; placeName?: string; category?: Category } | undefined;
+  /** "What's that line?" about `point`, or else about where the user stands. */
+  Ask: { point?: Point } | undefined;
+  /** With neither `place` nor `point`, the form offers the places around the user. It answers `ask`. */
+  NewLine:
+    | { place?: Place; point?: Point; placeName?: string; category?: Category; ask?: Ask }
+    | undefined;
   /** `waitedMin` is what the line timer measured. */
   Review: { lineId: string; waitedMin?: number };
   Reviews: { lineId: string };

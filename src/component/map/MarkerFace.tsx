@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AskBullet } from '../ask/AskBullet';
 import { WaitBullet } from '../line/WaitBullet';
 import { Cluster } from './Cluster';
 import { DroppedPin } from './DroppedPin';
@@ -15,6 +16,8 @@ export function MarkerFace({ marker }: { marker: Marker }): ReactElement {
       return <WaitBullet wait={marker} size={size} />;
     case 'forecast':
       return <ForecastBullet size={size} />;
+    case 'ask':
+      return <AskBullet size={size} />;
     case 'cluster':
       return <Cluster count={marker.count} span={marker.span} />;
     case 'place':

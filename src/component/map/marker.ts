@@ -15,7 +15,7 @@ export interface LabelWords {
 export type Marker = Point & { id: string; label: string; testID: string; selected?: boolean } & (
     | ({ kind: 'line' } & Wait)
     | { kind: 'cluster'; count: number; span: string | null }
-    | { kind: 'forecast' | 'place' | 'user' | 'dropped' }
+    | { kind: 'forecast' | 'ask' | 'place' | 'user' | 'dropped' }
   );
 
 /** It starts at the centre of the marker that it names, and its words `inset` points from there. */
@@ -37,6 +37,7 @@ export const markerKinds: Record<Marker['kind'], { layer: number; room: Size; bo
   place: { layer: 2, room: square(14), box: square(44) },
   user: { layer: 1, room: square(24), box: square(64) },
   forecast: { layer: 3, room: square(BULLET_SIZE), box: square(SELECTED_PIN_SIZE) },
+  ask: { layer: 3, room: square(BULLET_SIZE), box: square(SELECTED_PIN_SIZE) },
   line: { layer: 4, room: square(BULLET_SIZE + 4), box: square(68) },
   cluster: { layer: 5, room: { width: 74, height: 46 }, box: { width: 92, height: 48 } },
   dropped: { layer: 7, room: { width: 36, height: 88 }, box: { width: 36, height: 88 } },

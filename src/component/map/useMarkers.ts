@@ -5,6 +5,7 @@ import { clusterLevel, clusterPins } from '../../utils/clusterPins';
 import { compareById } from '../../utils/sortLines';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import { NO_INSETS } from './camera';
+import { describeAsks } from './describeAsks';
 import { describeDots } from './describeDots';
 import {
   compareByFreshness,
@@ -21,7 +22,7 @@ export const OVERSCAN = 0.3;
 
 interface Markers {
   markers: OnMap[];
-  selected: (Point & MapTarget) | undefined;
+  selected: (Point & { id: string }) | undefined;
   /** Keeps its identity, so it never re-renders a marker. */
   pressMarker(id: string): void;
 }
@@ -64,7 +65,9 @@ export function useMarkers(
     const pin = pins.find(({ id }) => id === pressedId);
     const cluster = clusters.find(({ id }) => id === pressedId);
     const dot = props.places?.find(({ place }) => place.id === pressedId);
+    const ask = props.asks?.find(({ id }) => id === pressedId);
     if (dot) props.onPlacePress?.(dot.place);
+    else if (ask) props.onPinPress?.({ kind: 'ask', id: ask.id });
     else if (pin) props.onPinPress?.(targetOf(pin));
     else if (cluster?.splitsAt) camera.moveTo(cluster, cluster.splitsAt);
     else if (cluster) props.onStackPress?.(cluster.members.map(targetOf));
@@ -74,8 +77,12 @@ export function useMarkers(
     ...pins.map((pin) => describePin(pin, pin === selected, now)),
     ...clusters.map(describeCluster),
   ];
-  if (props.places && viewport) {
-    described.push(...describeDots(props.places, widened(viewport.bbox, overscan), viewport.zoom));
+  if (viewport) {
+    const drawn = widened(viewport.bbox, overscan);
+    described.push(
+      ...describeAsks(props, drawn, viewport.zoom),
+      ...describeDots(props.places ?? [], drawn, viewport.zoom),
+    );
   }
   if (userPosition) {
     described.push(describeSpot('user', 'user-position', 'Your position', userPosition));
@@ -85,7 +92,11 @@ export function useMarkers(
   const labels = viewport ? labelsFor(described, viewport, props.insets ?? NO_INSETS) : [];
   // A fixed order keeps a pin's focus, and its native view, when it is selected or reported on.
   const markers = described.map(({ marker }) => marker).sort(compareById);
-  return { markers: [...markers, ...labels.sort(compareById)], selected, pressMarker };
+  return {
+    markers: [...markers, ...labels.sort(compareById)],
+    selected: selected ?? props.asks?.find(({ id }) => id === selectedId),
+    pressMarker,
+  };
 }
 
 const targetOf = ({ kind, id }: Item): MapTarget => ({ kind, id });

@@ -10,6 +10,7 @@ import { showToast } from '../../store/device/toasts';
 import { useLine } from '../../store/lines/useLine';
 import type { ScreenProps } from '../../types/navigation';
 import { formatProse } from '../../utils/formatProse';
+import { LineAsk } from '../shared/asks/LineAsk';
 import { FromTheLine } from '../shared/lines/FromTheLine';
 import { Placeholder } from '../shared/loading/Placeholder';
 import { ActionRow } from './ActionRow';
@@ -65,6 +66,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
       {line ? (
         <>
           <CorrectionNotice line={line} now={now} />
+          {isPublic && <LineAsk pin={line} now={now} />}
           {!!line.description && <Text selectable>{formatProse(line.description)}</Text>}
           {isPublic && <FromTheLine line={line} now={now} />}
           <AfterFirstFrame>

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AskButton } from '../../component/ask/AskButton';
 import { space } from '../../component/theme/tokens';
 import { IconButton } from '../../component/ui/IconButton';
 
 interface Props {
   onLocate?: () => void;
+  onAsk: () => void;
   onAdd: () => void;
 }
 
-export function MapButtons({ onLocate, onAdd }: Props): ReactElement {
+export function MapButtons({ onLocate, onAsk, onAdd }: Props): ReactElement {
   return (
     <View style={styles.row}>
+      <AskButton onPress={onAsk} />
       {onLocate && (
         <IconButton
           variant="floating"

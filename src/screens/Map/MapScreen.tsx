@@ -22,6 +22,7 @@ import { StackSheet } from './StackSheet';
 import { useCamera, ZOOM } from './useCamera';
 import { useIsQuiet } from './useIsQuiet';
 import { useLocateMe } from './useLocateMe';
+import { useMapAsks } from './useMapAsks';
 import { useMapForecasts } from './useMapForecasts';
 import { useMapLines } from './useMapLines';
 import { nearbyTitle, useMapNotice } from './useMapNotice';
@@ -44,9 +45,10 @@ export function MapScreen(): ReactElement {
   const camera = useCamera();
   const lines = useMapLines(camera.bbox, filter, now);
   const forecasts = useMapForecasts(camera.bbox, filter);
+  const asks = useMapAsks(camera.bbox, filter);
   const spots = useSpots(camera.origin, filter, lines, now);
   const isQuiet = useIsQuiet(camera.bbox, lines, spots) && filter !== 'saved';
-  const { selection, select } = useSelection(camera, () => setFilter(null));
+  const { selection, select, show } = useSelection(camera, () => setFilter(null));
   const locateMe = useLocateMe((point) => camera.moveTo(point, ZOOM.neighborhood));
   const hasPanel = wide || !camera.hasMap;
 
@@ -76,6 +78,7 @@ export function MapScreen(): ReactElement {
   const buttons = (
     <MapButtons
       onLocate={camera.hasMap ? locateMe : undefined}
+      onAsk={() => navigation.navigate('Ask')}
       onAdd={() => navigation.navigate('NewLine', { category: categoryOf(filter) })}
     />
   );
@@ -100,6 +103,8 @@ export function MapScreen(): ReactElement {
       onSortChange={setSort}
       onPress={openLine}
       spots={spots}
+      asks={asks}
+      onAskPress={(ask) => show({ ask })}
     />
   );
   const sheet = (heights: SheetHeights): ReactElement => (
@@ -138,6 +143,7 @@ export function MapScreen(): ReactElement {
           forecasts={forecasts}
           now={now}
           places={spots.dots}
+          asks={asks.all}
           selection={selection}
           onSelect={select}
           onStackPress={setStack}

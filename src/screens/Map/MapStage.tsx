@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Ask } from '../../../core/contract/asks';
 import type { CityEvent } from '../../../core/contract/events';
 import type { Pin } from '../../../core/contract/lines';
 import { MIDTOWN } from '../../../core/rules/geo';
@@ -29,6 +30,7 @@ interface Props {
   lines: Pin[];
   forecasts: CityEvent[];
   places: MapPlace[];
+  asks: Ask[];
   now: number;
   selection: Selection | null;
   onSelect: (selection: Selection | null) => void;

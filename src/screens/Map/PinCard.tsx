@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { agePin } from '../../../core/rules/pinAge';
 import { LineCard } from '../../component/line/LineCard';
 import { space } from '../../component/theme/tokens';
 import { IconButton } from '../../component/ui/IconButton';
 import { useLines } from '../../store/lines/selectLines';
+import { LineAsk } from '../shared/asks/LineAsk';
 import { MainAction } from '../shared/lines/MainAction';
 import { SaveButton } from '../shared/saving/SaveButton';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
@@ -43,11 +44,17 @@ export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
         </>
       }
       onDetails={() => navigation.navigate('LineDetail', { lineId: pin.id })}
-      mainAction={<MainAction key={pin.id} pin={aged} now={now} />}
+      mainAction={
+        <View style={styles.actions}>
+          <LineAsk pin={aged} now={now} />
+          <MainAction key={pin.id} pin={aged} now={now} />
+        </View>
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: space.sm },
   close: { marginTop: 6, marginLeft: space.sm, marginRight: -space.md },
 });

@@ -9,6 +9,7 @@ import { IconButton } from '../../component/ui/IconButton';
 import { ListRow } from '../../component/ui/ListRow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectMayStandAnywhere, standAt } from '../../store/device/position';
+import { WHAT_LINE } from '../../utils/formatAsk';
 import { formatDistance } from '../../utils/formatDistance';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
 
@@ -43,6 +44,12 @@ export function PointCard({ point, onClose }: Props): ReactElement {
         trailing={<IconButton icon="close" label="Close" color="muted" onPress={onClose} />}
       />
       {mayStand && <Button compact variant="secondary" label="Stand here" onPress={standHere} />}
+      <Button
+        compact
+        variant="secondary"
+        label={WHAT_LINE}
+        onPress={() => navigation.navigate('Ask', { point })}
+      />
       <Button compact label="Report a line here" onPress={report} />
     </Card>
   );

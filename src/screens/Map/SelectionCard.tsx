@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import type { CityEvent } from '../../../core/contract/events';
+import { AskCard } from '../shared/asks/AskCard';
 import { EventCard } from '../shared/events/EventCard';
 import { PinCard } from './PinCard';
 import { PlaceCard } from './PlaceCard';
@@ -24,6 +25,8 @@ export function SelectionCard({ selection, forecasts, ...card }: Props): ReactEl
           onClose={card.onClose}
         />
       );
+    case 'ask':
+      return <AskCard key={selection.id} askId={selection.id} {...card} />;
     case 'place':
       return <PlaceCard place={selection.place} {...card} />;
     case 'point':

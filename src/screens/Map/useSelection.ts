@@ -1,11 +1,10 @@
 import { type RouteProp, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
-import type { Pin } from '../../../core/contract/lines';
 import type { Place } from '../../../core/contract/places';
 import type { Point } from '../../../core/rules/geo';
 import type { MapTarget } from '../../types/map';
-import type { TabParams } from '../../types/navigation';
+import type { MapSubject, TabParams } from '../../types/navigation';
 import { takeBackButton } from '../../utils/platform/backButton';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import { type Camera, ZOOM } from './useCamera';
@@ -17,6 +16,14 @@ export type Selection =
 interface SelectionControls {
   selection: Selection | null;
   select: (selection: Selection | null) => void;
+  /** Selects something and brings it into view. */
+  show: (subject: MapSubject) => void;
+}
+
+function locate(subject: MapSubject): [Selection, Point] {
+  if ('place' in subject) return [{ kind: 'place', place: subject.place }, subject.place];
+  if ('ask' in subject) return [{ kind: 'ask', id: subject.ask.id }, subject.ask];
+  return [{ kind: 'line', id: subject.line.id }, subject.line];
 }
 
 /** `onArrival` runs when another screen sends the map something to show. */
@@ -25,10 +32,10 @@ export function useSelection(camera: Camera, onArrival: () => void): SelectionCo
   const sent = useRoute<RouteProp<TabParams, 'Map'>>().params?.show;
   const [selection, select] = useState<Selection | null>(null);
 
-  const show = useLatestCallback((target: { line: Pin } | { place: Place }) => {
-    if ('place' in target) select({ kind: 'place', place: target.place });
-    else select({ kind: 'line', id: target.line.id });
-    camera.moveTo('place' in target ? target.place : target.line, ZOOM.street);
+  const show = useLatestCallback((subject: MapSubject) => {
+    const [chosen, at] = locate(subject);
+    select(chosen);
+    camera.moveTo(at, ZOOM.street);
   });
 
   const arrive = useLatestCallback(onArrival);
@@ -42,5 +49,5 @@ export function useSelection(camera: Camera, onArrival: () => void): SelectionCo
   const isOpen = useIsFocused() && selection !== null;
   useEffect(() => (isOpen ? takeBackButton(() => select(null)) : undefined), [isOpen]);
 
-  return { selection, select };
+  return { selection, select, show };
 }

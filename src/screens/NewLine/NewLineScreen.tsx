@@ -13,6 +13,7 @@ import { useFollowPosition } from '../../store/device/position';
 import type { ScreenProps } from '../../types/navigation';
 import { PlacePicker } from '../shared/places/PlacePicker';
 import { useLeaveGuard } from '../shared/writing/useLeaveGuard';
+import { CrowdField } from './CrowdField';
 import {
   draftErrors,
   hasTypedText,
@@ -47,6 +48,7 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
     void run(draft, sameAs);
   }
 
+  const crowdSeen = route.params?.ask?.peopleCount;
   // After the first try, each error stays until its own field is mended.
   const errors = tried ? { ...draftErrors(draft), ...refusal?.fields } : {};
   return (
@@ -72,6 +74,13 @@ export function NewLineScreen({ navigation, route }: ScreenProps<'NewLine'>): Re
           onChange={(waitMin) => edit({ waitMin })}
         />
       </View>
+      {!!crowdSeen && (
+        <CrowdField
+          seen={crowdSeen}
+          value={draft.peopleCount}
+          onChange={(peopleCount) => edit({ peopleCount })}
+        />
+      )}
       <LineFields
         value={draft}
         errors={errors}

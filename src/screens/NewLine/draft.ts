@@ -9,7 +9,7 @@ import type { RootStackParams } from '../../types/navigation';
 import { type PlaceChoice, pointOf, toWhere } from '../shared/places/placeChoice';
 import { suggestCategory, suggestTitle } from './suggestions';
 
-export interface LineDraft extends LineWords {
+export interface LineDraft extends LineWords, Pick<NewLine, 'askId' | 'peopleCount'> {
   where: PlaceChoice | null;
   waitMin: number | null;
   /** The category came from the user, so another place leaves it alone. */
@@ -40,10 +40,15 @@ export function startDraft({
   point,
   placeName = '',
   category,
+  ask,
 }: RootStackParams['NewLine'] = {}): LineDraft {
   const where = (place && { place }) ?? (point && { point, name: placeName }) ?? null;
   const blank = { where: null, title: '', description: '', waitMin: null };
-  return withPlace({ ...blank, category, isCategoryChosen: category !== undefined }, where);
+  const answer = ask && { askId: ask.id, peopleCount: ask.peopleCount };
+  return withPlace(
+    { ...blank, ...answer, category, isCategoryChosen: category !== undefined },
+    where,
+  );
 }
 
 export function hasTypedText(draft: LineDraft): boolean {

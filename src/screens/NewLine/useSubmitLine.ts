@@ -1,4 +1,5 @@
 import type { Line, Pin } from '../../../core/contract/lines';
+import { useAnswerAskMutation } from '../../api/asks';
 import { messageQueued } from '../../store/chat/outbox';
 import { useAppDispatch } from '../../store/hooks';
 import { reportWait } from '../../store/lines/reportWait';
@@ -16,6 +17,7 @@ export type SameAs = Pin | 'none';
 export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, SameAs?]> {
   const dispatch = useAppDispatch();
   const createLine = useCreateLine();
+  const [answerAsk] = useAnswerAskMutation();
   const idFor = useDraftId();
 
   async function create(draft: LineDraft, notDuplicate: boolean): Promise<Line> {
@@ -32,12 +34,16 @@ export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, S
     return line;
   }
 
-  async function addWait({ waitMin, description }: LineDraft, existing: Pin): Promise<Line> {
+  async function addWait(draft: LineDraft, existing: Pin): Promise<Line> {
+    const { waitMin, peopleCount, description, askId } = draft;
     const { note, message } = splitDescription(description);
-    const report = { lineId: existing.id, waitMin, note, restart: existing.status === 'ended' };
+    const restart = existing.status === 'ended';
+    const report = { lineId: existing.id, waitMin, peopleCount, note, restart };
     const here = await dispatch(locateNear(existing));
     const line = await dispatch(reportWait({ ...report, ...here, id: idFor(report) }));
     if (message) dispatch(messageQueued({ lineId: line.id, text: message }));
+    // A refusal is no failure: the wait is in, and may itself have answered the ask.
+    if (askId) await answerAsk({ askId, lineId: line.id, ...here });
     showToast('Your wait was added to this line');
     return line;
   }

@@ -7,6 +7,7 @@ import { SignBand } from '../../component/ui/SignBand';
 import { useNow } from '../../store/connection/clock';
 import { useFollowPosition } from '../../store/device/position';
 import type { RootStackParams, ScreenProps } from '../../types/navigation';
+import { PlaceAsk } from '../shared/asks/PlaceAsk';
 import { Placeholder } from '../shared/loading/Placeholder';
 import { RefreshNotice } from '../shared/loading/RefreshNotice';
 import { ReportHereButton } from '../shared/places/ReportHereButton';
@@ -23,7 +24,11 @@ export function PlaceScreen({ route: { params } }: ScreenProps<'Place'>): ReactE
 function PlacePage({ placeId, known }: RootStackParams['Place']): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const { place, lines, usual, retired, isLoaded, refusal, refetch } = usePlace(placeId, known, now);
+  const { place, lines, usual, retired, isLoaded, refusal, refetch } = usePlace(
+    placeId,
+    known,
+    now,
+  );
   useFollowPosition(useIsFocused());
   useWatchPlace(place);
 
@@ -48,6 +53,7 @@ function PlacePage({ placeId, known }: RootStackParams['Place']): ReactElement {
         />
       )}
       {place && <PlaceActions place={place} lines={lines} />}
+      {hasLines && <PlaceAsk placeId={place.id} lines={lines} now={now} />}
       {place && <PlaceFacts place={place} />}
       {hasLines ? (
         <PlaceLines place={place} lines={lines} usual={usual} now={now} />

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import { AlertHost } from '../Inbox/AlertHost';
+import { AskPrompter } from '../shared/asks/AskPrompter';
 import { LineTimerFrame } from '../shared/inLine/LineTimerFrame';
 import { navigationRef } from '../shared/navigationRef';
 import { documentTitle } from './documentTitle';
@@ -51,6 +52,7 @@ export function Navigation({ launchUrl }: { launchUrl?: string }): ReactElement 
       <ToastHost />
       <AfterFirstFrame>
         <StandingQueries />
+        <AskPrompter />
       </AfterFirstFrame>
     </NavigationContainer>
   );

@@ -71,6 +71,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ItineraryDetail" getComponent={getItineraryScreen} />
       <Stack.Screen name="NewLine" getComponent={deferred('NewLine')} layout={asForm} />
       <Stack.Screen name="Inbox" getComponent={deferred('Inbox')} />
+      <Stack.Screen name="Ask" getComponent={deferred('Ask')} options={asSheet} />
       <Stack.Screen name="ReportWait" getComponent={deferred('ReportWait')} options={asSheet} />
       <Stack.Screen
         name="SignIn"

@@ -15,6 +15,7 @@ const pages: Record<Exclude<keyof RootStackParams | keyof TabParams, 'Tabs' | 'M
   InLine: 'In line',
   ReportWait: 'Report wait',
   NewLine: 'New line',
+  Ask: 'Ask',
   Review: 'Review',
   Reviews: 'Reviews',
   WaitedLines: 'Lines you waited in',

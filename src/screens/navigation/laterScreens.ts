@@ -1,3 +1,4 @@
+import { AskScreen } from '../Ask/AskScreen';
 import { BlockedScreen } from '../Blocked/BlockedScreen';
 import { CalendarScreen } from '../Calendar/CalendarScreen';
 import { ChatScreen } from '../Chat/ChatScreen';
@@ -42,6 +43,7 @@ export const laterScreens = {
   EventDetail: EventDetailScreen,
   EventForm: EventFormScreen,
   NewLine: NewLineScreen,
+  Ask: AskScreen,
   Inbox: InboxScreen,
   ReportWait: ReportWaitScreen,
   SignIn: SignInScreen,
