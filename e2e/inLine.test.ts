@@ -55,7 +55,8 @@ test('join, count, answer a prompt, get through and review, while another user w
   await app.choose('Worth it');
   await app.choose('5 stars, Great');
   await app.press('Post review');
-  await expect(app.byId('line-detail')).toBeVisible();
+  await expect(app.byId('review-form')).toBeHidden();
+  await expect(app.byId(/^(in-line|line-timer)$/)).toBeHidden();
   await expect(other.byId('review')).toContainText(/Worth it · waited 2[01] min/);
   await other.press('Back');
   await expect(other.byId('line-card')).toContainText(gotThrough);

@@ -10,7 +10,7 @@ test.each([
 
 test.each([
   [19, 56, '15–60 min left'],
-  [0, 1, 'Up to 5 min left'],
+  [0, 7, 'Up to 7 min left'],
   [75, 200, '75m–3½h left'],
 ])('%i to %i minutes read "%s"', (low, high, text) => {
   const [earliestAt, latestAt] = [low * MINUTE, high * MINUTE];

@@ -6,6 +6,12 @@ import { formatWait, formatWaitSpan } from './formatWait';
 
 const FINISH_SHOWN_FOR = 2 * HOUR;
 const STEP_MIN = 5;
+const STEPS_FROM_MIN = 15;
+
+/** Of a longer wait, single minutes would claim more than is known. */
+function inSteps(minutes: number, round: (value: number) => number): number {
+  return minutes < STEPS_FROM_MIN ? round(minutes) : round(minutes / STEP_MIN) * STEP_MIN;
+}
 
 /** "Got through in 47 min, 5 min ago", or null once that is old news. */
 export function formatLastThrough(
@@ -16,12 +22,11 @@ export function formatLastThrough(
   return `Got through in ${formatWait(lastThrough.waitedMin)}, ${formatAge(lastThrough.at, now)}`;
 }
 
-/** "15–40 min left", rounded outwards. Single minutes would claim more than is known. */
+/** "15–40 min left", rounded outwards. */
 export function formatTimeLeft({ earliestAt, latestAt, progress }: TimeLeft, now: number): string {
   if (progress === 'overtaken') return 'Running over';
-  const stepsTo = (at: number): number => (at - now) / MINUTE / STEP_MIN;
-  const low = Math.floor(stepsTo(earliestAt)) * STEP_MIN;
-  const high = Math.ceil(stepsTo(latestAt)) * STEP_MIN;
+  const low = inSteps((earliestAt - now) / MINUTE, Math.floor);
+  const high = inSteps((latestAt - now) / MINUTE, Math.ceil);
   return low === 0 ? `Up to ${formatWait(high)} left` : `${formatWaitSpan([low, high])} left`;
 }
 

@@ -75,11 +75,11 @@ test('a wait has three prompts at most, and a head count suggests the answer', a
     await waitForGone(() => screen.queryAllByTestId('wait-prompt'));
   }
   await comeBackAfter(10);
-  await press('Longer');
+  await press('Report wait');
   await press('Add a note or head count');
   await fill('People in line', '110');
   await screen.findByText('110 people here usually means about 55 min');
-  expect(screen.getByText('Report 40 min')).toBeOnTheScreen();
+  expect(screen.getByText('Report 30 min')).toBeOnTheScreen();
   await press('Use 55 min');
   await press('Report 55 min');
   await screen.findByTestId('in-line');
