@@ -18,7 +18,7 @@ export const privacy: LegalText = {
         ['Your display name', 'It stands beside your wait reports, messages and reviews.'],
         [
           'What you post',
-          'Reports, messages, reviews, lines and events, with any pin you drop. A report shows that you were near its line at that time.',
+          'Reports, messages, reviews, lines and events, with any pin you drop. A report shows that you were near its line at that time. “I’m through” shows how long you waited, without your name.',
         ],
         [
           'What you ask',
@@ -78,7 +78,7 @@ export const privacy: LegalText = {
         ],
         [
           'Kept without your name',
-          `Wait reports and messages, signed “${FORMER_USER}”, and the lines and events you added.`,
+          `Wait reports and messages, signed “${FORMER_USER}”, how long you took to get through lines, and the lines and events you added.`,
         ],
         [
           'A fingerprint of your mailbox',
