@@ -51,9 +51,11 @@ test('reports, reviews and chat reach an open line without a request, and so doe
   await screen.findByText('Flaky');
   await city.call(`PATCH /reviews/${review.id}`, author, { text: 'Buttery' });
   await screen.findByText('Buttery');
-  await whileOffline(() => city.report(line, { waitMin: 20, note: 'Missed' }));
+  await whileOffline(async () => {
+    await city.report(line, { waitMin: 20, note: 'Missed' });
+    await say(city, author, line, 'Cash only');
+  });
   await screen.findByText('Missed');
-  await whileOffline(() => say(city, author, line, 'Cash only'));
   await screen.findByText(/^“Cash only”/);
   const rumour = await say(city, author, line, 'Free samples');
   await screen.findByText('Open the chat · 2 new');
@@ -178,5 +180,5 @@ test("a wait stays live when the phone's clock or the server's jumps", async () 
 
   await server.advance(DAY / 12);
   await city.report(line, 5);
-  await expectWait(/^How long\?5 min.*just now/);
+  await expectWait(/About 5 min.*just now/);
 });

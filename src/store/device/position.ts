@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { Point } from '../../../core/rules/geo';
 import { MINUTE, SECOND } from '../../../core/time/durations';
 import type {
@@ -47,7 +48,8 @@ const slice = createSlice({
       state.permission = payload;
     },
     located(state, { payload }: PayloadAction<Fix>) {
-      state.fix = payload;
+      // Each screen that opens is sent the same fix again, which would redraw every row's distance.
+      if (!shallowEqual({ ...state.fix, at: payload.at }, payload)) state.fix = payload;
       state.rightAt = payload.at;
       state.failure = null;
     },
