@@ -1,3 +1,4 @@
+import type { Pin } from '../../core/contract/lines';
 import { timeLeft } from '../../core/inLine/timeLeft';
 import { MINUTE } from '../../core/time/durations';
 import { isQuietHour } from '../../core/time/newYork';
@@ -5,25 +6,23 @@ import type { OngoingMessage, PushButton, PushMessage } from '../types/platformP
 import { formatClock } from './formatTime';
 import { formatWait } from './formatWait';
 import type { LineTimer } from './lineTimer';
+import { answersTo } from './reportableWait';
 
 export const PROMPT_ID = 'wait-prompt';
 export const TIMER_ID = 'line-timer';
 
 const PROMPT_LIFETIME = 30 * MINUTE;
 const IN_LINE_PATH = 'in-line';
-const ANSWER_PATH = /^line\/([\w-]+)\?(shorter|yes|longer)=(\d+)$/;
+const ANSWER_PATH = /^line\/([\w-]+)\?report=(\d+)$/;
 
-export interface QuotedWait {
-  waitMin: number;
-  /** When it was last reported. */
-  estimateAt: string;
-}
+/** The line as last heard, with the wait that it will show when the prompt is due. */
+type Known = Pick<Pin, 'estimateAt' | 'doubt'> & { waitMin: number | null };
 
 /** A closed app cannot bring the figure up to date, so the prompt says when it was true. */
 export function toPromptMessage(
   { lineId, title }: LineTimer,
   at: number,
-  quoted: QuotedWait | null,
+  { waitMin, estimateAt, doubt }: Known,
 ): PushMessage {
   const common = {
     id: PROMPT_ID,
@@ -33,25 +32,23 @@ export function toPromptMessage(
     lastsMs: PROMPT_LIFETIME,
   } as const;
   const question = 'How long for someone joining now?';
-  if (!quoted) return { ...common, title, body: question };
+  if (waitMin === null || !estimateAt || doubt) return { ...common, title, body: question };
 
-  const { waitMin, estimateAt } = quoted;
-  const wait = waitMin === 0 ? 'no line' : formatWait(waitMin);
-  const ids: PushButton[] = waitMin === 0 ? ['yes', 'longer'] : ['shorter', 'yes', 'longer'];
+  const answers = answersTo(waitMin);
+  const wait = answers.yes === 0 ? 'no line' : formatWait(answers.yes);
+  const ids: PushButton[] = answers.yes === 0 ? ['yes', 'longer'] : ['shorter', 'yes', 'longer'];
   return {
     ...common,
     title: `Still ${wait}?`,
     body: `${title}: ${wait} at ${formatClock(estimateAt)}. ${question}`,
-    buttons: ids.map((id) => ({ id, path: `line/${lineId}?${id}=${waitMin}` })),
+    buttons: ids.map((id) => ({ id, path: `line/${lineId}?report=${answers[id]}` })),
   };
 }
 
-/** What the path of a prompt's button says. Null for any other path. */
-export function readAnswer(
-  path: string,
-): { lineId: string; button: PushButton; waitMin: number } | null {
-  const [, lineId, button, waitMin] = ANSWER_PATH.exec(path) ?? [];
-  return lineId ? { lineId, button: button as PushButton, waitMin: Number(waitMin) } : null;
+/** The report that a prompt's button fills in. Null for any other path. */
+export function readAnswer(path: string): { lineId: string; waitMin: number } | null {
+  const [, lineId, waitMin] = ANSWER_PATH.exec(path) ?? [];
+  return lineId ? { lineId, waitMin: Number(waitMin) } : null;
 }
 
 /** `offsetMs` is how far the server's clock is ahead of the device's. */

@@ -4,7 +4,6 @@ import { showToast } from '../../store/device/toasts';
 import { push } from '../../utils/platform/push';
 import { readAnswer } from '../../utils/timerMessages';
 import { useLatestCallback } from '../../utils/useLatestCallback';
-import { answersTo } from '../shared/lines/reportDraft';
 import { navigationRef } from '../shared/navigationRef';
 
 /** Opens what a tapped alert names. An alert that the system may not show becomes a toast. */
@@ -13,13 +12,8 @@ export function AlertHost(): null {
   const open = useLatestCallback((path: string) => {
     const answer = readAnswer(path);
     if (!answer) return linkTo(`/${path}`);
-    const { lineId, button, waitMin } = answer;
     navigationRef.navigate('InLine');
-    navigationRef.navigate('ReportWait', {
-      lineId,
-      waitMin: answersTo(waitMin)[button],
-      thenGoBack: true,
-    });
+    navigationRef.navigate('ReportWait', { ...answer, thenGoBack: true });
   });
 
   useEffect(() => push.onOpen(open), [open]);

@@ -8,7 +8,7 @@ import type { Person } from '../../../e2e/support/City';
 import { createPopUp, save } from '../../../e2e/support/saves';
 import { formatClock } from '../../utils/formatTime';
 import { device } from '../../utils/testing/nativeModules/device';
-import { killApp, launchApp, wakeApp } from '../testing/appProcess';
+import { killApp, launchApp, moveApp, wakeApp } from '../testing/appProcess';
 import { setUpApp } from '../testing/renderApp';
 
 const { server, city, spot } = setUpApp();
@@ -77,6 +77,22 @@ describe('a background wake', () => {
 
     await app.press('Sign out');
     await waitFor(() => expect([device.backgroundFetch, hasAlertsToken()]).toEqual([null, false]));
+  });
+
+  test('shares what it has shown with an app that is still in memory', async () => {
+    const me = await city.person();
+    const line = await savedLine(me, 45);
+    const app = await launchAwaitingAlerts(me);
+    await wakeApp();
+    await city.report(line, 20);
+    await storedAlert(me, 'wait_under');
+    expect(await wakeApp()).toHaveLength(1);
+    expect(device.notifications.splice(0)).toHaveLength(1);
+
+    moveApp('active');
+    await app.press('Saved', TAB);
+    await app.findByRole('button', { name: 'Inbox, 1 unread' });
+    expect(shownBodies()).toEqual([]);
   });
 
   test('asks nothing once no alert can come, and is not scheduled again', async () => {
@@ -221,7 +237,7 @@ describe('standing in line', () => {
     return notification;
   }
 
-  test('a prompt dates its figure, and a tap starts the app without showing it again', async () => {
+  test('a prompt dates its figure, is not shown again after its tap, and returns when someone asks', async () => {
     const line = await join();
     const prompt = await nextPrompt();
     expect(prompt.title).toBe('Still 30 min?');
@@ -232,6 +248,21 @@ describe('standing in line', () => {
     await (await launchApp()).findByTestId('wait-prompt');
     expect([device.notifications.filter(isPrompt), device.scheduled]).toEqual([[], []]);
     expect([device.backgroundFetch, hasAlertsToken()]).toEqual([null, false]);
+
+    await letTimePass(10 * MINUTE);
+    await city.call('POST /asks', await city.person(), { lineId: line.id });
+    await waitFor(() => expect(device.notifications.filter(isPrompt)).toHaveLength(1));
+  });
+
+  test('a scheduled prompt follows the line, and quotes no wait that is in doubt', async () => {
+    const line = await join();
+    const scheduled = () => device.scheduled.map(({ notification }) => notification.title);
+    await city.report(line, 35);
+    await waitFor(() => expect(scheduled()).toEqual(['Still 35 min?']));
+    await city.report(line, { ended: true });
+    await waitFor(() => expect(scheduled()).toEqual(['Croissant drop']));
+    await city.report(line, { ended: true });
+    await waitFor(() => expect(scheduled()).toEqual([]));
   });
 
   test('each button starts the app on the filled-in sheet, and the third prompt is the last', async () => {

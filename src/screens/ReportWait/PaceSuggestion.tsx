@@ -6,7 +6,8 @@ import { Banner } from '../../component/ui/Banner';
 import { useCatchUp } from '../../store/connection/useCatchUp';
 import { formatCount } from '../../utils/formatCount';
 import { formatWait } from '../../utils/formatWait';
-import { reportableWait, type ReportDraft } from '../shared/lines/reportDraft';
+import { reportableWait } from '../../utils/reportableWait';
+import type { ReportDraft } from '../shared/lines/reportDraft';
 
 interface Props {
   lineId: string;

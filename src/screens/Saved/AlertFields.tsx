@@ -10,6 +10,7 @@ import { Text } from '../../component/ui/Text';
 import { ToggleRow } from '../../component/ui/ToggleRow';
 import { useNow } from '../../store/connection/clock';
 import { useUser } from '../../store/session/session';
+import { ALERT_TIMING } from '../../utils/alertTiming';
 import { limitChoices } from '../../utils/alertLimits';
 import { formatWait, shownWait } from '../../utils/formatWait';
 import { NotificationsOffNotice } from '../shared/alerts/NotificationsOffNotice';
@@ -69,7 +70,7 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
           />
           <Text variant="meta" color="muted">
             {isUnderAlready && `It is ${waitMin} min now, so you hear the next time it drops. `}
-            {`Unless muted, you always hear when ${ALWAYS_TOLD[targetType]}. Alerts arrive while the app is open.`}
+            {`Unless muted, you always hear when ${ALWAYS_TOLD[targetType]}. ${ALERT_TIMING}`}
           </Text>
         </>
       )}

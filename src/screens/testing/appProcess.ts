@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type * as TestingLibrary from '@testing-library/react-native';
+import type { AppStateStatus } from 'react-native';
 import type { Person } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
 
@@ -30,18 +31,21 @@ export async function launchApp(as?: Person, link?: string) {
   return Object.assign(screen, { press });
 }
 
-/** The system starts the closed app on a locked phone, then ends it. Gives the requests that it made. */
+export const moveApp = (state: AppStateStatus) =>
+  require('../../utils/testing/nativeModules/appState').setAppState(state);
+
+/** A background wake on a locked phone, which leaves a closed app closed. Gives its requests. */
 export async function wakeApp() {
   const requests = jest.spyOn(globalThis, 'fetch');
   device.keychainLocked = true;
   try {
-    require('react-native').AppState.currentState = 'background';
+    moveApp('background');
     await require('../../utils/testing/nativeModules/backgroundFetch').deliverWake(startJavaScript);
     await nextTurn();
     return requests.mock.calls.map(([request]) => request as Request);
   } finally {
     device.keychainLocked = false;
     requests.mockRestore();
-    device.quitApp();
+    if (!library) device.quitApp();
   }
 }

@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { Pin } from '../../../core/contract/lines';
 import type { OngoingMessage, PushMessage } from '../../types/platformPush';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { push } from '../../utils/platform/push';
 import { stopAll } from '../../utils/stopAll';
 import { PROMPT_ID, TIMER_ID, toPromptMessage, toTimerMessage } from '../../utils/timerMessages';
-import { selectClockOffset } from '../connection/clock';
+import { selectClockOffset, selectServerNow } from '../connection/clock';
 import { selectNextReportAt, selectPin } from '../lines/selectLines';
 import { selectLineTimer } from '../reviews/lineTimer';
 import { selectWaitPrompt } from '../reviews/waitPrompt';
@@ -22,9 +23,9 @@ interface Prompt {
 const selectMayNotify = ({ alerts }: RootState): boolean =>
   Object.values(alerts.permissions ?? {}).includes('granted');
 
-function selectEstimateAt(state: RootState): string | null {
+function selectTimedPin(state: RootState): Pin | undefined {
   const timer = selectLineTimer(state);
-  return (timer && selectPin(state, timer.lineId)?.estimateAt) ?? null;
+  return timer ? selectPin(state, timer.lineId) : undefined;
 }
 
 /** A report made on the user's other phone holds the prompt back too. */
@@ -34,13 +35,12 @@ function selectCooldownEnd(state: RootState): number {
 }
 
 const selectPrompt = createSelector(
-  [selectLineTimer, selectWaitPrompt, selectEstimateAt, selectCooldownEnd, selectClockOffset],
-  (timer, prompt, estimateAt, cooldownEnd, offsetMs): Prompt | null => {
-    if (!timer || !prompt) return null;
+  [selectLineTimer, selectWaitPrompt, selectTimedPin, selectCooldownEnd, selectClockOffset],
+  (timer, prompt, pin, cooldownEnd, offsetMs): Prompt | null => {
+    if (!timer || !prompt || !pin) return null;
     const { at, waitMin } = prompt;
-    const quoted = waitMin !== null && estimateAt ? { waitMin, estimateAt } : null;
-    const deviceAt = Math.max(at, cooldownEnd) - offsetMs;
-    return { message: toPromptMessage(timer, at, quoted), at, deviceAt };
+    const message = toPromptMessage(timer, at, { ...pin, waitMin });
+    return { message, at, deviceAt: Math.max(at, cooldownEnd) - offsetMs };
   },
 );
 
@@ -53,10 +53,11 @@ const selectOngoing = createSelector(
 function handOver({ message, at, deviceAt }: Prompt): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const isNew = getState().alerts.promptAt !== at;
+    if (!isNew && at <= selectServerNow(getState())) return;
     dispatch(promptHandedOver(at));
     if (isNew) await push.withdraw(message.id);
     if (deviceAt > Date.now()) await push.schedule(message, deviceAt);
-    else if (isNew) await push.show(message);
+    else await push.show(message);
   };
 }
 

@@ -9,7 +9,7 @@ import { useIsPromptDue, usePromptOnAsk } from '../../../store/reviews/waitPromp
 import { formatTimeLeft } from '../../../utils/formatInLine';
 import { formatWait, shownWait } from '../../../utils/formatWait';
 import { elapsedMs, isForgotten, type LineTimer } from '../../../utils/lineTimer';
-import { reportableWait } from '../lines/reportDraft';
+import { reportableWait } from '../../../utils/reportableWait';
 import { navigationRef } from '../navigationRef';
 import { useChatPreview } from './useChatPreview';
 import { useFinishWait } from './useFinishWait';

@@ -2,10 +2,8 @@ import type { Pin } from '../../../../core/contract/lines';
 import { endingWord } from '../../../../core/rules/headlineWords';
 import type { Question } from '../../../component/line/QuickAnswers';
 import { formatWait, shownWait } from '../../../utils/formatWait';
-import { draftAt, reportableWait, type ReportDraft } from './reportDraft';
-
-/** "Shorter" and "Longer" open the sheet this far from the wait, and never less than one step. */
-const NUDGE_SHARE = 1 / 3;
+import { answersTo, reportableWait } from '../../../utils/reportableWait';
+import { draftAt, type ReportDraft } from './reportDraft';
 
 interface Replies {
   send: (draft: ReportDraft) => void;
@@ -39,13 +37,13 @@ export function waitQuestion(pin: Pin, { send, openSheet }: Replies): Question |
       })),
     };
   }
-  const nudge = reportableWait(Math.max(5, shown * NUDGE_SHARE));
+  const { shorter, longer } = answersTo(shown);
   return {
     text: shown === 0 ? 'Still no line?' : `Still ${formatWait(shown)}?`,
     answers: [
-      ...(shown > 0 ? [{ label: 'Shorter', onPress: () => openSheet(shown - nudge) }] : []),
+      ...(shown > 0 ? [{ label: 'Shorter', onPress: () => openSheet(shorter) }] : []),
       { label: 'Yes', isMain: true, onPress: () => send(draftAt(shown)) },
-      { label: 'Longer', onPress: () => openSheet(shown + nudge) },
+      { label: 'Longer', onPress: () => openSheet(longer) },
     ],
   };
 }

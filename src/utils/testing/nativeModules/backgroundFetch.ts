@@ -33,12 +33,13 @@ export const backgroundFetchNativeModule = {
   },
 };
 
-/** The system starts the app for a wake. Resolves once the app says that it has finished. */
+/** The system wakes the app, starting it if need be. Resolves once the app has finished. */
 export function deliverWake(startJavaScript: () => void) {
   return new Promise<void>((finish, fail) => {
     const config = device.backgroundFetch;
     if (!config) throw new Error('The app has not asked to be woken');
     wake = { finish, fail };
+    if (isConfigured) return DeviceEventEmitter.emit('fetch', EVENT);
     startJavaScript();
     if (!android) return undefined;
     if (config.stopOnTerminate !== false || !config.enableHeadless || !config.startOnBoot) {
