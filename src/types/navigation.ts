@@ -38,7 +38,7 @@ export type RootStackParams = {
     | { place?: Place; point?: Point; placeName?: string; category?: Category; ask?: Ask }
     | undefined;
   /** `waitedMin` is what the line timer measured. */
-  Review: { lineId: string; waitedMin?: number };
+  Review: { lineId: string };
   Reviews: { lineId: string };
   WaitedLines: undefined;
   MyReviews: undefined;
