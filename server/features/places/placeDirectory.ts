@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Place, RESULT_LIMIT } from '../../../core/contract/places';
-import { distanceMeters, MIDTOWN, type Point } from '../../../core/rules/geo';
+import { bboxAround, distanceMeters, MIDTOWN, type Point } from '../../../core/rules/geo';
 import { bundledPlaces } from '../../data/bundledPlaces';
 import { withId } from '../../data/placeId';
+import { CityGrid } from '../../records/liveMap/cityGrid';
 import { type Found, keywordsOf, SearchIndex } from '../../search';
 import { cornersOf, cornerWithId, streetsIn } from './corners';
 import { addressNear } from './landmarks';
@@ -35,6 +36,7 @@ interface Listing {
 /** Begins thousands of addresses, and tells none of them apart. */
 export const NEAR = /^Near /;
 const CORNERS_SHOWN = 3;
+const FIRST_REACH_M = 250;
 
 export const BUNDLED_PLACES: readonly Place[] = bundledPlaces.map(withId);
 const NICKNAMES = new Map(
@@ -45,6 +47,7 @@ const NICKNAMES = new Map(
 export class PlaceDirectory {
   private readonly listings = new Map<string, Listing>();
   private readonly index = new SearchIndex<Listing>();
+  private readonly grid = new CityGrid<Place[]>(() => []);
   /** Leaves out the many that were imported and have never changed. */
   private readonly stored = new Map<string, StoredPlace>();
   /** Lines can be heard of before their place has been loaded. */
@@ -121,11 +124,16 @@ export class PlaceDirectory {
       this.index.add(listing, { ...place, name, address }),
     );
     this.listings.set(place.id, listing);
+    this.grid.cellAt(place).push(place);
     if (this.idsWithLiveLines.has(place.id)) this.setLeading(place.id, true);
   }
 
   remove(id: string): void {
-    for (const entry of this.listings.get(id)?.entries ?? []) this.index.remove(entry);
+    const listing = this.listings.get(id);
+    if (!listing) return;
+    for (const entry of listing.entries) this.index.remove(entry);
+    const cell = this.grid.cellAt(listing.place);
+    cell.splice(cell.indexOf(listing.place), 1);
     this.listings.delete(id);
   }
 
@@ -143,11 +151,19 @@ export class PlaceDirectory {
 
   /** Nearest first, without the corners. */
   nearest(near: Point, limit: number, meters: number, accepts: (place: Place) => boolean): Place[] {
-    return this.index
-      .search('', { near, limit, accepts: ({ place }) => accepts(place) })
-      .items.map(({ place }) => place)
-      .filter((place) => distanceMeters(near, place) <= meters)
-      .sort((a, b) => distanceMeters(near, a) - distanceMeters(near, b));
+    // In most of the city the first few blocks hold enough.
+    for (let reach = Math.min(FIRST_REACH_M, meters); ; reach = Math.min(2 * reach, meters)) {
+      const found = this.grid
+        .cellsTouching(bboxAround(near, reach))
+        .flatMap((cell) => cell.filter(accepts))
+        .map((place) => ({ place, away: distanceMeters(near, place) }))
+        .filter(({ away }) => away <= reach);
+      if (found.length < limit && reach < meters) continue;
+      return found
+        .sort((a, b) => a.away - b.away)
+        .slice(0, limit)
+        .map(({ place }) => place);
+    }
   }
 
   search(query: string, { near }: PlaceSearch = {}): Place[] {

@@ -11,7 +11,9 @@ import { findPlace, leadingPinAt } from '../../records/places/findPlace';
 import { BUNDLED_PLACES } from './placeDirectory';
 import { type LineAtPlace, PlaceLines } from './placeLines';
 
-const SPOTS = 20;
+const SPOTS = 12;
+/** These are also drawn on the map. */
+const SPOTS_OF_A_CATEGORY = 20;
 const RESTROOMS = 10;
 /** Five miles. */
 const REACH_M = 8000;
@@ -43,7 +45,8 @@ export class Spots {
       (category ? BUNDLED_CATEGORIES.get(id) === category : BUNDLED_CATEGORIES.has(id)) ||
       this.lines.at(id).some(fits);
 
-    const found = places.nearest({ lat, lon }, SPOTS, REACH_M, isKnownForLines).map((place) => {
+    const limit = category ? SPOTS_OF_A_CATEGORY : SPOTS;
+    const found = places.nearest({ lat, lon }, limit, REACH_M, isKnownForLines).map((place) => {
       const lines = this.lines.at(place.id).filter(fits);
       const leading = leadingPinAt(this.context, place.id);
       const shown = lines.find(({ id }) => id === leading?.id) ?? lines[0];
@@ -53,14 +56,12 @@ export class Spots {
       this.usual.of(found.flatMap(({ lines }) => lines)),
       this.pinsOf(found.flatMap(({ shown }) => shown ?? [])),
     ]);
-    const spots = found.map(
-      ({ place, shown, lines }): Spot => ({
-        place,
-        category: shown?.category ?? BUNDLED_CATEGORIES.get(place.id) ?? 'other',
-        usualMin: lines.flatMap(({ id }) => usual.get(id) ?? [])[0]?.waitMin ?? null,
-        line: pins.find(({ id }) => id === shown?.id) ?? null,
-      }),
-    );
+    const spots = found.map(({ place, shown, lines }): Spot => ({
+      place,
+      category: shown?.category ?? BUNDLED_CATEGORIES.get(place.id) ?? 'other',
+      usualMin: lines.flatMap(({ id }) => usual.get(id) ?? [])[0]?.waitMin ?? null,
+      line: pins.find(({ id }) => id === shown?.id) ?? null,
+    }));
     const isRestroom = ({ kind }: Place): boolean => kind === 'restroom';
     return { spots, restrooms: places.nearest({ lat, lon }, RESTROOMS, REACH_M, isRestroom) };
   }

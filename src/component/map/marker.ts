@@ -34,7 +34,7 @@ const square = (side: number): Size => ({ width: side, height: side });
 
 /** `room` is what labels keep clear of. `box` holds the largest face, as Android needs one size. */
 export const markerKinds: Record<Marker['kind'], { layer: number; room: Size; box: Size }> = {
-  place: { layer: 2, room: square(14), box: square(44) },
+  place: { layer: 3, room: square(14), box: square(44) },
   user: { layer: 1, room: square(24), box: square(64) },
   forecast: { layer: 3, room: square(BULLET_SIZE), box: square(SELECTED_PIN_SIZE) },
   ask: { layer: 3, room: square(BULLET_SIZE), box: square(SELECTED_PIN_SIZE) },
