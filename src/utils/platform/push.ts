@@ -124,7 +124,13 @@ export const push = createPush({
     if (lastsMs <= 0) return notifee.cancelNotification(message.id);
     await prepare();
     // The system runs the clock, so it needs no foreground service and outlives the app's process.
-    const ongoing = { ongoing: true, autoCancel: false, showChronometer: true, timestamp: since };
+    const ongoing = {
+      ongoing: true,
+      onlyAlertOnce: true,
+      autoCancel: false,
+      showChronometer: true,
+      timestamp: since,
+    };
     await notifee.displayNotification(toNotification({ ...message, lastsMs }, ongoing));
   },
   clear: () => notifee.cancelAllNotifications(),
