@@ -16,13 +16,15 @@ interface Props {
   question: Question | null;
   /** A link beside the question, and the main button without one. */
   action: Action;
+  isSecondary?: boolean;
   /** A main answer is being sent. */
   busy?: boolean;
   error?: string;
 }
 
 /** A question over the buttons that answer it in one tap. Large text leaves no room for short cuts. */
-export function QuickAnswers({ question, action, busy, error }: Props): ReactElement {
+export function QuickAnswers({ question, action, isSecondary, busy, error }: Props): ReactElement {
+  const alone = isSecondary ? 'secondary' : 'primary';
   const all = question?.answers ?? [];
   const main = all.filter(({ isMain }) => isMain);
   const answers = useHasLargeText() && main.length > 0 ? main : all;
@@ -36,11 +38,7 @@ export function QuickAnswers({ question, action, busy, error }: Props): ReactEle
           </Text>
         )}
         {/* One button in both forms, so that a press outlasts the arrival of a question. */}
-        <Button
-          variant={question ? 'link' : 'primary'}
-          style={!question && styles.fill}
-          {...action}
-        />
+        <Button variant={question ? 'link' : alone} style={!question && styles.fill} {...action} />
       </View>
       {question && (
         <View role="group" aria-label={question.text} style={[styles.row, styles.answers]}>

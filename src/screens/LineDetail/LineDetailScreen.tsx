@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useEffect } from 'react';
 import { nameLine } from '../../../core/rules/lineName';
 import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
+import { Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
 import { Screen } from '../../component/ui/Screen';
 import { Text } from '../../component/ui/Text';
@@ -23,6 +24,7 @@ import { ReportsSection } from './ReportsSection';
 import { ReviewsSection } from './ReviewsSection';
 import { StatusNotices } from './StatusNotices';
 import { TrendSection } from './TrendSection';
+import { useJoinAction } from './useJoinAction';
 import { VerdictAnswer } from './VerdictAnswer';
 import { WaitAnswer } from './WaitAnswer';
 import { WhenAnswer } from './WhenAnswer';
@@ -43,6 +45,10 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
   const title = useDeferredValue(pin ? nameLine(pin) : null, null);
   useEffect(() => void (title && navigation.setOptions({ title })), [title, navigation]);
 
+  const join = useJoinAction(pin, now);
+  const hasReported = !!line?.nextReportAt && Date.parse(line.nextReportAt) > now;
+  // Until the line has answered, it is not known which of its two places the button takes.
+  const offersJoin = join && !hasReported && (line ?? refusal) !== null;
   const isPublic = pin && pin.status !== 'hidden';
   return (
     <Screen
@@ -51,7 +57,9 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
       subheader={pin && <PlaceStrip pin={pin} place={line?.place} />}
       // The user's new report brings the estimate back into view.
       topKey={line?.nextReportAt ?? undefined}
-      footer={isPublic && <MainButtons pin={pin} line={line} now={now} />}
+      footer={
+        isPublic && <MainButtons pin={pin} line={line} now={now} next={hasReported ? join : null} />
+      }
       onRefresh={refetch}
     >
       {line && <StatusNotices line={line} now={now} refusal={refusal} onRetry={refetch} />}
@@ -62,6 +70,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
           {line && <WhenAnswer line={line} now={now} />}
         </Card>
       )}
+      {offersJoin && <Button compact variant="secondary" icon="timer-outline" {...join} />}
       <AfterFirstFrame>{isPublic && <ActionRow pin={pin} viewer={line?.viewer} />}</AfterFirstFrame>
       {line ? (
         <>

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import type { Place } from '../../../core/contract/places';
 import { titleBesidePlace } from '../../component/line/BriefRow';
@@ -8,6 +8,7 @@ import { categories } from '../../component/line/categories';
 import { makeStyles } from '../../component/theme/makeStyles';
 import { column, space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
+import type { IconName } from '../../component/ui/Icon';
 import { Text } from '../../component/ui/Text';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatFacts } from '../../utils/formatFacts';
@@ -16,6 +17,9 @@ import { openInMaps } from '../shared/places/openInMaps';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
 import { useOpenPlace } from '../shared/places/useOpenPlace';
 
+/** On a narrower phone, the links fit one row only without their icons. */
+const ICONS_FROM_WIDTH = 360;
+
 /** What the line is for and where: the foot of the sign band, which scrolls away on a small phone. */
 export function PlaceStrip({ pin, place }: { pin: Pin; place?: Place }): ReactElement {
   const styles = useStyles();
@@ -23,6 +27,8 @@ export function PlaceStrip({ pin, place }: { pin: Pin; place?: Place }): ReactEl
   const openPlace = useOpenPlace();
   const meters = useDistanceTo()(pin);
   const title = titleBesidePlace(pin);
+  const isNarrow = useWindowDimensions().width < ICONS_FROM_WIDTH;
+  const icon = (name: IconName): IconName | undefined => (isNarrow ? undefined : name);
   const showOnMap = (): void =>
     navigation.dispatch(
       StackActions.popTo('Tabs', { screen: 'Map', params: { show: { line: pin } } }),
@@ -48,7 +54,7 @@ export function PlaceStrip({ pin, place }: { pin: Pin; place?: Place }): ReactEl
             <>
               <Button
                 variant="signLink"
-                icon="location-outline"
+                icon={icon('location-outline')}
                 label="Place"
                 aria-label="Place page"
                 disabled={!place}
@@ -56,7 +62,7 @@ export function PlaceStrip({ pin, place }: { pin: Pin; place?: Place }): ReactEl
               />
               <Button
                 variant="signLink"
-                icon="map-outline"
+                icon={icon('map-outline')}
                 label="Show on map"
                 onPress={showOnMap}
               />
@@ -64,7 +70,7 @@ export function PlaceStrip({ pin, place }: { pin: Pin; place?: Place }): ReactEl
           )}
           <Button
             variant="signLink"
-            icon="open-outline"
+            icon={icon('open-outline')}
             label="Open in Maps"
             onPress={() => openInMaps(pin, pin.placeName)}
           />

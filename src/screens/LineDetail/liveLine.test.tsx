@@ -51,9 +51,10 @@ test('reports, reviews and chat reach an open line without a request, and so doe
   await screen.findByText('Flaky');
   await city.call(`PATCH /reviews/${review.id}`, author, { text: 'Buttery' });
   await screen.findByText('Buttery');
+  const tip = await say(city, author, line, 'Cards too');
   await whileOffline(async () => {
     await city.report(line, { waitMin: 20, note: 'Missed' });
-    await say(city, author, line, 'Cash only');
+    await city.call(`PATCH /messages/${tip.id}`, author, { text: 'Cash only' });
   });
   await screen.findByText('Missed');
   await screen.findByText(/^“Cash only”/);
@@ -116,13 +117,13 @@ test('after a reconnection the map asks twice, and a map behind waits until it i
   let added = line;
   const addLine = async (title: string, meters: number) =>
     void (added = await city.createLine(north(spot, meters), { title }));
-  await whileOffline(() => addLine('Bagels', 100).then(() => city.report(line, 50)));
+  await whileOffline(() => addLine('Bagels', 200).then(() => city.report(line, 50)));
   await expectWait(/40 min/);
   await press('Back');
   await findPin(added);
 
   await act(async () => device.setOnline(false));
-  await addLine('Tacos', -100);
+  await addLine('Tacos', -200);
   const requests = watchRequests();
   await act(async () => device.setOnline(true));
   await findPin(added);

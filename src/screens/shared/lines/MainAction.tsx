@@ -21,10 +21,12 @@ interface Props {
   now: number;
   /** The user has joined the line, and so is taken to be near it until a report is sent. */
   inLine?: boolean;
+  /** Another button beside it leads. */
+  isSecondary?: boolean;
 }
 
 /** The main button, which fits where the user stands. Report wait is always part of it. */
-export function MainAction({ pin, line, now, inLine = false }: Props): ReactElement {
+export function MainAction({ pin, line, now, inLine = false, isSecondary }: Props): ReactElement {
   const navigation = useNavigation();
   const position = usePosition();
   const isUnlocated = useAppSelector((state) => state.position.failure !== null);
@@ -50,6 +52,7 @@ export function MainAction({ pin, line, now, inLine = false }: Props): ReactElem
     <QuickAnswers
       question={question()}
       action={{ label: reportLabel(pin, line), onPress: () => openSheet() }}
+      isSecondary={isSecondary}
       busy={busy}
       error={refusal?.message}
     />
