@@ -2,18 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BULLET_SIZE } from '../line/BulletWords';
 import { makeStyles } from '../theme/makeStyles';
-import { fonts } from '../theme/tokens';
+import { fonts, radius } from '../theme/tokens';
 import { Text } from '../ui/Text';
 
 /** A speech bubble in the accent colour, which no wait is ever drawn in. */
 export function AskBullet({ size = BULLET_SIZE }: { size?: number }): ReactElement {
   const styles = useStyles();
   return (
-    <View
-      aria-hidden
-      testID="bullet-ask"
-      style={[styles.bubble, { width: size, height: size, borderRadius: size / 2 }]}
-    >
+    <View aria-hidden testID="bullet-ask" style={[styles.bubble, { width: size, height: size }]}>
       <Text
         allowFontScaling={false}
         color="onAccent"
@@ -29,7 +25,8 @@ const useStyles = makeStyles(({ colors }) => ({
   bubble: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderBottomLeftRadius: 4,
+    borderRadius: radius.round,
+    borderBottomLeftRadius: 0,
     backgroundColor: colors.accent,
   },
   mark: { fontFamily: fonts.extrabold },

@@ -28,12 +28,14 @@ interface Props {
   /** Controls beside the name, such as the bookmark. */
   trailing: ReactNode;
   onDetails: () => void;
+  /** Under the facts, and scrolls with them. */
+  notice?: ReactNode;
   mainAction: ReactNode;
 }
 
 /** The card that a pin opens over the map. */
 export function LineCard(props: Props): ReactElement {
-  const { line, now, distanceMeters, trailing, onDetails, mainAction } = props;
+  const { line, now, distanceMeters, trailing, onDetails, notice, mainAction } = props;
   const maxHeight = useWindowDimensions().height * FACTS_SHARE_OF_WINDOW;
   const isStacked = useHasLargeText();
   const category = categories[line.category];
@@ -90,6 +92,7 @@ export function LineCard(props: Props): ReactElement {
           </View>
           <Button compact variant="secondary" label="Details" onPress={onDetails} />
         </View>
+        {notice}
       </ScrollView>
       <View style={styles.actions}>{mainAction}</View>
     </Card>

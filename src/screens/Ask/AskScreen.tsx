@@ -50,7 +50,7 @@ export function AskScreen({ route, navigation }: ScreenProps<'Ask'>): ReactEleme
       asScreen
       visible={useIsFocused()}
       title={WHAT_LINE}
-      subtitle={`A “?” goes on the map ${point ? 'at your pin' : 'where you are'}, without your name. We'll tell you when someone there answers.`}
+      subtitle={`A “?” goes on the map ${point ? 'at your pin' : 'where you are'}, without your name. We'll tell you the answer.`}
       onClose={navigation.goBack}
     >
       <Text variant="label">How many people are waiting?</Text>

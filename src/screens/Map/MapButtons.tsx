@@ -6,14 +6,14 @@ import { IconButton } from '../../component/ui/IconButton';
 
 interface Props {
   onLocate?: () => void;
-  onAsk: () => void;
+  onAsk?: () => void;
   onAdd: () => void;
 }
 
 export function MapButtons({ onLocate, onAsk, onAdd }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <AskButton onPress={onAsk} />
+      {onAsk && <AskButton onPress={onAsk} />}
       {onLocate && (
         <IconButton
           variant="floating"

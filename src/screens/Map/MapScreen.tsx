@@ -78,7 +78,7 @@ export function MapScreen(): ReactElement {
   const buttons = (
     <MapButtons
       onLocate={camera.hasMap ? locateMe : undefined}
-      onAsk={() => navigation.navigate('Ask')}
+      onAsk={notice?.isHint ? undefined : () => navigation.navigate('Ask')}
       onAdd={() => navigation.navigate('NewLine', { category: categoryOf(filter) })}
     />
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { agePin } from '../../../core/rules/pinAge';
 import { LineCard } from '../../component/line/LineCard';
 import { space } from '../../component/theme/tokens';
@@ -44,17 +44,13 @@ export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
         </>
       }
       onDetails={() => navigation.navigate('LineDetail', { lineId: pin.id })}
-      mainAction={
-        <View style={styles.actions}>
-          <LineAsk pin={aged} now={now} />
-          <MainAction key={pin.id} pin={aged} now={now} />
-        </View>
-      }
+      notice={<LineAsk pin={aged} now={now} style={styles.ask} />}
+      mainAction={<MainAction key={pin.id} pin={aged} now={now} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: space.sm },
+  ask: { marginTop: space.sm },
   close: { marginTop: 6, marginLeft: space.sm, marginRight: -space.md },
 });

@@ -40,11 +40,11 @@ function keep(state: AsksState, asks: readonly Ask[]): void {
 }
 
 function drop(state: AsksState, isGone: (ask: Ask) => boolean): void {
-  for (const ask of Object.values(state.byId)) if (isGone(ask)) delete state.byId[ask.id];
+  state.byId = Object.fromEntries(Object.entries(state.byId).filter(([, ask]) => !isGone(ask)));
 }
 
 function close(state: AsksState, ids: readonly string[]): void {
-  for (const id of ids) delete state.byId[id];
+  drop(state, ({ id }) => ids.includes(id));
   state.closedIds = [...state.closedIds, ...ids].slice(-CLOSED_IDS_KEPT);
 }
 
@@ -64,7 +64,7 @@ const slice = createSlice({
       drop(state, (ask) => !isAskOpen(ask, payload.now));
     },
     unconfirmedDropped(state) {
-      for (const id of state.unconfirmedIds.splice(0)) delete state.byId[id];
+      drop(state, ({ id }) => state.unconfirmedIds.includes(id));
     },
   },
   extraReducers: (builder) =>

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Ask, NewAsk } from '../../../../core/contract/asks';
 import { isAboutSpot } from '../../../../core/rules/asks';
 import { useWithdrawAskMutation } from '../../../api/asks';
+import { space } from '../../../component/theme/tokens';
 import { Banner } from '../../../component/ui/Banner';
 import type { Action } from '../../../component/ui/Button';
+import { DoubleTapGuard } from '../../../component/ui/DoubleTapGuard';
 import { FieldError } from '../../../component/ui/FieldError';
 import { useIsOwnAsk } from '../../../store/asks/selectAsks';
 import { formatAskers, formatOwnAsk, HOW_LONG } from '../../../utils/formatAsk';
@@ -16,10 +19,11 @@ interface Props {
   question: NewAsk;
   /** The open ask that puts it, if anyone has. */
   ask: Ask | undefined;
+  style?: ViewStyle;
 }
 
 /** Where a question stands for this user, who can ask it, join it, answer it or stop asking. */
-export function AskBanner({ question, ask }: Props): ReactElement {
+export function AskBanner({ question, ask, style }: Props): ReactElement {
   const isOwn = useIsOwnAsk(ask);
   const canAnswer = useCanAnswer();
   const [withdrawAsk] = useWithdrawAskMutation();
@@ -29,8 +33,12 @@ export function AskBanner({ question, ask }: Props): ReactElement {
   function describe(): { message: string; detail: string; action: Action } {
     const onPress = (): void => void asking.run();
     if (!ask) {
-      const detail = 'Ask whoever is there, without your name';
-      return { message: HOW_LONG, detail, action: { label: 'Ask', onPress } };
+      const detail = 'Someone there can tell you';
+      return {
+        message: HOW_LONG,
+        detail,
+        action: { label: asking.busy ? 'Asking…' : 'Ask', onPress },
+      };
     }
     const topic = isAboutSpot(ask) ? '' : ' how long it is';
     if (isOwn) {
@@ -52,9 +60,12 @@ export function AskBanner({ question, ask }: Props): ReactElement {
   }
 
   return (
-    <>
+    <View style={[styles.stack, style]}>
       <Banner tone="info" icon="help-circle-outline" {...describe()} />
       <FieldError message={(isOwn ? stopping : asking).refusal?.message} />
-    </>
+      <DoubleTapGuard layoutKey={isOwn} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ stack: { gap: space.xs } });

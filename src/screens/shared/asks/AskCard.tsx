@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { Ask, NewAsk } from '../../../../core/contract/asks';
 import { isAboutSpot } from '../../../../core/rules/asks';
 import { AskBullet } from '../../../component/ask/AskBullet';
 import { space } from '../../../component/theme/tokens';
 import { Card } from '../../../component/ui/Card';
+import { DoubleTapGuard } from '../../../component/ui/DoubleTapGuard';
 import { IconButton } from '../../../component/ui/IconButton';
 import { ListRow } from '../../../component/ui/ListRow';
 import { Text } from '../../../component/ui/Text';
@@ -17,6 +18,9 @@ import { FlagSheet } from '../moderation/FlagSheet';
 import { useDistanceTo } from '../places/useDistanceTo';
 import { AskBanner } from './AskBanner';
 import { SpotAnswers } from './SpotAnswers';
+
+/** With large text the card scrolls, so that some of the map stays in view. */
+const SHARE_OF_WINDOW = 0.55;
 
 interface Props {
   askId: string;
@@ -33,7 +37,10 @@ function questionOf({ lineId, placeId, lat, lon }: Ask): NewAsk {
 export function AskCard({ askId, now, onClose }: Props): ReactElement | null {
   const ask = useOpenAsks().find(({ id }) => id === askId);
   const isOwn = useIsOwnAsk(ask);
+  // It starts as false, because the card opens under the finger that has just asked.
+  const guardKey = useDeferredValue(isOwn, false);
   const distanceTo = useDistanceTo();
+  const maxHeight = useWindowDimensions().height * SHARE_OF_WINDOW;
   const [isFlagging, setFlagging] = useState(false);
   useEffect(() => {
     if (!ask) onClose();
@@ -56,34 +63,38 @@ export function AskCard({ askId, now, onClose }: Props): ReactElement | null {
   );
   return (
     <Card floating testID="ask-card" style={styles.card}>
-      <ListRow
-        last
-        leading={<AskBullet />}
-        title={formatQuestion(ask)}
-        detail={formatAskSubject(ask)}
-        trailing={controls}
-      />
-      <Text variant="meta" color="muted" style={styles.facts}>
-        {formatFacts(
-          ask.address,
-          meters !== null && formatDistance(meters),
-          formatAge(ask.createdAt, now),
-        )}
-      </Text>
-      <AskBanner question={questionOf(ask)} ask={ask} />
-      {isAboutSpot(ask) && <SpotAnswers ask={ask} now={now} />}
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content}>
+        <ListRow
+          last
+          leading={<AskBullet />}
+          title={formatQuestion(ask)}
+          detail={formatAskSubject(ask)}
+          trailing={controls}
+        />
+        <Text variant="meta" color="muted" style={styles.facts}>
+          {formatFacts(
+            ask.address,
+            meters !== null && formatDistance(meters),
+            formatAge(ask.createdAt, now),
+          )}
+        </Text>
+        <AskBanner question={questionOf(ask)} ask={ask} />
+        {isAboutSpot(ask) && <SpotAnswers ask={ask} now={now} />}
+      </ScrollView>
       {isFlagging && (
         <FlagSheet
           target={{ targetType: 'ask', targetId: ask.id }}
           onClose={() => setFlagging(false)}
         />
       )}
+      <DoubleTapGuard layoutKey={guardKey} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.xs, gap: space.sm },
+  card: { paddingHorizontal: 0, paddingVertical: 0 },
+  content: { padding: space.lg, paddingTop: space.xs, gap: space.sm },
   close: { marginLeft: -space.xs, marginRight: -space.md },
   facts: { marginTop: -space.md },
 });

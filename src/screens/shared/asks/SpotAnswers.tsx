@@ -7,6 +7,7 @@ import { agePin } from '../../../../core/rules/pinAge';
 import { Button } from '../../../component/ui/Button';
 import { ButtonPair } from '../../../component/ui/ButtonPair';
 import { Text } from '../../../component/ui/Text';
+import { useIsOwnAsk } from '../../../store/asks/selectAsks';
 import { selectMayStandAnywhere, standAt, usePosition } from '../../../store/device/position';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectMapPins } from '../../../store/lines/selectLines';
@@ -19,6 +20,7 @@ export function SpotAnswers({ ask, now }: { ask: Ask; now: number }): ReactEleme
   const dispatch = useAppDispatch();
   const position = usePosition();
   const mayStand = useAppSelector(selectMayStandAnywhere);
+  const isOwn = useIsOwnAsk(ask);
   const [isPointing, setPointing] = useState(false);
   const lines = useAppSelector(
     (state) =>
@@ -41,7 +43,11 @@ export function SpotAnswers({ ask, now }: { ask: Ask; now: number }): ReactEleme
       </Text>
     );
   }
-  const add = { label: 'Add the line', onPress: () => startAnswer(ask) };
+  const add = {
+    label: 'Add the line',
+    variant: isOwn ? 'secondary' : 'primary',
+    onPress: () => startAnswer(ask),
+  } as const;
   if (lines.length === 0) return <Button compact {...add} />;
   return (
     <>
