@@ -5,7 +5,14 @@ import type { AppContext } from '../../context';
 import { fetchInBulk } from '../../db/sql';
 import { isListed, type LineRow } from '../../records/lines/pin';
 
-const COLUMNS = ['id', 'category', 'lastReportAt', 'historyVersion', 'version'] as const;
+const COLUMNS = [
+  'id',
+  'category',
+  'createdAt',
+  'lastReportAt',
+  'historyVersion',
+  'version',
+] as const;
 
 export interface LineAtPlace extends Pick<LineRow, (typeof COLUMNS)[number]> {
   placeId: string;
@@ -22,9 +29,9 @@ export class PlaceLines {
   constructor(private readonly context: AppContext) {
     // Every write passes through the live map, also one to a line that has ended.
     context.liveMap.onChange(({ line }) => {
-      const { id, category, lastReportAt, historyVersion, version, place } = line;
+      const { id, category, createdAt, lastReportAt, historyVersion, version, place } = line;
       const standing = { placeId: place.id, isListed: isListed(line) };
-      this.follow({ id, category, lastReportAt, historyVersion, version, ...standing });
+      this.follow({ id, category, createdAt, lastReportAt, historyVersion, version, ...standing });
     });
     context.changes.onResync(() => this.loadAll());
   }
