@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Place } from '../../../core/contract/places';
-import { PlaceLineRow } from '../../component/place/PlaceLineRow';
 import { space } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
 import { Card } from '../../component/ui/Card';
@@ -10,6 +8,7 @@ import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatAmenities, formatBriefHours } from '../../utils/formatPlace';
+import { PlaceLineRows } from '../shared/places/PlaceLineRows';
 import { PlaceRow } from '../shared/places/PlaceRow';
 import { ReportHereButton } from '../shared/places/ReportHereButton';
 import { useOpenPlace } from '../shared/places/useOpenPlace';
@@ -23,7 +22,6 @@ interface Props {
 
 /** A place with its lines, ended ones too, since most lines come back. */
 export function PlaceCard({ place, now, onClose }: Props): ReactElement {
-  const navigation = useNavigation();
   const openPlace = useOpenPlace();
   const { lines, usual, isLoaded, refusal } = usePlace(place.id, place, now);
   const facts = formatFacts(formatBriefHours(place), formatAmenities(place));
@@ -38,16 +36,7 @@ export function PlaceCard({ place, now, onClose }: Props): ReactElement {
         onPress={openPlace}
       />
       <ScrollView style={styles.lines}>
-        {lines.map((line) => (
-          <PlaceLineRow
-            key={line.id}
-            line={line}
-            now={now}
-            usual={usual.find(({ lineId }) => lineId === line.id)}
-            last={line === lines.at(-1)}
-            onPress={() => navigation.navigate('LineDetail', { lineId: line.id })}
-          />
-        ))}
+        <PlaceLineRows lines={lines} usual={usual} now={now} />
       </ScrollView>
       {!!status && (
         <Text variant="meta" color="muted" style={styles.status}>

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../core/contract/places';
-import { PlaceLineRow } from '../../component/place/PlaceLineRow';
 import { space } from '../../component/theme/tokens';
 import { Card } from '../../component/ui/Card';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { useIsSaved } from '../../store/saved/saved';
+import { PlaceLineRows } from '../shared/places/PlaceLineRows';
 import type { PlaceView } from '../shared/places/usePlace';
 
 interface Props extends Pick<PlaceView, 'lines' | 'usual'> {
@@ -16,7 +15,6 @@ interface Props extends Pick<PlaceView, 'lines' | 'usual'> {
 }
 
 export function PlaceLines({ place, lines, usual, now }: Props): ReactElement {
-  const navigation = useNavigation();
   const isSaved = useIsSaved(place.id);
   if (lines.length === 0) {
     return (
@@ -34,16 +32,7 @@ export function PlaceLines({ place, lines, usual, now }: Props): ReactElement {
     <View style={styles.section}>
       <SectionHeading title="Lines here" />
       <Card rows style={styles.card}>
-        {lines.map((line) => (
-          <PlaceLineRow
-            key={line.id}
-            line={line}
-            now={now}
-            usual={usual.find(({ lineId }) => lineId === line.id)}
-            last={line === lines.at(-1)}
-            onPress={() => navigation.navigate('LineDetail', { lineId: line.id })}
-          />
-        ))}
+        <PlaceLineRows lines={lines} usual={usual} now={now} />
       </Card>
     </View>
   );
