@@ -11,9 +11,8 @@ import type { Db, Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import type { Created } from '../../http/api';
 import { readAsks, toAsk, unansweredAsks } from '../../records/asks/readAsks';
-import type { Write } from '../../records/people/acceptedWrites';
 import type { Viewer } from '../../records/people/viewer';
-import { WriteLedger } from '../../records/people/writeLedger';
+import { type Write, WriteLedger } from '../../records/people/writeLedger';
 import { resolveQuestion, type Question } from './question';
 
 export interface Asking extends Write {
@@ -49,7 +48,7 @@ async function putQuestion(
 ): Promise<Outcome<string>[]> {
   const { db } = tx;
   const now = context.clock.now();
-  const ledger = await WriteLedger.open(db, 'ask', askings, now);
+  const ledger = await WriteLedger.open(db, context.clock, askings);
   const known = await readAskersAmong(db, askings);
   const question = await resolveQuestion(context, tx, askings[0].content);
   const joined = await lockAskToJoin(context, db, question, now);
@@ -78,7 +77,7 @@ async function putQuestion(
 
   const [first] = added;
   if (!first) return outcomes;
-  await ledger.store(db);
+  await ledger.store();
   await db
     .insertInto('asks')
     .values({ id: first.askId, ...question, askerCount, createdBy: first.userId, createdAt: now })

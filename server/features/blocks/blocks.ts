@@ -10,7 +10,7 @@ import type { Created } from '../../http/api';
 import type { Viewer } from '../../records/people/viewer';
 import { findItem } from '../../records/cases/items';
 import { withdrawMentions } from '../../records/notifications/mentions';
-import { lockUser } from '../../records/people/acceptedWrites';
+import { lockUser } from '../../records/people/lockUser';
 
 export async function listBlocks(db: Db, userId: string): Promise<BlockList> {
   const blocks = await db

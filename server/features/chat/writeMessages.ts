@@ -11,7 +11,7 @@ import {
   withdrawMentions,
 } from '../../records/notifications/mentions';
 import { redrawMessagesBy } from '../../records/people/redrawPosts';
-import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
+import { type Write, WriteLedger } from '../../records/people/writeLedger';
 import { findMessage, toMessage } from './readMessages';
 
 export function sendMessage(
@@ -23,11 +23,12 @@ export function sendMessage(
   // The line is left out of the content: it may have been merged before the retry.
   const write: Write = { id, userId: viewer.id, kind: 'message', content: text };
   return transact(context, async (tx) => {
-    if (!(await isReplay(tx.db, write))) {
+    const ledger = await WriteLedger.open(tx.db, context.clock, [write]);
+    if (!ledger.isReplay(write)) {
       // The lock makes a chat's messages commit in `seq` order, so reading "after" misses none.
       const line = await lockLine(context, tx, input.lineId);
       const createdAt = context.clock.now();
-      await recordWrite(tx.db, write, createdAt);
+      await ledger.record(write).store();
       await tx.db
         .insertInto('messages')
         .values({ id, lineId: line.id, userId: viewer.id, text, createdAt })

@@ -12,7 +12,7 @@ import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { namesPlace, resolvePlace } from '../../records/places/resolvePlace';
 import { allowFlagsAgain, dropFlags } from '../../records/cases/cases';
 import { screenWords } from '../../records/cases/screenWords';
-import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
+import { type Write, WriteLedger } from '../../records/people/writeLedger';
 import { keepFormerName } from '../../records/destinations/formerNames';
 import { notifyNeighbors, notifyOfDeletion } from './eventAlerts';
 import { findEvent, toEventDetail, type EventRow } from '../../records/events/readEvents';
@@ -26,7 +26,8 @@ export function createEvent(
   const write: Write = { id, userId: viewer.id, kind: 'event', content };
   return transact(context, async (tx) => {
     const now = context.clock.now();
-    if (await isReplay(tx.db, write)) {
+    const ledger = await WriteLedger.open(tx.db, context.clock, [write]);
+    if (ledger.isReplay(write)) {
       return {
         value: toEventDetail(await findEvent(tx.db, id, viewer), viewer, now),
         isNew: false,
@@ -35,7 +36,7 @@ export function createEvent(
     const times = { startAt: Date.parse(content.startAt), endAt: Date.parse(content.endAt) };
     requireValidTimes(times, now);
     const place = await resolvePlace(context, tx, content);
-    await recordWrite(tx.db, write, now);
+    await ledger.record(write).store();
 
     const { title, type, description, expectedLine = false } = content;
     const event = await tx.db
@@ -85,9 +86,7 @@ export function editEvent(
       type,
       startAt,
       endAt,
-      place: namesPlace(edit)
-        ? JSON.stringify(await resolvePlace(context, tx, edit))
-        : undefined,
+      place: namesPlace(edit) ? JSON.stringify(await resolvePlace(context, tx, edit)) : undefined,
       expectedLine: expectedLine || type === 'forecast',
       announcedLive: event.announcedLive && startAt <= now,
     });

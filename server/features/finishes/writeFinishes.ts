@@ -14,7 +14,8 @@ import { transact, type Tx } from '../../db/transact';
 import type { Created } from '../../http/api';
 import { lockAnyLine, lockLine } from '../../records/lines/lineStore';
 import { presentLine } from '../../records/lines/presentLine';
-import { lockUser, reusedId } from '../../records/people/acceptedWrites';
+import { lockUser } from '../../records/people/lockUser';
+import { reusedId } from '../../records/people/writeLedger';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { publishFinishes } from './lastThrough';
 

@@ -7,7 +7,8 @@ import type { Itinerary, ItineraryPage } from '../../../core/contract/itinerarie
 import { toIsoOrNull } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
-import type { Db, Row, StoredStop } from '../../db/tables';
+import type { StoredStop } from '../../db/rows/plans';
+import type { Db, Row } from '../../db/tables';
 import { loadDestinations } from '../../records/destinations/destinations';
 
 export type StoredItinerary = Row<'itineraries'> & { stops: StoredStop[] };

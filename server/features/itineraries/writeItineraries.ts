@@ -5,14 +5,15 @@ import type { Itinerary, ItineraryInput } from '../../../core/contract/itinerari
 import { LIMITS } from '../../../core/contract/limits';
 import { canCheckIn } from '../../../core/rules/checkIn';
 import type { AppContext } from '../../context';
-import type { Db, StoredStop } from '../../db/tables';
+import type { StoredStop } from '../../db/rows/plans';
+import type { Db } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
 import type { Created } from '../../http/api';
 import { idsOfType } from '../../records/destinations/destinations';
 import { readEvents } from '../../records/events/readEvents';
 import { lockLines } from '../../records/lines/lineStore';
 import { isListed, type LineRow } from '../../records/lines/pin';
-import { lockUser } from '../../records/people/acceptedWrites';
+import { lockUser } from '../../records/people/lockUser';
 import { itineraryNotFound, readItinerary, toItinerary } from './readItineraries';
 
 export function putItinerary(

@@ -9,7 +9,7 @@ import { findLine } from '../../records/lines/lineStore';
 import { FIRST_VERSION, insertLine } from '../../records/lines/lineWrites';
 import { presentLine } from '../../records/lines/presentLine';
 import { toReportRow } from '../../records/lines/reportRows';
-import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
+import { type Write, WriteLedger } from '../../records/people/writeLedger';
 import type { Viewer } from '../../records/people/viewer';
 import { tellPlaceSavers } from '../../records/places/savedPlaces';
 import { siteLine } from './siteLine';
@@ -24,10 +24,11 @@ export async function createLine(
   const write: Write = { id, userId: viewer.id, kind: 'line', content };
 
   const created = await transact(context, async (tx) => {
-    if (await isReplay(tx.db, write)) return null;
+    const ledger = await WriteLedger.open(tx.db, context.clock, [write]);
+    if (ledger.isReplay(write)) return null;
     const place = await siteLine(context, tx, { ...content, id, notDuplicate }, { lat, lon });
     const createdAt = context.clock.now();
-    await recordWrite(tx.db, write, createdAt);
+    await ledger.record(write).store();
 
     const { title, category, description, waitMin, peopleCount } = content;
     const fields = { id, title, category, description, createdBy: viewer.id, createdAt };

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '../../../core/contract/errors';
 import { needsRestart } from '../../../core/rules/lineStatus';
 import { SHOWN_WINDOW } from '../../../core/rules/shownReports';
+import type { Clock } from '../../adapters/clock';
 import type { AppContext } from '../../context';
 import { asRefusal } from '../../db/groupCommit';
 import type { Db } from '../../db/tables';
@@ -15,7 +15,7 @@ import { addReports } from '../../records/lines/lineWrites';
 import { isListed, type LineRow } from '../../records/lines/pin';
 import type { ReportLog } from '../../records/lines/reportLog';
 import { contentOf, readReports, type ReportRow } from '../../records/lines/reportRows';
-import { lockUser, recordWrite, reusedId } from '../../records/people/acceptedWrites';
+import { reusedId, spendQuota } from '../../records/people/writeLedger';
 import { recheckReviewers } from '../../records/reviews/tallies';
 import { filterWords } from '../../text/wordFilter';
 import { acceptReport, toPendingLine, type PendingLine, type Submission } from './acceptReport';
@@ -23,6 +23,7 @@ import { acceptReport, toPendingLine, type PendingLine, type Submission } from '
 /** The work of one transaction. */
 interface Group {
   db: Db;
+  clock: Clock;
   now: number;
   /** By id. A report that names a merged line goes to its target. */
   lines: Map<string, PendingLine>;
@@ -83,6 +84,7 @@ async function openGroup(
   const repeated = await readReports(db, reportIds);
   return {
     db,
+    clock,
     now,
     lines: new Map(
       listed.map((line, index) => [line.id, toPendingLine(line, logs[index] as ReportLog)]),
@@ -97,21 +99,14 @@ async function file(group: Group, line: PendingLine, submission: Submission): Pr
 
   const isDoubtful = filterWords(submission.report) === 'review';
   const accepted = acceptReport(line, submission, group.now);
-  if (needsRestart(line.state, group.now)) await countAsNewLine(group, submission);
+  // Bringing a line back counts as adding one.
+  if (needsRestart(line.state, group.now))
+    await spendQuota(group.db, group.clock, submission.viewer.id, 'line');
   group.lines.set(line.lineId, accepted);
   const report = accepted.reports.at(-1) as ReportRow;
   group.known.set(report.id, report);
   if (isDoubtful) group.doubtfulIds.push(report.id);
   return { isNew: true, value: line.stored };
-}
-
-async function countAsNewLine({ db, now }: Group, { viewer, lineId }: Submission): Promise<void> {
-  await lockUser(db, viewer.id);
-  await recordWrite(
-    db,
-    { id: randomUUID(), userId: viewer.id, kind: 'line', content: lineId },
-    now,
-  );
 }
 
 /** The position is left out of the comparison: a retry may come from a few steps away. */

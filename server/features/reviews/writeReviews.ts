@@ -12,7 +12,7 @@ import { lockAnyLine, lockLine } from '../../records/lines/lineStore';
 import { allowFlagsAgain, dropFlags, openCase } from '../../records/cases/cases';
 import { findItem } from '../../records/cases/items';
 import { screenWords } from '../../records/cases/screenWords';
-import { isReplay, recordWrite, type Write } from '../../records/people/acceptedWrites';
+import { type Write, WriteLedger } from '../../records/people/writeLedger';
 import { AUTHOR_WAS_SEEN, mayReview } from '../../records/reviews/eligibility';
 import { hadReviewHidden, moveHiddenReviews, noteReviewHidden } from './hiddenReviews';
 import { findOwnReview, selectReviews, toReview } from './readReviews';
@@ -31,15 +31,15 @@ export function createReview(
   const { id = randomUUID(), ...content } = input;
   const write: Write = { id, userId: viewer.id, kind: 'review', content };
   return transact(context, async (tx) => {
-    if (await isReplay(tx.db, write))
-      return { value: await showReview(tx.db, id, viewer), isNew: false };
+    const ledger = await WriteLedger.open(tx.db, context.clock, [write]);
+    if (ledger.isReplay(write)) return { value: await showReview(tx.db, id, viewer), isNew: false };
     const line = await lockLine(context, tx, content.lineId);
     const lineId = line.id;
     if (await findOwnReview(tx.db, viewer, lineId)) throw new Refusal('ALREADY_REVIEWED');
     if (!(await mayReview(tx.db, viewer.id, lineId))) throw new Refusal('NOT_ELIGIBLE');
 
     const createdAt = context.clock.now();
-    await recordWrite(tx.db, write, createdAt);
+    await ledger.record(write).store();
     const hidden = await hadReviewHidden(tx.db, viewer.personId, lineId);
     const isRepeat = await hasReviewed(tx.db, viewer.personId, lineId);
     await tx.db

@@ -18,7 +18,7 @@ import { showPlace } from '../../records/destinations/showPlace';
 import { findEvent } from '../../records/events/readEvents';
 import { lockLine } from '../../records/lines/lineStore';
 import { trackLine } from '../../records/lines/trackedLines';
-import { lockUser } from '../../records/people/acceptedWrites';
+import { lockUser } from '../../records/people/lockUser';
 import { findPlace, leadingPinAt } from '../../records/places/findPlace';
 import { trackLinesAt } from '../../records/places/savedPlaces';
 import { linesAwaitingReview } from '../../records/reviews/eligibility';
@@ -158,7 +158,10 @@ async function removeSave(
   userId: string,
   { targetType, targetId }: Savable,
 ): Promise<null> {
-  const mergedInto = db.selectFrom(targetType === 'place' ? 'places' : 'lines').select('mergedInto').where('id', '=', targetId);
+  const mergedInto = db
+    .selectFrom(targetType === 'place' ? 'places' : 'lines')
+    .select('mergedInto')
+    .where('id', '=', targetId);
   await db
     .deleteFrom('saves')
     .where((eb) => eb.and({ userId, targetType }))
@@ -177,7 +180,9 @@ async function toSavedItems(
     linesAwaitingReview(context.db, userId),
   ]);
   return saves.map((save) => {
-    const shown: ShownSavable = isDestination(save) ? show(save) : showPlace(context, save.targetId);
+    const shown: ShownSavable = isDestination(save)
+      ? show(save)
+      : showPlace(context, save.targetId);
     return Object.assign(shown, {
       createdAt: toIso(save.createdAt),
       note: save.note,

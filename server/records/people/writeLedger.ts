@@ -1,55 +1,58 @@
-import { sql } from 'kysely';
+import { hash, randomUUID } from 'node:crypto';
 import { Refusal } from '../../../core/contract/errors';
+import type { Clock } from '../../adapters/clock';
 import { anyOf, fetchInBulk, insertionOf } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
-import { checkQuota, countsFrom, fingerprint, reusedId, type Write } from './acceptedWrites';
+import { lockUsers } from './lockUser';
+import { checkQuota, countsFrom, type WriteKind } from './quotas';
+
+export interface Write {
+  id: string;
+  userId: string;
+  kind: WriteKind;
+  /** What makes two sends of one id the same write. */
+  content: unknown;
+}
 
 type Receipt = Row<'receipts'>;
 
-/** `isReplay` and `recordWrite` for a group of writes, in the same few statements however many they are. */
+/** Tells a repeated create from a new one and keeps quotas, in the same few statements for one write or many. */
 export class WriteLedger {
   private readonly added: Receipt[] = [];
 
   private constructor(
+    private readonly db: Db,
     private readonly personIds: Map<string, string>,
     private readonly receipts: Receipt[],
     private readonly now: number,
   ) {}
 
-  /** Takes the lock of every writer. */
+  /** For writes of one kind. It takes the lock of every writer. */
   static async open(
     db: Db,
-    kind: Write['kind'],
-    writes: readonly Write[],
-    now: number,
+    clock: Clock,
+    writes: readonly [Write, ...Write[]],
   ): Promise<WriteLedger> {
-    const writers = db
-      .selectFrom('users')
-      .select(['id', 'personId'])
-      .where('id', '=', anyOf(writes.map(({ userId }) => userId)))
-      .orderBy('personId');
-    await sql`select count(pg_advisory_xact_lock(hashtextextended("personId"::text, 0)))
-      from ${writers} writers`.execute(db);
+    const [{ kind }] = writes;
+    const userIds = writes.map(({ userId }) => userId);
+    await lockUsers(db, userIds);
     // Read after the locks, since an account may have been deleted during the wait for them.
-    const users = await fetchInBulk(db, writers);
-    const receipts = db
-      .selectFrom('receipts')
-      .selectAll()
-      .where((eb) =>
-        eb('personId', '=', anyOf(users.map(({ personId }) => personId)))
-          .and('kind', '=', kind)
-          .and('createdAt', '>=', countsFrom(kind, now)),
-      )
-      .union(
-        db
-          .selectFrom('receipts')
-          .selectAll()
-          .where('id', '=', anyOf(writes.map(({ id }) => id))),
-      );
+    const users = await fetchInBulk(
+      db,
+      db.selectFrom('users').select(['id', 'personId']).where('id', '=', anyOf(userIds)),
+    );
+    const now = clock.now();
+    const everyReceipt = db.selectFrom('receipts').selectAll();
+    const receipts = everyReceipt
+      .where('personId', '=', anyOf(users.map(({ personId }) => personId)))
+      .where('kind', '=', kind)
+      .where('createdAt', '>=', countsFrom(kind, now))
+      .union(everyReceipt.where('id', '=', anyOf(writes.map(({ id }) => id))));
     const personIds = new Map(users.map(({ id, personId }) => [id, personId]));
-    return new WriteLedger(personIds, await fetchInBulk(db, receipts), now);
+    return new WriteLedger(db, personIds, await fetchInBulk(db, receipts), now);
   }
 
+  /** Whether this very write was accepted before. */
   isReplay(write: Write): boolean {
     const receipt = this.receipts.find(({ id }) => id === write.id);
     if (receipt && receipt.fingerprint !== fingerprint(write)) throw reusedId();
@@ -57,7 +60,7 @@ export class WriteLedger {
   }
 
   /** Counts a write against its person's quota, or refuses it. */
-  record(write: Write): void {
+  record(write: Write): this {
     const { id, kind, userId } = write;
     const personId = this.personIds.get(userId);
     if (!personId) throw new Refusal('UNAUTHENTICATED');
@@ -66,9 +69,30 @@ export class WriteLedger {
     const receipt = { id, personId, kind, fingerprint: fingerprint(write), createdAt: this.now };
     this.receipts.push(receipt);
     this.added.push(receipt);
+    return this;
   }
 
-  async store(db: Db): Promise<void> {
-    if (this.added.length > 0) await insertionOf('receipts', this.added).execute(db);
+  async store(): Promise<void> {
+    await insertionOf('receipts', this.added).execute(this.db);
   }
+}
+
+/** For a write that has no id to repeat it by. It is refused past the quota. */
+export async function spendQuota(
+  db: Db,
+  clock: Clock,
+  userId: string,
+  kind: WriteKind,
+): Promise<void> {
+  const write = { id: randomUUID(), userId, kind, content: null };
+  const ledger = await WriteLedger.open(db, clock, [write]);
+  await ledger.record(write).store();
+}
+
+export function reusedId(): Refusal {
+  return new Refusal('CONFLICT', { message: 'That id was already used for something else' });
+}
+
+function fingerprint({ userId, kind, content }: Write): string {
+  return hash('sha256', JSON.stringify([userId, kind, content]), 'base64url');
 }

@@ -5,7 +5,7 @@ import type { Viewer } from '../../records/people/viewer';
 import { withdrawAsks } from '../../features/asks/reviseAsks';
 import { anonymizeMessages, removeMessages } from '../../features/chat/writeMessages';
 import { dropFlags, withdrawFlags } from '../../records/cases/cases';
-import { lockUser } from '../../records/people/acceptedWrites';
+import { lockUser } from '../../records/people/lockUser';
 import { noteIfLeft } from '../../records/people/people';
 import { anonymizeReports } from '../../features/reports/reviseReports';
 import { deleteReviewsBy } from '../../features/reviews/writeReviews';

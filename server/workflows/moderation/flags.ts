@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../core/contract/errors';
 import { LIMITS } from '../../../core/contract/limits';
 import type { FlagResult, NewFlag } from '../../../core/contract/moderation';
@@ -8,7 +7,8 @@ import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { storeIfBundled } from '../../features/places/placeWrites';
 import type { Created } from '../../http/api';
-import { lockUser, recordWrite } from '../../records/people/acceptedWrites';
+import { lockUser } from '../../records/people/lockUser';
+import { spendQuota } from '../../records/people/writeLedger';
 import type { Viewer } from '../../records/people/viewer';
 import { openCase, settleCases } from '../../records/cases/cases';
 import { findItem } from '../../records/cases/items';
@@ -37,11 +37,7 @@ export function raiseFlag(
       .executeTakeFirst();
     if (raised) {
       if (item.hidden) throw new Refusal('NOT_FOUND');
-      await recordWrite(
-        tx.db,
-        { id: randomUUID(), userId: viewer.id, kind: 'flag', content: null },
-        now,
-      );
+      await spendQuota(tx.db, context.clock, viewer.id, 'flag');
     } else if (await wasDecided(tx.db, viewer, flag)) {
       return { value: { ok: true, alreadyDecided: true }, isNew: false };
     }
