@@ -17,8 +17,13 @@ import { categories } from './categories';
 import { Fact } from './Fact';
 import { WaitBullet } from './WaitBullet';
 
-/** With large text the facts scroll, so that the buttons and some of the map stay in view. */
-const FACTS_SHARE_OF_WINDOW = 0.36;
+/** What the search bar, the pin, the card's buttons and the tabs need of the window's height. */
+const ROOM_AROUND_FACTS = 430;
+const NAME_AND_DETAILS = 140;
+
+/** With large text or on a small phone the facts scroll, so that the pin stays in view. */
+const factsHeight = (window: number): number =>
+  Math.max(NAME_AND_DETAILS, Math.min(0.36 * window, window - ROOM_AROUND_FACTS));
 
 interface Props {
   /** Already aged to `now`. */
@@ -36,7 +41,7 @@ interface Props {
 /** The card that a pin opens over the map. */
 export function LineCard(props: Props): ReactElement {
   const { line, now, distanceMeters, trailing, onDetails, notice, mainAction } = props;
-  const maxHeight = useWindowDimensions().height * FACTS_SHARE_OF_WINDOW;
+  const maxHeight = factsHeight(useWindowDimensions().height);
   const isStacked = useHasLargeText();
   const category = categories[line.category];
   const distance = distanceMeters !== null && formatDistance(distanceMeters);

@@ -8,6 +8,7 @@ import { Screen } from '../../component/ui/Screen';
 import { Text } from '../../component/ui/Text';
 import { useFollowPosition } from '../../store/device/position';
 import { showToast } from '../../store/device/toasts';
+import { useForecast } from '../../store/lines/useForecast';
 import { useLine } from '../../store/lines/useLine';
 import type { ScreenProps } from '../../types/navigation';
 import { formatProse } from '../../utils/formatProse';
@@ -32,6 +33,7 @@ import { WhenAnswer } from './WhenAnswer';
 export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'>): ReactElement {
   const { lineId, usualAt } = route.params;
   const { line, pin, refusal, refetch, now } = useLine(lineId);
+  const forecast = useForecast(line);
   useFollowPosition(useIsFocused());
 
   const mergedIntoId = line && line.id !== lineId ? line.id : null;
@@ -67,7 +69,7 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
         <Card rows>
           <WaitAnswer pin={pin} reporterCount={line?.reporterCount} now={now} />
           <VerdictAnswer pin={pin} line={line} />
-          {line && <WhenAnswer line={line} now={now} />}
+          <WhenAnswer forecast={forecast} now={now} />
         </Card>
       )}
       {offersJoin && <Button compact variant="secondary" icon="timer-outline" {...join} />}
@@ -79,7 +81,13 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
           {!!line.description && <Text selectable>{formatProse(line.description)}</Text>}
           {isPublic && <FromTheLine line={line} now={now} />}
           <AfterFirstFrame>
-            <TrendSection key={line.id} usualAt={usualAt} line={line} now={now} />
+            <TrendSection
+              key={line.id}
+              usualAt={usualAt}
+              line={line}
+              forecast={forecast}
+              now={now}
+            />
             <ReportsSection line={line} now={now} />
             <ReviewsSection line={line} now={now} />
             {line.viewer?.isOwner && <OwnerSection line={line} onDeleted={navigation.goBack} />}

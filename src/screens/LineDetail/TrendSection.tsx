@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Forecast } from '../../../core/contract/forecast';
 import type { Line } from '../../../core/contract/lines';
 import { outlookPoints } from '../../component/line/outlook';
 import { TREND_HOURS } from '../../component/line/trend';
@@ -9,19 +10,18 @@ import { space } from '../../component/theme/tokens';
 import { Card } from '../../component/ui/Card';
 import { SectionHeading } from '../../component/ui/SectionHeading';
 import { Text } from '../../component/ui/Text';
-import { useForecast } from '../../store/lines/useForecast';
 import type { WeekHour } from '../../types/weekHour';
 import { formatRange } from '../../utils/formatUsual';
 
 interface Props {
   line: Line;
+  forecast: Forecast | undefined;
   now: number;
   usualAt: WeekHour | undefined;
 }
 
 /** The waits reported today, those to come, and those of a usual week. */
-export function TrendSection({ line, now, usualAt }: Props): ReactElement {
-  const forecast = useForecast(line);
+export function TrendSection({ line, forecast, now, usualAt }: Props): ReactElement {
   const outlook = outlookPoints(forecast);
   const [, , inAnHour] = outlook;
   return (

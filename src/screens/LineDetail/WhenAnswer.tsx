@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
-import type { Line } from '../../../core/contract/lines';
-import { useForecast } from '../../store/lines/useForecast';
+import type { Forecast } from '../../../core/contract/forecast';
 import { formatFacts } from '../../utils/formatFacts';
 import { zoneNote } from '../../utils/wallTime';
 import { Answer } from './Answer';
 
+interface Props {
+  forecast: Forecast | undefined;
+  now: number;
+}
+
 /** When to go. Without enough history it says nothing. */
-export function WhenAnswer({ line, now }: { line: Line; now: number }): ReactElement | null {
-  const { advice, sellOut } = useForecast(line) ?? {};
+export function WhenAnswer({ forecast, now }: Props): ReactElement | null {
+  const { advice, sellOut } = forecast ?? {};
   // A shorter wait later is no reason to come back to a line that will have sold out.
   const text = sellOut?.text ?? (advice && Date.parse(advice.at) > now && advice.text);
   if (!text) return null;

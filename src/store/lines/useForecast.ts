@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { Forecast } from '../../../core/contract/forecast';
 import type { Pin } from '../../../core/contract/lines';
 import { MINUTE } from '../../../core/time/durations';
@@ -10,8 +11,10 @@ import { useAfterGap } from '../connection/useCatchUp';
 const REFRESH_MS = 5 * MINUTE;
 
 /** Offline, or after a failure, only the usual waits are kept. The outlook could be out of date. */
-export function useForecast({ id }: Pin): Forecast | undefined {
-  const query = useGetForecastQuery(id, { pollingInterval: useIsFocused() ? REFRESH_MS : 0 });
+export function useForecast(line: Pin | undefined): Forecast | undefined {
+  const query = useGetForecastQuery(line?.id ?? skipToken, {
+    pollingInterval: useIsFocused() ? REFRESH_MS : 0,
+  });
   const { currentData, isError, fulfilledTimeStamp = 0, refetch } = query;
   useAfterGap(query, () => (isError || Date.now() - fulfilledTimeStamp > REFRESH_MS) && refetch());
   const offline = useOffline();
