@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   card: { paddingTop: space.xs },
   lines: { maxHeight: 220 },
   status: { marginBottom: space.md },
-  buttons: { flexDirection: 'row', gap: space.sm },
+  buttons: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
   main: { flex: 1 },
 });

@@ -1,9 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { Category } from '../../../core/contract/lines';
 import type { Place } from '../../../core/contract/places';
 import type { Point } from '../../../core/rules/geo';
 import { type HeldSpot, hourOf, useGetSpotsQuery } from '../../api/spots';
-import { useCatchUp } from '../../store/connection/useCatchUp';
+import { useAfterGap } from '../../store/connection/useCatchUp';
 import { categoryOf, type MapFilter } from '../../store/device/mapFilter';
 import type { MapPlace } from '../../types/map';
 import { isAt } from '../shared/places/usePlace';
@@ -42,7 +43,8 @@ export function useSpots(
     { lat: coarse(origin.lat), lon: coarse(origin.lon), category, hour },
     { skip: !isWanted },
   );
-  useCatchUp(query);
+  // Their lines catch up with the map's, so a reconnection repeats only a request that failed.
+  useAfterGap(query, () => query.isError && query.refetch(), useIsFocused());
 
   // The last answer stays while the next is on its way, or cannot be had.
   const answer = isWanted ? query.data : undefined;

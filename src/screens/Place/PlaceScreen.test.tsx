@@ -57,12 +57,12 @@ test('a place added from search outlasts its line, which starts again from its p
   await expectText('place-page', /Dumplings/);
   await press('Report a line here');
   await userEvent.press(within(screen.getByTestId('which-line')).getByRole('button'));
-  await choose('15 min');
-  await press(/15 min/);
+  await choose('20 min');
+  await press('Start this line again');
   await screen.findByTestId('line-detail');
   const { id } = await city.place('Qwxz Vbnm');
   const { lines } = await city.call<PlacePage>(`GET /places/${id}`);
-  expect(lines).toMatchObject([{ title: 'Dumplings', status: 'active', headlineMin: 15 }]);
+  expect(lines).toMatchObject([{ title: 'Dumplings', status: 'active', headlineMin: 20 }]);
 });
 
 test('search finds an ended line, and offline the lines that were loaded', async () => {
