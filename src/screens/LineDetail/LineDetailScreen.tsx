@@ -32,9 +32,9 @@ import { WhenAnswer } from './WhenAnswer';
 
 export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'>): ReactElement {
   const { lineId, usualAt } = route.params;
+  useFollowPosition(useIsFocused());
   const { line, pin, refusal, refetch, now } = useLine(lineId);
   const forecast = useForecast(line);
-  useFollowPosition(useIsFocused());
 
   const mergedIntoId = line && line.id !== lineId ? line.id : null;
   useEffect(() => {
@@ -60,7 +60,11 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
       // The user's new report brings the estimate back into view.
       topKey={line?.nextReportAt ?? undefined}
       footer={
-        isPublic && <MainButtons pin={pin} line={line} now={now} next={hasReported ? join : null} />
+        isPublic && (
+          <AfterFirstFrame>
+            <MainButtons pin={pin} line={line} now={now} next={hasReported ? join : null} />
+          </AfterFirstFrame>
+        )
       }
       onRefresh={refetch}
     >
@@ -94,12 +98,14 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
           </AfterFirstFrame>
         </>
       ) : (
-        <Placeholder
-          noun="line"
-          refusal={refusal}
-          heights={pin ? [240, 64] : [176, 240, 64]}
-          onRetry={refetch}
-        />
+        <AfterFirstFrame>
+          <Placeholder
+            noun="line"
+            refusal={refusal}
+            heights={pin ? [240, 64] : [176, 240, 64]}
+            onRetry={refetch}
+          />
+        </AfterFirstFrame>
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Pin } from '../../../core/contract/lines';
 import { SignBand } from '../../component/ui/SignBand';
 import { ShareButton } from '../shared/lines/ShareButton';
@@ -8,7 +8,7 @@ interface Props {
   onBack: () => void;
 }
 
-export function LineHeader({ pin, onBack }: Props): ReactElement {
+export const LineHeader = memo(function LineHeader({ pin, onBack }: Props): ReactElement {
   return (
     <SignBand
       compact
@@ -17,4 +17,4 @@ export function LineHeader({ pin, onBack }: Props): ReactElement {
       actions={pin && pin.status !== 'hidden' && <ShareButton line={pin} />}
     />
   );
-}
+});

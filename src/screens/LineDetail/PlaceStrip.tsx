@@ -1,12 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import type { Place } from '../../../core/contract/places';
 import { titleBesidePlace } from '../../component/line/BriefRow';
 import { categories } from '../../component/line/categories';
 import { makeStyles } from '../../component/theme/makeStyles';
-import { column, space } from '../../component/theme/tokens';
+import { column, size, space } from '../../component/theme/tokens';
+import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
 import { Button } from '../../component/ui/Button';
 import type { IconName } from '../../component/ui/Icon';
 import { Text } from '../../component/ui/Text';
@@ -21,7 +22,13 @@ import { useOpenPlace } from '../shared/places/useOpenPlace';
 const ICONS_FROM_WIDTH = 360;
 
 /** What the line is for and where: the foot of the sign band, which scrolls away on a small phone. */
-export function PlaceStrip({ pin, place }: { pin: Pin; place?: Place }): ReactElement {
+export const PlaceStrip = memo(function PlaceStrip({
+  pin,
+  place,
+}: {
+  pin: Pin;
+  place?: Place;
+}): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
@@ -50,38 +57,46 @@ export function PlaceStrip({ pin, place }: { pin: Pin; place?: Place }): ReactEl
           )}
         </Text>
         <View style={styles.links}>
-          {pin.status !== 'hidden' && (
-            <>
-              <Button
-                variant="signLink"
-                icon={icon('location-outline')}
-                label="Place"
-                aria-label="Place page"
-                disabled={!place}
-                onPress={() => place && openPlace(place)}
-              />
-              <Button
-                variant="signLink"
-                icon={icon('map-outline')}
-                label="Show on map"
-                onPress={showOnMap}
-              />
-            </>
-          )}
-          <Button
-            variant="signLink"
-            icon={icon('open-outline')}
-            label="Open in Maps"
-            onPress={() => openInMaps(pin, pin.placeName)}
-          />
+          <AfterFirstFrame>
+            {pin.status !== 'hidden' && (
+              <>
+                <Button
+                  variant="signLink"
+                  icon={icon('location-outline')}
+                  label="Place"
+                  aria-label="Place page"
+                  disabled={!place}
+                  onPress={() => place && openPlace(place)}
+                />
+                <Button
+                  variant="signLink"
+                  icon={icon('map-outline')}
+                  label="Show on map"
+                  onPress={showOnMap}
+                />
+              </>
+            )}
+            <Button
+              variant="signLink"
+              icon={icon('open-outline')}
+              label="Open in Maps"
+              onPress={() => openInMaps(pin, pin.placeName)}
+            />
+          </AfterFirstFrame>
         </View>
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   strip: { backgroundColor: colors.sign },
   words: { ...column, paddingHorizontal: space.lg },
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, marginTop: -space.sm },
+  links: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.lg,
+    marginTop: -space.sm,
+  },
 }));

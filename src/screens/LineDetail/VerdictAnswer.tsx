@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { LineDetail, Pin } from '../../../core/contract/lines';
 import { formatFacts } from '../../utils/formatFacts';
 import {
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** Worth it: what reviewers say, and how today's wait stands with them. */
-export function VerdictAnswer({ pin, line }: Props): ReactElement {
+export const VerdictAnswer = memo(function VerdictAnswer({ pin, line }: Props): ReactElement {
   const navigation = useNavigation();
   const { id: lineId, ratingCount, worthItCount } = pin;
   const sentence = formatVerdict(pin);
@@ -48,4 +48,4 @@ export function VerdictAnswer({ pin, line }: Props): ReactElement {
       onPress={() => navigation.navigate('Reviews', { lineId })}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import { describeEnding, endingWord } from '../../../core/rules/headlineWords';
@@ -22,7 +22,11 @@ interface Props {
 }
 
 /** How long: the headline, what it rests on, and any reason to doubt it. */
-export function WaitAnswer({ pin, reporterCount, now }: Props): ReactElement {
+export const WaitAnswer = memo(function WaitAnswer({
+  pin,
+  reporterCount,
+  now,
+}: Props): ReactElement {
   const { headlineMin, estimateMin, estimateAt } = pin;
   const doubt = formatDoubt(pin);
   const hasEstimate = pin.status !== 'ended' && estimateMin !== null && estimateAt !== null;
@@ -61,7 +65,7 @@ export function WaitAnswer({ pin, reporterCount, now }: Props): ReactElement {
       )}
     </View>
   );
-}
+});
 
 function lead(pin: Pin, now: number): string {
   if (pin.status === 'hidden') return 'Hidden';
