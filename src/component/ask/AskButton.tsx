@@ -21,6 +21,8 @@ export function AskButton({ onPress }: { onPress: () => void }): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   pill: {
     ...floating,
+    // At the far edge, it stays clear of the user's dot.
+    marginRight: 'auto',
     paddingHorizontal: space.lg,
     borderRadius: radius.round,
     borderWidth: 1,

@@ -112,7 +112,7 @@ export function MapStage({
       >
         <AfterFirstFrame>{cover?.header}</AfterFirstFrame>
       </View>
-      <View style={[styles.buttons, { right, bottom: cover ? heights.peek : 0 }]}>
+      <View style={[styles.buttons, { left, right, bottom: cover ? heights.peek : 0 }]}>
         <AfterFirstFrame>{!cover?.card && buttons}</AfterFirstFrame>
       </View>
       <View style={[styles.dock, { left, right }]}>
@@ -159,7 +159,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   header: { ...overlay, top: 0 },
   // The map's credit runs along the edge below them.
-  buttons: { ...overlay, paddingRight: space.md, paddingBottom: space.xl },
+  buttons: { ...overlay, paddingHorizontal: space.md, paddingBottom: space.xl },
   dock: { ...overlay, bottom: 0 },
   card: { ...column, padding: space.md, paddingTop: 0, pointerEvents: 'box-none' },
 });

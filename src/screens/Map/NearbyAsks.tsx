@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Ask } from '../../../core/contract/asks';
 import type { Point } from '../../../core/rules/geo';
+import { space } from '../../component/theme/tokens';
 import { AskRow } from '../shared/asks/AskRow';
 import { useNearestFirst } from '../shared/places/nearestFirst';
 import { NearbySection } from './NearbySection';
@@ -22,5 +24,11 @@ export function NearbyAsks({ title, asks, limit, origin, ...row }: Props): React
   const rows = shown.map((ask) => (
     <AskRow key={ask.id} ask={ask} last={!!title && ask === shown.at(-1)} {...row} />
   ));
-  return title ? <NearbySection title={title}>{rows}</NearbySection> : <>{rows}</>;
+  return title ? (
+    <NearbySection title={title}>{rows}</NearbySection>
+  ) : (
+    <View style={styles.lead}>{rows}</View>
+  );
 }
+
+const styles = StyleSheet.create({ lead: { marginTop: space.xs } });
