@@ -8,7 +8,7 @@ export const KEPT_FOR = {
   reportPosition: DAY,
   ask: DAY,
   notification: 30 * DAY,
-  receipt: 30 * DAY,
+  acceptedWrite: 30 * DAY,
   /** Outlasts a daily limit, even on the day when the clocks go back. */
   formerPerson: 25 * HOUR,
 } as const;

@@ -14,6 +14,7 @@ import * as asks from './migrations/0011-asks';
 import * as finishes from './migrations/0012-finishes';
 import * as worth from './migrations/0013-worth';
 import * as alertsToken from './migrations/0014-alerts-token';
+import * as acceptedWrites from './migrations/0015-accepted-writes';
 import type { Db } from './tables';
 
 /** Imported by name so that the bundle holds them. A released migration is never edited. */
@@ -32,6 +33,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0012-finishes': finishes,
   '0013-worth': worth,
   '0014-alerts-token': alertsToken,
+  '0015-accepted-writes': acceptedWrites,
 };
 
 /** Safe to run from several instances at once: Kysely holds an advisory lock. */

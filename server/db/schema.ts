@@ -13,7 +13,7 @@ const CURRENT_TABLES: Record<keyof Tables, true> = {
   codeRequests: true,
   identities: true,
   spentIdentityTokens: true,
-  receipts: true,
+  acceptedWrites: true,
   places: true,
   placeSources: true,
   jobTimes: true,
@@ -38,11 +38,14 @@ const CURRENT_TABLES: Record<keyof Tables, true> = {
   blocks: true,
 };
 
-/** Tables that a migration has renamed or dropped. Older databases and backups still have them. */
-const FORMER_TABLES: string[] = [];
+/** Tables that older databases and backups have, each with the migration that renamed or dropped it. */
+const FORMER_TABLES = [{ name: 'receipts', until: '0015-accepted-writes' }];
 
-/** Any other table in the database belongs to someone else. */
-export const OUR_TABLES: readonly string[] = [...Object.keys(CURRENT_TABLES), ...FORMER_TABLES];
+/** For a database whose last migration is this one. Any other table there belongs to someone else. */
+export function ourTables(migration: string): string[] {
+  const former = FORMER_TABLES.filter(({ until }) => migration < until).map(({ name }) => name);
+  return [...Object.keys(CURRENT_TABLES), ...former];
+}
 
 /** The last migration that ran here, or null if the database holds no city. It writes nothing. */
 export async function lastMigration(db: Db): Promise<string | null> {

@@ -1,9 +1,9 @@
 import type { Kysely, Selectable } from 'kysely';
 import type {
+  AcceptedWrites,
   CodeRequests,
   Identities,
   People,
-  Receipts,
   Sessions,
   SignInCodes,
   SignInHashes,
@@ -28,7 +28,7 @@ export interface Tables {
   codeRequests: CodeRequests;
   identities: Identities;
   spentIdentityTokens: SpentIdentityTokens;
-  receipts: Receipts;
+  acceptedWrites: AcceptedWrites;
   places: Places;
   placeSources: PlaceSources;
   jobTimes: JobTimes;

@@ -21,14 +21,14 @@ it('forgets each thing when its time is up, and keeps the reports', async () => 
       .where('lat', 'is not', null)
       .execute();
     const names = positions.length > 0 ? ['positions'] : [];
-    for (const table of ['signInCodes', 'notifications', 'receipts', 'sessions', 'reports'])
+    for (const table of ['signInCodes', 'notifications', 'acceptedWrites', 'sessions', 'reports'])
       if ((await countRows(db, table)) > 0) names.push(table);
     return names.join(' ');
   };
   await city.pass(DAY - MINUTE);
-  expect(await kept()).toBe('positions signInCodes notifications receipts sessions reports');
+  expect(await kept()).toBe('positions signInCodes notifications acceptedWrites sessions reports');
   await city.pass(2 * MINUTE);
-  expect(await kept()).toBe('notifications receipts sessions reports');
+  expect(await kept()).toBe('notifications acceptedWrites sessions reports');
   await city.pass(31 * DAY);
   expect(await kept()).toBe('sessions reports');
   await city.pass(60 * DAY);

@@ -30,8 +30,8 @@ export async function eraseExpired({ db, clock }: AppContext): Promise<void> {
     .where('lastUsedAt', '<', now - SESSION_LIFETIME)
     .execute();
   await db
-    .deleteFrom('receipts')
-    .where('createdAt', '<', now - KEPT_FOR.receipt)
+    .deleteFrom('acceptedWrites')
+    .where('createdAt', '<', now - KEPT_FOR.acceptedWrite)
     .execute();
   await forgetFormerPeople(db, now);
   await eraseOldAsks(db, now);

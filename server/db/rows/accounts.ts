@@ -72,7 +72,7 @@ export interface SpentIdentityTokens {
 }
 
 /** One row for each accepted create. It outlives what it made, so deleting refunds no quota. */
-export interface Receipts {
+export interface AcceptedWrites {
   id: string;
   personId: string;
   kind: 'line' | 'event' | 'message' | 'review' | 'flag' | 'ask';

@@ -113,6 +113,15 @@ it("leaves another program's tables alone, also when a first-release backup hold
   expect(rows).toEqual([{ id: 1, others: 7 }]);
 });
 
+it('does not take a table whose name was ours only before a migration', async () => {
+  const { db } = source.context;
+  await sql`create table receipts (total int); insert into receipts values (7)`.execute(db);
+  onTestFinished(async () => void (await sql`drop table receipts`.execute(db)));
+  const path = join(scratchFolder(), 'city.backup');
+  await run('backup', path, source);
+  expect(gunzipSync(readFileSync(path)).toString()).not.toContain('receipts');
+});
+
 describe('an existing file', () => {
   it('is replaced if it is empty or an earlier backup, whatever was deleted since', async () => {
     const path = fileOf('');

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { OUR_TABLES } from '../../db/schema';
+import { lastMigration, ourTables } from '../../db/schema';
 import type { Db } from '../../db/tables';
 
 /** Those of our tables that the database has, each after those that it refers to. */
 export async function listTables(db: Db): Promise<string[]> {
+  const ours = ourTables((await lastMigration(db)) ?? '');
   const { rows } = await sql<{ name: string; parents: string[] }>`
     select relname as name, array(
       select parent.relname::text
@@ -12,7 +13,7 @@ export async function listTables(db: Db): Promise<string[]> {
       order by 1
     ) as parents
     from pg_class tables join pg_namespace on pg_namespace.oid = relnamespace
-    where relkind = 'r' and nspname = current_schema() and relname = any(${OUR_TABLES})
+    where relkind = 'r' and nspname = current_schema() and relname = any(${ours})
     order by 1
   `.execute(db);
 
@@ -32,10 +33,10 @@ export async function countRows(db: Db, table: string): Promise<number> {
 }
 
 /** Moves each identity column's counter past the values that were loaded into it. */
-export async function advanceCounters(db: Db): Promise<void> {
+export async function advanceCounters(db: Db, tables: readonly string[]): Promise<void> {
   const { rows } = await sql<{ table: string; column: string }>`
     select table_name as "table", column_name as "column" from information_schema.columns
-    where table_schema = current_schema() and table_name = any(${OUR_TABLES}) and is_identity = 'YES'
+    where table_schema = current_schema() and table_name = any(${tables}) and is_identity = 'YES'
   `.execute(db);
   for (const { table, column } of rows) {
     await sql`

@@ -1,7 +1,7 @@
 import { sql, type Migration } from 'kysely';
 import type { AppContext } from '../../context';
 import { MIGRATIONS } from '../../db/migrate';
-import { OUR_TABLES } from '../../db/schema';
+import { ourTables } from '../../db/schema';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { OperatorError, reasonOf } from '../../operatorError';
@@ -18,6 +18,7 @@ export async function restore(
   const steps = Object.values(migrations);
   const applied = Object.keys(migrations).indexOf(header.migration) + 1;
   if (applied === 0) throw tooNew(path);
+  const ours = ourTables(header.migration);
 
   await transact(context, async (tx) => {
     const tables = await claimEmptyTables(tx.db);
@@ -31,14 +32,14 @@ export async function restore(
     await sql`set constraints all deferred`.execute(tx.db);
     for await (const { table, rows } of batches) {
       // The first release also backed up other programs' tables.
-      if (!OUR_TABLES.includes(table)) continue;
+      if (!ours.includes(table)) continue;
       await sql`
         insert into ${sql.id(table)}
         select * from json_populate_recordset(null::${sql.id(table)}, ${`[${rows.join()}]`})
       `.execute(tx.db);
     }
     await sql`set constraints all immediate`.execute(tx.db);
-    await advanceCounters(tx.db);
+    await advanceCounters(tx.db, ours);
 
     for (const step of steps.slice(applied)) await step.up(tx.db);
     for (const table of await listTables(tx.db)) await sql`analyze ${sql.id(table)}`.execute(tx.db);
@@ -47,7 +48,7 @@ export async function restore(
     if (error instanceof OperatorError) throw error;
     throw new OperatorError(`${path} could not be restored: ${reasonOf(error)}.`);
   });
-  return { ...header, tables: header.tables.filter(({ name }) => OUR_TABLES.includes(name)) };
+  return { ...header, tables: header.tables.filter(({ name }) => ours.includes(name)) };
 }
 
 /** Keeps every other writer out until the transaction ends. */

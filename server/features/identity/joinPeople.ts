@@ -17,7 +17,7 @@ export async function joinPeople(
   const { db } = tx;
   for (const [lineId, ids] of await reportsBy(db, fromId))
     await reviseReports(context, tx, await lockAnyLine(context, tx, lineId), { ids }, { personId });
-  for (const table of ['users', 'signInHashes', 'receipts', 'finishes'] as const)
+  for (const table of ['users', 'signInHashes', 'acceptedWrites', 'finishes'] as const)
     await db.updateTable(table).set({ personId }).where('personId', '=', fromId).execute();
   await sql`
     insert into "hiddenReviews" ("personId", "lineId")

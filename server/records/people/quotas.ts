@@ -4,7 +4,7 @@ import { MINUTE, SECOND } from '../../../core/time/durations';
 import { newYorkDay, newYorkDayBounds } from '../../../core/time/newYork';
 import type { Row } from '../../db/tables';
 
-export type WriteKind = Row<'receipts'>['kind'];
+export type WriteKind = Row<'acceptedWrites'>['kind'];
 
 interface Quota {
   limit: number;

@@ -14,16 +14,16 @@ export interface Write {
   content: unknown;
 }
 
-type Receipt = Row<'receipts'>;
+type AcceptedWrite = Row<'acceptedWrites'>;
 
 /** Tells a repeated create from a new one and keeps quotas, in the same few statements for one write or many. */
 export class WriteLedger {
-  private readonly added: Receipt[] = [];
+  private readonly added: AcceptedWrite[] = [];
 
   private constructor(
     private readonly db: Db,
     private readonly personIds: Map<string, string>,
-    private readonly receipts: Receipt[],
+    private readonly accepted: AcceptedWrite[],
     private readonly now: number,
   ) {}
 
@@ -42,21 +42,21 @@ export class WriteLedger {
       db.selectFrom('users').select(['id', 'personId']).where('id', '=', anyOf(userIds)),
     );
     const now = clock.now();
-    const everyReceipt = db.selectFrom('receipts').selectAll();
-    const receipts = everyReceipt
+    const everyWrite = db.selectFrom('acceptedWrites').selectAll();
+    const accepted = everyWrite
       .where('personId', '=', anyOf(users.map(({ personId }) => personId)))
       .where('kind', '=', kind)
       .where('createdAt', '>=', countsFrom(kind, now))
-      .union(everyReceipt.where('id', '=', anyOf(writes.map(({ id }) => id))));
+      .union(everyWrite.where('id', '=', anyOf(writes.map(({ id }) => id))));
     const personIds = new Map(users.map(({ id, personId }) => [id, personId]));
-    return new WriteLedger(db, personIds, await fetchInBulk(db, receipts), now);
+    return new WriteLedger(db, personIds, await fetchInBulk(db, accepted), now);
   }
 
   /** Whether this very write was accepted before. */
   isReplay(write: Write): boolean {
-    const receipt = this.receipts.find(({ id }) => id === write.id);
-    if (receipt && receipt.fingerprint !== fingerprint(write)) throw reusedId();
-    return receipt !== undefined;
+    const first = this.accepted.find(({ id }) => id === write.id);
+    if (first && first.fingerprint !== fingerprint(write)) throw reusedId();
+    return first !== undefined;
   }
 
   /** Counts a write against its person's quota, or refuses it. */
@@ -64,16 +64,16 @@ export class WriteLedger {
     const { id, kind, userId } = write;
     const personId = this.personIds.get(userId);
     if (!personId) throw new Refusal('UNAUTHENTICATED');
-    const theirs = this.receipts.filter((one) => one.personId === personId && one.kind === kind);
+    const theirs = this.accepted.filter((one) => one.personId === personId && one.kind === kind);
     checkQuota(kind, theirs, this.now);
-    const receipt = { id, personId, kind, fingerprint: fingerprint(write), createdAt: this.now };
-    this.receipts.push(receipt);
-    this.added.push(receipt);
+    const row = { id, personId, kind, fingerprint: fingerprint(write), createdAt: this.now };
+    this.accepted.push(row);
+    this.added.push(row);
     return this;
   }
 
   async store(): Promise<void> {
-    await insertionOf('receipts', this.added).execute(this.db);
+    await insertionOf('acceptedWrites', this.added).execute(this.db);
   }
 }
 

@@ -44,7 +44,7 @@ export const privacy: LegalText = {
         ['Notifications', `Erased after ${span(KEPT_FOR.notification)}.`],
         [
           'Records that stop abuse',
-          `A keyed hash of your address or id, by which aliases of one mailbox count as one person. When you posted, for ${span(KEPT_FOR.receipt)}. An unused sign-in code, for ${span(KEPT_FOR.signInCode)}. The network address that asked for it, for about ${span(KEPT_FOR.networkAddress)}.`,
+          `A keyed hash of your address or id, by which aliases of one mailbox count as one person. When you posted, for ${span(KEPT_FOR.acceptedWrite)}. An unused sign-in code, for ${span(KEPT_FOR.signInCode)}. The network address that asked for it, for about ${span(KEPT_FOR.networkAddress)}.`,
         ],
         [
           'On this device',
