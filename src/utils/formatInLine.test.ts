@@ -4,6 +4,7 @@ import { formatLastThrough, formatTimeLeft } from './formatInLine';
 test.each([
   [5 * MINUTE, 'Got through in 47 min, 5 min ago'],
   [2 * HOUR + 1, null],
+  [-HOUR, null],
 ])('a finish that is %i ms old reads %s', (now, text) => {
   expect(formatLastThrough({ lastThrough: { waitedMin: 47, at: toIso(0) } }, now)).toBe(text);
 });

@@ -1,5 +1,6 @@
 import type { Pin } from '../../core/contract/lines';
 import type { TimeLeft } from '../../core/inLine/timeLeft';
+import { isAhead } from '../../core/rules/clockSkew';
 import { HOUR, MINUTE } from '../../core/time/durations';
 import { formatAge } from './formatTime';
 import { formatWait, formatWaitSpan } from './formatWait';
@@ -18,7 +19,9 @@ export function formatLastThrough(
   { lastThrough }: Pick<Pin, 'lastThrough'>,
   now: number,
 ): string | null {
-  if (!lastThrough || now - Date.parse(lastThrough.at) > FINISH_SHOWN_FOR) return null;
+  if (!lastThrough) return null;
+  const at = Date.parse(lastThrough.at);
+  if (isAhead(at, now) || now - at > FINISH_SHOWN_FOR) return null;
   return `Got through in ${formatWait(lastThrough.waitedMin)}, ${formatAge(lastThrough.at, now)}`;
 }
 

@@ -74,6 +74,25 @@ it('shows the finish before a withdrawn one, and lets one replacement through', 
   expect((await finish(ada, line)).body.code).toBe('RATE_LIMITED');
 });
 
+it("keeps a line's owner from moving or deleting it, unless it is withdrawn", async () => {
+  const [owner, ada] = [await city.person(), await city.person()];
+  const line = await city.line({}, owner);
+  const { finishId } = await ok(finish(ada, line));
+  expect((await city.read(line, owner)).viewer).toMatchObject({ canMove: false, canDelete: false });
+  expect((await owner.delete(`/lines/${line.id}`)).status).toBe(403);
+  await ok(ada.delete(`/finishes/${finishId}`));
+  await ok(owner.delete(`/lines/${line.id}`));
+});
+
+it('is not outranked by one that was stamped while the clock ran ahead', async () => {
+  const [line, ada, bo] = [await city.line(), await city.person(), await city.person()];
+  city.clock.advance(DAY);
+  await ok(finish(ada, line));
+  city.clock.advance(-DAY);
+  await ok(finish(bo, line, { waitedMin: 12 }));
+  expect(await lastWait(line)).toBe(12);
+});
+
 it('follows a merge, and goes when a moderator undoes its author', async () => {
   const [twin, line, moderator] = [await city.line(), await city.line(), await city.moderator()];
   const ada = await city.reporter(twin);

@@ -1,3 +1,4 @@
+import { CLOCK_SKEW } from '../../../core/rules/clockSkew';
 import type { AppContext } from '../../context';
 import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
@@ -9,11 +10,13 @@ import { recheckReviewers } from '../../records/reviews/tallies';
 export async function findLastThrough(
   db: Db,
   lineId: string,
+  now: number,
 ): Promise<{ lastThrough: string | null }> {
   const latest = await db
     .selectFrom('finishes')
     .select(['waitedMin', 'createdAt as at'])
     .where((eb) => eb.and({ lineId, hidden: false }))
+    .where('createdAt', '<=', now + CLOCK_SKEW)
     .orderBy('createdAt', 'desc')
     .orderBy('seq', 'desc')
     .limit(1)
@@ -28,6 +31,7 @@ export async function publishFinishes(
   lineId: string,
   userIds: readonly (string | null)[],
 ): Promise<LineRow> {
-  const line = await updateLine(context, tx, lineId, await findLastThrough(tx.db, lineId));
+  const latest = await findLastThrough(tx.db, lineId, context.clock.now());
+  const line = await updateLine(context, tx, lineId, latest);
   return recheckReviewers(context, tx, line, userIds);
 }

@@ -15,7 +15,10 @@ export async function loadOwnerRights(
 ): Promise<OwnerRights> {
   const byOthers = sql`"lineId" = ${lineId} and "userId" is distinct from ${ownerId}`;
   const { rows } = await sql<OwnerRights>`
-    with others as (select exists (select from reports where ${byOthers} and not withdrawn) as reported)
+    with others as (
+      select exists (select from reports where ${byOthers} and not withdrawn)
+        or exists (select from finishes where ${byOthers} and not withdrawn) as reported
+    )
     select not reported as "canMove", not (
       reported
       or exists (select from messages where ${byOthers})

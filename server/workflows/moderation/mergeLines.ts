@@ -60,7 +60,7 @@ export async function mergeLines(
 
   const merged = await recountLine(context, tx, target, {
     ...(await recountReviews(db, target)),
-    ...(await findLastThrough(db, target.id)),
+    ...(await findLastThrough(db, target.id, context.clock.now())),
     historyVersion: target.historyVersion + 1,
     // Ending a duplicate by hand says nothing of the target, unless that had ended before it.
     endedByHandAt:
