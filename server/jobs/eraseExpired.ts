@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { KEPT_FOR } from '../../core/rules/retention';
 import { HOUR } from '../../core/time/durations';
 import type { AppContext } from '../context';
-import { eraseOldAsks } from '../features/asks/eraseOldAsks';
+import { eraseOldAsks } from '../features/asks/eraseAsks';
 import { CODE_MEMORY } from '../features/auth/emailCodes';
 import { forgetFormerPeople } from '../records/people/people';
 import { SESSION_LIFETIME } from '../records/people/sessions';

@@ -262,6 +262,23 @@ describe('asking', () => {
     expect(await asksAround(spot)).toEqual([]);
   });
 
+  it("leaves nothing of where a deleted account's own ask was made", async () => {
+    const ada = await city.person();
+    const { id } = await ask(city.spot(), ada);
+    await ok(ada.delete('/me'));
+    const stored = city.context.db.selectFrom('asks').selectAll().where('id', '=', id);
+    expect(await stored.execute()).toEqual([]);
+  });
+
+  it('goes when a moderator undoes its asker, unless others wait on it', async () => {
+    const [alone, shared, prankster] = [city.spot(), city.spot(), await city.person()];
+    const asked = await ask(alone, prankster);
+    for (const by of [prankster, await city.person()]) await ask(shared, by);
+    await moderate('undo', target('ask', asked));
+    expect(await asksAround(alone)).toEqual([]);
+    expect(await asksAround(shared)).toMatchObject([{ askerCount: 1 }]);
+  });
+
   it('is hidden by five flags, can be restored, and is erased with its case after a day', async () => {
     const [spot, moderator] = [city.spot(), await city.moderator()];
     const asked = await ask({ ...spot, peopleCount: 30 });

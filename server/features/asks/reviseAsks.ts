@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { anyOf } from '../../db/sql';
 import type { Tx } from '../../db/transact';
 import { unansweredAsks } from '../../records/asks/readAsks';
+import { recountAskers } from '../../records/asks/recountAskers';
 
 export async function setAskHidden(tx: Tx, id: string, hidden: boolean): Promise<void> {
   await tx.db.updateTable('asks').set({ hidden }).where('id', '=', id).execute();
@@ -42,22 +42,4 @@ export async function moveAsks(tx: Tx, fromId: string, intoId: string, now: numb
     `.execute(db);
   }
   await recountAskers(tx, [keptId, ...foldedIds]);
-}
-
-async function recountAskers(tx: Tx, askIds: readonly string[]): Promise<void> {
-  if (askIds.length === 0) return;
-  const isMeant = sql<boolean>`id = ${anyOf(askIds)}`;
-  // A count that had to wait for the lock would miss those who joined meanwhile.
-  await tx.db
-    .selectFrom('asks')
-    .select('id')
-    .where(isMeant)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  const askerCount = sql<number>`(
-    select count(distinct "personId") from askers join users on users.id = "userId" where "askId" = asks.id
-  )`;
-  await tx.db.updateTable('asks').set({ askerCount }).where(isMeant).execute();
-  for (const id of askIds) tx.announce({ kind: 'ask', id });
 }

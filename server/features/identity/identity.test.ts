@@ -5,8 +5,9 @@ import { DAY, MINUTE } from '../../../core/time/durations';
 import { deleteAccountTask } from '../../commands/account';
 import { parseConfig } from '../../config';
 import { createLogger } from '../../log';
+import { review } from '../../testing/actions';
 import { ok } from '../../testing/client';
-import { useCity, type TestCity } from '../../testing/testCity';
+import { boxAround, useCity, type TestCity } from '../../testing/testCity';
 import { createProviders } from './providers';
 import { encodePart, newSigningKey, NONCE, ProviderServer } from './testing/ProviderServer';
 
@@ -72,14 +73,20 @@ describe.each(['apple', 'google'] as const)('%s', (provider) => {
     const voices = async () => [
       (await city.read(line)).reporterCount,
       (await ok(moderator.get(`/moderation/item?${new URLSearchParams(item)}`))).flags.length,
+      (await ok(city.guest.get(`/asks?bbox=${boxAround(line).join()}`))).asks[0].askerCount,
+      (await city.read(line)).worthUpToMin,
     ];
+    // Two more reviewers are needed to say what wait the line is worth.
+    for (let others = 0; others < 3; others++) await ok(review(await city.reporter(line), line));
     for (const account of [owner, await enter({ email, email_verified: 'false' })]) {
       await ok(city.report(line, { waitMin: 5 }, account));
       await ok(account.post('/flags', { ...item, reason: 'spam' }));
+      await ok(account.post('/asks', { lat: line.lat, lon: line.lon }));
+      await ok(review(account, line));
     }
-    expect(await voices()).toEqual([3, 2]);
+    expect(await voices()).toEqual([6, 2, 2, 30]);
     const account = await enter({ email, email_verified: true });
-    expect(await voices()).toEqual([2, 1]);
+    expect(await voices()).toEqual([5, 1, 1, null]);
 
     const own = await city.line({}, owner);
     await ok(moderator.post('/moderation', { ...item, targetId: own.id, action: 'suspend' }));

@@ -222,6 +222,18 @@ describe('the wait that a line is worth', () => {
     expect(await city.read(line)).toMatchObject({ ratingCount: 7, worthUpToMin: 30 });
   });
 
+  it("hears a person's second account once the first one's review has gone", async () => {
+    const line = await nearlyJudgedLine();
+    const aliases = [await city.signUp('twice@gmail.com'), await city.signUp('twice+b@gmail.com')];
+    for (const [index, alias] of aliases.entries()) {
+      city.clock.advance(10 * MINUTE);
+      await ok(city.report(line, { waitMin: 30 }, alias));
+      await ok(review(alias, line, { actualWaitMin: 30 + 10 * index }));
+    }
+    await ok(aliases[0]!.delete('/me'));
+    expect(await city.read(line)).toMatchObject({ ratingCount: 5, worthUpToMin: 40 });
+  });
+
   it('is worked out by the upgrade for reviews that were stored before it', async () => {
     const line = await nearlyJudgedLine();
     await reviewFromAfar(line);

@@ -9,6 +9,7 @@ import type { Created } from '../../http/api';
 import type { LineRow } from '../../records/lines/pin';
 import { requireAuthor, type Viewer } from '../../records/people/viewer';
 import { lockAnyLine, lockLine } from '../../records/lines/lineStore';
+import { updateLine } from '../../records/lines/lineWrites';
 import { allowFlagsAgain, dropFlags, openCase } from '../../records/cases/cases';
 import { findItem } from '../../records/cases/items';
 import { screenWords } from '../../records/cases/screenWords';
@@ -16,7 +17,7 @@ import { type Write, WriteLedger } from '../../records/people/writeLedger';
 import { AUTHOR_WAS_SEEN, mayReview } from '../../records/reviews/eligibility';
 import { hadReviewHidden, moveHiddenReviews, noteReviewHidden } from './hiddenReviews';
 import { findOwnReview, selectReviews, toReview } from './readReviews';
-import { tallyReview } from '../../records/reviews/tallies';
+import { recountReviews, tallyReview } from '../../records/reviews/tallies';
 
 interface LockedReview {
   line: LineRow;
@@ -41,7 +42,7 @@ export function createReview(
     const createdAt = context.clock.now();
     await ledger.record(write).store();
     const hidden = await hadReviewHidden(tx.db, viewer.personId, lineId);
-    const isRepeat = await hasReviewed(tx.db, viewer.personId, lineId);
+    const isRepeat = await hasReviewed(tx.db, viewer.id, lineId);
     await tx.db
       .insertInto('reviews')
       .values({ ...content, id, lineId, userId: viewer.id, hidden, isRepeat, createdAt })
@@ -127,8 +128,9 @@ export async function moveReviews(db: Db, fromId: string, intoId: string): Promi
   await db.updateTable('reviews').set({ lineId: intoId }).where('lineId', '=', fromId).execute();
 }
 
-/** From any of the person's accounts. */
-async function hasReviewed(db: Db, personId: string, lineId: string): Promise<boolean> {
+/** From this account, or any other of the same person. */
+async function hasReviewed(db: Db, userId: string, lineId: string): Promise<boolean> {
+  const personId = db.selectFrom('users').select('personId').where('id', '=', userId);
   const review = await db
     .selectFrom('reviews')
     .select('id')
@@ -155,7 +157,10 @@ async function removeReview(
 ): Promise<void> {
   const { id, lineId } = review;
   await tx.db.deleteFrom('reviews').where('id', '=', id).execute();
-  await tallyReview(context, tx, line, { before: review });
+  // A review from the person's other account was a repeat, and may now be their first.
+  if (await hasReviewed(tx.db, review.userId, lineId))
+    await updateLine(context, tx, line.id, await recountReviews(tx.db, line));
+  else await tallyReview(context, tx, line, { before: review });
   await dropFlags(tx.db, [review]);
   tx.announce({ kind: 'removed', targetType: 'review', targetId: id, lineId });
 }

@@ -2,6 +2,7 @@ import type { AppContext } from '../../context';
 import { transact } from '../../db/transact';
 import { forgetChangesBy } from '../../records/lines/lineWrites';
 import type { Viewer } from '../../records/people/viewer';
+import { eraseAsksBy } from '../../features/asks/eraseAsks';
 import { withdrawAsks } from '../../features/asks/reviseAsks';
 import { anonymizeMessages, removeMessages } from '../../features/chat/writeMessages';
 import { dropFlags, withdrawFlags } from '../../records/cases/cases';
@@ -35,6 +36,7 @@ export async function deleteAccount(
     await deleteReviewsBy(context, tx, userId);
     await anonymizeReports(context, tx, userId);
     await withdrawAsks(tx, { userId });
+    await eraseAsksBy(tx.db, userId);
     await (messages === 'delete' ? removeMessages(tx, { userId }) : anonymizeMessages(tx, userId));
     // A case about the display name goes by the user's id.
     await dropFlags(tx.db, [{ id: userId }]);

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../core/contract/limits';
 import type { AppContext } from '../../context';
 import type { Tx } from '../../db/transact';
+import { withdrawAsks } from '../../features/asks/reviseAsks';
 import { hideFinishesBy } from '../../features/finishes/writeFinishes';
 import { closeCase, openCase, settleCases } from '../../records/cases/cases';
 import { findItem, readItems } from '../../records/cases/items';
@@ -10,11 +11,13 @@ import { reportsBy } from '../../records/people/reportsBy';
 import { recheckReviewers } from '../../records/reviews/tallies';
 import { isHiddenByFlags, setHidden } from './visibility';
 
-/** Dismisses all of a person's pending flags and hides all of their reports and finishes. */
+/** Dismisses a person's pending flags, hides their reports and finishes, and withdraws their asks. */
 export async function undoPerson(context: AppContext, tx: Tx, personId: string): Promise<void> {
   await dismissFlagsBy(context, tx, personId);
   await hideReportsBy(context, tx, personId);
   await hideFinishesBy(context, tx, personId);
+  const accounts = tx.db.selectFrom('users').select('id').where('personId', '=', personId);
+  for (const { id } of await accounts.execute()) await withdrawAsks(tx, { userId: id });
 }
 
 /** A line or an ask comes back if it would not have been hidden without them. */

@@ -94,7 +94,7 @@ export function actionWords(action: ActionName, subject: Subject): ActionWords {
       confirm: {
         verb: 'Undo all',
         warning:
-          'Their pending flags are dismissed, and lines hidden because of them come back. All their wait reports are hidden.',
+          'Their pending flags are dismissed, and lines hidden because of them come back. All their wait reports are hidden, and their asks withdrawn.',
       },
       done: 'Flags and reports undone',
     },
