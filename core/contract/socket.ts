@@ -59,8 +59,8 @@ export interface ServerEvents {
   hello: (greeting: Greeting) => void;
   /** A watched or saved line's pin, or a joined line's update. An ended line leaves the map. */
   line: (line: Pin | LineUpdate) => void;
-  /** A saved place's live line, or null once none is running. */
-  place: (news: { placeId: string; line: Pin | null }) => void;
+  /** A saved place's live line, or null once none is running or the place itself has gone. */
+  place: (news: { placeId: string; line: Pin | null; gone: boolean }) => void;
   /** A review of a joined line was posted, edited or restored. */
   review: (review: Review) => void;
   /** An event was created, edited, restored or ended, or went live. */

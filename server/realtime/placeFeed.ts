@@ -10,7 +10,8 @@ export function feedPlaces(io: Io, context: AppContext, fanOut: FanOut): void {
     (placeId) => placeId,
     async (placeId) => {
       const savers = socketIdsIn(io, rooms.savers(placeId));
-      const news = { placeId, line: leadingPinAt(context, placeId) ?? null };
+      const gone = !context.places.resolve(placeId);
+      const news = { placeId, gone, line: gone ? null : (leadingPinAt(context, placeId) ?? null) };
       await fanOut
         .send(savers, (to) => to.emit('place', news))
         .catch((error: unknown) => context.changes.fallBehind(error));

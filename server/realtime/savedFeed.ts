@@ -21,6 +21,16 @@ export function feedSaved(io: Io, { changes, db }: AppContext): void {
     if (socket.data.viewer) void followSaves(socket, socket.data.viewer.id);
   });
 
+  // A merged place's saves have moved to another.
+  changes.on('removed', async (removals) => {
+    for (const { targetType, targetId } of removals) {
+      if (targetType !== 'place') continue;
+      for (const socket of socketsIn(io, rooms.savers(targetId))) {
+        if (socket.data.viewer) await followSaves(socket, socket.data.viewer.id);
+      }
+    }
+  });
+
   changes.on('own', async (changed) => {
     for (const { userId, resource } of changed) {
       if (resource === 'saved')

@@ -104,9 +104,8 @@ export async function presenterFor(
     const target = show(targetOf(row));
     const isNamed = target.line ?? target.event ?? kind === 'event_deleted';
     const title = isNamed ? row.title : 'No longer available';
-    // An event's alert names its place, which may be why it was hidden.
-    const isWithheld = !isNamed && target.targetType === 'event';
-    const text = isWithheld ? 'This event was removed' : (restated.get(id) ?? row.text);
+    // The text can name the place or quote the chat, which may be why it was hidden.
+    const text = isNamed ? (restated.get(id) ?? row.text) : `This ${target.targetType} was removed`;
     const current = isRecent(row) && isStillTrue(row, target, restated.has(id), now);
     return { id, kind, targetId, title, text, read, current, createdAt: toIso(createdAt) };
   };

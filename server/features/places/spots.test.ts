@@ -4,7 +4,7 @@ import { distanceMeters, type Point } from '../../../core/rules/geo';
 import { DAY, HOUR, MINUTE } from '../../../core/time/durations';
 import { save, savedItems, target } from '../../testing/actions';
 import { type Client, ok } from '../../testing/client';
-import { northOf, useCity } from '../../testing/testCity';
+import { boxAround, northOf, useCity } from '../../testing/testCity';
 import { importTask } from './import/importTasks';
 import { placesNotice } from './import/wording';
 import { scratchFiles } from './testing/files';
@@ -100,6 +100,26 @@ describe('a place that a user names', () => {
     expect(await savedItems(owner)).toMatchObject([{ place: line.place }]);
     await ok(owner.delete(`/lines/${line.id}`));
     expect(await named('Xylo Cart')).toEqual([]);
+  });
+
+  it('takes its name out of asks, alerts and open lists while its only line is hidden', async () => {
+    const [line, ada] = [await pinLine('Yucca Cart', city.spot()), await city.person()];
+    await savePlace(ada, line.place);
+    await city.pass(9 * HOUR);
+    await ok(city.report(line, { waitMin: 20 }));
+    expect(await kindsFor(ada)).toEqual(['line_started']);
+    await city.pass(9 * HOUR);
+    await ok(ada.post('/asks', { placeId: line.place.id }));
+    const asks = () => ok(city.guest.get(`/asks?bbox=${boxAround(line).join()}`));
+    const listener = await (await ada.listen()).caughtUp();
+
+    for (const gone of [true, false]) {
+      const pushed = new Promise((resolve) => listener.socket.once('place', resolve));
+      await ok(moderate(gone ? 'hide' : 'restore', target('line', line)));
+      expect(await pushed).toMatchObject({ placeId: line.place.id, gone });
+      for (const shown of [await asks(), await city.inbox(ada)])
+        expect(JSON.stringify(shown).includes('Yucca')).toBe(!gone);
+    }
   });
 
   it.each([
@@ -236,6 +256,7 @@ describe('a flagged place', () => {
     const about = target('place', duplicate);
     await savePlace(ada, duplicate, { note: 'Early' });
     expect((await moderate('merge', about, { intoId: duplicate.id })).status).toBe(400);
+    const listener = await (await ada.listen()).caughtUp();
     await ok(moderate('merge', about, { intoId: kept.id }));
 
     expect(await named('The Cronut Place')).toEqual([]);
@@ -244,7 +265,9 @@ describe('a flagged place', () => {
     expect((await moderate('merge', target('place', kept), { intoId: duplicate.id })).status).toBe(
       400,
     );
+    const pushed = new Promise((resolve) => listener.socket.once('place', resolve));
     await ok(city.report(old, { waitMin: 10 }));
+    expect(await pushed).toMatchObject({ placeId: kept.id });
     expect(await city.inbox(ada)).toMatchObject([{ kind: 'line_started', targetId: old.id }]);
     await savePlace(ada, duplicate, { saved: false });
     expect(await savedItems(ada)).toEqual([]);

@@ -65,6 +65,14 @@ export class OpenAsks {
       .map(({ id }) => id);
   }
 
+  /** The asks about a place that has come or gone, as one that a user named does with its lines. */
+  idsBehindPlace(placeId: string): string[] {
+    const isKnown = this.context.places.resolve(placeId) !== undefined;
+    return (this.bySubject.get(placeId) ?? [])
+      .filter((ask) => ask.lineId === null && ask.isShown !== isKnown)
+      .map(({ id }) => id);
+  }
+
   /** Those that are not shown too, since the place may have come back. */
   idsAt(placeId: string): string[] {
     return (this.bySubject.get(placeId) ?? []).map(({ id }) => id);
@@ -125,7 +133,12 @@ export function followAsks({ changes, openAsks, liveMap }: AppContext): void {
   changes.on('ask', (asks) => openAsks.reload(asks.map(({ id }) => id)));
   changes.on('line', (changed) => {
     const lines = changed.flatMap(({ id }) => liveMap.line(id) ?? []);
-    return openAsks.reload(lines.flatMap((line) => openAsks.idsBehind(line)));
+    return openAsks.reload(
+      lines.flatMap((line) => [
+        ...openAsks.idsBehind(line),
+        ...openAsks.idsBehindPlace(line.place.id),
+      ]),
+    );
   });
   changes.on('place', (places) => openAsks.reload(places.flatMap(({ id }) => openAsks.idsAt(id))));
   changes.onResync(() => openAsks.reloadAll());

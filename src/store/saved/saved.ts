@@ -191,7 +191,9 @@ export const followSaves: Service = whileSignedIn(({ dispatch, getState }) => {
     dispatch(getSaved.initiate()).unsubscribe,
     onServerEvent('changed', (resource) => resource === 'saved' && refetch()),
     onServerEvent('removed', ({ targetId }) => isSaved(targetId) && refetch()),
-    onServerEvent('place', ({ placeId, line }) => {
+    onServerEvent('place', ({ placeId, line, gone }) => {
+      const wasGone = !getState().saved.list.byId[placeId]?.place;
+      if (isSaved(placeId) && gone !== wasGone) refetch();
       if (line) dispatch(linePushed({ line, at: toIso(selectServerNow(getState())) }));
       dispatch(slice.actions.placeLineChanged({ placeId, lineId: line?.id }));
     }),
