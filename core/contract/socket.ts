@@ -31,6 +31,8 @@ export interface Greeting {
   now: string;
   /** Null for a guest or an empty inbox. */
   newestNotificationId: string | null;
+  /** It also falls when an older notification is withdrawn, or read on another device. */
+  unreadCount: number;
   /** The open asks that the user is waiting on. Left out if there are none. */
   ownAskIds?: string[];
 }

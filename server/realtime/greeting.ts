@@ -8,11 +8,12 @@ import type { ClientSocket, Io } from './types';
 
 interface OwnNews {
   newestNotificationId: string | null;
+  unreadCount: number;
   /** Closed ones too. */
   askIds: string[];
 }
 
-const NO_NEWS: OwnNews = { newestNotificationId: null, askIds: [] };
+const NO_NEWS: OwnNews = { newestNotificationId: null, unreadCount: 0, askIds: [] };
 
 /** Tells each new socket enough for its app to skip the requests that would bring nothing new. */
 export function greetSockets(io: Io, context: AppContext): void {
@@ -24,10 +25,10 @@ export function greetSockets(io: Io, context: AppContext): void {
 
 async function greet({ db, clock, openAsks }: AppContext, socket: ClientSocket): Promise<void> {
   const { viewer } = socket.data;
-  const { newestNotificationId, askIds } = viewer ? await readOwnNews(db, viewer.id) : NO_NEWS;
+  const { askIds, ...inbox } = viewer ? await readOwnNews(db, viewer.id) : NO_NEWS;
   const own = askIds.flatMap((id) => openAsks.get(id) ?? []);
   const ownAskIds = own.length > 0 ? own.map(({ id }) => id) : undefined;
-  socket.emit('hello', { now: toIso(clock.now()), newestNotificationId, ownAskIds });
+  socket.emit('hello', { now: toIso(clock.now()), ownAskIds, ...inbox });
 
   const others = openAsks.newest(LIMITS.asksInGreeting).filter(({ id }) => !askIds.includes(id));
   sendOpenAsks(socket, [...own, ...others]);
@@ -36,6 +37,8 @@ async function greet({ db, clock, openAsks }: AppContext, socket: ClientSocket):
 async function readOwnNews(db: Db, userId: string): Promise<OwnNews> {
   const { rows } = await sql<OwnNews>`select
     (select id from notifications where "userId" = ${userId} order by seq desc limit 1) as "newestNotificationId",
+    (select count(*) from notifications where "userId" = ${userId}
+      and seq > (select "readUpToSeq" from users where id = ${userId})) as "unreadCount",
     array(select "askId"::text from askers where "userId" = ${userId}) as "askIds"
   `.execute(db);
   return rows[0] ?? NO_NEWS;

@@ -95,6 +95,29 @@ describe('a background wake', () => {
     expect(shownBodies()).toEqual([]);
   });
 
+  test('shows a mention that leaves the tray with its message, as does one heard live', async () => {
+    const [me, pest] = [await city.person(), await city.person()];
+    const line = await savedLine(me);
+    await say(city, me, line, 'Is it moving?');
+    const mention = (word: string) => say(city, pest, line, `@${me.user.displayName} ${word}`);
+    const expectTray = (...words: string[]) =>
+      waitFor(() => expect(shownBodies().map((body) => body!.split(' ').at(-1))).toEqual(words));
+    await launchAwaitingAlerts(me);
+    const first = await mention('first');
+    await expectTray('first');
+
+    await wakeApp();
+    const second = await mention('second');
+    await wakeApp();
+    await expectTray('first', 'second');
+    await city.call(`DELETE /messages/${second.id}`, pest);
+    moveApp('active');
+    await expectTray('first');
+
+    await city.call('POST /blocks', me, { targetType: 'message', targetId: first.id });
+    await expectTray();
+  });
+
   test('asks nothing once no alert can come, and is not scheduled again', async () => {
     const me = await city.person();
     await save(city, me, await city.createLine(spot), { muted: true });

@@ -1,4 +1,5 @@
 import type { AppNotification } from '../../../core/contract/notifications';
+import type { Greeting } from '../../../core/contract/socket';
 import { notificationsApi } from '../../api/notifications';
 import { onServerEvent } from '../../api/socket';
 import { reminderId, toAlertMessage } from '../../utils/alertMessage';
@@ -41,7 +42,20 @@ export function raiseMissed(notifications: AppNotification[]): AppThunk<Promise<
   };
 }
 
-/** Shows each notification from the socket, and those that arrived while it was disconnected. */
+function isInboxOutdated(greeting: Greeting, { alerts }: RootState): boolean {
+  const heldIds = alerts.latest?.notifications.map(({ id }) => id) ?? [];
+  return (
+    greeting.newestNotificationId !== (heldIds[0] ?? null) ||
+    greeting.unreadCount !== (alerts.latest?.unreadCount ?? 0) ||
+    // A background wake may have shown one that was withdrawn before the inbox ever held it.
+    alerts.shownIds.some((id) => !heldIds.includes(id))
+  );
+}
+
+/**
+ * Shows each notification from the socket, and those that arrived while it was disconnected. One
+ * that leaves the inbox leaves the system's tray too.
+ */
 export const raiseAlerts: Service = whileSignedIn(({ dispatch, getState, subscribe }) => {
   const refetch = (): unknown => dispatch(notificationsApi.util.invalidateTags(['Notifications']));
   let seen: AppNotification[] | undefined;
@@ -50,16 +64,14 @@ export const raiseAlerts: Service = whileSignedIn(({ dispatch, getState, subscri
     const notifications = getState().alerts.latest?.notifications;
     if (!notifications || notifications === seen) return;
     seen = notifications;
+    for (const id of getState().alerts.withdrawnIds) void push.withdraw(id);
     void dispatch(raiseMissed(notifications));
   }
 
   return stopAll([
     dispatch(getLatestNotifications.initiate()).unsubscribe,
     subscribe(raiseFetched),
-    onServerEvent('hello', ({ newestNotificationId }) => {
-      const [newest] = getState().alerts.latest?.notifications ?? [];
-      if (newestNotificationId !== (newest?.id ?? null)) refetch();
-    }),
+    onServerEvent('hello', (greeting) => isInboxOutdated(greeting, getState()) && refetch()),
     onServerEvent('changed', (resource) => resource === 'notifications' && refetch()),
     onServerEvent('notification', (notification) => {
       void dispatch(raise(notification));

@@ -32,6 +32,10 @@ interface AlertsState extends z.infer<typeof storedSchema> {
   permissions: Permissions | null;
   /** The inbox's first page. */
   latest: NotificationPage | null;
+  /** Those raised before that page was last asked for. It cannot be expected to hold later ones. */
+  expectedIds: string[];
+  /** Those raised that the page has lost since, and mentions whose chat has gone. */
+  withdrawnIds: string[];
 }
 
 const initialState: AlertsState = {
@@ -41,7 +45,11 @@ const initialState: AlertsState = {
   asked: false,
   permissions: null,
   latest: null,
+  expectedIds: [],
+  withdrawnIds: [],
 };
+
+const { getLatestNotifications } = notificationsApi.endpoints;
 
 const slice = createSlice({
   name: 'alerts',
@@ -65,19 +73,18 @@ const slice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(signedOut, (state) => ({
-        ...state,
-        shownIds: [],
-        reminders: {},
-        promptAt: null,
-        latest: null,
-      }))
-      .addMatcher(
-        notificationsApi.endpoints.getLatestNotifications.matchFulfilled,
-        (state, { payload }) => {
-          state.latest = payload;
-        },
-      ),
+      .addCase(signedOut, ({ asked, permissions }) => ({ ...initialState, asked, permissions }))
+      .addMatcher(getLatestNotifications.matchPending, (state) => {
+        state.expectedIds = state.shownIds;
+      })
+      .addMatcher(getLatestNotifications.matchFulfilled, (state, { payload }) => {
+        const standingIds = payload.notifications
+          .filter(({ kind, current }) => kind !== 'mention' || current)
+          .map(({ id }) => id);
+        state.latest = payload;
+        state.withdrawnIds = state.expectedIds.filter((id) => !standingIds.includes(id));
+        state.shownIds = state.shownIds.filter((id) => !state.withdrawnIds.includes(id));
+      }),
 });
 
 export const alertsReducer = persisted(slice, { version: 1, schema: storedSchema });
