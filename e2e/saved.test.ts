@@ -70,7 +70,10 @@ test('rows change in place, and follow a merge, a deletion and a second device',
   await city.call(`DELETE /lines/${mistake.id}`, owner);
   await expect(row(app, mistake)).toContainText('No longer available');
   await removeButton(app, 'Tacos').click();
-  await expect(row(app, mistake).getByText('Removed', { exact: true })).toBeVisible();
+  const formerNames = async () => (await savesOf(city, me)).map(({ formerName }) => formerName);
+  await expect.poll(formerNames).not.toContain('Tacos');
+  await row(app, mistake).getByRole('button', { name: 'Save Tacos' }).click();
+  await expect.poll(formerNames).toContain('Tacos');
 
   const slices = await city.createLine(north(spot, 200), { title: 'Slices' });
   await save(city, me, pizza, { note: 'Cash only' });

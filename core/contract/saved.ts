@@ -24,6 +24,9 @@ export const saveSchema = savableSchema.extend({
   restoredNote: optionalText(LIMITS.mergedNote).describe(
     'Lets Undo bring back a note that merges have lengthened. `note` overrules it',
   ),
+  formerName: optionalText(LIMITS.description).describe(
+    'Lets Undo bring back a save whose target is no longer available',
+  ),
 });
 export type Save = z.output<typeof saveSchema>;
 

@@ -82,6 +82,19 @@ describe('a save', () => {
     expect(await savedItems(person)).toEqual([]);
   });
 
+  it('comes back from Undo with its note, although its line is gone', async () => {
+    const owner = await city.person();
+    const line = await city.line({}, owner);
+    const person = await saver(line, { note: 'Cash only' });
+    await ok(owner.delete(`/lines/${line.id}`));
+    const before = await savedItems(person);
+    const [{ note, createdAt, formerName }] = before;
+    await ok(save(person, line, { saved: false }));
+    expect((await save(person, line)).status).toBe(404);
+    await ok(save(person, line, { restoredNote: note, createdAt, formerName }));
+    expect(await savedItems(person)).toEqual(before);
+  });
+
   it('asks for a review until there is one', async () => {
     const line = await city.line();
     const person = await city.reporter(line);

@@ -72,12 +72,18 @@ export async function followedIds(db: Db, userId: string): Promise<string[]> {
   return saves.map(({ targetId }) => targetId);
 }
 
+interface Followed {
+  targetId: string;
+  pin?: Pin;
+  formerName?: string;
+}
+
 /** Starts alerts for a target. Gives its id after any merge, and the pin that stands for it. */
 async function follow(
   context: AppContext,
   tx: Tx,
   { targetType, targetId }: Savable,
-): Promise<{ targetId: string; pin?: Pin }> {
+): Promise<Followed> {
   if (targetType === 'event') return { targetId: (await findEvent(tx.db, targetId, null)).id };
   if (targetType === 'place') {
     const { id } = findPlace(context, targetId);
@@ -89,6 +95,13 @@ async function follow(
   return { targetId: line.id, pin: context.liveMap.pinOf(line, context.clock.now()) };
 }
 
+/** A target that cannot be found is saved only by an Undo, which says what it was. */
+function asGone({ targetId, formerName }: Save, error: unknown): Followed {
+  if (formerName && error instanceof Refusal && error.body.code === 'NOT_FOUND')
+    return { targetId, formerName };
+  throw error;
+}
+
 async function storeSave(
   context: AppContext,
   tx: Tx,
@@ -97,7 +110,9 @@ async function storeSave(
 ): Promise<Row<'saves'>> {
   const { targetType, restoredNote, note = restoredNote, muted, alertUnderMin } = input;
   const now = context.clock.now();
-  const { targetId, pin } = await follow(context, tx, input);
+  const { targetId, pin, formerName } = await follow(context, tx, input).catch((error: unknown) =>
+    asGone(input, error),
+  );
 
   const { others } = await tx.db
     .selectFrom('saves')
@@ -120,6 +135,7 @@ async function storeSave(
       ...settings,
       userId,
       targetType,
+      formerName,
       baselineMin: pin?.headlineMin,
       limitMet: pin !== undefined && isPlainlyUnder(pin, alertUnderMin ?? 0),
       createdAt: Math.min(now, input.createdAt ? Date.parse(input.createdAt) : now),

@@ -14,7 +14,6 @@ import { Button } from '../../component/ui/Button';
 import { Icon } from '../../component/ui/Icon';
 import { IconButton } from '../../component/ui/IconButton';
 import { ListRow } from '../../component/ui/ListRow';
-import { Text } from '../../component/ui/Text';
 import { useAppSelector } from '../../store/hooks';
 import { selectBoardById, useIsSaved } from '../../store/saved/saved';
 import { formatGone } from '../../utils/formatGone';
@@ -87,13 +86,7 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
             onPress={() => onOptions(item)}
           />
         )}
-        {isSaved || title ? (
-          <SaveButton target={item} variant="icon" />
-        ) : (
-          <Text variant="meta" color="muted" style={styles.removed}>
-            Removed
-          </Text>
-        )}
+        <SaveButton target={item} variant="icon" />
       </View>
     ),
   };
@@ -153,6 +146,5 @@ const useStyles = makeStyles(({ colors }) => ({
   controls: { flexDirection: 'row', alignSelf: 'flex-start', marginLeft: -space.xs },
   options: { width: 44, marginTop: 6, marginRight: -space.xs },
   question: { alignSelf: 'flex-start', marginLeft: BULLET_SIZE + space.md, marginTop: -space.md },
-  removed: { marginTop: space.xl },
   gone: { width: BULLET_SIZE, alignItems: 'center' },
 }));

@@ -78,12 +78,13 @@ export function removeSave({ targetType, targetId }: Savable): SavedWrite {
 
 /** Undoes a removal, settings and date included. */
 function restoreSave(item: SavedItem): SavedWrite {
-  const { targetType, targetId, note, muted, alertUnderMin, createdAt } = item;
+  const { targetType, targetId, note, muted, alertUnderMin, createdAt, formerName } = item;
   return write(item, {
     targetType,
     targetId,
     saved: true,
     restoredNote: note,
+    formerName,
     muted,
     alertUnderMin,
     createdAt,

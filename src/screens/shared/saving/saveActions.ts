@@ -56,8 +56,7 @@ export function toggleSave(target: ShownSavable): AppThunk<Promise<void>> {
     };
     const shown = item.place ?? item.line ?? item.event;
     const title = shown ? titleOf(item) : item.formerName;
-    // What is no longer available cannot be saved again.
-    showToast(title ? `Removed “${title}” from Saved` : 'Removed from Saved', shown && undo);
+    showToast(title ? `Removed “${title}” from Saved` : 'Removed from Saved', undo);
     await dispatch(writeSignedIn(removeSave(item), 'Not removed'));
   };
 }
