@@ -325,3 +325,13 @@ describe('over the socket', () => {
     expect(heardBy(listener)).toEqual([own, ...newest, onMap, onLine]);
   });
 });
+
+it('tells someone once who both saved a place and asked there', async () => {
+  const [place, asker, saver] = [await addPlace(), await city.person(), await city.person()];
+  for (const person of [asker, saver])
+    await ok(person.put('/saved', { ...target('place', place), saved: true }));
+  await ask({ placeId: place.id }, asker);
+  await addLine({ lat: place.lat, lon: place.lon }, { place: undefined, placeId: place.id });
+  expect(await city.inbox(asker)).toMatchObject([{ kind: 'ask_answered' }]);
+  expect(await city.inbox(saver)).toMatchObject([{ kind: 'line_started' }]);
+});

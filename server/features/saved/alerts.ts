@@ -12,6 +12,7 @@ import {
   wordAlert,
   type AlertDecision,
 } from '../../../core/rules/savedAlerts';
+import { MINUTE } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
 import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
@@ -97,7 +98,8 @@ export async function alertSavers(context: AppContext, lineId: string): Promise<
     );
 
     await rememberDecisions(tx.db, line, decided);
-    await storeNotifications(tx, line, onceEach(notifications), now);
+    const news = await withoutAnswered(tx.db, pin, onceEach(notifications), now);
+    await storeNotifications(tx, line, news, now);
     if (isDeepStrictEqual(before, after)) return;
     await tx.db.updateTable('lineAlerts').set(after).where('lineId', '=', lineId).execute();
   });
@@ -133,6 +135,24 @@ function onceEach(notifications: NewNotification[]): NewNotification[] {
   return [...new Map(notifications.map((each) => [each.userId + each.kind, each])).values()];
 }
 
+/** Nor is someone who asked about the line, and has just been given this very wait as the answer. */
+async function withoutAnswered(
+  db: Db,
+  pin: Pin,
+  notifications: NewNotification[],
+  now: number,
+): Promise<NewNotification[]> {
+  if (notifications.length === 0 || pin.headlineMin === null) return notifications;
+  const answers = db
+    .selectFrom('notifications')
+    .select('userId')
+    .where('userId', '=', anyOf(notifications.map(({ userId }) => userId)))
+    .where((eb) => eb.and({ kind: 'ask_answered', targetId: pin.id, waitMin: pin.headlineMin }))
+    .where('createdAt', '>', now - MINUTE);
+  const answered = new Set((await fetchInBulk(db, answers)).map(({ userId }) => userId));
+  return notifications.filter(({ userId }) => !answered.has(userId));
+}
+
 function word(
   alert: NonNullable<AlertDecision['alert']>,
   pin: Pin,
@@ -155,7 +175,9 @@ async function rememberDecisions(
     ({ save, baselineMin, limitMet }) =>
       baselineMin !== save.baselineMin || limitMet !== save.limitMet,
   );
-  const groups = groupBy(changed, (one) => [one.save.targetType, one.baselineMin, one.limitMet].join());
+  const groups = groupBy(changed, (one) =>
+    [one.save.targetType, one.baselineMin, one.limitMet].join(),
+  );
   for (const alike of groups.values()) {
     const [{ baselineMin, limitMet, save: first }] = alike;
     await inBatches(alike, SAVES_PER_UPDATE, (batch) =>
