@@ -224,3 +224,11 @@ it("hides a blocked person's words, but not their wait, until they are unblocked
   await ok(reader.delete(`/blocks/${block.id}`));
   expect((await history(line, '', reader)).messages).toHaveLength(3);
 });
+
+it('holds no message against its author that was stamped while the clock ran ahead', async () => {
+  const [line, ada] = [await city.line(), await city.person()];
+  city.clock.advance(60 * MINUTE);
+  for (let sent = 0; sent < 10; sent++) await say(ada, line, 'Early');
+  city.clock.advance(-60 * MINUTE);
+  expect(await say(ada, line, 'On time')).toMatchObject({ text: 'On time' });
+});

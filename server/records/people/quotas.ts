@@ -1,5 +1,6 @@
 import { Refusal } from '../../../core/contract/errors';
 import { LIMITS } from '../../../core/contract/limits';
+import { isAhead } from '../../../core/rules/clockSkew';
 import { MINUTE, SECOND } from '../../../core/time/durations';
 import { newYorkDay, newYorkDayBounds } from '../../../core/time/newYork';
 import type { Row } from '../../db/tables';
@@ -51,7 +52,8 @@ export function checkQuota(
 ): void {
   const quota = QUOTAS[kind];
   if (!quota) return;
-  const oldest = earlier.map(({ createdAt }) => createdAt).sort((a, b) => b - a)[quota.limit - 1];
+  const times = earlier.map(({ createdAt }) => createdAt).filter((time) => !isAhead(time, now));
+  const oldest = times.sort((a, b) => b - a)[quota.limit - 1];
   if (oldest === undefined || oldest < quota.countsFrom(now)) return;
   const retryAfterSec = Math.ceil((quota.freesAt(oldest) - now) / SECOND);
   throw new Refusal('RATE_LIMITED', { message: quota.message, retryAfterSec });
