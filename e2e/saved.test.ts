@@ -54,7 +54,7 @@ test('rows change in place, and follow a merge, a deletion and a second device',
   await expectAccessible(app.page);
 
   const before = await row(app, pizza).boundingBox();
-  await city.report(bagels, 90);
+  for (const waitMin of [50, 50]) await city.report(bagels, waitMin);
   await expect(row(app, bagels).getByTestId('bullet-long')).toHaveText('50min');
   expect(await row(app, pizza).boundingBox()).toEqual(before);
   await app.press('Update the order');
