@@ -4,7 +4,9 @@ import { rooms, socketsIn, type ClientSocket, type Io } from './types';
 
 /** Keeps each signed-in socket in the rooms of the lines and places that its user has saved. */
 export function feedSaved(io: Io, { changes, db }: AppContext): void {
-  function followSaves(socket: ClientSocket, userId: string): Promise<unknown> {
+  function followSaves(socket: ClientSocket): Promise<unknown> {
+    const userId = socket.data.viewer?.id;
+    if (!userId) return Promise.resolve();
     // In the socket's turn, so that an older list can never be applied over a newer one.
     return (socket.data.turn = socket.data.turn
       .then(async () => {
@@ -17,26 +19,20 @@ export function feedSaved(io: Io, { changes, db }: AppContext): void {
       .catch(() => socket.conn.close()));
   }
 
-  io.on('connection', (socket) => {
-    if (socket.data.viewer) void followSaves(socket, socket.data.viewer.id);
-  });
+  io.on('connection', (socket) => void followSaves(socket));
 
   // A merged place's saves have moved to another.
   changes.on('removed', async (removals) => {
     for (const { targetType, targetId } of removals) {
       if (targetType !== 'place') continue;
-      for (const socket of socketsIn(io, rooms.savers(targetId))) {
-        if (socket.data.viewer) await followSaves(socket, socket.data.viewer.id);
-      }
+      await Promise.all(socketsIn(io, rooms.savers(targetId)).map(followSaves));
     }
   });
 
   changes.on('own', async (changed) => {
     for (const { userId, resource } of changed) {
       if (resource === 'saved')
-        await Promise.all(
-          socketsIn(io, rooms.user(userId)).map((socket) => followSaves(socket, userId)),
-        );
+        await Promise.all(socketsIn(io, rooms.user(userId)).map(followSaves));
     }
   });
 }
