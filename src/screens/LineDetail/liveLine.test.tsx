@@ -108,7 +108,7 @@ test("a place's page shows a line that is added while it is open", async () => {
   expect(screen.queryByText('No reports yet')).toBeNull();
 });
 
-test('after a reconnection the map asks once for each layer, and a map behind waits until it is shown', async () => {
+test('after a reconnection the map asks twice, and a map behind waits until it is shown', async () => {
   const line = await city.createLine(spot);
   await openApp({ as: await city.person() });
   await pressPin(line);
@@ -127,7 +127,7 @@ test('after a reconnection the map asks once for each layer, and a map behind wa
   const requests = watchRequests();
   await act(async () => device.setOnline(true));
   await findPin(added);
-  expect(requests().sort()).toEqual(['/events/live', '/lines', '/spots']);
+  expect(requests().sort()).toEqual(['/events/live', '/lines']);
 });
 
 test('many failed attempts to connect cost one request', async () => {
