@@ -3,6 +3,7 @@ import type * as TestingLibrary from '@testing-library/react-native';
 import type { AppStateStatus } from 'react-native';
 import type { Person } from '../../../e2e/support/City';
 import { device } from '../../utils/testing/nativeModules/device';
+import { tap } from './tap';
 
 // Here each run of the app starts from `index.js` with every module loaded anew, so nothing is left
 // of an earlier run but what it stored. That is slow, and cannot be mixed with `openApp`.
@@ -22,11 +23,11 @@ export async function launchApp(as?: Person, link?: string) {
   startJavaScript();
   if (as) await require('../../utils/platform/secureToken').secureToken.set(as.token);
   library = require('@testing-library/react-native/pure') as typeof TestingLibrary;
-  const { configure, render, userEvent } = library;
+  const { configure, fireEvent, render, userEvent } = library;
   configure({ asyncUtilTimeout: 15_000 });
   const screen = render(require('react').createElement(require('../../../App').App));
   const press = async (name: string | RegExp, role = 'button') =>
-    userEvent.press(await screen.findByRole(role, { name }));
+    tap({ fireEvent, userEvent }, await screen.findByRole(role, { name }));
   if (as && !link) await press('Skip');
   return Object.assign(screen, { press });
 }

@@ -13,6 +13,7 @@ import { City, newEmail, type Person } from '../../../e2e/support/City';
 import { ServerProcess } from '../../../e2e/support/ServerProcess';
 import { secureToken } from '../../utils/platform/secureToken';
 import { device } from '../../utils/testing/nativeModules/device';
+import { tap } from './tap';
 
 configure({ asyncUtilTimeout: 15_000 });
 // In development React captures a stack for each element, and Jest asks for 100 frames of it.
@@ -73,7 +74,7 @@ export async function restartApp() {
 }
 
 export async function press(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await tap({ fireEvent, userEvent }, await screen.findByRole(role, { name }));
 }
 
 export const choose = (name: string) => press(name, 'radio');
