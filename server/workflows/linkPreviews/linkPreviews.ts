@@ -9,7 +9,6 @@ import type { AppContext } from '../../context';
 import type { Preview } from '../../http/previewTags';
 import { findEvent } from '../../records/events/readEvents';
 import { findLine } from '../../records/lines/lineStore';
-import { toPin } from '../../records/lines/pin';
 
 const SHARED_PAGE = /^\/app\/(line|event)\/([^/?]+)/;
 
