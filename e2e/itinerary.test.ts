@@ -144,7 +144,7 @@ test('a guest plans a line, checks in and reviews it', async ({ openApp, city, s
   await expect(app.button('Review Croissant drop')).toBeHidden();
   await app.page.getByRole('checkbox', { name: 'Check in at Croissant drop' }).click();
   await city.report(line, 60);
-  await expect(app.byId('stop')).toHaveText(/45min.*2 reports.*12:30 pm.*Checked in/);
+  await expect(app.byId('stop')).toHaveText(/45min.*just now.*12:30 pm.*Checked in/);
 
   await app.press('Review Croissant drop');
   await expect(app.button('Post review')).toBeEnabled();

@@ -43,7 +43,7 @@ test("a flag reaches the queue, and a moderator's hide, restore and merge reach 
   await moderator.press('Merge into another line');
   await moderator.press(/^Sunday bagels/);
   await moderator.press('Merge');
-  await expect(reader.byId('line-detail')).toContainText('Sunday bagels');
+  await expect(reader.page.getByRole('heading', { name: 'Sunday bagels' })).toBeVisible();
   await expect(reader.byId('message')).toHaveText([/Sesame is gone/, /Cheap watches/]);
   await say(city, spammer, original, 'Still here');
   await expect(reader.text('Still here')).toBeVisible();

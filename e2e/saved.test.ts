@@ -217,7 +217,8 @@ test('on Friday night, five ended lines are ranked for Saturday morning', async 
   await expectAccessible(app.page);
   await app.press('Rank for Saturday at 10 am');
   await expect(board(app)).toContainText(/Saturday at 10 am.*Pizza.*Ramen.*Bagels.*Cookies.*Tacos/);
-  await expect(row(app, lines[1])).toContainText(/Usually .*10.* min.*From 4 past reports/);
+  await expect(row(app, lines[1])).toContainText('Usually about 10 min');
+  await expect(row(app, lines[1]).getByLabel('From 4 past reports')).toBeVisible();
   await expect(board(app).getByTestId('bullet-usual')).toHaveCount(5);
   await expectAccessible(app.page);
 });
