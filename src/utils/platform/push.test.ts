@@ -1,3 +1,4 @@
+import { AndroidStyle } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { PushMessage, PushService } from '../../types/platformPush';
 import { device } from '../testing/nativeModules/device';
@@ -44,6 +45,18 @@ test("users' text is not read as markup", async () => {
   await push.show({ ...message, body: '<b>Russ & Daughters' });
   expect(device.notifications[0]!.body).toBe(
     android ? '&lt;b>Russ &amp; Daughters' : '<b>Russ & Daughters',
+  );
+});
+
+test('Android can expand a message to its whole text', async () => {
+  await push.show({ ...message, body: 'Under your 15 at Russ & Daughters. Reports disagree' });
+  expect(device.notifications[0]!.android?.style).toEqual(
+    android
+      ? {
+          type: AndroidStyle.BIGTEXT,
+          text: 'Under your 15 at Russ &amp; Daughters. Reports disagree',
+        }
+      : undefined,
   );
 });
 

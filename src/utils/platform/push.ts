@@ -1,6 +1,7 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidStyle,
   EventType,
   TriggerType,
   type AndroidChannel,
@@ -18,7 +19,12 @@ import { answered, checked } from './rememberedPermission';
 // Android fixes a channel's sound once it exists, so silent messages need a channel of their own.
 const CHANNELS: (AndroidChannel & { id: MessageChannel | 'quiet' })[] = [
   { id: 'saved', name: 'Saved lines', importance: AndroidImportance.HIGH, sound: 'default' },
-  { id: 'replies', name: 'Chat replies', importance: AndroidImportance.HIGH, sound: 'default' },
+  {
+    id: 'replies',
+    name: 'Chat replies and answers',
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  },
   { id: 'nearby', name: 'New events nearby', sound: 'default' },
   { id: 'prompts', name: 'Questions while in line', sound: 'default' },
   { id: 'timer', name: 'Line timer', importance: AndroidImportance.LOW, vibration: false },
@@ -59,6 +65,8 @@ function toNotification(message: PushMessage, android?: NotificationAndroid): No
     android: {
       channelId: silent ? 'quiet' : channel,
       smallIcon: 'ic_notification',
+      // Android would otherwise cut a long text short, and an alert gives its doubt last.
+      style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) },
       // A wait that has lain in the tray for an hour must not read as the present one.
       showTimestamp: true,
       timeoutAfter: lastsMs,
