@@ -81,6 +81,8 @@ export interface MapCanvasProps {
   /** A place being chosen, drawn as a pointer. */
   droppedPin?: Point | null;
   insets?: MapInsets;
+  /** Another screen lies over the map. */
+  isHidden?: boolean;
   /** A MapLibre style that replaces the browser's bundled base map. Phones ignore it. */
   styleUrl?: string | null;
   /** Called once the map is ready, and again each time it comes to rest. */

@@ -37,7 +37,6 @@ export type RootStackParams = {
   NewLine:
     | { place?: Place; point?: Point; placeName?: string; category?: Category; ask?: Ask }
     | undefined;
-  /** `waitedMin` is what the line timer measured. */
   Review: { lineId: string };
   Reviews: { lineId: string };
   WaitedLines: undefined;

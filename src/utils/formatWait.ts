@@ -34,6 +34,11 @@ export function shownWait({ status, headlineMin }: Wait): number | null {
   return status === 'active' ? headlineMin : null;
 }
 
+/** The trend of an active line, unless it is steady. */
+export function shownTrend({ status, trend }: Pick<Pin, 'status' | 'trend'>): Pin['trend'] {
+  return status === 'active' && trend !== 'steady' ? trend : null;
+}
+
 /** A wait that fits a bullet: 90 "min", and from two hours on the nearest half, as "2½" "hr". */
 export function waitFigure(minutes: number): { figure: string; unit: 'min' | 'hr' } {
   if (minutes < IN_HOURS_FROM_MIN) return { figure: String(minutes), unit: 'min' };

@@ -7,14 +7,12 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export { titleBesidePlace } from '../../../core/rules/lineName';
-
 export interface BriefRowProps {
   place: string;
   /** What the line is for. */
   title: string | null;
   bullet: ReactNode;
-  /** Follows the title, which gives way to it. */
+  /** Shown in full after the title, which is cut short if both do not fit. */
   news: ReactNode;
   distance: string | false;
   /** What a screen reader says. */

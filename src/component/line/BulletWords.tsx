@@ -6,7 +6,7 @@ import { fonts } from '../theme/tokens';
 export const BULLET_SIZE = 44;
 
 interface Ink {
-  /** The bullet's. Its type grows with it, and not with the system's text size. */
+  /** The bullet's size. The text scales with this, and not with the system's text size. */
   size: number;
   color: string;
 }

@@ -1,18 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
+import { titleBesidePlace } from '../../../core/rules/lineName';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatLastThrough } from '../../utils/formatInLine';
 import { formatWholeVerdict, verdictIcon } from '../../utils/formatVerdict';
-import { formatDoubt, formatEvidence, formatSpokenLine } from '../../utils/formatWait';
+import { formatDoubt, formatEvidence, formatSpokenLine, shownTrend } from '../../utils/formatWait';
 import { size, space } from '../theme/tokens';
 import { useHasLargeText } from '../theme/useHasLargeText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { titleBesidePlace } from './BriefRow';
 import { categories } from './categories';
 import { Fact } from './Fact';
 import { WaitBullet } from './WaitBullet';
@@ -45,7 +45,7 @@ export function LineCard(props: Props): ReactElement {
   const isStacked = useHasLargeText();
   const category = categories[line.category];
   const distance = distanceMeters !== null && formatDistance(distanceMeters);
-  const trend = line.status === 'active' && line.trend !== 'steady' && line.trend;
+  const trend = shownTrend(line);
   return (
     <Card floating testID="line-card" style={styles.card}>
       <ScrollView style={{ maxHeight }} contentContainerStyle={styles.facts}>

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
+import { titleBesidePlace } from '../../../core/rules/lineName';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatBriefVerdict, formatWholeVerdict } from '../../utils/formatVerdict';
-import { formatFreshness, formatShortDoubt, formatSpokenLine } from '../../utils/formatWait';
+import {
+  formatFreshness,
+  formatShortDoubt,
+  formatSpokenLine,
+  shownTrend,
+} from '../../utils/formatWait';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { BriefRow, type BriefRowProps, titleBesidePlace } from './BriefRow';
+import { BriefRow, type BriefRowProps } from './BriefRow';
 import { WaitBullet } from './WaitBullet';
 
 /** On a narrower phone, the verdict would leave no room for what the line is for. */
@@ -37,7 +43,7 @@ export function LineRow({
     useWindowDimensions().width >= VERDICT_FROM_WIDTH ? formatBriefVerdict(line) : null;
   const spoken = [
     formatSpokenLine(line, now),
-    line.status === 'active' && line.trend !== 'steady' && line.trend,
+    shownTrend(line),
     line.placeName,
     distance,
     formatWholeVerdict(line),

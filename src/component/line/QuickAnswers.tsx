@@ -8,13 +8,13 @@ import { Text } from '../ui/Text';
 
 export interface Question {
   text: string;
-  /** Beside a main answer, the others are only short cuts to what `action` does. */
+  /** With large text only the main answers show, so `action` must offer what the others do. */
   answers: (Action & { isMain?: boolean })[];
 }
 
 interface Props {
   question: Question | null;
-  /** A link beside the question, and the main button without one. */
+  /** Drawn as a link beside the question or, when there is no question, as the main button. */
   action: Action;
   isSecondary?: boolean;
   /** A main answer is being sent. */
@@ -22,7 +22,7 @@ interface Props {
   error?: string;
 }
 
-/** A question over the buttons that answer it in one tap. Large text leaves no room for short cuts. */
+/** A question over the buttons that answer it in one tap. */
 export function QuickAnswers({ question, action, isSecondary, busy, error }: Props): ReactElement {
   const alone = isSecondary ? 'secondary' : 'primary';
   const all = question?.answers ?? [];
@@ -37,7 +37,7 @@ export function QuickAnswers({ question, action, isSecondary, busy, error }: Pro
             {question.text}
           </Text>
         )}
-        {/* One button in both forms, so that a press outlasts the arrival of a question. */}
+        {/* It stays mounted, so a question that arrives mid-press does not cancel the press. */}
         <Button variant={question ? 'link' : alone} style={!question && styles.fill} {...action} />
       </View>
       {question && (

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UsualHour } from '../../../core/contract/forecast';
+import { titleBesidePlace } from '../../../core/rules/lineName';
 import { formatCount } from '../../utils/formatCount';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatRange } from '../../utils/formatUsual';
 import { useTheme } from '../theme/ThemeProvider';
 import { BulletShape } from '../ui/BulletShape';
 import { Text } from '../ui/Text';
-import { BriefRow, titleBesidePlace } from './BriefRow';
+import { BriefRow } from './BriefRow';
 import { BULLET_SIZE, BulletFigure, BulletWords } from './BulletWords';
 import type { LineRowProps } from './LineRow';
 

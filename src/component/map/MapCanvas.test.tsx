@@ -76,6 +76,18 @@ it('shows green, amber, amber and red for waits of 10, 15, 45 and 50 minutes', (
   ).toBeTruthy();
 });
 
+it("builds Android's map only in sight, and keeps a ready one when it is hidden", () => {
+  const lines = [line(249)];
+  render(map({ lines, isHidden: true }));
+  expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+
+  screen.rerender(map({ lines }));
+  const built = screen.UNSAFE_getByType(MapView).instance;
+  screen.rerender(map({ lines, isHidden: true }));
+  expect(screen.UNSAFE_getByType(MapView).instance).toBe(built);
+  expect(screen.getByTestId('pin-line-249')).toBeTruthy();
+});
+
 it('marks a doubt on the pin, and gives a lone "sold out" no colour', () => {
   const lines = [
     line(249, { doubt: 'disagree', otherMin: 350 }),

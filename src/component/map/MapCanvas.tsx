@@ -14,7 +14,7 @@ import type { MapCanvasProps } from '../../types/map';
 import { isMapsKeyMissing } from '../../utils/platform/mapsKey';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import { useTheme } from '../theme/ThemeProvider';
-import { NEIGHBORHOOD_ZOOM, NO_INSETS } from './camera';
+import { NO_INSETS, ZOOM } from './camera';
 import { googleMapStyle } from './googleMapStyle';
 import { PlacedMarker } from './PlacedMarker';
 import { frameOf } from './region';
@@ -27,7 +27,7 @@ const MARKER_TAP_ECHO_MS = 500;
 const pointOf = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lon: longitude });
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { initialCenter, initialZoom = NEIGHBORHOOD_ZOOM, insets = NO_INSETS } = props;
+  const { initialCenter, initialZoom = ZOOM.neighborhood, insets = NO_INSETS } = props;
   const theme = useTheme();
   const googleStyle = useMemo(() => googleMapStyle(theme), [theme]);
   const [size, setSize] = useState<{ width: number; height: number }>(useWindowDimensions());
@@ -58,6 +58,10 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     if (lacksKey) reportNoKey();
   }, [lacksKey]);
 
+  // On Android, a map that is hidden before it is ready never draws a marker, so it starts again once shown.
+  // A tapped notification that launches the app can hide it that early.
+  const mustWait = Platform.OS === 'android' && props.isHidden && viewport === null;
+
   return (
     <View
       testID="map"
@@ -66,7 +70,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         layout.width * layout.height > 0 && setSize(layout)
       }
     >
-      {!lacksKey && (
+      {!lacksKey && !mustWait && (
         <MapView
           {...mapProps}
           style={styles.fill}

@@ -15,7 +15,7 @@ import { MarkerSheet } from '../../../web/basemap/MarkerSheet';
 import { StillMap, viewportIn } from '../../../web/basemap/StillMap';
 import type { MapCanvasProps, MapHandle, MapUnavailableReason } from '../../types/map';
 import { useTheme } from '../theme/ThemeProvider';
-import { NEIGHBORHOOD_ZOOM, NO_INSETS } from './camera';
+import { NO_INSETS, ZOOM } from './camera';
 import { MarkerList } from './MarkerList.web';
 import { OVERSCAN, useMarkers } from './useMarkers';
 
@@ -23,7 +23,7 @@ import { OVERSCAN, useMarkers } from './useMarkers';
 const NO_CAMERA: MapHandle = { moveTo() {}, zoomBy() {} };
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { initialCenter, initialZoom = NEIGHBORHOOD_ZOOM, insets = NO_INSETS, styleUrl } = props;
+  const { initialCenter, initialZoom = ZOOM.neighborhood, insets = NO_INSETS, styleUrl } = props;
   const { scheme, colors } = useTheme();
   const container = useRef<HTMLDivElement>(null);
   const [opening] = useState({ center: initialCenter, zoom: initialZoom });

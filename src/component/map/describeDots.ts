@@ -4,7 +4,7 @@ import { categories } from '../line/categories';
 import type { Labelled } from './labels';
 import { spaceOut } from './spaceOut';
 
-/** In points. No dot then lies under another's target. */
+/** In points: far enough that no dot lies under another's touch area. */
 const DOT_SPACING = 30;
 
 /** The places in a box as dots. */

@@ -1,4 +1,5 @@
 import type { Point } from '../../../core/rules/geo';
+import { titleBesidePlace } from '../../../core/rules/lineName';
 import type { MapForecast, MapLine } from '../../types/map';
 import type { PinCluster } from '../../utils/clusterPins';
 import { formatCount } from '../../utils/formatCount';
@@ -10,7 +11,6 @@ import {
   shownWait,
 } from '../../utils/formatWait';
 import { compareById, compareTimes } from '../../utils/sortLines';
-import { titleBesidePlace } from '../line/BriefRow';
 import { categories } from '../line/categories';
 import type { Labelled } from './labels';
 import type { LabelWords } from './marker';
@@ -53,7 +53,7 @@ export function describePin(item: Item, selected: boolean, now: number): Labelle
 
 export function describeCluster({ id, lat, lon, members, splitsAt }: PinCluster<Item>): Labelled {
   const count = members.length;
-  // A plate has no room to say that a wait is rough, so it gives only the recent ones.
+  // A cluster has no room to say that a wait is rough, so it gives only the recent ones.
   const waits = members.flatMap((item) =>
     item.kind === 'line' && !item.rough ? (shownWait(item) ?? []) : [],
   );

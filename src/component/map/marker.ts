@@ -18,7 +18,7 @@ export type Marker = Point & { id: string; label: string; testID: string; select
     | { kind: 'forecast' | 'ask' | 'place' | 'user' | 'dropped' }
   );
 
-/** It starts at the centre of the marker that it names, and its words `inset` points from there. */
+/** A label's box starts at its marker's centre. The words begin `inset` points further out. */
 export type Label = Point &
   LabelWords &
   Size & { kind: 'label'; id: string; markerId: string; side: Side; inset: number };

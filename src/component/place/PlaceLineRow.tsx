@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { UsualHour } from '../../../core/contract/forecast';
 import { formatRange } from '../../utils/formatUsual';
-import { formatVerdict } from '../../utils/formatVerdict';
+import { formatWholeVerdict, verdictIcon } from '../../utils/formatVerdict';
 import { formatDoubt, formatEvidence, formatSpokenLine } from '../../utils/formatWait';
 import { BriefRow } from '../line/BriefRow';
 import { Fact } from '../line/Fact';
@@ -16,7 +16,7 @@ interface Props extends Pick<LineRowProps, 'line' | 'now' | 'onPress' | 'last'> 
 /** A line where its place goes without saying: what it is for, its news, usual wait and verdict. */
 export function PlaceLineRow({ line, now, usual, ...row }: Props): ReactElement {
   const usually = usual ? `Usually ${formatRange(usual)} at this hour` : null;
-  const verdict = formatVerdict(line);
+  const verdict = formatWholeVerdict(line);
   return (
     <BriefRow
       place={line.title}
@@ -35,7 +35,7 @@ export function PlaceLineRow({ line, now, usual, ...row }: Props): ReactElement 
         <>
           <Fact icon="help-circle-outline" text={formatDoubt(line)} numberOfLines={0} />
           <Fact icon="time-outline" text={usually} numberOfLines={0} />
-          <Fact icon="thumbs-up-outline" text={verdict} numberOfLines={0} />
+          <Fact icon={verdictIcon(line)} text={verdict} numberOfLines={0} />
         </>
       }
       {...row}

@@ -16,7 +16,7 @@ interface Props {
   onClose?: () => void;
   /** IconButtons with `color="onSign"`. */
   actions?: ReactNode;
-  /** For a band that goes on below: it is lower, and a long title shrinks sooner. */
+  /** For a band that a subheader continues: it is less tall, and a long title shrinks sooner. */
   compact?: boolean;
 }
 

@@ -12,6 +12,7 @@ import { useForecast } from '../../store/lines/useForecast';
 import { useLine } from '../../store/lines/useLine';
 import type { ScreenProps } from '../../types/navigation';
 import { formatProse } from '../../utils/formatProse';
+import { isCoolingDown } from '../../utils/isCoolingDown';
 import { LineAsk } from '../shared/asks/LineAsk';
 import { FromTheLine } from '../shared/lines/FromTheLine';
 import { Placeholder } from '../shared/loading/Placeholder';
@@ -48,8 +49,8 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
   useEffect(() => void (title && navigation.setOptions({ title })), [title, navigation]);
 
   const join = useJoinAction(pin, now);
-  const hasReported = !!line?.nextReportAt && Date.parse(line.nextReportAt) > now;
-  // Until the line has answered, it is not known which of its two places the button takes.
+  const hasReported = isCoolingDown(line, now);
+  // After a report the button moves to the footer, so it waits until the line says whether there was one.
   const offersJoin = join && !hasReported && (line ?? refusal) !== null;
   const isPublic = pin && pin.status !== 'hidden';
   return (

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import type { Place } from '../../../core/contract/places';
-import { titleBesidePlace } from '../../component/line/BriefRow';
+import { titleBesidePlace } from '../../../core/rules/lineName';
 import { categories } from '../../component/line/categories';
 import { makeStyles } from '../../component/theme/makeStyles';
 import { column, size, space } from '../../component/theme/tokens';

@@ -9,7 +9,13 @@ import { Text } from '../../component/ui/Text';
 import { formatCount } from '../../utils/formatCount';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatAge } from '../../utils/formatTime';
-import { formatDoubt, formatLastReport, formatWait, waitLabels } from '../../utils/formatWait';
+import {
+  formatDoubt,
+  formatLastReport,
+  formatWait,
+  shownTrend,
+  waitLabels,
+} from '../../utils/formatWait';
 import { Answer } from './Answer';
 
 const BULLET = 72;
@@ -32,7 +38,7 @@ export const WaitAnswer = memo(function WaitAnswer({
   const hasEstimate = pin.status !== 'ended' && estimateMin !== null && estimateAt !== null;
   const sources = hasEstimate && describeSources(pin.reportCount, reporterCount);
   const evidence = hasEstimate && `Estimate ${formatWait(estimateMin)} ${sources}`;
-  const trend = pin.status === 'active' && pin.trend !== 'steady' && pin.trend;
+  const trend = shownTrend(pin);
   return (
     <View testID="wait-tile">
       <View accessible style={styles.row}>

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
+import { ZOOM } from '../../component/map/camera';
 import { MapCanvas } from '../../component/map/MapCanvas';
 import { makeStyles } from '../../component/theme/makeStyles';
 import { size } from '../../component/theme/tokens';
@@ -10,7 +11,7 @@ import { usePosition } from '../../store/device/position';
 import { useLines } from '../../store/lines/selectLines';
 import type { MapTarget, MapViewport } from '../../types/map';
 import { StackSheet } from './StackSheet';
-import { roundBox, ZOOM } from './useCamera';
+import { roundBox } from './useCamera';
 import { useMapLines } from './useMapLines';
 
 interface Props {

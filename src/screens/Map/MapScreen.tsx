@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
+import { ZOOM } from '../../component/map/camera';
 import { size } from '../../component/theme/tokens';
 import { PullUpSheet, type SheetHeights } from '../../component/ui/PullUpSheet';
 import { useNow } from '../../store/connection/clock';
@@ -19,7 +20,7 @@ import { MapStage } from './MapStage';
 import { Nearby } from './Nearby';
 import { SelectionCard } from './SelectionCard';
 import { StackSheet } from './StackSheet';
-import { useCamera, ZOOM } from './useCamera';
+import { useCamera } from './useCamera';
 import { useIsQuiet } from './useIsQuiet';
 import { useLocateMe } from './useLocateMe';
 import { useMapAsks } from './useMapAsks';
@@ -144,6 +145,7 @@ export function MapScreen(): ReactElement {
           now={now}
           places={spots.dots}
           asks={asks.all}
+          isHidden={!focused}
           selection={selection}
           onSelect={select}
           onStackPress={setStack}

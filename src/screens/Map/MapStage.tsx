@@ -5,6 +5,7 @@ import type { Ask } from '../../../core/contract/asks';
 import type { CityEvent } from '../../../core/contract/events';
 import type { Pin } from '../../../core/contract/lines';
 import { MIDTOWN } from '../../../core/rules/geo';
+import { ZOOM } from '../../component/map/camera';
 import { MapCanvas } from '../../component/map/MapCanvas';
 import { column, space } from '../../component/theme/tokens';
 import { AfterFirstFrame } from '../../component/ui/AfterFirstFrame';
@@ -12,7 +13,7 @@ import type { SheetHeights } from '../../component/ui/PullUpSheet';
 import { usePosition } from '../../store/device/position';
 import { useServerConfig } from '../../store/connection/serverConfig';
 import type { MapCanvasProps, MapPlace, MapTarget } from '../../types/map';
-import { type Camera, ZOOM } from './useCamera';
+import type { Camera } from './useCamera';
 import type { Selection } from './useSelection';
 
 /** What floats over the map on a phone. */
@@ -31,6 +32,7 @@ interface Props {
   forecasts: CityEvent[];
   places: MapPlace[];
   asks: Ask[];
+  isHidden: boolean;
   now: number;
   selection: Selection | null;
   onSelect: (selection: Selection | null) => void;
@@ -87,8 +89,8 @@ export function MapStage({
   const heights = sheetHeights(stageHeight, top, cover?.isQuiet);
   // Until the header is measured, the sheet alone would push the map's centre up under it.
   const isCovered = cover !== null && top > 0;
-  // The map gives up the room that a quiet sheet takes, which keeps its centre in sight. Under a
-  // card it grows at both ends, so that it does not move.
+  // A quiet sheet is `lift` taller, and the map ends that much higher to keep its centre in sight. When
+  // a card replaces the sheet, the map grows by `lift` at both ends, so its centre stays where it was.
   const lift = heights.peek - sheetHeights(stageHeight, top).peek;
   const [above, below] = cover?.card ? [lift, 0] : [0, lift];
   const bottom = cover?.card ? cardHeight : heights.peek - lift;

@@ -19,7 +19,7 @@ import type { MapAsks } from './useMapAsks';
 import type { MapNotice } from './useMapNotice';
 import type { NearbySpots } from './useSpots';
 
-/** Of places and restrooms together. */
+/** How many rows places and restrooms share. */
 const PLACE_ROWS = { brief: 4, full: 8 };
 /** A closed sheet keeps most of its rows for the lines. */
 const ASK_ROWS = { brief: 1, full: 10 };

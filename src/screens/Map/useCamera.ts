@@ -8,12 +8,12 @@ import {
   MIDTOWN,
   type Point,
 } from '../../../core/rules/geo';
+import { ZOOM } from '../../component/map/camera';
 import { usePosition } from '../../store/device/position';
 import { useServerConfig } from '../../store/connection/serverConfig';
 import type { MapHandle, MapUnavailableReason, MapViewport } from '../../types/map';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 
-export const ZOOM = { neighborhood: 14, street: 16 } as const;
 /** Farther than this from where it opened, the map has been moved by the user. */
 const UNMOVED_METERS = 300;
 const LIST_RADIUS_METERS = 4000;

@@ -5,8 +5,8 @@ import type { MapLines } from './useMapLines';
 import type { NearbySpots } from './useSpots';
 
 /**
- * Whether the sheet's places have more to say than the map. A line must be well out of view before
- * it begins, so that one at the edge does not make the sheet bob.
+ * True while no line is in view and there are places to list. It turns true only once every line is
+ * well out of view, so that one at the edge does not make the sheet rise and fall.
  */
 export function useIsQuiet(bbox: Bbox | null, lines: MapLines, spots: NearbySpots): boolean {
   const [wasQuiet, setWasQuiet] = useState(false);

@@ -3,12 +3,13 @@ import { ERRORS } from '../../../core/contract/errors';
 import { isInsideCity } from '../../../core/rules/cityLimit';
 import { MIDTOWN } from '../../../core/rules/geo';
 import { categories } from '../../component/line/categories';
+import { ZOOM } from '../../component/map/camera';
 import type { Action } from '../../component/ui/Button';
 import type { MapFilter } from '../../store/device/mapFilter';
 import { useAppSelector } from '../../store/hooks';
 import { selectSaves } from '../../store/saved/saved';
 import { formatCount } from '../../utils/formatCount';
-import { type Camera, ZOOM } from './useCamera';
+import type { Camera } from './useCamera';
 import type { MapLines } from './useMapLines';
 
 const BE_THE_FIRST = 'Be the first to report a line';
@@ -17,7 +18,7 @@ export interface MapNotice {
   message: string;
   detail?: string;
   action: Action;
-  /** The invitation on an empty map, and no explanation of a filter or a fault. */
+  /** True for the invitation on an empty map. The others explain a filter or a fault. */
   isHint?: boolean;
 }
 

@@ -3,11 +3,12 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import type { Place } from '../../../core/contract/places';
 import type { Point } from '../../../core/rules/geo';
+import { ZOOM } from '../../component/map/camera';
 import type { MapTarget } from '../../types/map';
 import type { MapSubject, TabParams } from '../../types/navigation';
 import { takeBackButton } from '../../utils/platform/backButton';
 import { useLatestCallback } from '../../utils/useLatestCallback';
-import { type Camera, ZOOM } from './useCamera';
+import type { Camera } from './useCamera';
 
 /** What the bottom card is about. */
 export type Selection =

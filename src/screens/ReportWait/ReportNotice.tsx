@@ -6,6 +6,7 @@ import { cooldownMessage } from '../../../core/rules/reporting';
 import type { ApiRefusal } from '../../api/refusal';
 import { Banner } from '../../component/ui/Banner';
 import { formatReport } from '../../utils/formatReport';
+import { isCoolingDown } from '../../utils/isCoolingDown';
 import { correctableReport } from '../shared/lines/CorrectionSheet';
 
 interface Props {
@@ -13,13 +14,6 @@ interface Props {
   refusal: ApiRefusal | null;
   now: number;
   onCorrect: (report: Report) => void;
-}
-
-export function isCoolingDown(
-  line: Line | undefined,
-  now: number,
-): line is Line & { nextReportAt: string } {
-  return !!line?.nextReportAt && Date.parse(line.nextReportAt) > now;
 }
 
 /** Why the last try was refused, or else what is worth knowing before the first. */

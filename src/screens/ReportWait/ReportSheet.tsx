@@ -2,12 +2,13 @@ import { type ReactElement, useState } from 'react';
 import type { Line, Pin } from '../../../core/contract/lines';
 import type { Report } from '../../../core/contract/reports';
 import { distanceMeters } from '../../../core/rules/geo';
-import { titleBesidePlace } from '../../component/line/BriefRow';
+import { titleBesidePlace } from '../../../core/rules/lineName';
 import { Button } from '../../component/ui/Button';
 import { usePosition } from '../../store/device/position';
 import { formatDistance } from '../../utils/formatDistance';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatReport } from '../../utils/formatReport';
+import { isCoolingDown } from '../../utils/isCoolingDown';
 import { CorrectionSheet } from '../shared/lines/CorrectionSheet';
 import { NotNear } from '../shared/lines/NotNear';
 import { draftAt, type ReportDraft, typedIn } from '../shared/lines/reportDraft';
@@ -15,7 +16,7 @@ import { ReportFields } from '../shared/lines/ReportFields';
 import { useSendReport } from '../shared/lines/useSendReport';
 import { WriteSheet } from '../shared/writing/WriteSheet';
 import { PaceSuggestion } from './PaceSuggestion';
-import { isCoolingDown, ReportNotice } from './ReportNotice';
+import { ReportNotice } from './ReportNotice';
 
 interface Props {
   pin: Pin;

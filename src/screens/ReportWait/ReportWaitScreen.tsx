@@ -3,7 +3,6 @@ import { type ReactElement, useEffect } from 'react';
 import { Sheet } from '../../component/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
 import { locateUser, useFollowPosition } from '../../store/device/position';
-import { showToast } from '../../store/device/toasts';
 import { useLine } from '../../store/lines/useLine';
 import type { ScreenProps } from '../../types/navigation';
 import { Placeholder } from '../shared/loading/Placeholder';
@@ -20,7 +19,6 @@ export function ReportWaitScreen({ route, navigation }: ScreenProps<'ReportWait'
   useEffect(() => void dispatch(locateUser()), [dispatch]);
 
   function onSent(): void {
-    showToast('Thanks. Your report is in');
     if (thenGoBack) navigation.goBack();
     else navigation.popTo('LineDetail', { lineId });
   }

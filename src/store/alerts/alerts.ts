@@ -32,9 +32,9 @@ interface AlertsState extends z.infer<typeof storedSchema> {
   permissions: Permissions | null;
   /** The inbox's first page. */
   latest: NotificationPage | null;
-  /** Those raised before that page was last asked for. It cannot be expected to hold later ones. */
+  /** The alerts that had been shown when that page was asked for, and so should be on it. */
   expectedIds: string[];
-  /** Those raised that the page has lost since, and mentions whose chat has gone. */
+  /** Shown alerts to take out of the tray: the page lacks them, or their chat has gone. */
   withdrawnIds: string[];
 }
 

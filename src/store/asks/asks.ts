@@ -25,7 +25,7 @@ const storedSchema = z.object({
 });
 
 interface AsksState extends z.infer<typeof storedSchema> {
-  /** Held from before this connection. They stay in sight until it has had time to name them again. */
+  /** Asks from before this connection. They are dropped unless the server soon sends them again. */
   unconfirmedIds: string[];
   /** Latest last. A push can close an ask before the request that made it is answered. */
   closedIds: string[];

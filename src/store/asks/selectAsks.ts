@@ -7,17 +7,17 @@ import { selectLineId } from '../lines/selectLines';
 import type { RootState } from '../store';
 
 /** They expire by the clock, so also while the device is offline. */
-export function selectOpenAsks(state: RootState, now = selectServerNow(state)): Ask[] {
+function selectOpenAsks(state: RootState, now = selectServerNow(state)): Ask[] {
   return Object.values(state.asks.byId).filter((ask) => isAskOpen(ask, now));
 }
 
 /** "How long is it now?" about this line, or the one that it was merged into. */
-export function selectAskOnLine(state: RootState, lineId: string, now?: number): Ask | undefined {
+function selectAskOnLine(state: RootState, lineId: string, now?: number): Ask | undefined {
   const id = selectLineId(state, lineId);
   return selectOpenAsks(state, now).find((ask) => ask.lineId === id);
 }
 
-export const selectIsOwnAsk = (state: RootState, askId: string): boolean =>
+const selectIsOwnAsk = (state: RootState, askId: string): boolean =>
   state.asks.ownIds.includes(askId);
 
 /** Whether the user has asked something that, as far as this device knows, awaits its answer. */

@@ -31,7 +31,7 @@ export const chatReadReducer = persisted(slice, {
 });
 export const { chatRead } = slice.actions;
 
-export function useUnreadCount(lineId: string, messages: readonly Message[]): number {
+export function useUnreadMessageCount(lineId: string, messages: readonly Message[]): number {
   const readTo = useAppSelector(
     (state) => state.chatRead.marks.find((mark) => mark.lineId === lineId)?.seq ?? 0,
   );

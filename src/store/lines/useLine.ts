@@ -58,7 +58,7 @@ export function useLine(lineId: string): LiveLine {
   useEffect(() => (hasSettled ? dispatch(followLine(id)) : undefined), [hasSettled, id, dispatch]);
   useAfterGap(query, () => (error || !connectedSocket()) && refetch());
 
-  // What calls for a second fetch, such as blocking someone, can change the chat too.
+  // Whatever made the line load again, such as blocking someone, may have changed its chat too.
   const { fulfilledTimeStamp } = query;
   const fetchedAt = useRef(fulfilledTimeStamp);
   useEffect(() => {

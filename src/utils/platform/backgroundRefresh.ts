@@ -12,7 +12,7 @@ const CONFIG: BackgroundFetchConfig = {
   requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
 };
 
-// On iOS, a wake that is stopped before it is finished is never reported as done.
+// Wakes, starts and stops take turns. On iOS, a stop during a wake would keep it from being reported done.
 const inTurn = oneAtATime();
 let task: (() => Promise<void>) | undefined;
 let isStarted = false;
@@ -33,7 +33,7 @@ function start(): void {
 export const backgroundRefresh: BackgroundRefresh | null = {
   onWake(work) {
     task = work;
-    // iOS holds a wake back until it is configured. On Android that would cancel the job under way.
+    // iOS delivers a wake only after `configure`. On Android, that call would cancel the wake under way.
     if (Platform.OS === 'ios') return start();
     BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
       timeout ? finish(taskId) : wake(taskId),

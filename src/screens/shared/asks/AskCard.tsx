@@ -37,7 +37,7 @@ function questionOf({ lineId, placeId, lat, lon }: Ask): NewAsk {
 export function AskCard({ askId, now, onClose }: Props): ReactElement | null {
   const ask = useOpenAsks().find(({ id }) => id === askId);
   const isOwn = useIsOwnAsk(ask);
-  // It starts as false, because the card opens under the finger that has just asked.
+  // The key starts as false, so that the guard also covers a card that opens just after the user asked.
   const guardKey = useDeferredValue(isOwn, false);
   const distanceTo = useDistanceTo();
   const maxHeight = useWindowDimensions().height * SHARE_OF_WINDOW;

@@ -2,8 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { Ask } from '../../../../core/contract/asks';
 import { useOpenAsks } from '../../../store/asks/selectAsks';
 import { showToast } from '../../../store/device/toasts';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { followLine } from '../../../store/lines/followLines';
+import { useAppSelector } from '../../../store/hooks';
 import { useLineTimer } from '../../../store/reviews/lineTimer';
 import { formatAskers } from '../../../utils/formatAsk';
 import { navigationRef } from '../navigationRef';
@@ -33,15 +32,9 @@ function prompt(ask: Ask): void {
 /** Tells the user once of each ask that they could answer, unless their screen shows it already. */
 export function AskPrompter(): null {
   const ownIds = useAppSelector(({ asks }) => asks.ownIds);
-  const dispatch = useAppDispatch();
 
-  // The timer does its own prompting. Joining its line brings an ask that was made while the app was away.
+  // The timer follows its own line, and prompts for the asks there.
   const timedLineId = useLineTimer()?.lineId;
-  useEffect(
-    () => (timedLineId ? dispatch(followLine(timedLineId)) : undefined),
-    [timedLineId, dispatch],
-  );
-
   const answerable = useOpenAsks()
     .filter(useCanAnswer())
     .filter(({ lineId }) => lineId !== timedLineId);

@@ -1,5 +1,5 @@
 import { MINUTE } from '../../../../core/time/durations';
-import { useUnreadCount } from '../../../store/chat/chatRead';
+import { useUnreadMessageCount } from '../../../store/chat/chatRead';
 import { useLatestMessages } from '../../../store/chat/latestMessages';
 import type { LineTimer } from '../../../utils/lineTimer';
 
@@ -11,6 +11,6 @@ export function useChatPreview({ lineId, startedAt }: LineTimer, now: number): s
   const newest = useLatestMessages(lineId)?.find(
     ({ mine, hidden, createdAt }) => !mine && !hidden && Date.parse(createdAt) >= since,
   );
-  const isUnread = useUnreadCount(lineId, newest ? [newest] : []) > 0;
+  const isUnread = useUnreadMessageCount(lineId, newest ? [newest] : []) > 0;
   return newest && isUnread ? `Chat: “${newest.text.replace(/\s+/g, ' ')}”` : null;
 }

@@ -8,11 +8,12 @@ import { Button } from '../../../component/ui/Button';
 import { Card } from '../../../component/ui/Card';
 import { SectionHeading } from '../../../component/ui/SectionHeading';
 import { Text } from '../../../component/ui/Text';
-import { useUnreadCount } from '../../../store/chat/chatRead';
+import { useUnreadMessageCount } from '../../../store/chat/chatRead';
 import { useLatestMessages } from '../../../store/chat/latestMessages';
 import { formatFacts } from '../../../utils/formatFacts';
 import { formatLastThrough } from '../../../utils/formatInLine';
 import { formatAge } from '../../../utils/formatTime';
+import { compareTimes } from '../../../utils/sortLines';
 
 const SHOWN = 3;
 
@@ -21,13 +22,13 @@ export function FromTheLine({ line, now }: { line: Line; now: number }): ReactEl
   const navigation = useNavigation();
   const chat = useLatestMessages(line.id);
   const messages = chat ?? [];
-  const unread = useUnreadCount(line.id, messages);
+  const unread = useUnreadMessageCount(line.id, messages);
   const unreadCount = unread < LATEST_MESSAGES ? unread : `${LATEST_MESSAGES - 1}+`;
   const notes = line.reports.flatMap(({ id, note, createdAt }) =>
     note ? [{ id, text: note, createdAt }] : [],
   );
   const latest = [...notes, ...messages.filter(({ hidden }) => !hidden)]
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt))
+    .sort((a, b) => compareTimes(b.createdAt, a.createdAt))
     .slice(0, SHOWN);
   const through = formatLastThrough(line, now);
   return (

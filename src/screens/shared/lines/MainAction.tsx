@@ -5,7 +5,6 @@ import { isNearEnoughToReport } from '../../../../core/rules/geo';
 import { REPORT_COOLDOWN } from '../../../../core/rules/reporting';
 import { type Question, QuickAnswers } from '../../../component/line/QuickAnswers';
 import { usePosition } from '../../../store/device/position';
-import { showToast } from '../../../store/device/toasts';
 import { useAppSelector } from '../../../store/hooks';
 import { selectNextReportAt } from '../../../store/lines/selectLines';
 import type { ReportDraft } from './reportDraft';
@@ -32,10 +31,7 @@ export function MainAction({ pin, line, now, inLine = false, isSecondary }: Prop
   const isUnlocated = useAppSelector((state) => state.position.failure !== null);
   const nextReportAt = useAppSelector((state) => selectNextReportAt(state, pin.id));
   const [sentAt, setSentAt] = useState(0);
-  const { run, busy, refusal } = useSendReport(pin, () => {
-    setSentAt(now);
-    showToast('Thanks. Your report is in');
-  });
+  const { run, busy, refusal } = useSendReport(pin, () => setSentAt(now));
   const openSheet = (waitMin?: number): void =>
     navigation.navigate('ReportWait', { lineId: pin.id, waitMin, thenGoBack: inLine });
   const send = (draft: ReportDraft): void => void run(draft, false);
@@ -44,7 +40,7 @@ export function MainAction({ pin, line, now, inLine = false, isSecondary }: Prop
   function question(): Question | null {
     const isNear = inLine || (position !== null && isNearEnoughToReport(position, pin));
     if (!isNear) return position || isUnlocated ? shorterAlert : null;
-    // The store knows the cooldown only of a line that has been opened, which a card's may not be.
+    // A pin's card does not fetch its line, so there the cooldown is timed from the report just sent.
     const allowedAt = nextReportAt ?? sentAt + REPORT_COOLDOWN;
     return allowedAt > now ? null : waitQuestion(pin, { send, openSheet });
   }
@@ -59,7 +55,7 @@ export function MainAction({ pin, line, now, inLine = false, isSecondary }: Prop
   );
 }
 
-export function reportLabel(pin: Pin, line: Line | undefined): string {
+function reportLabel(pin: Pin, line: Line | undefined): string {
   if (line?.needsRestart) return 'Start this line again';
   return pin.status === 'ended' ? "Line's back? Report wait" : 'Report wait';
 }

@@ -1,4 +1,5 @@
 import type { Pin } from '../../../../core/contract/lines';
+import { showToast } from '../../../store/device/toasts';
 import { useAppDispatch } from '../../../store/hooks';
 import { reportWait } from '../../../store/lines/reportWait';
 import { haptics } from '../../../utils/platform/haptics';
@@ -21,6 +22,7 @@ export function useSendReport(pin: Pin, onSent: () => void): SendReport {
     // The same answer, given again after the cooldown, is a new report and needs a new id.
     idFor(null);
     haptics.success();
+    showToast('Thanks. Your report is in');
     onSent();
   }
 

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { distanceMeters, type Point } from '../../../../core/rules/geo';
+import { ZOOM } from '../../../component/map/camera';
 import { MapCanvas } from '../../../component/map/MapCanvas';
 import { makeStyles } from '../../../component/theme/makeStyles';
 import { radius } from '../../../component/theme/tokens';
@@ -15,8 +16,6 @@ import { Placeholder } from '../loading/Placeholder';
 import { usePlace } from '../places/usePlace';
 import { useWrite } from '../writing/useWrite';
 import { WriteSheet } from '../writing/WriteSheet';
-
-const BLOCK_ZOOM = 16;
 
 interface Props {
   placeId: string;
@@ -56,7 +55,7 @@ export function MovePlaceSheet({ placeId, move, onClose }: Props): ReactElement 
         <View style={styles.map}>
           <MapCanvas
             initialCenter={{ lat: place.lat, lon: place.lon }}
-            initialZoom={BLOCK_ZOOM}
+            initialZoom={ZOOM.street}
             droppedPin={to ?? place}
             userPosition={position}
             styleUrl={config?.mapStyleUrl}
@@ -65,7 +64,12 @@ export function MovePlaceSheet({ placeId, move, onClose }: Props): ReactElement 
           />
         </View>
       ) : (
-        <Placeholder noun="place" refusal={loading.refusal} heights={[280]} onRetry={loading.refetch} />
+        <Placeholder
+          noun="place"
+          refusal={loading.refusal}
+          heights={[280]}
+          onRetry={loading.refetch}
+        />
       )}
     </WriteSheet>
   );

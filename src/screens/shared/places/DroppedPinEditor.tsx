@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '../../../../core/contract/limits';
 import type { Point } from '../../../../core/rules/geo';
+import { ZOOM } from '../../../component/map/camera';
 import { MapCanvas } from '../../../component/map/MapCanvas';
 import { makeStyles } from '../../../component/theme/makeStyles';
 import { radius, space } from '../../../component/theme/tokens';
@@ -10,8 +11,6 @@ import { ListRow } from '../../../component/ui/ListRow';
 import { usePosition } from '../../../store/device/position';
 import { useServerConfig } from '../../../store/connection/serverConfig';
 import { formatCounter } from '../../../utils/formatCounter';
-
-const BLOCK_ZOOM = 16;
 
 interface DroppedPin {
   point: Point;
@@ -43,7 +42,7 @@ export function DroppedPinEditor({ pin, onChange, nameError, trailing }: Props):
         <View style={styles.map}>
           <MapCanvas
             initialCenter={pin.point}
-            initialZoom={BLOCK_ZOOM}
+            initialZoom={ZOOM.street}
             droppedPin={pin.point}
             userPosition={position}
             styleUrl={config?.mapStyleUrl}
