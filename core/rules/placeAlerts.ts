@@ -2,6 +2,7 @@ import type { Pin } from '../contract/lines';
 import { describeDoubt, type DoubtedPin } from './headlineWords';
 import { ENDS_AFTER } from './lineStatus';
 import { type AlertDecision, decideAlert, type LineReading } from './savedAlerts';
+import { formatWait } from './waitWords';
 
 /** A line may have ended by silence, and come back, while no server was watching. */
 export function hasStarted(before: LineReading, after: LineReading): boolean {
@@ -28,7 +29,7 @@ export function decidePlaceAlert(
 export function wordStart(pin: DoubtedPin & Pick<Pin, 'placeName'>): string {
   const start = `A line has started at ${pin.placeName}`;
   if (pin.headlineMin === null || pin.rough) return start;
-  return [start, `The wait is ${pin.headlineMin} min`, describeDoubt(pin)]
+  return [start, `The wait is ${formatWait(pin.headlineMin)}`, describeDoubt(pin)]
     .filter(Boolean)
     .join('. ');
 }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { HOUR, MINUTE } from '../time/durations';
-import { decideAlert, hasMoved, stillHolds } from './savedAlerts';
+import { wordStart } from './placeAlerts';
+import { decideAlert, hasMoved, stillHolds, wordAlert } from './savedAlerts';
 
 type Step =
   | number
@@ -122,4 +123,21 @@ it('still holds when the wait has gone further, and not when it came back or is 
     holds(down, 45),
     holds(down, 90),
   ]).not.toContain(true);
+});
+
+it('words a long wait in hours, as the screens do', () => {
+  const pin = (headlineMin: number) => ({
+    headlineMin,
+    doubt: null,
+    otherMin: null,
+    endedReason: null,
+    reportCount: 2,
+    rough: false,
+  });
+  const changed = (againstMin: number, wait: number) =>
+    wordAlert({ kind: 'wait_changed', againstMin }, pin(wait));
+  expect(changed(30, 60)).toBe('The wait is up to 60 min, from 30');
+  expect(changed(90, 180)).toBe('The wait is up to 3 h, from 90 min');
+  expect(changed(135, 90)).toBe('The wait is down to 90 min, from 2 h 15 min');
+  expect(wordStart({ ...pin(180), placeName: 'Lucali' })).toMatch(/The wait is 3 h$/);
 });

@@ -2,6 +2,7 @@ import type { Pin } from '../contract/lines';
 import { ROUGH_WINDOW } from './estimate';
 import { describeDoubt, type DoubtedPin } from './headlineWords';
 import { STALE_AFTER } from './lineStatus';
+import { formatWait, IN_HOURS_FROM_MIN } from './waitWords';
 
 export const ALERT_CHANGE_MIN = 20;
 /** A wait this far above someone's limit is clearly over it, and no longer hovering at it. */
@@ -115,10 +116,12 @@ export function stillHolds(
 
 export function wordAlert({ kind, againstMin }: WaitAlert, pin: DoubtedPin): string {
   const wait = pin.headlineMin ?? againstMin;
+  const against =
+    Math.max(wait, againstMin) < IN_HOURS_FROM_MIN ? againstMin : formatWait(againstMin);
   const point =
     kind === 'wait_under'
-      ? `The wait is ${wait} min, under your ${againstMin}`
-      : `The wait is ${wait < againstMin ? 'down' : 'up'} to ${wait} min, from ${againstMin}`;
+      ? `The wait is ${formatWait(wait)}, under your ${against}`
+      : `The wait is ${wait < againstMin ? 'down' : 'up'} to ${formatWait(wait)}, from ${against}`;
   const doubt = describeDoubt(pin);
   return doubt ? `${point}. ${doubt}` : point;
 }

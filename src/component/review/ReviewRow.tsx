@@ -4,6 +4,7 @@ import type { Review } from '../../../core/contract/reviews';
 import { formatFacts } from '../../utils/formatFacts';
 import { formatProse } from '../../utils/formatProse';
 import { formatReviewDate } from '../../utils/formatVerdict';
+import { formatWait } from '../../utils/formatWait';
 import { makeStyles } from '../theme/makeStyles';
 import { space } from '../theme/tokens';
 import { Byline } from '../ui/Byline';
@@ -35,7 +36,10 @@ export function ReviewRow({ review, now, action, heading, maxLines, last }: Prop
         <VerdictMark worthIt={worthIt} />
         <View style={styles.words}>
           <Text variant="heading">
-            {formatFacts(worthIt ? 'Worth it' : 'Not worth it', `waited ${actualWaitMin} min`)}
+            {formatFacts(
+              worthIt ? 'Worth it' : 'Not worth it',
+              `waited ${formatWait(actualWaitMin)}`,
+            )}
           </Text>
           <View style={styles.marks}>
             <Stars count={stars} />

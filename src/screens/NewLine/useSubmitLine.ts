@@ -4,6 +4,7 @@ import { messageQueued } from '../../store/chat/outbox';
 import { useAppDispatch } from '../../store/hooks';
 import { reportWait } from '../../store/lines/reportWait';
 import { showToast } from '../../store/device/toasts';
+import { formatWait } from '../../utils/formatWait';
 import { haptics } from '../../utils/platform/haptics';
 import { useDraftId } from '../../utils/useDraftId';
 import { checkGuestIsNear, locateNear } from '../shared/lines/locateNear';
@@ -25,11 +26,9 @@ export function useSubmitLine(onDone: (line: Line) => void): Write<[LineDraft, S
     const here = await dispatch(locateNear(at));
     const line = await createLine({ ...content, ...here, notDuplicate });
     // After a lost answer, it may be too late to correct the wait that was first sent.
-    const first = line.reports.find(({ mine }) => mine);
+    const firstMin = line.reports.find(({ mine }) => mine)?.waitMin ?? content.waitMin;
     const caveat =
-      first && first.waitMin !== content.waitMin
-        ? `, with the ${first.waitMin} min you first sent`
-        : '';
+      firstMin !== content.waitMin ? `, with the ${formatWait(firstMin)} you first sent` : '';
     showToast(`Your line is on the map${caveat}`);
     return line;
   }

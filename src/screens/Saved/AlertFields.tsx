@@ -60,7 +60,7 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
             />
           )}
           <Text variant="heading">
-            {alertUnderMin ? `${UNDER} ${alertUnderMin} min` : `${UNDER}… (min)`}
+            {alertUnderMin ? `${UNDER} ${formatWait(alertUnderMin)}` : `${UNDER}… (min)`}
           </Text>
           <Segments
             label={UNDER}
@@ -69,7 +69,8 @@ export function AlertFields({ item, onChange }: Props): ReactElement {
             onChange={setLimit}
           />
           <Text variant="meta" color="muted">
-            {isUnderAlready && `It is ${waitMin} min now, so you hear the next time it drops. `}
+            {isUnderAlready &&
+              `It is ${formatWait(waitMin)} now, so you hear the next time it drops. `}
             {`Unless muted, you always hear when ${ALWAYS_TOLD[targetType]}. ${ALERT_TIMING}`}
           </Text>
         </>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import type { SavedItem } from '../../../core/contract/saved';
 import { Fact } from '../../component/line/Fact';
+import { formatWait } from '../../utils/formatWait';
 
 function formatAlert({ muted, alertUnderMin }: SavedItem): string | null {
   if (muted) return 'Muted';
-  return alertUnderMin === null ? null : `Alert under ${alertUnderMin} min`;
+  return alertUnderMin === null ? null : `Alert under ${formatWait(alertUnderMin)}`;
 }
 
 export function spokenFacts(item: SavedItem): string {
