@@ -21,6 +21,7 @@ test('from an empty map to a saved place, both kinds of ask, their answers and t
 
   await local.press(`Someone is asking: How long is it now? ${place.name}`);
   await local.press('Answer');
+  await expect(local.page.getByRole('radio', { name: 'Food' })).toBeChecked();
   await local.submitLine({ title: 'Dinner list', waitMin: 45 });
   await expect(asker.button('Stop asking')).toBeHidden();
 

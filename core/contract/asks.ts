@@ -11,6 +11,7 @@ export const askSchema = z.object({
   lineId: idSchema.nullable(),
   placeId: idSchema.nullable(),
   placeName: z.string().nullable(),
+  placeKind: z.string().nullable(),
   address: z.string().describe("The place's, or else the nearest corner. It may be empty"),
   askerCount: z.int(),
   createdAt: timeSchema,

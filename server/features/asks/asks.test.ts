@@ -115,6 +115,15 @@ describe('"What\'s that line?"', () => {
 });
 
 describe('"How long is it now?"', () => {
+  it("gives its place's kind, and its answer names the place once", async () => {
+    const [place, ada] = [await addPlace(), await city.person()];
+    await ask({ placeId: place.id }, ada);
+    expect(await asksAround(place)).toMatchObject([{ placeKind: 'cafe' }]);
+
+    await addLine(place, { place: undefined, placeId: place.id, title: place.name });
+    expect(await city.inbox(ada)).toMatchObject([{ title: 'Zebu Tea' }]);
+  });
+
   it('leaves the line as it was, and is answered by the next report', async () => {
     const [line, ada] = [await city.line(), await city.person()];
     await city.pass(2 * HOUR + MINUTE);

@@ -1,6 +1,7 @@
 import type { Ask } from '../../../core/contract/asks';
 import { isAboutSpot, isSameCrowd, SAME_CROWD_M, wordAnswer } from '../../../core/rules/asks';
 import { bboxAround, isNearEnoughToReport, type Point } from '../../../core/rules/geo';
+import { nameLine } from '../../../core/rules/lineName';
 import type { AppContext } from '../../context';
 import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Tx } from '../../db/transact';
@@ -62,8 +63,7 @@ export async function answerAsks(
     tx.announce({ kind: 'ask', id: ask.id });
   }
   for (const userId of answererIds) byUser.delete(userId);
-  const title = `${line.title} at ${line.place.name}`;
-  await storeNotifications(tx, { id: line.id, title }, [...byUser.values()], now);
+  await storeNotifications(tx, { id: line.id, title: nameLine(pin) }, [...byUser.values()], now);
 }
 
 /** The lock leaves out an account that is being deleted, which would make the answer fail. */

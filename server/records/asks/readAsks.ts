@@ -48,6 +48,7 @@ export async function readAsks(
     return {
       ...row,
       ...(place && siteOf(place)),
+      placeKind: place ? place.kind : null,
       createdAt: toIso(row.createdAt),
       closesAt: toIso(row.createdAt + ASK_LIFETIME),
       isShown: !row.hidden && (isAboutSpot(row) || !!place),
@@ -70,6 +71,7 @@ export function toAsk(stored: StoredAsk): Ask {
     lineId: stored.lineId,
     placeId: stored.placeId,
     placeName: stored.placeName,
+    placeKind: stored.placeKind,
     address: stored.address,
     askerCount: stored.askerCount,
     createdAt: stored.createdAt,
