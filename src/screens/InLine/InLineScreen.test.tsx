@@ -106,3 +106,19 @@ test('an ask prompts at once, and stays dismissed after a kill', async () => {
   await screen.findByTestId('from-the-line');
   expect(screen.queryByTestId('wait-prompt')).toBeNull();
 });
+
+test("another account that signs in at the front is not handed the first one's wait", async () => {
+  const [line, first] = [await city.createLine(spot), await city.person()];
+  await openApp({ as: first, link: linkTo(line) });
+  await press("I'm in this line");
+  await comeBackAfter(5);
+  await screen.findByTestId('from-the-line');
+  await city.call('POST /auth/logout', first);
+  await press("I'm through");
+  await signIn();
+
+  await waitForGone(() => screen.queryAllByTestId('in-line'));
+  await screen.findByText('This is another account, so nothing was sent');
+  expect(screen.queryByText('Undo')).toBeNull();
+  expect(screen.queryByTestId('review-form')).toBeNull();
+});

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { LineDetail, Pin } from '../../../core/contract/lines';
+import { nameLine } from '../../../core/rules/lineName';
 import { Banner } from '../../component/ui/Banner';
 import { Button } from '../../component/ui/Button';
 import { FieldError } from '../../component/ui/FieldError';
@@ -67,7 +68,7 @@ export function ReviewForm({ pin, viewer, onLeave }: Props): ReactElement {
   const header = (
     <SignBand
       title={own ? 'Your review' : 'Review'}
-      subtitle={pin.title}
+      subtitle={nameLine(pin)}
       onBack={onLeave}
       actions={
         posted && (

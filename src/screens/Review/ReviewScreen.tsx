@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { nameLine } from '../../../core/rules/lineName';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useReviewDraft } from '../../store/reviews/reviewDrafts';
@@ -24,7 +25,11 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
     );
   }
   return (
-    <Screen header={<SignBand title="Review" subtitle={pin?.title} onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <SignBand title="Review" subtitle={pin && nameLine(pin)} onBack={navigation.goBack} />
+      }
+    >
       <Placeholder noun="line" refusal={refusal} heights={[96, 80, 136, 112]} onRetry={refetch} />
     </Screen>
   );

@@ -23,9 +23,10 @@ function finishReviewedWait(lineId: string, thanks: string): AppThunk<Promise<vo
   return async (dispatch, getState) => {
     const timer = selectLineTimer(getState());
     if (timer?.lineId !== lineId) return;
-    const { message, undo } = await dispatch(finishWait(timer));
+    const finished = await dispatch(finishWait(timer));
+    if (!finished) return;
     dispatch(dropTimedWait(lineId));
-    showToast(`${thanks}. ${message}`, { label: 'Still in line', onPress: undo });
+    showToast(`${thanks}. ${finished.message}`, { label: 'Still in line', onPress: finished.undo });
   };
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../component/ui/Button';
+import { nameLine } from '../../../core/rules/lineName';
 import { Screen } from '../../component/ui/Screen';
 import { SignBand } from '../../component/ui/SignBand';
 import { useLine } from '../../store/lines/useLine';
@@ -9,7 +10,9 @@ import { ReviewList } from './ReviewList';
 
 export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): ReactElement {
   const { line, pin, refusal, refetch, now } = useLine(route.params.lineId);
-  const header = <SignBand title="Reviews" subtitle={pin?.title} onBack={navigation.goBack} />;
+  const header = (
+    <SignBand title="Reviews" subtitle={pin && nameLine(pin)} onBack={navigation.goBack} />
+  );
   if (!line) {
     return (
       <Screen header={header}>

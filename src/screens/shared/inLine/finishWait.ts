@@ -25,8 +25,11 @@ export interface FinishedWait {
   undo: () => void;
 }
 
-/** Tells the others and stops the timer. It never rejects: the wait is over even if nobody can be told. */
-export function finishWait(timer: LineTimer): AppThunk<Promise<FinishedWait>> {
+/**
+ * Tells the others and stops the timer. It never rejects: the wait is over even if nobody can be told.
+ * Resolves null if another account has taken over meanwhile, since the wait was not theirs.
+ */
+export function finishWait(timer: LineTimer): AppThunk<Promise<FinishedWait | null>> {
   return async (dispatch, getState) => {
     const at = selectServerNow(getState());
     const waitedMin = measuredWait(timer, at);
@@ -37,11 +40,13 @@ export function finishWait(timer: LineTimer): AppThunk<Promise<FinishedWait>> {
     }
 
     const id = uuid();
+    const { ownerId } = getState().session;
     const outcome = await dispatch(tellOthers({ id, lineId: timer.lineId, waitedMin })).then(
       describeTold,
       describeFailure,
     );
-    // Another timer, or another account, may have taken over meanwhile.
+    if (ownerId !== null && ownerId !== getState().session.ownerId) return null;
+    // The user may have joined another line meanwhile.
     if (selectLineTimer(getState())?.startedAt === timer.startedAt) {
       if (dispatch(isSignedIn())) dispatch(draftReview(timer.lineId, { timedMin: waitedMin }));
       dispatch(timerStopped());

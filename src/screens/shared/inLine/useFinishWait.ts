@@ -16,12 +16,13 @@ export function useFinishWait(timer: LineTimer): { finish: () => void; busy: boo
   const { attempt, busy } = useAttempt();
 
   async function finish(): Promise<void> {
-    const { message, undo } = await dispatch(finishWait(timer));
+    const finished = await dispatch(finishWait(timer));
+    if (!finished) return;
     haptics.success();
-    showToast(message, {
+    showToast(finished.message, {
       label: 'Undo',
       onPress() {
-        undo();
+        finished.undo();
         if (isOn('Review')) navigationRef.goBack();
       },
     });
