@@ -23,7 +23,11 @@ export function AddressStrip({ place }: { place: Place }): ReactElement {
     <View style={styles.strip}>
       <View style={styles.words}>
         <Text selectable variant="meta" color="onSignMuted">
-          {formatFacts(formatKind(place.kind), place.address, meters !== null && formatDistance(meters))}
+          {formatFacts(
+            formatKind(place.kind),
+            meters !== null && formatDistance(meters),
+            place.address,
+          )}
         </Text>
         <View style={styles.links}>
           <Button variant="signLink" icon="map-outline" label="Show on map" onPress={showOnMap} />

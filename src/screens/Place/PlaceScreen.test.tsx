@@ -39,6 +39,25 @@ test('a place saved from an empty map is the live row for as long as a line runs
   await expectText(`saved-${katz.id}`, /No recent reports/);
 });
 
+test("an alert on a saved place's line is kept on the place, and no line shows twice", async () => {
+  const [lucali, ada] = [await city.place('Lucali'), await city.person()];
+  const line = await city.createLine(lucali, { title: 'Dinner list' });
+  const save = (targetType: string, targetId: string) =>
+    city.call('PUT /saved', ada, { targetType, targetId, saved: true });
+  await save('place', lucali.id);
+  await openApp({ as: ada, link: 'nyclinetracker://saved' });
+  await press(/^Dinner list, /);
+  await press("Tell me when it's shorter");
+  await press('Back');
+  await expectText(`saved-${lucali.id}`, /Alert under 15 min/);
+  expect(screen.queryByTestId(`saved-${line.id}`)).toBeNull();
+
+  await save('line', line.id);
+  await restartApp();
+  await expectText(`saved-${lucali.id}`, /You also saved its line/);
+  await screen.findByText('1 live now · 30 min');
+});
+
 test('a place added from search outlasts its line, which starts again from its page', async () => {
   await openApp({ as: await city.person() });
   await search('Qwxz Vbnm');

@@ -12,7 +12,7 @@ export function NothingSaved({ isGuest = false }: { isGuest?: boolean }): ReactE
   return (
     <EmptyState
       message="Save lines to see them here"
-      detail="Tap the bookmark on any line to follow its wait and hear when it drops."
+      detail="Tap the bookmark on any line or place to follow its wait and hear when it drops."
       action={
         isGuest
           ? { label: 'Sign in', onPress: () => void visitSignIn('Sign in to see your saved lines') }

@@ -70,6 +70,7 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
   const { place, event, targetId } = item;
   const { line } = ageSave(item, now);
   const isSaved = useIsSaved(targetId);
+  const isLineSaved = useIsSaved(line?.id ?? '');
   const title = place?.name ?? (line ?? event)?.title;
 
   const shared = {
@@ -104,11 +105,11 @@ function Summary({ item, now, usual, onOptions }: SummaryProps): ReactElement {
       />
     );
   }
-  if (place && !line) {
+  if (place && (!line || isLineSaved)) {
     return (
       <SpotRow
         place={place}
-        news="No recent reports"
+        news={line ? 'You also saved its line' : 'No recent reports'}
         distanceMeters={distanceTo(place)}
         extra={extra}
         spokenExtra={spokenFacts(item)}

@@ -127,7 +127,10 @@ export function arrangeByUsual(items: SavedItem[], usual: UsualByLine): Section[
 /** "2 live now · shortest 10 min". A rough estimate is too old to be called the shortest. */
 export function summarize(items: SavedItem[]): string | undefined {
   if (items.length === 0) return undefined;
-  const live = items.filter((item) => sectionOf(item) === 'live');
+  const savedIds = new Set(idsOf(items));
+  const repeatsLine = ({ place, line }: SavedItem): boolean =>
+    !!place && !!line && savedIds.has(line.id);
+  const live = items.filter((item) => sectionOf(item) === 'live' && !repeatsLine(item));
   if (live.length === 0) return 'Nothing live right now';
   const waits = live.flatMap(({ line }) => (line && !line.rough ? (line.headlineMin ?? []) : []));
   return formatFacts(

@@ -1,7 +1,7 @@
 import type { Pin } from '../../../../core/contract/lines';
 import type { Question } from '../../../component/line/QuickAnswers';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectSavesById } from '../../../store/saved/saved';
+import { selectSaves, selectSavesById } from '../../../store/saved/saved';
 import { shorterLimit } from '../../../utils/alertLimits';
 import { formatWait, shownWait } from '../../../utils/formatWait';
 import { setWaitAlert } from '../saving/saveActions';
@@ -9,15 +9,17 @@ import { setWaitAlert } from '../saving/saveActions';
 /** For someone far from the line: saves it with an alert, in one tap. Null if it is short already. */
 export function useShorterAlert(pin: Pin): Question | null {
   const dispatch = useAppDispatch();
-  const setAt = useAppSelector((state) => {
-    const save = selectSavesById(state)[pin.id];
-    return save && !save.muted ? save.alertUnderMin : null;
-  });
+  // A saved place holds the alert for the line that it shows, which then needs no save of its own.
+  const save = useAppSelector(
+    (state) =>
+      selectSavesById(state)[pin.id] ?? selectSaves(state).find(({ line }) => line?.id === pin.id),
+  );
+  const setAt = save && !save.muted ? save.alertUnderMin : null;
   const waitMin = shownWait(pin);
   const limit = waitMin !== null && shorterLimit(waitMin, pin.worthUpToMin);
   if (!limit) return null;
 
-  const target = { targetType: 'line', targetId: pin.id, line: pin } as const;
+  const target = save ?? ({ targetType: 'line', targetId: pin.id, line: pin } as const);
   const under = `under ${formatWait(setAt ?? limit)}`;
   return {
     text: setAt ? `Alert set: ${under}` : `Rather wait ${under}?`,
