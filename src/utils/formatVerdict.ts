@@ -6,7 +6,7 @@ import { DAY } from '../../core/time/durations';
 import { inNewYork } from '../../core/time/newYork';
 import { formatCount, formatFigure } from './formatCount';
 import { formatAge } from './formatTime';
-import { formatWait, shownWait, type Wait, waitFigure } from './formatWait';
+import { formatWait, shownWait, type Wait } from './formatWait';
 
 type Rated = Pick<Pin, 'ratingCount' | 'worthItCount'>;
 type Judged = Rated & Pick<Pin, 'worthUpToMin'>;
@@ -45,12 +45,10 @@ export function formatWholeVerdict(line: Judged & Wait): string | null {
   return [formatVerdict(line), formatPastWorth(line)].filter(Boolean).join('. ') || null;
 }
 
-/** For a row, after a thumb: "82%", or "to 40m" when today's wait is past what they said yes to. */
+/** For a row, after a thumb: "82%", or "up to 40 min" when today's wait is past what they said yes to. */
 export function formatBriefVerdict(line: Judged & Wait): string | null {
-  if (line.worthUpToMin !== null && formatPastWorth(line) !== null) {
-    const { figure, unit } = waitFigure(line.worthUpToMin);
-    return `to\u00a0${figure}${unit[0]}`;
-  }
+  if (line.worthUpToMin !== null && formatPastWorth(line) !== null)
+    return `up to ${formatWait(line.worthUpToMin)}`;
   const share = worthItShare(line);
   return share === null ? null : `${share}%`;
 }

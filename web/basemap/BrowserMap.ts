@@ -81,6 +81,7 @@ export class BrowserMap implements MapHandle {
     const rest = (): void => void (container.clientWidth > 0 && events.onRest(this.viewport()));
     map.on('moveend', rest);
     reportPresses(map, events);
+    map.on('sourcedata', ({ tile }) => tile && (container.dataset.hasTiles = 'true'));
     // Lets a screenshot wait until everything is drawn.
     map.on('idle', () => (container.dataset.idle = 'true'));
     map.on('render', () => delete container.dataset.idle);

@@ -23,6 +23,11 @@
   text-decoration: underline;
 }
 
+/* Before its first tile the map is all sea. */
+.maplibregl-map:not([data-has-tiles]) .maplibregl-canvas {
+  opacity: 0;
+}
+
 .maplibregl-canvas:focus-visible {
   outline-offset: -2px;
 }

@@ -10,8 +10,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 const PLAIN_MS = 3500;
 const WITH_ACTION_MS = 6000;
-/** Clears the tab bar and a pinned main button. */
-const CLEARANCE = 92;
+/** Clears a pinned question with its answers, and the buttons of a card above the tab bar. */
+const CLEARANCE = 148;
 
 interface Props {
   message: string;
