@@ -9,7 +9,6 @@ const shippedUntranspiled = [
   'immer',
   'uuid',
   'standard-navigation',
-  'supercluster',
   'kdbush',
   'point-in-polygon-hao',
   'robust-predicates',

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { CITY_BBOX } from '../../core/rules/cityLimit';
-import { clusterLevel, clusterPins } from './clusterPins';
-import { MAX_ZOOM } from './zoom';
+import { CLUSTER_ROOM, clusterLevel, clusterPins } from './clusterPins';
+import { eastward, MAX_ZOOM, southward, WORLD_WIDTH } from './zoom';
 
 const pin = (id: string, lat: number, lon = -73.98) => ({ kind: 'line' as const, id, lat, lon });
 const pins = fc
@@ -18,6 +18,25 @@ it('draws every pin exactly once, alone or in a cluster', () => {
       const { singles, clusters } = drawnAt(items, zoom);
       const drawn = [...singles, ...clusters.flatMap(({ members }) => members)];
       expect(drawn.map(({ id }) => id).sort()).toEqual(items.map(({ id }) => id).sort());
+    }),
+    seeded,
+  );
+});
+
+it('leaves room for a plate around everything that it draws', () => {
+  fc.assert(
+    fc.property(pins, fc.integer({ min: 11, max: 15 }), (items, zoom) => {
+      const { singles, clusters } = drawnAt(items, zoom);
+      const scale = WORLD_WIDTH * 2 ** zoom;
+      const covered = [...singles, ...clusters].filter((a, _index, drawn) =>
+        drawn.some(
+          (b) =>
+            a !== b &&
+            Math.abs(eastward(a.lon) - eastward(b.lon)) * scale < CLUSTER_ROOM.width &&
+            Math.abs(southward(a.lat) - southward(b.lat)) * scale < CLUSTER_ROOM.height,
+        ),
+      );
+      expect(covered).toEqual([]);
     }),
     seeded,
   );

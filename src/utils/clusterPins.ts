@@ -1,10 +1,11 @@
-import Supercluster from 'supercluster';
-import { type Bbox, distanceMeters, type Point } from '../../core/rules/geo';
+import KDBush from 'kdbush';
+import { type Bbox, bboxContains, type Point } from '../../core/rules/geo';
 import type { MapTarget } from '../types/map';
 import { compareById } from './sortLines';
-import { MAX_ZOOM, MIN_ZOOM, WORLD_WIDTH } from './zoom';
+import { eastward, MAX_ZOOM, MIN_ZOOM, southward, WORLD_WIDTH } from './zoom';
 
-const MERGE_WITHIN_PX = 60;
+/** A cluster's plate. Pins merge wherever two plates drawn on them would touch. */
+export const CLUSTER_ROOM = { width: 74, height: 46 };
 /** A phone's map reports 15.999 after being sent to 16. */
 const ZOOM_TOLERANCE = 0.05;
 
@@ -23,14 +24,23 @@ export function clusterLevel(zoom: number): number {
   return Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, Math.floor(zoom + ZOOM_TOLERANCE)));
 }
 
-/** A cluster gathers around its first member, so it comes apart when the farthest is out of reach. */
-function splitLevel(first: Point, members: Point[]): number {
-  const reach = {
-    lat: first.lat,
-    lon: first.lon + (360 * MERGE_WITHIN_PX) / WORLD_WIDTH / 2 ** MAX_ZOOM,
+/** Where a point lies at zoom 0, measured in plates. */
+const across = ({ lon }: Point): number => (eastward(lon) * WORLD_WIDTH) / CLUSTER_ROOM.width;
+const down = ({ lat }: Point): number => (southward(lat) * WORLD_WIDTH) / CLUSTER_ROOM.height;
+
+/** A cluster stands on its first member, so it comes apart when the farthest is out of reach. */
+function clusterOn<Item extends Point & MapTarget>(first: Item, members: Item[]): PinCluster<Item> {
+  const gapTo = (member: Item): number =>
+    Math.max(Math.abs(across(member) - across(first)), Math.abs(down(member) - down(first)));
+  const splitsAt = 1 + Math.floor(-Math.log2(Math.max(...members.map(gapTo))));
+  const { id, lat, lon } = first;
+  return {
+    id: `cluster-${id}`,
+    lat,
+    lon,
+    members,
+    splitsAt: splitsAt > MAX_ZOOM ? null : splitsAt,
   };
-  const farthest = Math.max(...members.map((member) => distanceMeters(first, member)));
-  return MAX_ZOOM + 1 + Math.floor(Math.log2(distanceMeters(first, reach) / farthest));
 }
 
 /** Groups pins once for a level; the result tells what to draw in any box. */
@@ -38,39 +48,30 @@ export function clusterPins<Item extends Point & MapTarget>(
   items: readonly Item[],
   level: number,
 ): PinsInView<Item> {
-  const index = new Supercluster<{ item: Item }>({
-    radius: MERGE_WITHIN_PX,
-    extent: WORLD_WIDTH,
-    minZoom: level,
-    maxZoom: level,
-  }).load(
-    // Clustering is greedy: without a fixed order, each update could regroup the whole map.
-    [...items].sort(compareById).map((item) => ({
-      type: 'Feature',
-      properties: { item },
-      geometry: { type: 'Point', coordinates: [item.lon, item.lat] },
-    })),
-  );
+  // Clustering is greedy: without a fixed order, each update could regroup the whole map.
+  const ordered = [...items].sort(compareById);
+  const index = new KDBush(ordered.length);
+  for (const item of ordered) index.add(across(item), down(item));
+  index.finish();
+
+  const reach = 2 ** -level;
+  const ungrouped = new Set(ordered);
+  const singles: Item[] = [];
+  const clusters: PinCluster<Item>[] = [];
+  for (const first of ungrouped) {
+    const [x, y] = [across(first), down(first)];
+    const members = index
+      .range(x - reach, y - reach, x + reach, y + reach)
+      .map((position) => ordered[position] as Item)
+      .filter((item) => ungrouped.has(item))
+      .sort(compareById);
+    for (const member of members) ungrouped.delete(member);
+    if (members.length > 1) clusters.push(clusterOn(first, members));
+    else singles.push(first);
+  }
 
   return (bbox) => {
-    const singles: Item[] = [];
-    const clusters: PinCluster<Item>[] = [];
-    for (const { properties } of index.getClusters(bbox, level)) {
-      if ('item' in properties) {
-        singles.push(properties.item);
-        continue;
-      }
-      const members = index
-        .getLeaves(properties.cluster_id, Infinity)
-        .map((leaf) => leaf.properties.item)
-        .sort(compareById);
-      const first = members[0] as Item;
-      const splitsAt = Math.max(level + 1, splitLevel(first, members));
-      // Not the members' centre, which can lie under another marker.
-      const { lat, lon } = first;
-      const id = `cluster-${first.id}`;
-      clusters.push({ id, lat, lon, members, splitsAt: splitsAt > MAX_ZOOM ? null : splitsAt });
-    }
-    return { singles, clusters };
+    const isInView = (marker: Point): boolean => bboxContains(bbox, marker);
+    return { singles: singles.filter(isInView), clusters: clusters.filter(isInView) };
   };
 }
