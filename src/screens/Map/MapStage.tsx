@@ -55,6 +55,8 @@ function markOf(
   return line ? { selectedId: line.id } : { droppedPin: place };
 }
 
+/** The search bar and the chips. The map goes to the user before they have been measured. */
+const USUAL_HEADER = 128;
 /** The sheet's title and three rows. */
 const PEEK = { height: 232, share: 1 / 3 };
 /** The hint, three places and a restroom. */
@@ -82,13 +84,12 @@ export function MapStage({
 }: Props): ReactElement {
   const position = usePosition();
   const config = useServerConfig();
-  const { left, right } = useSafeAreaInsets();
-  const [top, setTop] = useState(0);
+  const { top: statusBar, left, right } = useSafeAreaInsets();
+  const [top, setTop] = useState(statusBar + USUAL_HEADER);
   const [cardHeight, setCardHeight] = useState(0);
   const [stageHeight, setStageHeight] = useState(useWindowDimensions().height);
   const heights = sheetHeights(stageHeight, top, cover?.isQuiet);
-  // Until the header is measured, the sheet alone would push the map's centre up under it.
-  const isCovered = cover !== null && top > 0;
+  const isCovered = cover !== null;
   // A quiet sheet is `lift` taller, and the map ends that much higher to keep its centre in sight. When
   // a card replaces the sheet, the map grows by `lift` at both ends, so its centre stays where it was.
   const lift = heights.peek - sheetHeights(stageHeight, top).peek;
