@@ -149,7 +149,7 @@ test('an empty map lists known places under the user’s position, and a chip dr
   const topOf = async (testId: string) => (await app.byId(testId).boundingBox())!.y;
   await expect
     .poll(async () => (await topOf('nearby')) - (await topOf('user-position')))
-    .toBeGreaterThan(64);
+    .toBeGreaterThan(140);
   await expect(app.byId(/^(pin|dot)-/)).toHaveCount(0);
 
   await app.choose('Food');
@@ -159,4 +159,24 @@ test('an empty map lists known places under the user’s position, and a chip dr
   await app.page.reload();
   await expect(app.text('Save this place to hear when a line starts.')).toBeVisible();
   await expectAccessible(app.page);
+});
+
+test('a double tap on a card gives one answer, and whoever has reported can join from it', async ({
+  city,
+  spot,
+  openApp,
+}) => {
+  const [near, far] = [
+    await city.createLine(north(spot, 100)),
+    await city.createLine(north(spot, 500)),
+  ];
+  const app = await openApp({ as: await city.person() });
+  await app.pin(far).click();
+  await app.button("Tell me when it's shorter").dblclick();
+  await expect(app.text('Alert set: under 15 min')).toBeVisible();
+
+  await app.pin(near).click();
+  await app.button('Yes').dblclick();
+  await app.press("I'm in this line");
+  await expect(app.byId('time-left')).toContainText('About 30 min to go');
 });

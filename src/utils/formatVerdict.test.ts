@@ -44,7 +44,7 @@ test.each([
 
 test("a row gives no percentage of too few reviews, nor one that today's wait has outrun", () => {
   const lines = [votes(2, 2), votes(2, 3), upTo(40), upTo(35)];
-  expect(lines.map(formatBriefVerdict)).toEqual([null, '67%', '33%', 'up to 35 min']);
+  expect(lines.map(formatBriefVerdict)).toEqual([null, '67%', '33%', 'too long']);
 });
 
 test('one glowing review does not outrank a percentage, nor a panned line an unrated one', () => {

@@ -45,10 +45,9 @@ export function formatWholeVerdict(line: Judged & Wait): string | null {
   return [formatVerdict(line), formatPastWorth(line)].filter(Boolean).join('. ') || null;
 }
 
-/** For a row, after a thumb: "82%", or "up to 40 min" when today's wait is past what they said yes to. */
+/** For a row, after a thumb: "82%", or "too long" when today's wait is past what they said yes to. */
 export function formatBriefVerdict(line: Judged & Wait): string | null {
-  if (line.worthUpToMin !== null && formatPastWorth(line) !== null)
-    return `up to ${formatWait(line.worthUpToMin)}`;
+  if (formatPastWorth(line) !== null) return 'too long';
   const share = worthItShare(line);
   return share === null ? null : `${share}%`;
 }

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import { titleBesidePlace } from '../../../core/rules/lineName';
 import { formatDistance } from '../../utils/formatDistance';
-import { formatBriefVerdict, formatWholeVerdict } from '../../utils/formatVerdict';
+import { formatBriefVerdict, formatPastWorth, formatWholeVerdict } from '../../utils/formatVerdict';
 import {
   formatFreshness,
   formatShortDoubt,
@@ -64,7 +64,11 @@ export function LineRow({
           {!doubt && verdict !== null && (
             <>
               {' · '}
-              <Icon name="thumbs-up-outline" size={13} color="muted" />
+              <Icon
+                name={formatPastWorth(line) ? 'thumbs-down-outline' : 'thumbs-up-outline'}
+                size={13}
+                color="muted"
+              />
               {`\u00a0${verdict}`}
             </>
           )}

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/tokens';
 import { useHasLargeText } from '../theme/useHasLargeText';
 import { Banner } from '../ui/Banner';
 import { type Action, Button } from '../ui/Button';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { Text } from '../ui/Text';
 
 export interface Question {
@@ -24,6 +25,7 @@ interface Props {
 
 /** A question over the buttons that answer it in one tap. */
 export function QuickAnswers({ question, action, isSecondary, busy, error }: Props): ReactElement {
+  const [answerCount, setAnswerCount] = useState(0);
   const alone = isSecondary ? 'secondary' : 'primary';
   const all = question?.answers ?? [];
   const main = all.filter(({ isMain }) => isMain);
@@ -42,18 +44,23 @@ export function QuickAnswers({ question, action, isSecondary, busy, error }: Pro
       </View>
       {question && (
         <View role="group" aria-label={question.text} style={[styles.row, styles.answers]}>
-          {answers.map(({ isMain, ...answer }) => (
+          {answers.map(({ isMain, label, onPress }) => (
             <Button
-              key={answer.label}
+              key={label}
               compact
               variant={isMain ? 'primary' : 'secondary'}
               busy={isMain && busy}
               style={styles.answer}
-              {...answer}
+              label={label}
+              onPress={() => {
+                if (isMain) setAnswerCount(answerCount + 1);
+                onPress();
+              }}
             />
           ))}
         </View>
       )}
+      <DoubleTapGuard layoutKey={answerCount} />
     </View>
   );
 }

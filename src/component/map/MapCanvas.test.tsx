@@ -15,8 +15,8 @@ import { MapCanvas } from './MapCanvas';
 const NOW = Date.parse('2027-01-06T15:00:00Z');
 const REPORTED = '2027-01-06T14:56:00Z';
 const ZOOM = 16;
-/** 61 points at that zoom, so that neighbours in the grid stay apart. */
-const STEP = { lon: 0.000655, lat: 0.000497 };
+/** 75 by 61 points at that zoom, so that neighbours in the grid stay apart. */
+const STEP = { lon: 0.000805, lat: 0.000497 };
 
 const line = (index: number, changes: Partial<MapLine> = {}): MapLine => ({
   id: `line-${index}`,
@@ -120,7 +120,12 @@ it.each([248, 251])('gives the only room for a label to the fresher line, %d', (
 });
 
 it('renders and repaints one marker when one line among 500 changes', () => {
-  const lines = Array.from({ length: 500 }, (_, index) => line(index));
+  const lines = Array.from({ length: 500 }, (_, index) =>
+    line(index, {
+      lat: MIDTOWN.lat + (Math.floor(index / 16) - 15.5) * STEP.lat,
+      lon: MIDTOWN.lon + ((index % 16) - 7.5) * STEP.lon,
+    }),
+  );
   render(map({ lines, onPinPress: () => {} }));
   act(() => jest.advanceTimersByTime(1000));
   expect(screen.getAllByTestId(/^pin-/)).toHaveLength(500);

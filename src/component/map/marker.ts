@@ -1,4 +1,5 @@
 import type { Point } from '../../../core/rules/geo';
+import { CLUSTER_ROOM } from '../../utils/clusterPins';
 import type { Wait } from '../../utils/formatWait';
 import type { Side, Size } from '../../utils/placeLabels';
 import { BULLET_SIZE } from '../line/BulletWords';
@@ -39,7 +40,7 @@ export const markerKinds: Record<Marker['kind'], { layer: number; room: Size; bo
   forecast: { layer: 3, room: square(BULLET_SIZE), box: square(SELECTED_PIN_SIZE) },
   ask: { layer: 3, room: square(BULLET_SIZE), box: square(SELECTED_PIN_SIZE) },
   line: { layer: 4, room: square(BULLET_SIZE + 4), box: square(68) },
-  cluster: { layer: 5, room: { width: 74, height: 46 }, box: { width: 92, height: 48 } },
+  cluster: { layer: 5, room: CLUSTER_ROOM, box: { width: 92, height: 48 } },
   dropped: { layer: 7, room: { width: 36, height: 88 }, box: { width: 36, height: 88 } },
 };
 export const LABEL_LAYER = 2;

@@ -32,14 +32,14 @@ export function SignBand({
 }: Props): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const isLong = title.length > (compact ? ONE_LINE_TITLE : LONG_TITLE);
+  const isLong = title.length > (compact || actions ? ONE_LINE_TITLE : LONG_TITLE);
   return (
     <View style={[styles.band, { paddingTop: Math.max(top + space.xs, space.lg) }]}>
       <View style={styles.rule} />
       <View style={{ paddingLeft: left, paddingRight: right }}>
         <View style={[styles.row, compact && styles.compact]}>
           {onBack && <IconButton icon="arrow-back" label="Back" color="onSign" onPress={onBack} />}
-          <View style={[styles.words, !onBack && styles.gutter]}>
+          <View style={[styles.words, compact && styles.clearOfRule, !onBack && styles.gutter]}>
             {!!overline && (
               <Text variant="caption" color="onSignMuted">
                 {overline}
@@ -85,5 +85,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   compact: { minHeight: 0, paddingTop: space.xs, paddingBottom: 0 },
   words: { flex: 1, gap: 2, paddingRight: space.md },
+  clearOfRule: { paddingVertical: space.xs },
   gutter: { paddingLeft: space.md },
 }));

@@ -5,9 +5,11 @@ import { agePin } from '../../../core/rules/pinAge';
 import { LineCard } from '../../component/line/LineCard';
 import { space } from '../../component/theme/tokens';
 import { IconButton } from '../../component/ui/IconButton';
-import { useLines } from '../../store/lines/selectLines';
+import { useAppSelector } from '../../store/hooks';
+import { selectNextReportAt, useLines } from '../../store/lines/selectLines';
 import { LineAsk } from '../shared/asks/LineAsk';
-import { MainAction } from '../shared/lines/MainAction';
+import { useJoinAction } from '../shared/inLine/useJoinAction';
+import { MainButtons } from '../shared/lines/MainButtons';
 import { SaveButton } from '../shared/saving/SaveButton';
 import { useDistanceTo } from '../shared/places/useDistanceTo';
 
@@ -24,8 +26,10 @@ export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
   useEffect(() => {
     if (!pin) onClose();
   }, [pin, onClose]);
-  if (!pin) return null;
-  const aged = agePin(pin, now);
+  const aged = pin && agePin(pin, now);
+  const join = useJoinAction(aged, now);
+  const hasReported = useAppSelector((state) => selectNextReportAt(state, lineId) > now);
+  if (!pin || !aged) return null;
   return (
     <LineCard
       line={aged}
@@ -45,7 +49,9 @@ export function PinCard({ lineId, now, onClose }: Props): ReactElement | null {
       }
       onDetails={() => navigation.navigate('LineDetail', { lineId: pin.id })}
       notice={<LineAsk pin={aged} now={now} style={styles.ask} />}
-      mainAction={<MainAction key={pin.id} pin={aged} now={now} />}
+      mainAction={
+        <MainButtons key={pin.id} pin={aged} now={now} next={hasReported ? join : null} />
+      }
     />
   );
 }

@@ -33,6 +33,8 @@ export interface LineTable {
   // One key, because redux-persist's throttle never writes while several keys keep changing.
   cache: StoredLines;
   details: Record<string, Detail>;
+  /** When the user may next report on a line that has no detail, such as one answered from its card. */
+  cooldowns: Record<string, string | null>;
   /** When this run last learned of each line, or of its removal. */
   heardAt: Record<string, Moment>;
   /** Lines that a list or a screen names, which must not be forgotten to make room. */
@@ -87,6 +89,8 @@ export function putLine(table: LineTable, news: Pin | LineNews, timing: Timing):
   const pin = fieldsOf(news, isPinField) as Pin;
   putPin(table, pin, timing);
   table.named[pin.id] = true;
+
+  if (!held && news.nextReportAt !== undefined) table.cooldowns[pin.id] = news.nextReportAt;
 
   const { since, removedReportIds, ...line } = { since: 0, removedReportIds: [], ...news };
   const verdict = line.verdict ?? held?.verdict;

@@ -26,6 +26,7 @@ import { storedLinesSchema, takeInSavedLines } from './storedLines';
 const initialState: LineTable = {
   cache: { byId: {}, offMap: {}, redirects: {}, loadedAt: null, demo: false },
   details: {},
+  cooldowns: {},
   heardAt: {},
   named: {},
   isMapCurrent: false,
@@ -89,7 +90,7 @@ const slice = createSlice({
         for (const pin of Object.values(table.cache.byId)) {
           if (pin.status === 'hidden') forget(table, pin.id);
         }
-        Object.assign(table, { details: {}, named: {} });
+        Object.assign(table, { details: {}, cooldowns: {}, named: {} });
       })
       // Sample and real lines never mix, though a demo and a real server can share an address.
       .addMatcher(configApi.endpoints.getConfig.matchFulfilled, (table, { payload: { demo } }) => {

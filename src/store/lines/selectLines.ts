@@ -27,10 +27,11 @@ function listedPinOf(lines: StoredLines, id: string): Pin | undefined {
 export const selectPin = (state: RootState, id: string): Pin | undefined =>
   pinOf(selectLines(state), id);
 
-/** When the user may report again: 0 for now, and undefined for a line that was never opened. */
-export function selectNextReportAt({ lines }: RootState, id: string): number | undefined {
+/** When the user may report again, or 0 if no cooldown is known. */
+export function selectNextReportAt({ lines }: RootState, id: string): number {
   const detail = lines.details[id];
-  return detail && (detail.nextReportAt ? Date.parse(detail.nextReportAt) : 0);
+  const allowedAt = detail ? detail.nextReportAt : lines.cooldowns[id];
+  return allowedAt ? Date.parse(allowedAt) : 0;
 }
 
 export const selectMapPins = createSelector(

@@ -13,7 +13,7 @@ export function joinLine(pin: Pin): AppThunk {
   return (dispatch, getState) => {
     const now = selectServerNow(getState());
     const other = selectLineTimer(getState());
-    const allowedAt = selectNextReportAt(getState(), pin.id) ?? 0;
+    const allowedAt = selectNextReportAt(getState(), pin.id);
     const reportedAt = allowedAt > now ? allowedAt - REPORT_COOLDOWN : null;
     dispatch(timerStarted(startTimer(pin, { headlineMin: shownWait(pin), reportedAt }, now)));
     if (!other || isForgotten(other, now)) return;

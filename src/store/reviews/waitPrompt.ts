@@ -39,7 +39,7 @@ export function useIsPromptDue(now: number): boolean {
   return useAppSelector((state) => {
     const [timer, prompt] = [selectLineTimer(state), selectWaitPrompt(state)];
     if (!timer || !prompt || isForgotten(timer, now)) return false;
-    return Math.max(prompt.at, selectNextReportAt(state, prompt.lineId) ?? 0) <= now;
+    return Math.max(prompt.at, selectNextReportAt(state, prompt.lineId)) <= now;
   });
 }
 

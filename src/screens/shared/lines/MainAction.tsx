@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import type { Line, Pin } from '../../../../core/contract/lines';
 import { isNearEnoughToReport } from '../../../../core/rules/geo';
-import { REPORT_COOLDOWN } from '../../../../core/rules/reporting';
 import { type Question, QuickAnswers } from '../../../component/line/QuickAnswers';
 import { usePosition } from '../../../store/device/position';
 import { useAppSelector } from '../../../store/hooks';
@@ -30,8 +29,7 @@ export function MainAction({ pin, line, now, inLine = false, isSecondary }: Prop
   const position = usePosition();
   const isUnlocated = useAppSelector((state) => state.position.failure !== null);
   const nextReportAt = useAppSelector((state) => selectNextReportAt(state, pin.id));
-  const [sentAt, setSentAt] = useState(0);
-  const { run, busy, refusal } = useSendReport(pin, () => setSentAt(now));
+  const { run, busy, refusal } = useSendReport(pin);
   const openSheet = (waitMin?: number): void =>
     navigation.navigate('ReportWait', { lineId: pin.id, waitMin, thenGoBack: inLine });
   const send = (draft: ReportDraft): void => void run(draft, false);
@@ -40,9 +38,7 @@ export function MainAction({ pin, line, now, inLine = false, isSecondary }: Prop
   function question(): Question | null {
     const isNear = inLine || (position !== null && isNearEnoughToReport(position, pin));
     if (!isNear) return position || isUnlocated ? shorterAlert : null;
-    // A pin's card does not fetch its line, so there the cooldown is timed from the report just sent.
-    const allowedAt = nextReportAt ?? sentAt + REPORT_COOLDOWN;
-    return allowedAt > now ? null : waitQuestion(pin, { send, openSheet });
+    return nextReportAt > now ? null : waitQuestion(pin, { send, openSheet });
   }
   return (
     <QuickAnswers

@@ -11,7 +11,7 @@ import { parseContent, type ReportDraft } from './reportDraft';
 type SendReport = Write<[draft: ReportDraft, restart: boolean]>;
 
 /** Checks the draft and the position before asking a guest to sign in, and the position again after. */
-export function useSendReport(pin: Pin, onSent: () => void): SendReport {
+export function useSendReport(pin: Pin, onSent?: () => void): SendReport {
   const dispatch = useAppDispatch();
   const idFor = useDraftId();
 
@@ -23,7 +23,7 @@ export function useSendReport(pin: Pin, onSent: () => void): SendReport {
     idFor(null);
     haptics.success();
     showToast('Thanks. Your report is in');
-    onSent();
+    onSent?.();
   }
 
   return useWrite(send, {

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Line, Pin } from '../../../core/contract/lines';
-import { space } from '../../component/theme/tokens';
-import { type Action, Button } from '../../component/ui/Button';
-import { MainAction } from '../shared/lines/MainAction';
+import type { Line, Pin } from '../../../../core/contract/lines';
+import { space } from '../../../component/theme/tokens';
+import { type Action, Button } from '../../../component/ui/Button';
+import { DoubleTapGuard } from '../../../component/ui/DoubleTapGuard';
+import { MainAction } from './MainAction';
 
 interface Props {
   pin: Pin;
-  line: Line | undefined;
+  line?: Line;
   now: number;
   /** What someone who has just reported is likely to do next. It takes the lead. */
   next: Action | null;
@@ -24,6 +25,7 @@ export function MainButtons({ next, ...main }: Props): ReactElement {
           <Button style={styles.narrow} {...next} />
         </View>
       )}
+      <DoubleTapGuard layoutKey={next !== null} />
     </View>
   );
 }
