@@ -60,7 +60,7 @@ afterEach(() => {
 });
 
 it('shows green, amber, amber and red for waits of 10, 15, 45 and 50 minutes', () => {
-  const lines = [10, 15, 45, 50].map((headlineMin, index) => line(index, { headlineMin }));
+  const lines = [10, 15, 45, 50].map((headlineMin, index) => line(248 + index, { headlineMin }));
   render(map({ lines }));
   const { short, medium, long } = lightBands;
   expect(lines.map(({ id }) => fillOf(id))).toEqual([

@@ -11,6 +11,8 @@ const { server, city, spot, openApp, signIn } = setUpApp();
 const expectText = (testID: string, text: RegExp) =>
   waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 
+const openSaved = () => press('Saved', Platform.OS === 'ios' ? 'button' : 'tab');
+
 async function search(text: string) {
   await press('Search places');
   await fill('Search places and lines', text);
@@ -29,7 +31,7 @@ test('a place saved from an empty map is the live row for as long as a line runs
   await signIn();
   await screen.findByText('When a line starts here, it shows up in Saved.');
   await press('Back');
-  await press('Saved', Platform.OS === 'ios' ? 'button' : 'tab');
+  await openSaved();
   await expectText(`saved-${katz.id}`, /No recent reports/);
 
   const line = await city.createLine(katz, { title: 'Pastrami' }, owner);
@@ -45,7 +47,8 @@ test("an alert on a saved place's line is kept on the place, and no line shows t
   const save = (targetType: string, targetId: string) =>
     city.call('PUT /saved', ada, { targetType, targetId, saved: true });
   await save('place', lucali.id);
-  await openApp({ as: ada, link: 'nyclinetracker://saved' });
+  await openApp({ as: ada });
+  await openSaved();
   await press(/^Dinner list, /);
   await press("Tell me when it's shorter");
   await press('Back');
@@ -53,7 +56,6 @@ test("an alert on a saved place's line is kept on the place, and no line shows t
   expect(screen.queryByTestId(`saved-${line.id}`)).toBeNull();
 
   await save('line', line.id);
-  await restartApp();
   await expectText(`saved-${lucali.id}`, /You also saved its line/);
   await screen.findByText('1 live now · 30 min');
 });
