@@ -86,6 +86,21 @@ test('a place added from search outlasts its line, which starts again from its p
   expect(lines).toMatchObject([{ title: 'Dumplings', status: 'active', headlineMin: 20 }]);
 });
 
+test('a line that its reviewers turn down has a thumb down on the page', async () => {
+  const person = await city.person();
+  const line = await city.createLine(spot, {}, person);
+  await city.call('POST /reviews', person, {
+    lineId: line.id,
+    worthIt: false,
+    stars: 1,
+    actualWaitMin: 30,
+  });
+  await openApp({ link: `nyclinetracker://app/place/${line.place.id}` });
+  await expectText('place-page', /1 person says it's not worth it/);
+  const page = within(screen.getByTestId('place-page'));
+  expect(page.UNSAFE_queryByProps({ icon: 'thumbs-down-outline' })).not.toBeNull();
+});
+
 test('search finds an ended line, and offline the lines that were loaded', async () => {
   await city.createLine(north(spot, 6000), { title: 'Vinyl swap' });
   await server.advance(DAY);
