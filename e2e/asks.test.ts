@@ -7,7 +7,7 @@ test('from an empty map to a saved place, both kinds of ask, their answers and t
   spot,
   openApp,
 }) => {
-  const place = await city.place('Di Fara Pizza');
+  const place = await city.place('Rubirosa');
   const asker = await openApp();
   const local = await openApp({ as: await city.person(), at: place });
   await expect(asker.text('Be the first to report a line')).toBeVisible();

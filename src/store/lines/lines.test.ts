@@ -18,7 +18,15 @@ import { openStore } from '../testing/openStore';
 import { selectLineId, selectMapLoadedAt, selectMapPins, selectPin } from './selectLines';
 
 const pin = (fields: Partial<Pin> = {}) =>
-  ({ id: 'a', category: 'food', version: 1, validUntil: null, ...MIDTOWN, ...fields }) as Pin;
+  ({
+    id: 'a',
+    category: 'food',
+    version: 1,
+    validUntil: null,
+    lastThrough: null,
+    ...MIDTOWN,
+    ...fields,
+  }) as Pin;
 
 const BEFORE = nextMoment();
 const AFTER = 1e9;
