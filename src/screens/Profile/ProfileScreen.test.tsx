@@ -86,7 +86,7 @@ test('a guest reads what is kept, finds support, and can sign in there to delete
   const build = { GOOGLE_WEB_CLIENT_ID: 'web', GOOGLE_IOS_CLIENT_ID: 'ios' };
   jest.replaceProperty(process, 'env', { ...process.env, ...build });
   await openApp({ link: 'nyclinetracker://privacy' });
-  expect(await screen.findByText(/Erased after 24 hours/)).toBeOnTheScreen();
+  expect(await screen.findByText(/at the line\. Erased after 24 hours/)).toBeOnTheScreen();
   expect(await screen.findByText(/is run by Lines LLC/)).toBeOnTheScreen();
   await press(/Contact support/);
   expect(openUrl).toHaveBeenCalledWith('mailto:help@example.com');

@@ -54,7 +54,7 @@ const isOvertaken = ({ heardAt }: LineTable, id: string, askedAt = 0): boolean =
 
 const isSamePin = (one: Pin, other: Pin): boolean =>
   shallowEqual(one.lastThrough, other.lastThrough) &&
-  shallowEqual(one, { ...other, lastThrough: one.lastThrough });
+  shallowEqual({ ...one, lastThrough: null }, { ...other, lastThrough: null });
 
 /**
  * The one version check. An answer that nothing has overtaken is the truth even if its version is
