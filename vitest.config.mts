@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { QUICK_START_FLAG } from './server/testing/cliProcess.ts';
 
 export default defineConfig({
   test: {
@@ -12,6 +13,7 @@ export default defineConfig({
         test: {
           name: 'product',
           include: ['{core,server,scripts,bench}/**/*.test.ts'],
+          execArgv: [QUICK_START_FLAG],
           exclude: ['**/*.realdata.test.ts', '**/node_modules/**'],
         },
       },

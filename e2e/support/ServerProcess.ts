@@ -1,10 +1,15 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { CliProcess, runCli, type CliOptions } from '../../server/testing/cliProcess';
+import {
+  CliProcess,
+  QUICK_START_FLAG,
+  runCli,
+  type CliOptions,
+} from '../../server/testing/cliProcess';
 import { createTestDatabase, type TestDatabase } from '../../server/testing/testDatabase';
 
 const ROOT = join(__dirname, '../..');
-const BUILT = [process.execPath, 'bin/nyc-line-tracker.mjs'];
+const BUILT = [process.execPath, QUICK_START_FLAG, 'bin/nyc-line-tracker.mjs'];
 
 interface ServerChoice {
   command?: 'serve' | 'demo';

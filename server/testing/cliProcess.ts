@@ -1,8 +1,11 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 
+/** Optimizing the embedded database's WebAssembly costs seconds that a test's short life never repays. */
+export const QUICK_START_FLAG = '--liftoff-only';
+
 /** How to run the command line, from the repository's root. */
-export const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'server/cli.ts'];
+export const FROM_SOURCE = [process.execPath, QUICK_START_FLAG, '--import', 'tsx', 'server/cli.ts'];
 
 export interface CliOptions {
   program?: string[];
