@@ -68,7 +68,8 @@ async function readPlaces(db: Db, which: RawBuilder<unknown>): Promise<StoredPla
     )`,
   );
   return rows.map((row) => {
-    const { id, name, address, lat, lon, kind, isNamed, retired, hidden, mergedInto, version } = row;
+    const { id, name, address, lat, lon, kind, isNamed, retired, hidden, mergedInto, version } =
+      row;
     const place = { id, name, address, lat, lon, kind, ...row.details };
     return { place, isNamed, retired, hidden, mergedInto, version };
   });
