@@ -64,6 +64,9 @@ const SUFFIXES: Record<Rudeness, RegExp> = {
 /** Names and words that the library takes for a rude spelling. */
 const INNOCENT = list('beanery bich niggard');
 
+/** The id in a shared link spells a word only by chance. */
+const HEX_ID = /\b[\da-f][\da-f-]{15,}\b/g;
+
 const dataset = new DataSet<{ originalWord: string }>().addAll(englishDataset);
 for (const word of ADDED) {
   dataset.addPhrase((phrase) =>
@@ -102,6 +105,7 @@ export function findRudeWords(written: string): RudeWord[] {
 function toPlainWords(text: string): string {
   return bareLetters(text)
     .toLowerCase()
+    .replace(HEX_ID, ' ')
     .replace(/[(/_]|!(?!\p{L})/gu, ' ')
     .replace(/(?<![\p{L}'’])\p{L}(?:[ .*-]\p{L}(?!\p{L})){2,}/gu, (spaced) =>
       spaced.replace(/\P{L}/gu, ''),

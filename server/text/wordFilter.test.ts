@@ -28,6 +28,16 @@ describe('the word filter', () => {
     }
   });
 
+  it('reads no word into the id of a shared link', () => {
+    fc.assert(
+      fc.property(
+        fc.uuid(),
+        (id) => ruling({ text: `https://example.com/app/line/${id}` }) === 'allowed',
+      ),
+      { seed: 1, numRuns: 500, examples: [['0b1e2c3d-faa6-4a55-8b00-0123456789ab']] },
+    );
+  });
+
   it.each(['fuck', 'bitch', 'faggot'])('sees "%s" through any disguise', (word) => {
     fc.assert(
       fc.property(disguises(word), (title) => ruling({ title: `The ${title} line` }) === 'refused'),
