@@ -80,7 +80,7 @@ function placeOf({ name, lat, lon }: Corner): Place {
   return { id: ID_PREFIX + position, name, address: '', lat, lon, kind: 'corner' };
 }
 
-function streetNamed(name: string): Street {
+export function streetNamed(name: string): Street {
   if (!streetsByName.has(name)) streetsByName.set(name, keywordsOf(name));
   return streetsByName.get(name) as Street;
 }
@@ -94,7 +94,7 @@ function namingWordCount({ streets }: Corner): number {
 }
 
 /** "Houston" of West Houston Street, but "West" of West Street. */
-function namingWords(street: Street): Street {
+export function namingWords(street: Street): Street {
   const words = street.filter((word) => !STREET_TYPES.has(word));
   const distinctive = words.filter((word) => !DIRECTIONS.has(word));
   return distinctive.length > 0 ? distinctive : words;

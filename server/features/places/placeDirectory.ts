@@ -7,7 +7,7 @@ import { CityGrid } from '../../records/liveMap/cityGrid';
 import { type Found, keywordsOf, SearchIndex } from '../../search';
 import { cornersOf, cornerWithId, streetsIn } from './corners';
 import { addressNear } from './landmarks';
-import { whereStreetsMeet } from './whereStreetsMeet';
+import { StreetAddresses } from './streetAddresses';
 
 export interface PlaceSearch {
   readonly near?: Point | undefined;
@@ -48,6 +48,7 @@ export class PlaceDirectory {
   private readonly listings = new Map<string, Listing>();
   private readonly index = new SearchIndex<Listing>();
   private readonly grid = new CityGrid<Place[]>(() => []);
+  private readonly addresses = new StreetAddresses();
   /** Leaves out the many that were imported and have never changed. */
   private readonly stored = new Map<string, StoredPlace>();
   /** Lines can be heard of before their place has been loaded. */
@@ -118,13 +119,14 @@ export class PlaceDirectory {
   /** Lists a place, or replaces the one that has its id. */
   put(place: Place): void {
     this.remove(place.id);
-    const listing: Listing = { place, entries: [], json: undefined };
+    const listing = listingOf(place);
     const address = place.address.replace(NEAR, '');
     listing.entries = [place.name, ...(NICKNAMES.get(place.id) ?? [])].map((name) =>
       this.index.add(listing, { ...place, name, address }),
     );
     this.listings.set(place.id, listing);
     this.grid.cellAt(place).push(place);
+    this.addresses.add(place);
     if (this.idsWithLiveLines.has(place.id)) this.setLeading(place.id, true);
   }
 
@@ -134,6 +136,7 @@ export class PlaceDirectory {
     for (const entry of listing.entries) this.index.remove(entry);
     const cell = this.grid.cellAt(listing.place);
     cell.splice(cell.indexOf(listing.place), 1);
+    this.addresses.remove(listing.place);
     this.listings.delete(id);
   }
 
@@ -194,9 +197,10 @@ export class PlaceDirectory {
     const corners = cornersOf(streets, near ?? MIDTOWN).slice(0, CORNERS_SHOWN);
     const ahead =
       corners.length > 0 || holdsEveryWord(found.items[0], query)
-        ? corners.map((place): Listing => ({ place, entries: [], json: undefined }))
-        : whereStreetsMeet(this.index, streets, near);
-    const items = [...new Set([...ahead, ...found.items])].slice(0, RESULT_LIMIT);
+        ? corners
+        : this.addresses.whereStreetsMeet(streets, near ?? MIDTOWN);
+    const listed = ahead.map((place) => this.listings.get(place.id) ?? listingOf(place));
+    const items = [...new Set([...listed, ...found.items])].slice(0, RESULT_LIMIT);
     return { items, weak: corners.length === 0 && (found.weak || ahead.length > 0) };
   }
 }
@@ -210,6 +214,10 @@ function isCalled(listing: Listing | undefined, query: string): boolean {
 function holdsEveryWord(listing: Listing | undefined, query: string): boolean {
   const name = keywordsOf(listing?.place.name ?? '');
   return keywordsOf(query).every((word) => name.includes(word));
+}
+
+function listingOf(place: Place): Listing {
+  return { place, entries: [], json: undefined };
 }
 
 function jsonOf(listing: Listing): string {
