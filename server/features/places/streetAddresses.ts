@@ -31,27 +31,33 @@ export class StreetAddresses {
   whereStreetsMeet(streets: [Street, Street], near: Point): Place[] {
     const names = streets.map((street) => this.namesOf(street));
     if (names.some(({ length }) => length === 0)) return [];
-    const [fewer = [], more = []] = names
-      .map((each) => each.flatMap((name) => this.placesByName.get(name) ?? []))
-      .sort((a, b) => a.length - b.length);
-    fewer.sort((a, b) => distanceMeters(near, a) - distanceMeters(near, b));
-
-    let closest: Place[] = [];
-    let shortest = ROUND_THE_CORNER_M;
-    for (const one of fewer.slice(0, PLACES_COMPARED)) {
-      const around = bboxAround(one, shortest);
-      for (const other of more.filter((place) => bboxContains(around, place))) {
-        const meters = distanceMeters(one, other);
-        if (meters < shortest) [closest, shortest] = [[one, other], meters];
-      }
-    }
-    return closest;
+    const [these = [], those = []] = names.map((each) =>
+      each.flatMap((name) => this.placesByName.get(name) ?? []),
+    );
+    // The shorter street is walked, since the corner is more likely to be in the part compared.
+    return these.length <= those.length
+      ? closestPair(these, those, near)
+      : closestPair(those, these, near).reverse();
   }
 
   private namesOf(typed: Street): string[] {
     const names = this.namesByWord.get(namingWords(typed)[0] ?? '') ?? [];
     return names.filter((name) => isOn(streetNamed(name), typed));
   }
+}
+
+function closestPair(walked: Place[], others: Place[], near: Point): Place[] {
+  const nearestFirst = walked.toSorted((a, b) => distanceMeters(near, a) - distanceMeters(near, b));
+  let closest: Place[] = [];
+  let shortest = ROUND_THE_CORNER_M;
+  for (const one of nearestFirst.slice(0, PLACES_COMPARED)) {
+    const around = bboxAround(one, shortest);
+    for (const other of others.filter((place) => bboxContains(around, place))) {
+      const meters = distanceMeters(one, other);
+      if (meters < shortest) [closest, shortest] = [[one, other], meters];
+    }
+  }
+  return closest;
 }
 
 /** The street of "27 Prince St, Manhattan", or both of "Near Prince St & Mott St". */
