@@ -34,6 +34,8 @@ async function checkBundle(platform: Platform): Promise<string> {
   await node(
     ...[CLI, 'bundle', '--platform', platform, '--entry-file', 'index.js'],
     ...['--dev', 'false', '--minify', 'false'],
+    // The platforms already run side by side, and each further worker must warm Babel up again.
+    ...['--max-workers', '1'],
     ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
   );
   const map = await readJson<{ sources: string[]; sourcesContent: string[] }>(`${bundle}.map`);
