@@ -2,6 +2,8 @@ import { DeviceWebSocket, deviceFetch } from './connectivity';
 import { device } from './device';
 
 Object.assign(globalThis, { fetch: deviceFetch, WebSocket: DeviceWebSocket });
+// The preset's mock would record React's millions of calls.
+performance.now = Date.now;
 beforeEach(() => device.reset());
 // Metro gives Socket.IO the transport that uses the global WebSocket. Jest would pick Node's.
 jest.mock('../../../../node_modules/engine.io-client/build/cjs/transports/websocket.node.js', () =>
