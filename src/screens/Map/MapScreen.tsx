@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Pin } from '../../../core/contract/lines';
 import { ZOOM } from '../../component/map/camera';
 import { size } from '../../component/theme/tokens';
+import { Deferred } from '../../component/ui/Deferred';
 import { PullUpSheet, type SheetHeights } from '../../component/ui/PullUpSheet';
 import { useNow } from '../../store/connection/clock';
 import { categoryOf, type MapFilter, mapFiltered } from '../../store/device/mapFilter';
@@ -92,21 +93,23 @@ export function MapScreen(): ReactElement {
     />
   );
   const nearby = (
-    <Nearby
-      brief={!hasPanel && !isPulledUp}
-      notice={notice}
-      filter={filter}
-      lines={lines.inView}
-      forecasts={forecasts}
-      origin={camera.origin}
-      now={now}
-      sort={sort}
-      onSortChange={setSort}
-      onPress={openLine}
-      spots={spots}
-      asks={asks}
-      onAskPress={(ask) => show({ ask })}
-    />
+    <Deferred>
+      <Nearby
+        brief={!hasPanel && !isPulledUp}
+        notice={notice}
+        filter={filter}
+        lines={lines.inView}
+        forecasts={forecasts}
+        origin={camera.origin}
+        now={now}
+        sort={sort}
+        onSortChange={setSort}
+        onPress={openLine}
+        spots={spots}
+        asks={asks}
+        onAskPress={(ask) => show({ ask })}
+      />
+    </Deferred>
   );
   const sheet = (heights: SheetHeights): ReactElement => (
     <PullUpSheet
