@@ -5,8 +5,8 @@ import type pg from 'pg';
 const MARK = '/* prepared */';
 
 /**
- * Has each connection parse and plan the statement once. It is for the few on the path of every
- * report. Name their columns: PostgreSQL fails a prepared `select *` once its table gains one.
+ * Has each connection parse and plan the statement that holds this once. It is for the few on the
+ * path of a report. Name their columns: PostgreSQL fails a prepared `select *` once its table gains one.
  */
 export function prepared<Row>(statement: RawBuilder<Row>): RawBuilder<Row> {
   return sql<Row>`${sql.raw(MARK)} ${statement}`;
@@ -22,7 +22,7 @@ export function namingPrepared(pool: pg.Pool): PostgresPool {
         client.query({
           text,
           values,
-          name: text.startsWith(MARK) ? hash('sha1', text) : undefined,
+          name: text.includes(MARK) ? hash('sha1', text) : undefined,
         });
       // The type also takes a cursor, which Kysely passes only if it is given one to use.
       return { query: query as unknown as PostgresPoolClient['query'], release: client.release };

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { SHOWN_WINDOW } from '../../../core/rules/shownReports';
+import { prepared } from '../../db/prepared';
 import { fetchInBulk } from '../../db/sql';
 import type { Db } from '../../db/tables';
 import { bylineOf, type StoredByline } from '../people/byline';
@@ -102,18 +103,16 @@ async function readChanges(
   const ids = outdated.map(({ line }) => line.id);
   const versions = outdated.map(({ log }) => log.version);
   const held = sql<LineVersion>`(select * from unnest(${ids}::uuid[], ${versions}::int[]) held (id, version))`;
-  const reports = await fetchInBulk(
-    db,
-    db
-      .selectFrom('reports')
-      .innerJoin(held.as('held'), 'held.id', 'reports.lineId')
-      .selectAll('reports')
-      .select(bylineOf('reports.userId'))
-      .where('createdAt', '>=', from)
-      .whereRef('reports.version', '>', 'held.version')
-      .orderBy('createdAt')
-      .orderBy('seq'),
-  );
+  const changed = db
+    .selectFrom('reports')
+    .innerJoin(held.as('held'), 'held.id', 'reports.lineId')
+    .selectAll('reports')
+    .select(bylineOf('reports.userId'))
+    .where('createdAt', '>=', from)
+    .whereRef('reports.version', '>', 'held.version')
+    .orderBy('createdAt')
+    .orderBy('seq');
+  const reports = await fetchInBulk(db, prepared(sql<StoredReport>`${changed}`));
   for (const report of reports) changes.get(report.lineId)?.push(toLoggedReport(report));
   return changes;
 }
