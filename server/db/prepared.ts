@@ -5,11 +5,17 @@ import type pg from 'pg';
 const MARK = '/* prepared */';
 
 /**
- * Has each connection parse and plan the statement that holds this once. It is for the few on the
- * path of a report. Name their columns: PostgreSQL fails a prepared `select *` once its table gains one.
+ * Has each connection parse and plan the statement that holds this once. It is for those that every
+ * report or every launch runs, where one plan suits any values. Name their columns: PostgreSQL fails
+ * a prepared `select *` once its table gains one.
  */
 export function prepared<Row>(statement: RawBuilder<Row>): RawBuilder<Row> {
   return sql<Row>`${sql.raw(MARK)} ${statement}`;
+}
+
+/** The same for a built query: `query.$call(asPrepared)`. */
+export function asPrepared<Query>(query: { modifyEnd(mark: RawBuilder<unknown>): Query }): Query {
+  return query.modifyEnd(sql.raw(MARK));
 }
 
 /** Kysely cannot name a statement, which is how `pg` is asked to prepare one. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { LIMITS } from '../../core/contract/limits';
 import { toIso } from '../../core/time/durations';
 import type { AppContext } from '../context';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { sendOpenAsks } from './askFeed';
 import type { ClientSocket, Io } from './types';
@@ -35,11 +36,11 @@ async function greet({ db, clock, openAsks }: AppContext, socket: ClientSocket):
 }
 
 async function readOwnNews(db: Db, userId: string): Promise<OwnNews> {
-  const { rows } = await sql<OwnNews>`select
+  const { rows } = await prepared(sql<OwnNews>`select
     (select id from notifications where "userId" = ${userId} order by seq desc limit 1) as "newestNotificationId",
     (select count(*) from notifications where "userId" = ${userId}
       and seq > (select "readUpToSeq" from users where id = ${userId})) as "unreadCount",
     array(select "askId"::text from askers where "userId" = ${userId}) as "askIds"
-  `.execute(db);
+  `).execute(db);
   return rows[0] ?? NO_NEWS;
 }

@@ -2,12 +2,12 @@ import { Refusal } from '../../core/contract/errors';
 import { LIMITS } from '../../core/contract/limits';
 import { joinLineSchema, lineRoomSchema, type Joined } from '../../core/contract/socket';
 import type { AppContext } from '../context';
-import { SharedReads } from '../db/sharedReads';
-import { readLatestMessages, type ShownMessage, toMessage } from '../features/chat/readMessages';
+import { toMessage } from '../features/chat/readMessages';
 import { isVisibleTo, lineNotFound, resolveLine } from '../records/lines/lineStore';
 import { loadLineNews, NO_VERSION } from '../workflows/lineDetail/lineNews';
 import { answer } from './answer';
 import { sendOpenAsks } from './askFeed';
+import { LatestChats } from './latestChats';
 import { rooms, socketsIn, type ClientSocket, type Io } from './types';
 
 /** Lets a socket join and leave lines, and catches it up on what it missed. */
@@ -16,7 +16,7 @@ export function keepLineRooms(io: Io, context: AppContext): void {
     socketsIn(io, rooms.line(lineId)).map(({ data }) => data.viewer),
   );
 
-  const chats = new SharedReads<ShownMessage[]>();
+  const chats = new LatestChats(context);
   io.on('connection', (socket) => {
     answer(context, socket, 'join line', joinLineSchema, ({ lineId, since }) =>
       join(context, chats, socket, lineId, since),
@@ -33,7 +33,7 @@ export function keepLineRooms(io: Io, context: AppContext): void {
 
 async function join(
   context: AppContext,
-  chats: SharedReads<ShownMessage[]>,
+  chats: LatestChats,
   socket: ClientSocket,
   namedId: string,
   since: number | undefined,
@@ -59,7 +59,7 @@ async function join(
   if (since === undefined) return { ok: true, lineId };
   const [news, latest] = await Promise.all([
     loadLineNews(context, line, lineId === namedId ? since : NO_VERSION),
-    chats.get(lineId, () => readLatestMessages(context.db, lineId)),
+    chats.of(lineId),
   ]);
   const messages = latest
     .filter(({ userId }) => !userId || !viewer?.blockedIds.has(userId))

@@ -4,6 +4,7 @@ import { idSchema } from '../../../core/contract/fields';
 import type { Review, ReviewPage, ReviewQuery, ReviewSort } from '../../../core/contract/reviews';
 import { toIso, toIsoOrNull } from '../../../core/time/durations';
 import { orderByKey, readCursor, toPage } from '../../db/paging';
+import { asPrepared } from '../../db/prepared';
 import { anyOf, fetchInBulk } from '../../db/sql';
 import type { Db, Row, Tables } from '../../db/tables';
 import { bylineOf, toByline, type StoredByline } from '../../records/people/byline';
@@ -63,9 +64,10 @@ export async function findOwnReview(
   viewer: Viewer,
   lineId: string,
 ): Promise<Review | null> {
-  const review = await selectReviews(db)
+  const own = selectReviews(db)
     .where((eb) => eb.and({ userId: viewer.id, lineId, superseded: false }))
-    .executeTakeFirst();
+    .$call(asPrepared);
+  const [review] = await fetchInBulk(db, own);
   return review ? toReview(review, viewer) : null;
 }
 

@@ -10,6 +10,7 @@ import { noteLimit } from '../../../core/rules/saveNote';
 import { isPlainlyUnder } from '../../../core/rules/savedAlerts';
 import { toIso } from '../../../core/time/durations';
 import type { AppContext } from '../../context';
+import { asPrepared } from '../../db/prepared';
 import { fetchInBulk } from '../../db/sql';
 import type { Db, Row } from '../../db/tables';
 import { transact, type Tx } from '../../db/transact';
@@ -68,6 +69,7 @@ export async function followedIds(db: Db, userId: string): Promise<string[]> {
     .select('targetId')
     .where('userId', '=', userId)
     .where('targetType', '!=', 'event')
+    .$call(asPrepared)
     .execute();
   return saves.map(({ targetId }) => targetId);
 }

@@ -6,6 +6,7 @@ import { HOUR, MINUTE } from '../../../core/time/durations';
 import type { Clock } from '../../adapters/clock';
 import type { AppContext } from '../../context';
 import { SharedReads } from '../../db/sharedReads';
+import { asPrepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { isSuspended } from './people';
@@ -74,6 +75,7 @@ export class Sessions {
       )
       .where('tokenHash', '=', tokenHash)
       .where('lastUsedAt', '>=', now - SESSION_LIFETIME)
+      .$call(asPrepared)
       .executeTakeFirst();
     if (!row) return null;
 

@@ -4,6 +4,7 @@ import type { User } from '../../../core/contract/account';
 import { Refusal } from '../../../core/contract/errors';
 import { mentionKey } from '../../../core/rules/mentions';
 import { toIso } from '../../../core/time/durations';
+import { asPrepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 import type { Tx } from '../../db/transact';
 import { findOrCreatePerson, isSuspended } from './people';
@@ -76,6 +77,7 @@ export async function loadUser(db: Db, id: string): Promise<User> {
       )`.as('counts'),
     )
     .where('id', '=', id)
+    .$call(asPrepared)
     .executeTakeFirstOrThrow(() => new Refusal('UNAUTHENTICATED'));
   return { ...user, createdAt: toIso(createdAt) };
 }

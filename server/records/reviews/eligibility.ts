@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { asPrepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 
 /** A row for each time that someone was seen within 300 m of a line. */
@@ -33,6 +34,7 @@ export async function mayReview(db: Db, userId: string, lineId: string): Promise
     .select('lineId')
     .where('lineId', '=', lineId)
     .limit(1)
+    .$call(asPrepared)
     .executeTakeFirst();
   return visit !== undefined;
 }
@@ -43,6 +45,7 @@ export async function linesAwaitingReview(db: Db, userId: string): Promise<Set<s
     .selectFrom(visitsOf(userId).as('visits'))
     .select('lineId')
     .except(db.selectFrom('reviews').select('lineId').where('userId', '=', userId))
+    .$call(asPrepared)
     .execute();
   return new Set(lines.map(({ lineId }) => lineId));
 }

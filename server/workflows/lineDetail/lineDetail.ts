@@ -1,5 +1,6 @@
 import type { LineDetail } from '../../../core/contract/lines';
 import type { AppContext } from '../../context';
+import { asPrepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 import { loadOwnerRights } from '../../records/lines/ownerRights';
 import { isAuthor, type Viewer } from '../../records/people/viewer';
@@ -33,6 +34,7 @@ async function loadStanding(db: Db, line: LineRow, viewer: Viewer): Promise<Line
       .selectFrom('saves')
       .select('targetId')
       .where((eb) => eb.and({ userId: viewer.id, targetType: 'line', targetId: line.id }))
+      .$call(asPrepared)
       .executeTakeFirst(),
     mayReview(db, viewer.id, line.id),
     findOwnReview(db, viewer, line.id),
