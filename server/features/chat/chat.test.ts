@@ -33,6 +33,21 @@ it('gives the end of the chat to whoever joins, without what they may not see', 
   expect(await latest(reader)).toEqual(await newest(reader, LATEST_MESSAGES - 1));
 });
 
+it('gives a later joiner the chat as it has changed since the last', async () => {
+  const [line, author] = [await city.line(), await city.person()];
+  const latest = async () =>
+    (await (await city.guest.listen()).send('join line', { lineId: line.id, since: 0 })).messages;
+  expect(await latest()).toEqual([]);
+  const { id } = await say(author, line, 'Cash only');
+  expect(await latest()).toMatchObject([{ text: 'Cash only' }]);
+  await ok(author.patch(`/messages/${id}`, { text: 'Cards too' }));
+  expect(await latest()).toMatchObject([{ text: 'Cards too' }]);
+  await ok(author.patch('/me', { displayName: 'Late Bialy' }));
+  expect(await latest()).toMatchObject([{ authorName: 'Late Bialy' }]);
+  await ok(author.delete(`/messages/${id}`));
+  expect(await latest()).toEqual([]);
+});
+
 it('delivers a message, its edit and its deletion to that chat alone', async () => {
   const [line, author] = [await city.line(), await city.person('Early Knish')];
   const [own, guest, elsewhere] = [
