@@ -73,10 +73,15 @@ for (const [flaw, script] of Object.entries(forgetfulBrowsers)) {
 
 test('a deploy offers a reload and leaves what is being typed', async ({ openApp }) => {
   const app = await openApp();
-  await app.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await app.page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
   await app.press('Search places');
   const field = app.page.locator('input');
-  await field.fill('croissant');
+  // A new worker does not take over while requests are passing through the old one.
+  const searches = [/\/places\?.*croissant/, /\/lines\/search\?.*croissant/];
+  await Promise.all([
+    ...searches.map((url) => app.page.waitForResponse(url)),
+    field.fill('croissant'),
+  ]);
 
   // To the browser, a worker at another address is a new version.
   await app.page.evaluate(() => navigator.serviceWorker.register('/app/sw.js?next'));
